@@ -1,0 +1,70 @@
+from collections.abc import Iterable
+from dataclasses import dataclass, field
+from functools import cached_property
+from typing import Generic, TypeVar
+from uuid import UUID
+
+from pydantic.alias_generators import to_camel
+from sqlalchemy import ColumnElement, Select, Text, Uuid, any_, bindparam, cast, false, select, true
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Session
+
+from tappet.change_tracking.record_json import ComputedFields, build_json_object
+from tappet.change_tracking.scope import ACTOR_ORG_ID, get_scope_parameters
+from tappet.core.actor import Actor
+from tappet.core.errors import NotFoundError
+from tappet.core.schemas import RecordSchema
+from tappet.models.base import SyncedRecord
+
+SchemaT = TypeVar("SchemaT", bound=RecordSchema)
+
+
+@dataclass(eq=False)
+class Collection(Generic[SchemaT]):
+    """A table that syncs to devices. Its wire name is the table name in camelCase."""
+
+    model: type[SyncedRecord]
+    schema: type[SchemaT]
+    # Restricts the organisation's rows to those that the member can read.
+    scope: ColumnElement[bool] = field(default_factory=true)
+    # Selects the rows that devices load last and read on demand. It must depend only on the row's
+    # own columns, never on the current time.
+    history_condition: ColumnElement[bool] | None = None
+    computed_fields: ComputedFields = field(default_factory=dict)
+
+    @property
+    def name(self) -> str:
+        return to_camel(self.model.__tablename__)
+
+    @cached_property
+    def visibility_condition(self) -> ColumnElement[bool]:
+        return (self.model.org_id == ACTOR_ORG_ID) & self.scope
+
+    @cached_property
+    def record_query(self) -> Select[UUID, int, str]:
+        """Selects the id, change_sequence and wire JSON of each visible row."""
+        is_history = false() if self.history_condition is None else self.history_condition
+        record = build_json_object(
+            self.schema, self.model, {"is_history": is_history, **self.computed_fields}
+        )
+        return select(self.model.id, self.model.change_sequence, cast(record, Text)).where(
+            self.visibility_condition
+        )
+
+    @cached_property
+    def _records_by_id_query(self) -> Select[UUID, int, str]:
+        return self.record_query.where(self.model.id == any_(bindparam("record_ids", type_=ARRAY(Uuid()))))
+
+    def read_json_by_id(self, session: Session, actor: Actor, record_ids: Iterable[UUID]) -> dict[UUID, str]:
+        """Read the wire JSON of those record_ids that actor can read."""
+        session.flush()
+        parameters = {**get_scope_parameters(actor), "record_ids": list(record_ids)}
+        rows = session.connection().execute(self._records_by_id_query, parameters)
+        return {record_id: record_json for record_id, _, record_json in rows}
+
+    def read_record(self, session: Session, actor: Actor, record_id: UUID) -> SchemaT:
+        """Read one record as a pull returns it. Raises NotFoundError if actor cannot read it."""
+        record_json = self.read_json_by_id(session, actor, [record_id]).get(record_id)
+        if record_json is None:
+            raise NotFoundError(f"{self.model.__name__} {record_id} was not found")
+        return self.schema.model_validate_json(record_json)

@@ -1,0 +1,25 @@
+from sqlalchemy import URL, Engine, create_engine, exc, make_url
+from sqlalchemy.orm import Session, sessionmaker
+
+SessionFactory = sessionmaker[Session]
+
+LOCK_TIMEOUT_SECONDS = 20
+
+# A lost connection, a lock timeout or an exhausted pool: the same request can succeed later.
+TRANSIENT_DATABASE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
+
+
+def parse_database_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(database_url: str) -> Engine:
+    return create_engine(
+        parse_database_url(database_url),
+        pool_size=10,
+        max_overflow=10,
+        pool_pre_ping=True,
+        hide_parameters=True,
+        # JIT compilation takes longer than any query of this server runs.
+        connect_args={"options": f"-c timezone=UTC -c jit=off -c lock_timeout={LOCK_TIMEOUT_SECONDS}s"},
+    )

@@ -1,0 +1,117 @@
+from datetime import datetime
+from typing import Any, Literal
+from uuid import UUID
+
+from sqlalchemy import BigInteger, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy.orm import Mapped, WriteOnlyMapped, mapped_column, relationship
+
+from tappet.models.base import Base, FieldTimestampsMixin, SiteRecord, build_sync_index
+
+Priority = Literal["low", "medium", "high", "urgent"]
+WorkOrderStatus = Literal["open", "in_progress", "on_hold", "done", "cancelled"]
+WorkOrderType = Literal["corrective", "preventive", "other"]
+ActivityKind = Literal[
+    "created",
+    "updated",
+    "started",
+    "joined",
+    "paused",
+    "resumed",
+    "completed",
+    "cancelled",
+    "reopened",
+    "item_added",
+    "item_updated",
+    "item_removed",
+    "item_checked",
+    "item_unchecked",
+]
+
+CLOSED_STATUSES: tuple[WorkOrderStatus, ...] = ("done", "cancelled")
+
+
+class ChecklistItem(FieldTimestampsMixin, Base):
+    __tablename__ = "checklist_items"
+
+    work_order_id: Mapped[UUID] = mapped_column(
+        ForeignKey("work_orders.id", ondelete="CASCADE"), primary_key=True
+    )
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    text: Mapped[str]
+    mandatory: Mapped[bool]
+    done: Mapped[bool]
+    order: Mapped[int]
+
+
+class ActivityEntry(Base):
+    """One event in a work order's log. An entry made by a mutation has that mutation's id."""
+
+    __tablename__ = "activity_entries"
+
+    work_order_id: Mapped[UUID] = mapped_column(
+        ForeignKey("work_orders.id", ondelete="CASCADE"), primary_key=True
+    )
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    # The work order's change_sequence after this entry; it orders entries with equal occurred_at.
+    sequence: Mapped[int] = mapped_column(BigInteger)
+    kind: Mapped[ActivityKind]
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
+    occurred_at: Mapped[datetime]
+    details: Mapped[dict[str, Any]]
+
+
+class WorkOrder(FieldTimestampsMixin, SiteRecord):
+    __tablename__ = "work_orders"
+    __table_args__ = (
+        build_sync_index(),
+        UniqueConstraint("org_id", "number"),
+        Index(None, "asset_id", "completed_at"),
+        Index(None, "org_id", "completed_at"),
+        Index(None, "org_id", "created_at"),
+        Index(
+            "ix_work_orders_active",
+            "org_id",
+            "change_sequence",
+            postgresql_where=text("status NOT IN ('done', 'cancelled')"),
+        ),
+    )
+
+    number: Mapped[int]
+    asset_id: Mapped[UUID | None] = mapped_column(ForeignKey("assets.id"))
+    title: Mapped[str]
+    description: Mapped[str]
+    type: Mapped[WorkOrderType]
+    priority: Mapped[Priority]
+    status: Mapped[WorkOrderStatus]
+    assignee_ids: Mapped[list[UUID]]
+    due_at: Mapped[datetime | None]
+    estimated_minutes: Mapped[int | None]
+    created_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
+    created_at: Mapped[datetime]
+    updated_at: Mapped[datetime]
+    started_at: Mapped[datetime | None]
+    completed_at: Mapped[datetime | None]
+    completed_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
+    completion_notes: Mapped[str | None]
+    is_failure: Mapped[bool]
+    downtime_minutes: Mapped[int | None]
+    signature: Mapped[dict[str, Any] | None]
+
+    checklist: Mapped[list[ChecklistItem]] = relationship(
+        cascade="all, delete-orphan", passive_deletes=True, order_by=(ChecklistItem.order, ChecklistItem.id)
+    )
+    activity: WriteOnlyMapped[ActivityEntry] = relationship(
+        cascade="all, delete-orphan", passive_deletes=True
+    )
+
+
+class WorkOrderDeletion(Base):
+    """The audit row that a deleted work order leaves."""
+
+    __tablename__ = "work_order_deletions"
+
+    org_id: Mapped[UUID] = mapped_column(ForeignKey("organisations.id"), primary_key=True)
+    number: Mapped[int] = mapped_column(primary_key=True)
+    title: Mapped[str]
+    deleted_by: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
+    deleted_at: Mapped[datetime]
