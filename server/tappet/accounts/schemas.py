@@ -1,0 +1,56 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, EmailStr, Field, StringConstraints
+
+from tappet.core.actor import Role
+from tappet.core.schemas import IdList, Name, NoNul, RequestSchema, Schema
+from tappet.organisations.schemas import MemberRecord
+
+Email = Annotated[EmailStr, AfterValidator(str.lower)]
+Password = Annotated[str, StringConstraints(max_length=256), NoNul]
+NewPassword = Annotated[str, StringConstraints(min_length=8, max_length=256), NoNul]
+
+
+class SignInRequest(RequestSchema):
+    email: Email
+    password: Password
+
+
+class NewAccount(RequestSchema):
+    email: Email
+    password: NewPassword
+    display_name: Name
+
+
+class SignUpRequest(NewAccount):
+    organisation_name: Name
+
+
+class RedeemInviteRequest(NewAccount):
+    invite_code: Name
+
+
+class SessionResponse(Schema):
+    token: str
+    member: MemberRecord
+
+
+class CreateInviteRequest(RequestSchema):
+    role: Role
+    site_ids: Annotated[IdList, Field(min_length=1)]
+    manager_id: UUID | None = None
+    email: Email | None = None
+
+
+class InviteResponse(Schema):
+    id: UUID
+    code: str
+    org_id: UUID
+    role: Role
+    site_ids: list[UUID]
+    manager_id: UUID | None
+    email: str | None
+    expires_at: datetime
+    used_by: UUID | None

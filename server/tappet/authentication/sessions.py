@@ -1,0 +1,67 @@
+from datetime import UTC, datetime, timedelta
+from uuid import UUID, uuid4
+
+import jwt
+from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy.orm import Session
+
+from tappet.core.actor import Actor
+from tappet.core.errors import UnauthorizedError
+from tappet.core.settings import Settings
+from tappet.models.accounts import AuthSession
+from tappet.models.organisations import Member
+
+SESSION_LIFETIME = timedelta(days=30)
+RENEWAL_INTERVAL = timedelta(hours=1)
+TOKEN_ALGORITHM = "HS256"
+
+SESSION_MEMBER_QUERY = (
+    select(AuthSession.expires_at, Member.id, Member.org_id, Member.role, Member.is_admin, Member.site_ids)
+    .join(Member, Member.id == AuthSession.user_id)
+    .where(AuthSession.id == bindparam("auth_session_id"), Member.is_active)
+)
+
+
+def create_session_token(session: Session, settings: Settings, *, user_id: UUID) -> str:
+    now = datetime.now(UTC)
+    auth_session = AuthSession(id=uuid4(), user_id=user_id, created_at=now, expires_at=now + SESSION_LIFETIME)
+    session.add(auth_session)
+    session.flush()
+    return jwt.encode({"sid": str(auth_session.id)}, settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
+def authenticate_token(session: Session, settings: Settings, token: str) -> Actor:
+    """Resolve token to its member and extend its expiry. Raises UnauthorizedError."""
+    auth_session_id = decode_token(settings, token)
+    row = session.connection().execute(SESSION_MEMBER_QUERY, {"auth_session_id": auth_session_id}).first()
+    now = datetime.now(UTC)
+    if row is None or row.expires_at <= now:
+        raise UnauthorizedError("The session has expired or was revoked")
+    if row.expires_at < now + SESSION_LIFETIME - RENEWAL_INTERVAL:
+        session.execute(
+            update(AuthSession)
+            .where(AuthSession.id == auth_session_id)
+            .values(expires_at=now + SESSION_LIFETIME)
+        )
+    return Actor(
+        user_id=row.id,
+        org_id=row.org_id,
+        auth_session_id=auth_session_id,
+        role=row.role,
+        is_admin=row.is_admin,
+        site_ids=row.site_ids,
+    )
+
+
+def decode_token(settings: Settings, token: str) -> UUID:
+    try:
+        claims = jwt.decode(
+            token, settings.secret_key.get_secret_value(), [TOKEN_ALGORITHM], options={"require": ["sid"]}
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError("The bearer token is invalid") from error
+    return UUID(claims["sid"])
+
+
+def revoke_session(session: Session, *, auth_session_id: UUID) -> None:
+    session.execute(delete(AuthSession).where(AuthSession.id == auth_session_id))

@@ -1,0 +1,5 @@
+from tappet.feature import Feature
+from tappet.organisations.collections import MEMBERS, ORGANISATIONS, SITES
+from tappet.organisations.router import router
+
+ORGANISATIONS_FEATURE = Feature(routers=[router], collections=[ORGANISATIONS, SITES, MEMBERS])

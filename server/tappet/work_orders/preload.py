@@ -1,0 +1,21 @@
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import selectinload
+
+from tappet.change_tracking.change_set import ChangeSet
+from tappet.models.work_orders import WorkOrder
+
+
+def preload_work_orders(changes: ChangeSet, work_order_ids: Collection[UUID]) -> None:
+    """Load the work orders of a push together, so that its handlers need no query per mutation."""
+    if len(work_order_ids) < 2:
+        return
+    query = (
+        select(WorkOrder)
+        .where(WorkOrder.org_id == changes.org_id, WorkOrder.id.in_(work_order_ids))
+        .options(selectinload(WorkOrder.checklist))
+    )
+    # The identity map holds weak references, so session.info keeps the objects alive.
+    changes.session.info["preloaded_work_orders"] = changes.session.scalars(query).all()

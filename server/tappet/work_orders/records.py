@@ -1,0 +1,71 @@
+from datetime import datetime
+from uuid import UUID
+
+from tappet.core.schemas import RecordSchema, Schema
+from tappet.models.work_orders import ActivityKind, Priority, WorkOrderStatus, WorkOrderType
+from tappet.work_orders.payloads import Signature
+
+FieldValue = str | bool | int | list[str] | None
+
+
+class ChecklistItemRecord(Schema):
+    id: UUID
+    text: str
+    mandatory: bool
+    done: bool
+    order: int
+
+
+class FieldChange(Schema):
+    """If is_superseded, a later write had set the field, so previous_value was kept instead of value."""
+
+    field: str
+    previous_value: FieldValue
+    value: FieldValue
+    is_superseded: bool
+
+
+class ActivityDetails(Schema):
+    """The fields that are present depend on the entry's kind."""
+
+    text: str | None = None
+    changes: list[FieldChange] | None = None
+    is_superseded: bool | None = None
+    signature: Signature | None = None
+    is_failure: bool | None = None
+    downtime_minutes: int | None = None
+
+
+class ActivityEntryRecord(Schema):
+    id: UUID
+    kind: ActivityKind
+    user_id: UUID | None
+    occurred_at: datetime
+    details: ActivityDetails
+
+
+class WorkOrderRecord(RecordSchema):
+    org_id: UUID
+    site_id: UUID
+    number: int
+    asset_id: UUID | None
+    title: str
+    description: str
+    type: WorkOrderType
+    priority: Priority
+    status: WorkOrderStatus
+    assignee_ids: list[UUID]
+    due_at: datetime | None
+    estimated_minutes: int | None
+    created_by: UUID | None
+    created_at: datetime
+    updated_at: datetime
+    started_at: datetime | None
+    completed_at: datetime | None
+    completed_by: UUID | None
+    completion_notes: str | None
+    is_failure: bool
+    downtime_minutes: int | None
+    signature: Signature | None
+    checklist: list[ChecklistItemRecord]
+    activity: list[ActivityEntryRecord]
