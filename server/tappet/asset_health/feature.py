@@ -1,0 +1,3 @@
+from tappet.feature import Feature
+
+ASSET_HEALTH_FEATURE = Feature()

@@ -1,0 +1,3 @@
+from tappet.feature import Feature
+
+EDIT_LIMITS_FEATURE = Feature()

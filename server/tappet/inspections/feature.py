@@ -1,0 +1,3 @@
+from tappet.feature import Feature
+
+INSPECTIONS_FEATURE = Feature()

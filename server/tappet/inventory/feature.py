@@ -1,0 +1,3 @@
+from tappet.feature import Feature
+
+INVENTORY_FEATURE = Feature()

@@ -1,0 +1,3 @@
+from tappet.feature import Feature
+
+MAIL_FEATURE = Feature()

@@ -1,0 +1,8 @@
+"""Production entry point of the API: `uvicorn tappet.main:app`."""
+
+from tappet.app import create_app
+from tappet.core.settings import Settings
+from tappet.registry import create_services
+
+settings = Settings()
+app = create_app(settings, create_services(settings))

@@ -1,0 +1,3 @@
+from tappet.feature import Feature
+
+METERS_FEATURE = Feature()

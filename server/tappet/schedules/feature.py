@@ -1,0 +1,3 @@
+from tappet.feature import Feature
+
+SCHEDULES_FEATURE = Feature()

@@ -1,0 +1,3 @@
+from tappet.feature import Feature
+
+WORK_REQUESTS_FEATURE = Feature()
