@@ -1,0 +1,8 @@
+"""Development entry point of the API: `uvicorn dev.main:app`."""
+
+from dev.services import create_dev_services
+from dev.settings import load_dev_settings
+from tappet.app import create_app
+
+settings = load_dev_settings()
+app = create_app(settings, create_dev_services(settings))

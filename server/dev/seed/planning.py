@@ -1,0 +1,5 @@
+from dev.seed.plant import DemoPlant
+
+
+def seed_planning(plant: DemoPlant) -> None:
+    pass

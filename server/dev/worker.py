@@ -1,0 +1,9 @@
+"""Development entry point of the worker: `python -m dev.worker`."""
+
+from dev.services import create_dev_services
+from dev.settings import load_dev_settings
+from tappet.worker import run_worker
+
+if __name__ == "__main__":
+    settings = load_dev_settings()
+    run_worker(settings, create_dev_services(settings))

@@ -1,0 +1,91 @@
+"""Each test process has one migrated database, and each test has its own organisation in it."""
+
+from uuid import uuid4
+
+import pytest
+from fastapi.testclient import TestClient
+
+from dev.api_client import sign_up_admin
+from dev.databases import create_temporary_database
+from dev.services import create_dev_services
+from tappet.app import create_app
+from tappet.core.settings import Settings
+from tests.factories import create_asset, create_work_order
+
+
+@pytest.fixture(scope="session")
+def settings(tmp_path_factory):
+    with create_temporary_database() as database_url:
+        yield Settings(
+            database_url=database_url,
+            secret_key=uuid4().hex,
+            media_directory=tmp_path_factory.mktemp("media"),
+        )
+
+
+@pytest.fixture(scope="session")
+def app(settings):
+    return create_app(settings, create_dev_services(settings))
+
+
+@pytest.fixture
+def runtime(app):
+    return app.state.runtime
+
+
+@pytest.fixture
+def http_client(app):
+    """A client with its own address, so that tests share no rate limit."""
+    return TestClient(app, client=(uuid4().hex, 50000))
+
+
+@pytest.fixture
+def running_app(http_client):
+    """Run the lifespan and serve all requests on one event loop, for sockets and concurrent requests."""
+    with http_client:
+        yield
+
+
+@pytest.fixture
+def admin(http_client):
+    return sign_up_admin(http_client)
+
+
+@pytest.fixture
+def site_id(admin):
+    return admin.create_site("Riverside")
+
+
+@pytest.fixture
+def other_site_id(admin):
+    return admin.create_site("North depot")
+
+
+@pytest.fixture
+def manager(admin, site_id):
+    return admin.add_member("Dana Okafor", "manager", [site_id])
+
+
+@pytest.fixture
+def operator(admin, manager, site_id):
+    return admin.add_member("Luis Moreno", "operator", [site_id], managerId=manager.user_id)
+
+
+@pytest.fixture
+def other_site_manager(admin, other_site_id):
+    return admin.add_member("Nora North", "manager", [other_site_id])
+
+
+@pytest.fixture
+def other_organisation_admin(http_client):
+    return sign_up_admin(http_client, "Another Plant")
+
+
+@pytest.fixture
+def asset(manager, site_id):
+    return create_asset(manager, site_id)
+
+
+@pytest.fixture
+def work_order(manager, site_id):
+    return create_work_order(manager, site_id)
