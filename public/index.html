@@ -1,0 +1,36 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Tappet</title>
+    <style>
+      :root {
+        color-scheme: light dark;
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        -webkit-font-smoothing: antialiased;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline-offset: -2px;
+      }
+      * {
+        scrollbar-width: thin;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Tappet needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
