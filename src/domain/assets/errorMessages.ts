@@ -1,0 +1,3 @@
+export const assetErrorMessages = {
+  duplicate_code: 'This code is already in use',
+};

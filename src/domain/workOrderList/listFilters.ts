@@ -1,0 +1,58 @@
+import type { Asset, Priority, WorkOrder, WorkOrderStatus } from '../../types/api';
+import { createSearchMatcher, normaliseSearchText } from '../../utils/text';
+
+/** An empty list accepts every value. */
+export type WorkOrderFilters = {
+  query: string;
+  siteIds: string[];
+  statuses: WorkOrderStatus[];
+  priorities: Priority[];
+  assigneeIds: string[];
+};
+
+export const NO_FILTERS: WorkOrderFilters = {
+  query: '',
+  siteIds: [],
+  statuses: [],
+  priorities: [],
+  assigneeIds: [],
+};
+
+// Records are immutable, so a search text stays valid for as long as its record and asset do.
+const searchTexts = new WeakMap<WorkOrder, { asset: Asset | undefined; text: string }>();
+
+function getSearchText(workOrder: WorkOrder, asset: Asset | undefined): string {
+  const cached = searchTexts.get(workOrder);
+  if (cached && cached.asset === asset) return cached.text;
+  const { number, title, description, completionNotes } = workOrder;
+  const text = normaliseSearchText(
+    [`#${number}`, title, description, completionNotes, asset?.name, asset?.code].join(' '),
+  );
+  searchTexts.set(workOrder, { asset, text });
+  return text;
+}
+
+function isAccepted<Value>(acceptedValues: Value[], value: Value): boolean {
+  return acceptedValues.length === 0 || acceptedValues.includes(value);
+}
+
+export function hasActiveFilters(filters: WorkOrderFilters): boolean {
+  return Object.values(filters).some((value) => value.length > 0);
+}
+
+export function filterWorkOrders(
+  workOrders: WorkOrder[],
+  filters: WorkOrderFilters,
+  assets: ReadonlyMap<string, Asset>,
+): WorkOrder[] {
+  const matchesQuery = createSearchMatcher(filters.query);
+  return workOrders.filter(
+    (workOrder) =>
+      isAccepted(filters.siteIds, workOrder.siteId) &&
+      isAccepted(filters.statuses, workOrder.status) &&
+      isAccepted(filters.priorities, workOrder.priority) &&
+      (filters.assigneeIds.length === 0 ||
+        workOrder.assigneeIds.some((id) => filters.assigneeIds.includes(id))) &&
+      (filters.query === '' || matchesQuery(getSearchText(workOrder, assets.get(workOrder.assetId ?? '')))),
+  );
+}

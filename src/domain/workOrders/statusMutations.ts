@@ -1,0 +1,112 @@
+import type { ActivityEntry, WorkOrder, WorkOrderStatus } from '../../types/api';
+import type { MutationContext, MutationDefinitions } from '../mutationDefinition';
+import type { RecordDraft } from '../recordDraft';
+import {
+  applyUnfinishedWorkOrderEffect,
+  applyWorkOrderEffect,
+  describeWorkOrder,
+  getWorkOrderTarget,
+} from './workOrderEffects';
+
+type StatusCommand = 'start' | 'resume' | 'pause' | 'complete' | 'cancel' | 'reopen';
+
+export const EMPTY_COMPLETION = {
+  completedAt: null,
+  completedBy: null,
+  completionNotes: null,
+  isFailure: false,
+  downtimeMinutes: null,
+  signature: null,
+} satisfies Partial<WorkOrder>;
+
+const STATUS_MUTATION_TYPES = [
+  'work_order.start',
+  'work_order.resume',
+  'work_order.pause',
+  'work_order.complete',
+  'work_order.reopen',
+];
+const START_ACTIVITY_KINDS: Partial<Record<WorkOrderStatus, ActivityEntry['kind']>> = {
+  in_progress: 'joined',
+  on_hold: 'resumed',
+};
+
+const STATUS_COMMAND = { getTarget: getWorkOrderTarget, dependencyTypePrefixes: STATUS_MUTATION_TYPES };
+
+function beginWork(draft: RecordDraft, { id }: { id: string }, context: MutationContext): void {
+  applyUnfinishedWorkOrderEffect(draft, id, context, ({ status, startedAt, assigneeIds }) => ({
+    kind: START_ACTIVITY_KINDS[status] ?? 'started',
+    fields: {
+      status: 'in_progress',
+      startedAt: startedAt ?? context.occurredAt,
+      assigneeIds: [...new Set([...assigneeIds, context.userId])],
+    },
+  }));
+}
+
+export const statusMutations: MutationDefinitions<`work_order.${StatusCommand}`> = {
+  'work_order.start': {
+    ...STATUS_COMMAND,
+    describeChange: ({ id }, draft) => `Started ${describeWorkOrder(draft, id)}`,
+    applyEffect: beginWork,
+  },
+  'work_order.resume': {
+    ...STATUS_COMMAND,
+    describeChange: ({ id }, draft) => `Resumed ${describeWorkOrder(draft, id)}`,
+    applyEffect: beginWork,
+  },
+  'work_order.pause': {
+    ...STATUS_COMMAND,
+    describeChange: ({ id }, draft) => `Paused ${describeWorkOrder(draft, id)}`,
+    applyEffect(draft, { id, reason }, context) {
+      applyUnfinishedWorkOrderEffect(draft, id, context, () => ({
+        fields: { status: 'on_hold' },
+        kind: 'paused',
+        details: { text: reason },
+      }));
+    },
+  },
+  'work_order.complete': {
+    getTarget: getWorkOrderTarget,
+    dependencyTypePrefixes: [...STATUS_MUTATION_TYPES, 'checklist_item.', 'part_usage.'],
+    describeChange: ({ id }, draft) => `Completed ${describeWorkOrder(draft, id)}`,
+    applyEffect(
+      draft,
+      { id, signature, completionNotes = null, isFailure = false, downtimeMinutes = null },
+      context,
+    ) {
+      const result = { signature, isFailure, downtimeMinutes };
+      applyUnfinishedWorkOrderEffect(draft, id, context, () => ({
+        fields: {
+          ...result,
+          completionNotes,
+          status: 'done',
+          completedAt: context.occurredAt,
+          completedBy: context.userId,
+        },
+        kind: 'completed',
+        details: { ...result, text: completionNotes },
+      }));
+    },
+  },
+  'work_order.cancel': {
+    getTarget: getWorkOrderTarget,
+    describeChange: ({ id }, draft) => `Cancelled ${describeWorkOrder(draft, id)}`,
+    applyEffect(draft, { id, reason }, context) {
+      applyUnfinishedWorkOrderEffect(draft, id, context, () => ({
+        fields: { status: 'cancelled' },
+        kind: 'cancelled',
+        details: { text: reason },
+      }));
+    },
+  },
+  'work_order.reopen': {
+    ...STATUS_COMMAND,
+    describeChange: ({ id }, draft) => `Reopened ${describeWorkOrder(draft, id)}`,
+    applyEffect(draft, { id }, context) {
+      applyWorkOrderEffect(draft, id, context, ({ status }) =>
+        status === 'done' ? { fields: { ...EMPTY_COMPLETION, status: 'open' }, kind: 'reopened' } : null,
+      );
+    },
+  },
+};

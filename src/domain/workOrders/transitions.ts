@@ -1,0 +1,32 @@
+import type { ChecklistItem, Member, WorkOrder } from '../../types/api';
+import { isManager } from '../permissions';
+
+export type StatusAction = 'start' | 'join' | 'resume' | 'pause' | 'complete' | 'reopen';
+
+export function isClosed({ status }: Pick<WorkOrder, 'status'>): boolean {
+  return status === 'done' || status === 'cancelled';
+}
+
+/** Lists the status actions that `member` can take, with the main one last. */
+export function listStatusActions(workOrder: WorkOrder, member: Member): StatusAction[] {
+  switch (workOrder.status) {
+    case 'open':
+      return ['start'];
+    case 'in_progress':
+      return workOrder.assigneeIds.includes(member.userId) ? ['pause', 'complete'] : ['join', 'complete'];
+    case 'on_hold':
+      return ['resume'];
+    case 'done':
+      return isManager(member) ? ['reopen'] : [];
+    case 'cancelled':
+      return [];
+  }
+}
+
+export function listBlockingItems({ checklist }: WorkOrder): ChecklistItem[] {
+  return checklist.filter((item) => item.mandatory && !item.done);
+}
+
+export function isOverdue(workOrder: WorkOrder, now: number): boolean {
+  return workOrder.dueAt !== null && !isClosed(workOrder) && Date.parse(workOrder.dueAt) < now;
+}

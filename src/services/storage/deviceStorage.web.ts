@@ -1,0 +1,25 @@
+import { createStore, delMany, getMany, promisifyRequest, setMany } from 'idb-keyval';
+
+import { StorageWriteError, type KeyValueStorage } from './keyValueStorage';
+
+const store = createStore('tappet', 'values');
+
+export const deviceStorage: KeyValueStorage = {
+  async getItems(keys) {
+    const values = await getMany<string | undefined>(keys, store);
+    return values.map((value) => value ?? null);
+  },
+  async setItems(entries) {
+    try {
+      await setMany(entries, store);
+    } catch (error) {
+      throw new StorageWriteError(error);
+    }
+  },
+  removeItems: (keys) => delMany(keys, store),
+  async listKeys(prefix) {
+    const range = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+    const keys = await store('readonly', (objectStore) => promisifyRequest(objectStore.getAllKeys(range)));
+    return keys.map(String);
+  },
+};

@@ -1,0 +1,86 @@
+import { runSyncCycle, SYNC_LOCK } from './syncCycle';
+import { SyncScheduler } from './syncScheduler';
+import type { MemberIdentity } from '../domain/mutations';
+import { createApiClient, type ApiClient } from '../services/apiClient';
+import type { AppServices, Unsubscribe } from '../services/appServices';
+import type { KeyValueStorage } from '../services/storage/keyValueStorage';
+import { createMemberStorage } from '../store/memberStorage';
+import { Replica, REPLICA_TOPIC } from '../store/replica';
+import type { SessionStore } from '../store/sessionStore';
+import type { MutationInput } from '../types/api';
+import { generateId } from '../utils/ids';
+
+/** Everything that belongs to one signed-in member: their API client, storage, replica and sync. */
+export class SyncClient {
+  readonly api: ApiClient;
+  readonly memberStorage: KeyValueStorage;
+  readonly replica: Replica;
+  readonly scheduler: SyncScheduler;
+  private subscriptions: Unsubscribe[] = [];
+
+  constructor(
+    private readonly services: AppServices,
+    private readonly sessionStore: SessionStore,
+    readonly identity: MemberIdentity,
+  ) {
+    this.api = createApiClient({
+      serverUrl: sessionStore.store.getState().serverUrl,
+      adapter: services.httpAdapter,
+      getToken: () => this.getToken(),
+      onUnauthorized: () => sessionStore.markExpired(),
+    });
+    this.memberStorage = createMemberStorage(services.storage, identity.userId);
+    this.replica = new Replica({
+      identity,
+      memberStorage: this.memberStorage,
+      coordinator: services.coordinator,
+      generateId,
+      getCurrentTime: () => Date.now(),
+    });
+    this.scheduler = new SyncScheduler((signal) =>
+      runSyncCycle({ api: this.api, replica: this.replica, getCurrentTime: () => Date.now(), signal }),
+    );
+  }
+
+  startSyncing(): void {
+    const { connectivity, coordinator, openChangeSocket } = this.services;
+    const requestSync = (): void => void this.scheduler.requestSync();
+    this.subscriptions = [
+      connectivity.subscribe((isConnected) => this.scheduler.handleConnectivityChange(isConnected)),
+      coordinator.subscribe(REPLICA_TOPIC, () => void this.replica.readStorage()),
+      openChangeSocket({ baseUrl: this.api.baseUrl, getToken: this.api.getToken, onChange: requestSync }),
+      this.sessionStore.store.subscribe((state, previousState) => {
+        if (state.session && state.session.token !== previousState.session?.token) requestSync();
+      }),
+    ];
+    requestSync();
+  }
+
+  stopSyncing(): void {
+    this.subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
+    this.scheduler.stopSyncing();
+  }
+
+  /** Resolves once `inputs` are stored on the device. They are sent in the background. */
+  async saveMutations(inputs: MutationInput[]): Promise<void> {
+    await this.replica.saveMutations(inputs);
+    void this.scheduler.requestSync();
+  }
+
+  async retryConflicts(mutationIds: string[]): Promise<void> {
+    await this.replica.retryConflicts(mutationIds);
+    void this.scheduler.requestSync();
+  }
+
+  /** Stops syncing and removes the cached records. Unsent changes stay for the member's next sign-in. */
+  async clearRecords(): Promise<void> {
+    this.stopSyncing();
+    await this.replica.runLocked(SYNC_LOCK, () => this.replica.replaceRecords([]));
+  }
+
+  /** Never returns another member's token, which another tab can store at any time. */
+  private getToken(): string | null {
+    const { session } = this.sessionStore.store.getState();
+    return session?.member.userId === this.identity.userId ? session.token : null;
+  }
+}

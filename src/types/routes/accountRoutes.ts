@@ -1,0 +1,6 @@
+export type AccountRoutes = {
+  SignIn: undefined;
+  SignUp: undefined;
+  RedeemInvite: { code?: string } | undefined;
+  Settings: undefined;
+};

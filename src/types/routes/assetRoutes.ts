@@ -1,0 +1,5 @@
+export type AssetRoutes = {
+  AssetList: undefined;
+  NewAsset: undefined;
+  Scanner: undefined;
+};

@@ -1,0 +1,3 @@
+export type CopilotRoutes = {
+  Insights: undefined;
+};

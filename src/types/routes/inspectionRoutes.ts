@@ -1,0 +1,4 @@
+export type InspectionRoutes = {
+  InspectionList: undefined;
+  InspectionTemplateList: undefined;
+};

@@ -1,0 +1,4 @@
+export type InventoryRoutes = {
+  Inventory: undefined;
+  ErpLink: undefined;
+};

@@ -1,0 +1,4 @@
+export type MenuRoutes = {
+  More: undefined;
+  PendingChanges: undefined;
+};

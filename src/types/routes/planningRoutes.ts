@@ -1,0 +1,5 @@
+export type PlanningRoutes = {
+  ScheduleList: undefined;
+  Planner: undefined;
+  WorkRequestList: undefined;
+};

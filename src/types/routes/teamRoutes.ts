@@ -1,0 +1,6 @@
+export type TeamRoutes = {
+  Team: undefined;
+  NewInvite: undefined;
+  Alerts: undefined;
+  OrganisationSettings: undefined;
+};

@@ -1,0 +1,35 @@
+const collator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
+
+export function compareText(left: string, right: string): number {
+  return collator.compare(left, right);
+}
+
+/** Removes case and accents, so that "München" matches "munchen". */
+export function normaliseSearchText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** Creates a predicate that accepts normalised text containing every word of `query`. */
+export function createSearchMatcher(query: string): (normalisedText: string) => boolean {
+  const terms = normaliseSearchText(query).split(/\s+/).filter(Boolean);
+  return (normalisedText) => terms.every((term) => normalisedText.includes(term));
+}
+
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
+}
+
+export function getFirstName(displayName: string): string {
+  return displayName.split(' ')[0] ?? displayName;
+}
+
+export function getInitials(displayName: string): string {
+  const initials = displayName
+    .trim()
+    .split(/\s+/)
+    .map(([initial]) => initial ?? '');
+  return [initials[0], initials.length > 1 ? initials.at(-1) : ''].join('').toUpperCase();
+}
