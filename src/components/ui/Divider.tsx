@@ -1,0 +1,22 @@
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useTheme } from '../../context/theme';
+
+export function Divider(): ReactNode {
+  return <View style={{ height: 1, backgroundColor: useTheme().colors.border }} />;
+}
+
+/** Stacks its children with a divider between each pair. */
+export function DividedList({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View>
+      {Children.toArray(children).map((child, index) => (
+        <Fragment key={isValidElement(child) ? child.key : index}>
+          {index > 0 && <Divider />}
+          {child}
+        </Fragment>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
+import { IconTile } from './IconTile';
+import { Column } from './Layout';
+import type { IconName } from '../../theme/appearance';
+import type { Tone } from '../../theme/palettes';
+import { spacing } from '../../theme/tokens';
+
+type Props = { icon: IconName; tone?: Tone; title: string; message: string; action?: ButtonProps };
+
+export function EmptyState({ icon, tone = 'blue', title, message, action }: Props): ReactNode {
+  return (
+    <Column gap="lg" align="center" style={styles.container}>
+      <IconTile icon={icon} tone={tone} size={96} isRound />
+      <Column gap="xs">
+        <AppText variant="title" align="center" role="heading" aria-level={2}>
+          {title}
+        </AppText>
+        <AppText color="textSecondary" align="center">
+          {message}
+        </AppText>
+      </Column>
+      {action && <Button {...action} />}
+    </Column>
+  );
+}
+
+export function NoMatchesState({ onClear }: { onClear(): void }): ReactNode {
+  const action: ButtonProps = { label: 'Clear filters', variant: 'secondary', onPress: onClear };
+  return (
+    <EmptyState
+      icon="search"
+      tone="grey"
+      title="No matches"
+      message="Try other words or fewer filters."
+      action={action}
+    />
+  );
+}
+
+export function ErrorState({ message, onRetry }: { message: string; onRetry(): void }): ReactNode {
+  const action: ButtonProps = { label: 'Retry', icon: 'refresh', variant: 'secondary', onPress: onRetry };
+  return (
+    <EmptyState
+      icon="cloud-offline"
+      tone="red"
+      title="Could not load this"
+      message={message}
+      action={action}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    alignSelf: 'center',
+    maxWidth: 420,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xl,
+  },
+});

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+
+import { Sheet } from './Sheet';
+import { SubmitButton, type SubmitButtonProps } from './SubmitButton';
+
+type Props = SubmitButtonProps & { title: string; onClose(): void; children: ReactNode };
+
+/** A sheet around a form. Mount it only while it is open, so that each use starts from the initial values. */
+export function FormSheet({ title, onClose, children, ...submitProps }: Props): ReactNode {
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      hasUnsavedInput={submitProps.form.isDirty}
+      footer={<SubmitButton {...submitProps} />}
+    >
+      {children}
+    </Sheet>
+  );
+}

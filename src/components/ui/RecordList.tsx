@@ -1,0 +1,63 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ErrorState } from './EmptyState';
+import { SkeletonCards } from './Skeleton';
+import { useSyncClient } from '../../context/services';
+import { useHasLoadedRecords } from '../../hooks/records/useRecords';
+import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
+import { spacing } from '../../theme/tokens';
+
+type Props<Item> = Omit<FlashListProps<Item>, 'ListEmptyComponent'> & {
+  emptyState: ReactElement;
+  isLoading?: boolean;
+};
+
+/** A virtualised list of synced records, with pull to refresh and the states of a first sync. */
+export function RecordList<Item>({
+  emptyState,
+  isLoading,
+  contentContainerStyle,
+  ...listProps
+}: Props<Item>): ReactNode {
+  const { scheduler } = useSyncClient();
+  const hasLoadedRecords = useHasLoadedRecords();
+  const syncErrorMessage = useSyncStatus((status) => status.errorMessage);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshRecords(): Promise<void> {
+    setIsRefreshing(true);
+    await scheduler.requestSync();
+    setIsRefreshing(false);
+  }
+
+  function renderEmptyState(): ReactElement {
+    if (!hasLoadedRecords && syncErrorMessage)
+      return <ErrorState message={syncErrorMessage} onRetry={refreshRecords} />;
+    return isLoading || !hasLoadedRecords ? <SkeletonCards /> : emptyState;
+  }
+
+  return (
+    <FlashList
+      ItemSeparatorComponent={ItemGap}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      {...listProps}
+      contentContainerStyle={StyleSheet.flatten([styles.content, contentContainerStyle])}
+      ListEmptyComponent={renderEmptyState()}
+      refreshing={isRefreshing}
+      onRefresh={refreshRecords}
+    />
+  );
+}
+
+function ItemGap(): ReactNode {
+  return <View style={styles.gap} />;
+}
+
+const styles = StyleSheet.create({
+  // The bottom padding keeps the last row clear of a floating button.
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: 96 },
+  gap: { height: spacing.sm },
+});

@@ -1,0 +1,60 @@
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  type ReactNode,
+  type RefObject,
+} from 'react';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+
+import { spacing } from '../../theme/tokens';
+
+const RevealContext = createContext<((target: View) => void) | null>(null);
+
+/** Returns a ref whose view is scrolled into view each time `requestCount` changes to a non-zero value. */
+export function useRevealRef(requestCount: number): RefObject<View | null> {
+  const ref = useRef<View>(null);
+  const revealView = useContext(RevealContext);
+  useEffect(() => {
+    if (requestCount > 0 && ref.current) revealView?.(ref.current);
+  }, [requestCount, revealView]);
+  return ref;
+}
+
+/** A scroll view for forms. When several descendants ask to be revealed together, the topmost one wins. */
+export function RevealScrollView({ children, contentContainerStyle, ...props }: ScrollViewProps): ReactNode {
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const requestedOffsets = useRef<number[]>([]);
+
+  const revealView = useCallback((target: View) => {
+    if (!contentRef.current) return;
+    target.measureLayout(contentRef.current, (_left, top) => {
+      requestedOffsets.current.push(top);
+      requestAnimationFrame(() => {
+        const offsets = requestedOffsets.current.splice(0);
+        if (offsets.length > 0)
+          scrollRef.current?.scrollTo({ y: Math.max(0, Math.min(...offsets) - spacing.xl) });
+      });
+    });
+  }, []);
+
+  return (
+    <RevealContext value={revealView}>
+      <ScrollView
+        {...props}
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.grow}
+      >
+        <View ref={contentRef} collapsable={false} style={[styles.grow, contentContainerStyle]}>
+          {children}
+        </View>
+      </ScrollView>
+    </RevealContext>
+  );
+}
+
+const styles = StyleSheet.create({ grow: { flexGrow: 1 } });

@@ -1,0 +1,113 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { RevealScrollView } from './RevealScrollView';
+import { createStylesHook } from '../../context/theme';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
+import { radius, spacing } from '../../theme/tokens';
+
+const ANIMATION_MS = 160;
+
+export type SheetProps = {
+  title: string;
+  /** Defaults to true, for a sheet that is mounted only while it is open. */
+  isVisible?: boolean;
+  onClose(): void;
+  /** Runs after `isVisible` became false and the sheet has left. iOS cannot present anything before that. */
+  onHidden?(): void;
+  footer?: ReactNode;
+  /** Pass false when the content is a list that scrolls by itself. */
+  isScrollable?: boolean;
+  children?: ReactNode;
+};
+
+/** A bottom sheet on phones and a centred dialog on wider screens. Screens use Sheet. */
+export function SheetFrame({
+  title,
+  isVisible = true,
+  onClose,
+  onHidden,
+  footer,
+  isScrollable = true,
+  children,
+}: SheetProps): ReactNode {
+  const styles = useStyles();
+  const { isPhone } = useBreakpoint();
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  return (
+    <Modal
+      isVisible={isVisible}
+      aria-label={title}
+      onBackButtonPress={onClose}
+      onModalHide={() => onHidden?.()}
+      customBackdrop={<Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />}
+      backdropOpacity={1}
+      animationIn={isPhone ? 'slideInUp' : 'fadeIn'}
+      animationOut={isPhone ? 'slideOutDown' : 'fadeOut'}
+      animationInTiming={ANIMATION_MS}
+      animationOutTiming={ANIMATION_MS}
+      backdropTransitionInTiming={ANIMATION_MS}
+      backdropTransitionOutTiming={ANIMATION_MS}
+      deviceWidth={frame.width}
+      deviceHeight={frame.height}
+      statusBarTranslucent
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[isPhone ? styles.bottomAligned : styles.centred, { marginTop: insets.top + spacing.xl }]}
+      >
+        <View style={[styles.panel, isPhone ? { paddingBottom: insets.bottom } : styles.dialog]}>
+          <Row gap="sm" style={styles.header}>
+            <AppText grow variant="title" role="heading" aria-level={2}>
+              {title}
+            </AppText>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </Row>
+          {isScrollable ? (
+            <RevealScrollView style={styles.shrink} contentContainerStyle={styles.content}>
+              {children}
+            </RevealScrollView>
+          ) : (
+            <View style={[styles.shrink, styles.content]}>{children}</View>
+          )}
+          {footer && (
+            <Column gap="sm" style={styles.footer}>
+              {footer}
+            </Column>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop, cursor: 'auto' },
+  bottomAligned: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  centred: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: spacing.xl,
+    pointerEvents: 'box-none',
+  },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  dialog: { width: 500, borderRadius: radius.sheet },
+  header: { paddingTop: spacing.md, paddingLeft: 20, paddingRight: spacing.sm },
+  shrink: { flexGrow: 0, flexShrink: 1 },
+  content: { gap: spacing.md, paddingHorizontal: 20, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  footer: { paddingHorizontal: 20, paddingBottom: 20 },
+}));

@@ -1,0 +1,46 @@
+import { useMemo } from 'react';
+
+import { useSignedInMember } from '../../context/services';
+import { canAccessSite } from '../../domain/permissions';
+import type { Member, Organisation, Site } from '../../types/api';
+import { DEVICE_TIMEZONE } from '../../utils/dates';
+import { compareText } from '../../utils/text';
+import { useRecord, useRecords } from '../records/useRecords';
+
+export function useCurrentMember(): Member {
+  const { member } = useSignedInMember();
+  return useRecord('members', member.id) ?? member;
+}
+
+export function useOrganisation(): Organisation | undefined {
+  return useRecord('organisations', useSignedInMember().member.orgId);
+}
+
+/** Returns the sites that the current member works at, by name. */
+export function useAccessibleSites(): Site[] {
+  const member = useCurrentMember();
+  const sites = useRecords('sites');
+  return useMemo(
+    () =>
+      sites
+        .filter((site) => canAccessSite(member, site.id))
+        .sort((left, right) => compareText(left.name, right.name)),
+    [sites, member],
+  );
+}
+
+/** Returns the active members who can be assigned work at `siteId`, by name. */
+export function useSiteMembers(siteId: string): Member[] {
+  const members = useRecords('members');
+  return useMemo(
+    () =>
+      members
+        .filter((member) => member.isActive && canAccessSite(member, siteId))
+        .sort((left, right) => compareText(left.displayName, right.displayName)),
+    [members, siteId],
+  );
+}
+
+export function useSiteTimezone(siteId: string | null | undefined): string {
+  return useRecord('sites', siteId)?.timezone ?? DEVICE_TIMEZONE;
+}

@@ -1,0 +1,87 @@
+import { useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { useSyncClient } from '../../context/services';
+import { findRecord, getCollection } from '../../domain/recordMaps';
+import type { ReplicaState } from '../../store/replica';
+import type { CollectionName, RecordOf } from '../../types/api';
+import { useIsOnline } from '../sync/useSyncStatus';
+
+export function useReplicaState<Selection>(selectState: (state: ReplicaState) => Selection): Selection {
+  return useStore(useSyncClient().replica.store, selectState);
+}
+
+/** False on a new device until the first sync has delivered every active record. */
+export function useHasLoadedRecords(): boolean {
+  return useReplicaState((state) => state.progress.hasAllActiveRecords);
+}
+
+/** Tells whether the device has neither active records nor stored history of `collection`. */
+export function useIsCollectionEmpty(collection: CollectionName): boolean {
+  return useReplicaState(
+    ({ view, storedHistory }) =>
+      getCollection(view.active, collection).size === 0 && !storedHistory.includes(collection),
+  );
+}
+
+/** Returns the active records of `collection` by id. Recently closed records can be among them. */
+export function useRecordMap<Name extends CollectionName>(
+  collection: Name,
+): ReadonlyMap<string, RecordOf<Name>> {
+  return useReplicaState((state) => getCollection(state.view.active, collection));
+}
+
+export function useRecords<Name extends CollectionName>(collection: Name): RecordOf<Name>[] {
+  const recordsById = useRecordMap(collection);
+  return useMemo(() => [...recordsById.values()], [recordsById]);
+}
+
+/** Returns one record that is already in memory. Use useRecordLookup for a record that can be history. */
+export function useRecord<Name extends CollectionName>(
+  collection: Name,
+  id: string | null | undefined,
+): RecordOf<Name> | undefined {
+  return useReplicaState((state) => (id ? findRecord(state.view, collection, id) : undefined));
+}
+
+/** Returns one record, reading history if it is not active. It is gone if both fields are falsy. */
+export function useRecordLookup<Name extends CollectionName>(
+  collection: Name,
+  id: string | null | undefined,
+): { record: RecordOf<Name> | undefined; isLoading: boolean } {
+  const record = useRecord(collection, id);
+  const isDeleted = useReplicaState((state) => state.view.deletedIds.has(id ?? ''));
+  const isLoading = useHistoryLoading(collection, Boolean(id) && !record && !isDeleted);
+  return { record, isLoading };
+}
+
+/** Returns active records and history. History is read from storage while `isEnabled`, and arrives in batches. */
+export function useRecordsWithHistory<Name extends CollectionName>(
+  collection: Name,
+  isEnabled = true,
+): { records: RecordOf<Name>[]; isLoading: boolean } {
+  const isLoading = useHistoryLoading(collection, isEnabled);
+  const active = useRecordMap(collection);
+  const history = useReplicaState((state) => getCollection(isEnabled ? state.view.history : {}, collection));
+  const deletedIds = useReplicaState((state) => state.view.deletedIds);
+  const records = useMemo(
+    () => [
+      ...active.values(),
+      ...[...history.values()].filter(({ id }) => !active.has(id) && !deletedIds.has(id)),
+    ],
+    [active, history, deletedIds],
+  );
+  return { records, isLoading };
+}
+
+function useHistoryLoading(collection: CollectionName, isEnabled: boolean): boolean {
+  const { replica } = useSyncClient();
+  const isOnline = useIsOnline();
+  useEffect(() => {
+    if (isEnabled) void replica.loadHistory(collection);
+  }, [replica, collection, isEnabled]);
+  return useReplicaState(
+    ({ loadedHistory, progress }) =>
+      isEnabled && (!loadedHistory.includes(collection) || (progress.hasMore && isOnline)),
+  );
+}

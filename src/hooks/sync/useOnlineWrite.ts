@@ -1,0 +1,19 @@
+import { useCallback } from 'react';
+
+import { useSyncClient } from '../../context/services';
+import type { ApiClient } from '../../services/apiClient';
+
+type OnlineWrite = <Result>(sendRequest: (api: ApiClient) => Promise<Result>) => Promise<Result>;
+
+/** Returns a function that runs an online-only request, then waits until its changes have been pulled. */
+export function useOnlineWrite(): OnlineWrite {
+  const client = useSyncClient();
+  return useCallback(
+    async (sendRequest) => {
+      const result = await sendRequest(client.api);
+      await client.scheduler.requestSync();
+      return result;
+    },
+    [client],
+  );
+}

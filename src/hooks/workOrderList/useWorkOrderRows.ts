@@ -1,0 +1,62 @@
+import { useDeferredValue, useMemo } from 'react';
+
+import { filterWorkOrders, type WorkOrderFilters } from '../../domain/workOrderList/listFilters';
+import {
+  compareByClosedDate,
+  compareByDueDate,
+  flattenSections,
+  groupByClosedDate,
+  groupByDueDate,
+  type ListRow,
+} from '../../domain/workOrderList/listRows';
+import { isClosed } from '../../domain/workOrders/transitions';
+import { DEVICE_TIMEZONE } from '../../utils/dates';
+import { useCurrentMember } from '../organisation/useOrganisation';
+import { useRecordMap, useRecords, useRecordsWithHistory } from '../records/useRecords';
+import { useNow } from '../useNow';
+
+export type ListTab = 'mine' | 'team' | 'done';
+
+type WorkOrderRows = {
+  rows: ListRow[];
+  mineCount: number;
+  teamCount: number;
+  isLoading: boolean;
+  now: number;
+};
+
+export function useWorkOrderRows(tab: ListTab, currentFilters: WorkOrderFilters): WorkOrderRows {
+  // Typing in the search field renders before the list does.
+  const filters = useDeferredValue(currentFilters);
+  const { userId } = useCurrentMember();
+  const now = useNow();
+  const sites = useRecordMap('sites');
+  const assets = useRecordMap('assets');
+  const activeRecords = useRecords('workOrders');
+  const { records: allRecords, isLoading } = useRecordsWithHistory('workOrders', tab === 'done');
+
+  const openWork = useMemo(
+    () => activeRecords.filter((workOrder) => !isClosed(workOrder)).sort(compareByDueDate),
+    [activeRecords],
+  );
+  const closedWork = useMemo(() => allRecords.filter(isClosed).sort(compareByClosedDate), [allRecords]);
+  const teamWork = useMemo(() => filterWorkOrders(openWork, filters, assets), [openWork, filters, assets]);
+  const ownWork = useMemo(
+    () => teamWork.filter(({ assigneeIds }) => assigneeIds.includes(userId)),
+    [teamWork, userId],
+  );
+
+  const rows = useMemo(() => {
+    const clock = { now, getTimezone: (siteId: string) => sites.get(siteId)?.timezone ?? DEVICE_TIMEZONE };
+    if (tab === 'done')
+      return flattenSections(groupByClosedDate(filterWorkOrders(closedWork, filters, assets), clock));
+    if (tab === 'team') return flattenSections(groupByDueDate(teamWork, clock));
+    const unassignedWork = teamWork.filter(({ assigneeIds }) => assigneeIds.length === 0);
+    return flattenSections([
+      ...groupByDueDate(ownWork, clock),
+      { title: 'Unassigned', workOrders: unassignedWork },
+    ]);
+  }, [tab, now, sites, closedWork, filters, assets, teamWork, ownWork]);
+
+  return { rows, mineCount: ownWork.length, teamCount: teamWork.length, isLoading, now };
+}
