@@ -1,0 +1,108 @@
+import { useMemo, type ReactNode } from 'react';
+
+import { AssigneeField } from './AssigneeField';
+import { ChecklistField } from './ChecklistField';
+import { canAccessSite } from '../../domain/permissions';
+import { workOrderSchema, type WorkOrderFormValues } from '../../domain/workOrderEditor/formValues';
+import { PRIORITY_APPEARANCES, TYPE_APPEARANCES } from '../../domain/workOrders/presentation';
+import { useAccessibleSites, useSiteTimezone } from '../../hooks/organisation/useOrganisation';
+import { useRecordMap, useRecords } from '../../hooks/records/useRecords';
+import { useForm } from '../../hooks/useForm';
+import { compareText } from '../../utils/text';
+import { DateTimeField } from '../ui/fields/DateTimeField';
+import { FieldRow } from '../ui/fields/FieldRow';
+import { PickerField } from '../ui/fields/PickerField';
+import { SelectField } from '../ui/fields/SelectField';
+import { TextField } from '../ui/fields/TextField';
+import { FormScreen } from '../ui/FormScreen';
+import { listEnumOptions, listRecordOptions } from '../ui/options';
+
+type Props = {
+  title: string;
+  submitLabel: string;
+  initialValues: WorkOrderFormValues;
+  onSubmit(values: WorkOrderFormValues): Promise<void>;
+};
+
+export function WorkOrderForm({ title, submitLabel, initialValues, onSubmit }: Props): ReactNode {
+  const form = useForm({ initialValues, schema: workOrderSchema, onSubmit });
+  const { siteId, assetId, assigneeIds } = form.values;
+  const sites = useAccessibleSites();
+  const assets = useRecordMap('assets');
+  const members = useRecords('members');
+  const timezone = useSiteTimezone(siteId);
+  const assetOptions = useMemo(
+    () =>
+      [...assets.values()]
+        .filter((asset) => asset.status !== 'retired' || asset.id === assetId)
+        .sort((left, right) => compareText(left.name, right.name))
+        .map((asset) => ({
+          value: asset.id,
+          label: asset.name,
+          description: [asset.code, asset.location].filter(Boolean).join(' · '),
+        })),
+    [assets, assetId],
+  );
+
+  /** Keeps the site, the asset and the assignees consistent with each other. */
+  function changeLocation(nextSiteId: string, nextAssetId: string | null): void {
+    form.setValues({
+      siteId: nextSiteId,
+      assetId: assets.get(nextAssetId ?? '')?.siteId === nextSiteId ? nextAssetId : null,
+      assigneeIds: assigneeIds.filter((id) =>
+        members.some((member) => member.id === id && canAccessSite(member, nextSiteId)),
+      ),
+    });
+  }
+
+  return (
+    <FormScreen title={title} form={form} submitLabel={submitLabel}>
+      <TextField
+        label="Title"
+        placeholder="What needs doing?"
+        returnKeyType="done"
+        onSubmitEditing={form.submitOnDesktop}
+        {...form.bindField('title')}
+      />
+      <TextField multiline label="Description" {...form.bindField('description')} />
+      <FieldRow>
+        <SelectField
+          isClearable
+          label="Asset"
+          placeholder="No asset"
+          emptyMessage="There are no assets yet"
+          options={assetOptions}
+          value={assetId}
+          onChange={(id) => changeLocation(assets.get(id ?? '')?.siteId ?? siteId, id)}
+        />
+        <PickerField
+          label="Site"
+          options={listRecordOptions(sites)}
+          {...form.bindField('siteId')}
+          onChange={(id) => changeLocation(id, assetId)}
+        />
+      </FieldRow>
+      <AssigneeField siteId={siteId} {...form.bindField('assigneeIds')} />
+      <FieldRow minFieldWidth={150}>
+        <PickerField
+          label="Priority"
+          options={listEnumOptions(PRIORITY_APPEARANCES)}
+          {...form.bindField('priority')}
+        />
+        <PickerField label="Type" options={listEnumOptions(TYPE_APPEARANCES)} {...form.bindField('type')} />
+      </FieldRow>
+      <FieldRow>
+        <DateTimeField label="Due date" timezone={timezone} {...form.bindField('dueAt')} />
+        <TextField
+          label="Estimated time"
+          placeholder="For example 1 h 30 min"
+          autoCapitalize="none"
+          returnKeyType="done"
+          onSubmitEditing={form.submitOnDesktop}
+          {...form.bindField('estimatedTime')}
+        />
+      </FieldRow>
+      <ChecklistField {...form.bindField('checklist')} />
+    </FormScreen>
+  );
+}

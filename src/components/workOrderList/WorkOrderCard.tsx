@@ -1,0 +1,94 @@
+import { memo, type ReactNode } from 'react';
+
+import { getClosedAt } from '../../domain/workOrderList/listRows';
+import {
+  formatWorkOrderNumber,
+  PRIORITY_APPEARANCES,
+  STATUS_APPEARANCES,
+} from '../../domain/workOrders/presentation';
+import { isClosed, isOverdue } from '../../domain/workOrders/transitions';
+import { useSiteTimezone } from '../../hooks/organisation/useOrganisation';
+import { useRecord } from '../../hooks/records/useRecords';
+import type { WorkOrder } from '../../types/api';
+import { formatDay, formatElapsed, formatTime, getDayStart } from '../../utils/dates';
+import { SyncBadge } from '../sync/SyncBadge';
+import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import { PressableCard } from '../ui/Card';
+import { CheckboxMark } from '../ui/CheckboxMark';
+import { Icon } from '../ui/Icon';
+import { Column, Row } from '../ui/Layout';
+
+type Props = {
+  workOrder: WorkOrder;
+  now: number;
+  /** The work order is open beside the list. */
+  isSelected?: boolean;
+  /** Defined while the list is in multiple selection mode. */
+  isChecked?: boolean;
+  onPress(workOrderId: string): void;
+};
+
+function describeDate(workOrder: WorkOrder, timezone: string, now: number): string | null {
+  if (isClosed(workOrder)) return formatDay(getClosedAt(workOrder), timezone, now);
+  if (workOrder.dueAt === null) return null;
+  const dueTime = Date.parse(workOrder.dueAt);
+  if (dueTime < now) return `${formatElapsed(now - dueTime)} late`;
+  return dueTime < getDayStart(now, timezone, 1)
+    ? formatTime(dueTime, timezone)
+    : formatDay(dueTime, timezone, now);
+}
+
+export const WorkOrderCard = memo(function WorkOrderCard({
+  workOrder,
+  now,
+  isSelected,
+  isChecked,
+  onPress,
+}: Props): ReactNode {
+  const asset = useRecord('assets', workOrder.assetId);
+  const site = useRecord('sites', workOrder.siteId);
+  const dateLabel = describeDate(workOrder, useSiteTimezone(workOrder.siteId), now);
+  const subtitle = [formatWorkOrderNumber(workOrder), asset?.name ?? site?.name].filter(Boolean).join(' · ');
+  const priority = PRIORITY_APPEARANCES[workOrder.priority];
+  const status = STATUS_APPEARANCES[workOrder.status];
+  const isLate = isOverdue(workOrder, now);
+  const dateColor = isLate ? 'danger' : 'textSecondary';
+  return (
+    <PressableCard
+      role={isChecked === undefined ? 'button' : 'checkbox'}
+      aria-checked={isChecked}
+      label={[workOrder.title, subtitle, priority.label, status.label, dateLabel].filter(Boolean).join(', ')}
+      isSelected={isChecked ?? isSelected}
+      onPress={() => onPress(workOrder.id)}
+    >
+      <Row gap="sm" align="flex-start">
+        <Column grow>
+          <AppText variant="bodyStrong">{workOrder.title}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
+          </AppText>
+        </Column>
+        {isChecked === undefined ? (
+          <SyncBadge recordId={workOrder.id} />
+        ) : (
+          <CheckboxMark isChecked={isChecked} />
+        )}
+      </Row>
+      <Row gap="sm" justify="space-between" wrap>
+        <Row gap="xs">
+          <Badge {...priority} />
+          <Badge {...status} />
+        </Row>
+        {dateLabel !== null && (
+          <Row gap="xs">
+            <Icon name="time-outline" size={15} color={dateColor} />
+            <AppText variant={isLate ? 'captionStrong' : 'caption'} color={dateColor}>
+              {dateLabel}
+            </AppText>
+          </Row>
+        )}
+      </Row>
+    </PressableCard>
+  );
+});

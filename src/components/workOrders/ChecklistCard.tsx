@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createStylesHook } from '../../context/theme';
+import { isClosed, listBlockingItems } from '../../domain/workOrders/transitions';
+import { useSaveMutations } from '../../hooks/sync/useSaveMutations';
+import { useAction } from '../../hooks/useAction';
+import { playSelectionHaptic } from '../../services/haptics';
+import { radius, spacing, TOUCH_TARGET } from '../../theme/tokens';
+import type { ChecklistItem, WorkOrder } from '../../types/api';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { CheckboxMark } from '../ui/CheckboxMark';
+import { DividedList } from '../ui/Divider';
+import { Column } from '../ui/Layout';
+import { ProgressBar } from '../ui/ProgressBar';
+import { useRevealRef } from '../ui/RevealScrollView';
+import { Touchable } from '../ui/Touchable';
+
+type Props = {
+  workOrder: WorkOrder;
+  /** Each increase highlights the required items that block completion and scrolls to the first. */
+  blockedAttemptCount: number;
+};
+
+export function ChecklistCard({ workOrder, blockedAttemptCount }: Props): ReactNode {
+  const { checklist } = workOrder;
+  if (checklist.length === 0) return null;
+  const doneCount = checklist.filter((item) => item.done).length;
+  const blockingItems = listBlockingItems(workOrder);
+  const progress = (
+    <>
+      <ProgressBar label="Checklist progress" fraction={doneCount / checklist.length} color="successFill" />
+      <AppText variant="caption" color="textSecondary">{`${doneCount} of ${checklist.length}`}</AppText>
+    </>
+  );
+  return (
+    <Card title="Checklist" accessory={progress}>
+      <DividedList>
+        {checklist.map((item) => (
+          <ChecklistRow
+            key={item.id}
+            workOrder={workOrder}
+            item={item}
+            blockedAttemptCount={blockingItems.includes(item) ? blockedAttemptCount : 0}
+          />
+        ))}
+      </DividedList>
+    </Card>
+  );
+}
+
+function ChecklistRow({ workOrder, item, blockedAttemptCount }: Props & { item: ChecklistItem }): ReactNode {
+  const styles = useStyles();
+  const saveMutations = useSaveMutations();
+  const ref = useRevealRef(blockedAttemptCount);
+  const isHighlighted = blockedAttemptCount > 0;
+  const toggle = useAction(async () => {
+    await saveMutations({
+      type: 'checklist_item.set_done',
+      payload: { workOrderId: workOrder.id, id: item.id, done: !item.done },
+    });
+    playSelectionHaptic();
+  });
+  return (
+    <View ref={ref} collapsable={false}>
+      <Touchable
+        role="checkbox"
+        label={item.mandatory ? `${item.text}, required` : item.text}
+        aria-checked={item.done}
+        disabled={isClosed(workOrder)}
+        onPress={toggle.runAction}
+        style={[styles.row, isHighlighted && styles.highlighted]}
+      >
+        <CheckboxMark isChecked={item.done} hasError={isHighlighted} />
+        <Column grow>
+          <AppText color={item.done ? 'textSecondary' : 'text'}>{item.text}</AppText>
+          {isHighlighted && (
+            <AppText role="alert" variant="captionStrong" tone="red">
+              Tick this step before completing
+            </AppText>
+          )}
+        </Column>
+        {item.mandatory && !item.done && (
+          <AppText variant="caption" tone={isHighlighted ? 'red' : 'grey'}>
+            Required
+          </AppText>
+        )}
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ tones }) => ({
+  row: {
+    minHeight: TOUCH_TARGET + 4,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginHorizontal: -spacing.sm,
+    padding: spacing.sm,
+    borderRadius: radius.small,
+  },
+  highlighted: { backgroundColor: tones.red.tint },
+}));

@@ -1,0 +1,69 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { SIGNATURE_WIDTH, SignatureImage } from './SignatureImage';
+import { createStylesHook } from '../../context/theme';
+import { MAX_TEXT_LENGTH } from '../../domain/validation';
+import type { FieldBinding } from '../../hooks/useForm';
+import { radius } from '../../theme/tokens';
+import { Button } from '../ui/Button';
+import { FieldFrame } from '../ui/fields/FieldFrame';
+
+export function SignatureField({
+  signerName,
+  value,
+  onChange,
+}: FieldBinding<string> & { signerName: string }): ReactNode {
+  const styles = useStyles();
+  const [scale, setScale] = useState(1);
+  const [stroke, setStroke] = useState('');
+  const formatPoint = ({ x, y }: { x: number; y: number }): string =>
+    `${(x * scale).toFixed(1)} ${(y * scale).toFixed(1)}`;
+
+  const drawGesture = Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(0)
+    .onBegin((point) => setStroke(`M${formatPoint(point)}L${formatPoint(point)}`))
+    .onUpdate((point) => setStroke((path) => `${path}L${formatPoint(point)}`))
+    .onFinalize(() => {
+      if (value.length + stroke.length <= MAX_TEXT_LENGTH) onChange(value + stroke);
+      setStroke('');
+    });
+
+  return (
+    <FieldFrame label="Signature" hint={`You sign as ${signerName}. Drawing is optional.`}>
+      {/* On Android a modal is a separate root, which the app's gesture root does not cover. */}
+      <GestureHandlerRootView style={styles.pad}>
+        <GestureDetector gesture={drawGesture}>
+          <View
+            collapsable={false}
+            onLayout={({ nativeEvent }) => setScale(SIGNATURE_WIDTH / nativeEvent.layout.width)}
+          >
+            <SignatureImage svgPath={value + stroke} />
+          </View>
+        </GestureDetector>
+        {value !== '' && (
+          <View style={styles.clearButton}>
+            <Button
+              variant="link"
+              label="Clear"
+              accessibilityLabel="Clear signature"
+              onPress={() => onChange('')}
+            />
+          </View>
+        )}
+      </GestureHandlerRootView>
+    </FieldFrame>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  pad: {
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.controlBorder,
+  },
+  clearButton: { position: 'absolute', top: 0, right: 4 },
+}));
