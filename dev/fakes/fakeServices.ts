@@ -1,0 +1,32 @@
+import type { FakeServer } from './FakeServer';
+import { FakeStorage } from './FakeStorage';
+import type { AppServices, Unsubscribe } from '../../src/services/appServices';
+import { createInstanceCoordinator } from '../../src/services/instanceCoordinator';
+
+export type FakeServices = AppServices & { storage: FakeStorage };
+
+function addListener<Listener>(listeners: Set<Listener>, listener: Listener): Unsubscribe {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export function createFakeServices(server: FakeServer): FakeServices {
+  let storedToken: string | null = null;
+  return {
+    defaultServerUrl: 'https://tappet.example.com',
+    storage: new FakeStorage(),
+    tokenStorage: {
+      getToken: async () => storedToken,
+      async setToken(token) {
+        storedToken = token;
+      },
+      async removeToken() {
+        storedToken = null;
+      },
+    },
+    connectivity: { subscribe: (listener) => addListener(server.connectivityListeners, listener) },
+    coordinator: createInstanceCoordinator(),
+    httpAdapter: server.adapter,
+    openChangeSocket: ({ onChange }) => addListener(server.changeListeners, onChange),
+  };
+}
