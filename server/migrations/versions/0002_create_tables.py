@@ -56,6 +56,29 @@ def upgrade() -> None:
         op.f("ix_members_org_id_change_sequence"), "members", ["org_id", "change_sequence"], unique=False
     )
     op.create_table(
+        "parts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("sku", sa.Text(), nullable=False),
+        sa.Column("unit", sa.Text(), nullable=False),
+        sa.Column("min_qty", sa.Numeric(precision=15, scale=3), nullable=False),
+        sa.Column("unit_cost", sa.Numeric(precision=15, scale=3), nullable=True),
+        sa.Column("erp_id", sa.Text(), nullable=True),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.Column("used_on_asset_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column(
+            "field_timestamps", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("change_sequence", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_parts_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_parts")),
+    )
+    op.create_index(
+        op.f("ix_parts_org_id_change_sequence"), "parts", ["org_id", "change_sequence"], unique=False
+    )
+    op.create_index("uq_parts_org_id_sku", "parts", ["org_id", sa.literal_column("lower(sku)")], unique=True)
+    op.create_table(
         "sites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -156,6 +179,69 @@ def upgrade() -> None:
         sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["members.id"], name=op.f("fk_mutation_results_user_id")),
         sa.PrimaryKeyConstraint("user_id", "mutation_id", name=op.f("pk_mutation_results")),
+    )
+    op.create_table(
+        "stock_levels",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("part_id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.Numeric(precision=15, scale=3), nullable=False),
+        sa.Column("bin_location", sa.Text(), nullable=True),
+        sa.Column("is_stocked", sa.Boolean(), nullable=False),
+        sa.Column("is_low_stock_notified", sa.Boolean(), nullable=False),
+        sa.Column("erp_qty", sa.Numeric(precision=15, scale=3), nullable=True),
+        sa.Column("erp_synced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "field_timestamps", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("change_sequence", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint("qty >= 0", name=op.f("ck_stock_levels_qty_not_negative")),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_stock_levels_org_id")),
+        sa.ForeignKeyConstraint(["part_id"], ["parts.id"], name=op.f("fk_stock_levels_part_id")),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_stock_levels_site_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_levels")),
+        sa.UniqueConstraint("part_id", "site_id", name=op.f("uq_stock_levels_part_id_site_id")),
+    )
+    op.create_index(
+        op.f("ix_stock_levels_org_id_change_sequence"),
+        "stock_levels",
+        ["org_id", "change_sequence"],
+        unique=False,
+    )
+    op.create_table(
+        "stock_movements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("part_id", sa.Uuid(), nullable=False),
+        sa.Column("delta", sa.Numeric(precision=15, scale=3), nullable=False),
+        sa.Column("balance", sa.Numeric(precision=15, scale=3), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("work_order_id", sa.Uuid(), nullable=True),
+        sa.Column("work_order_number", sa.Integer(), nullable=True),
+        sa.Column("transfer_site_id", sa.Uuid(), nullable=True),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("change_sequence", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_stock_movements_org_id")),
+        sa.ForeignKeyConstraint(["part_id"], ["parts.id"], name=op.f("fk_stock_movements_part_id")),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_stock_movements_site_id")),
+        sa.ForeignKeyConstraint(
+            ["transfer_site_id"], ["sites.id"], name=op.f("fk_stock_movements_transfer_site_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["members.id"], name=op.f("fk_stock_movements_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_movements")),
+    )
+    op.create_index(
+        op.f("ix_stock_movements_org_id_change_sequence"),
+        "stock_movements",
+        ["org_id", "change_sequence"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_stock_movements_part_id_site_id"), "stock_movements", ["part_id", "site_id"], unique=False
     )
     op.create_table(
         "work_order_deletions",
@@ -271,3 +357,27 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("work_order_id", "id", name=op.f("pk_checklist_items")),
     )
+    op.create_table(
+        "part_usages",
+        sa.Column("work_order_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("part_id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.Numeric(precision=15, scale=3), nullable=False),
+        sa.Column("deducted_qty", sa.Numeric(precision=15, scale=3), nullable=False),
+        sa.Column("unit_cost", sa.Numeric(precision=15, scale=3), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "field_timestamps", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.ForeignKeyConstraint(["part_id"], ["parts.id"], name=op.f("fk_part_usages_part_id")),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_part_usages_site_id")),
+        sa.ForeignKeyConstraint(
+            ["work_order_id"],
+            ["work_orders.id"],
+            name=op.f("fk_part_usages_work_order_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("work_order_id", "id", name=op.f("pk_part_usages")),
+    )
+    op.create_index(op.f("ix_part_usages_part_id"), "part_usages", ["part_id"], unique=False)

@@ -1,4 +1,7 @@
 export type InventoryRoutes = {
   Inventory: undefined;
+  NewPart: undefined;
+  PartDetail: { id: string };
+  PartEditor: { id: string };
   ErpLink: undefined;
 };

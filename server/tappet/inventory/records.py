@@ -1,0 +1,55 @@
+from datetime import datetime
+from uuid import UUID
+
+from tappet.core.schemas import Quantity, RecordSchema, Schema
+from tappet.models.inventory import MovementReason
+
+
+class PartRecord(RecordSchema):
+    """unit_cost is null for operators."""
+
+    org_id: UUID
+    name: str
+    sku: str
+    unit: str
+    min_qty: Quantity
+    unit_cost: Quantity | None
+    erp_id: str | None
+    is_archived: bool
+    used_on_asset_ids: list[UUID]
+
+
+class StockLevelRecord(RecordSchema):
+    part_id: UUID
+    site_id: UUID
+    qty: Quantity
+    bin_location: str | None
+    is_stocked: bool
+    erp_qty: Quantity | None
+    erp_synced_at: datetime | None
+
+
+class StockMovementRecord(RecordSchema):
+    part_id: UUID
+    site_id: UUID
+    delta: Quantity
+    balance: Quantity
+    reason: MovementReason
+    note: str | None
+    user_id: UUID
+    occurred_at: datetime
+    work_order_id: UUID | None
+    work_order_number: int | None
+    transfer_site_id: UUID | None
+
+
+class PartUsageRecord(Schema):
+    """unit_cost is null for operators. qty is 0 for a removed usage whose stock is not returned yet."""
+
+    id: UUID
+    work_order_id: UUID
+    part_id: UUID
+    site_id: UUID
+    qty: Quantity
+    deducted_qty: Quantity
+    unit_cost: Quantity | None

@@ -1,0 +1,7 @@
+import type { Schemas } from '../../types/api';
+
+export type Part = Schemas['PartRecord'];
+export type StockLevel = Schemas['StockLevelRecord'];
+export type StockMovement = Schemas['StockMovementRecord'];
+
+export type StockKey = { partId: string; siteId: string };
