@@ -181,6 +181,39 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "mutation_id", name=op.f("pk_mutation_results")),
     )
     op.create_table(
+        "schedules",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("priority", sa.Text(), nullable=False),
+        sa.Column("assignee_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("estimated_minutes", sa.Integer(), nullable=True),
+        sa.Column("checklist", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "expected_parts", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("basis", sa.Text(), nullable=False),
+        sa.Column("interval_count", sa.Integer(), nullable=True),
+        sa.Column("interval_unit", sa.Text(), nullable=False),
+        sa.Column("weekdays", postgresql.ARRAY(sa.SmallInteger()), nullable=False),
+        sa.Column("first_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("meter_interval", sa.Numeric(precision=15, scale=3), nullable=True),
+        sa.Column("lead_days", sa.Integer(), nullable=False),
+        sa.Column("is_paused", sa.Boolean(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("change_sequence", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["created_by"], ["members.id"], name=op.f("fk_schedules_created_by")),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_schedules_org_id")),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_schedules_site_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_schedules")),
+    )
+    op.create_index(
+        op.f("ix_schedules_org_id_change_sequence"), "schedules", ["org_id", "change_sequence"], unique=False
+    )
+    op.create_table(
         "stock_levels",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -257,6 +290,16 @@ def upgrade() -> None:
             ["org_id"], ["organisations.id"], name=op.f("fk_work_order_deletions_org_id")
         ),
         sa.PrimaryKeyConstraint("org_id", "number", name=op.f("pk_work_order_deletions")),
+    )
+    op.create_table(
+        "work_request_links",
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["site_id"], ["sites.id"], name=op.f("fk_work_request_links_site_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("site_id", name=op.f("pk_work_request_links")),
+        sa.UniqueConstraint("token", name=op.f("uq_work_request_links_token")),
     )
     op.create_table(
         "work_orders",
@@ -358,6 +401,35 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("work_order_id", "id", name=op.f("pk_checklist_items")),
     )
     op.create_table(
+        "meters",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("asset_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("unit", sa.Text(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("min_value", sa.Numeric(precision=15, scale=3), nullable=True),
+        sa.Column("max_value", sa.Numeric(precision=15, scale=3), nullable=True),
+        sa.Column("work_order_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "field_timestamps", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("change_sequence", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["asset_id"], ["assets.id"], name=op.f("fk_meters_asset_id")),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_meters_org_id")),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_meters_site_id")),
+        sa.ForeignKeyConstraint(
+            ["work_order_id"], ["work_orders.id"], name=op.f("fk_meters_work_order_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_meters")),
+    )
+    op.create_index(op.f("ix_meters_asset_id"), "meters", ["asset_id"], unique=False)
+    op.create_index(
+        op.f("ix_meters_org_id_change_sequence"), "meters", ["org_id", "change_sequence"], unique=False
+    )
+    op.create_index(op.f("ix_meters_work_order_id"), "meters", ["work_order_id"], unique=False)
+    op.create_table(
         "part_usages",
         sa.Column("work_order_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -381,3 +453,154 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("work_order_id", "id", name=op.f("pk_part_usages")),
     )
     op.create_index(op.f("ix_part_usages_part_id"), "part_usages", ["part_id"], unique=False)
+    op.create_table(
+        "schedule_occurrences",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("schedule_id", sa.Uuid(), nullable=True),
+        sa.Column("asset_id", sa.Uuid(), nullable=True),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("interval_days", sa.Integer(), nullable=True),
+        sa.Column("is_missed", sa.Boolean(), nullable=False),
+        sa.Column("work_order_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["asset_id"], ["assets.id"], name=op.f("fk_schedule_occurrences_asset_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_schedule_occurrences_org_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["schedule_id"],
+            ["schedules.id"],
+            name=op.f("fk_schedule_occurrences_schedule_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_schedule_occurrences_site_id")),
+        sa.ForeignKeyConstraint(
+            ["work_order_id"],
+            ["work_orders.id"],
+            name=op.f("fk_schedule_occurrences_work_order_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_schedule_occurrences")),
+        sa.UniqueConstraint("work_order_id", name=op.f("uq_schedule_occurrences_work_order_id")),
+    )
+    op.create_index(
+        op.f("ix_schedule_occurrences_asset_id"), "schedule_occurrences", ["asset_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_schedule_occurrences_org_id_due_at"),
+        "schedule_occurrences",
+        ["org_id", "due_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_schedule_occurrences_schedule_id_due_at"),
+        "schedule_occurrences",
+        ["schedule_id", "due_at"],
+        unique=False,
+    )
+    op.create_table(
+        "work_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("location", sa.Text(), nullable=False),
+        sa.Column("requester_name", sa.Text(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("decided_by", sa.Uuid(), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("decline_reason", sa.Text(), nullable=True),
+        sa.Column("work_order_id", sa.Uuid(), nullable=True),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("change_sequence", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["decided_by"], ["members.id"], name=op.f("fk_work_requests_decided_by")),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_work_requests_org_id")),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_work_requests_site_id")),
+        sa.ForeignKeyConstraint(
+            ["work_order_id"],
+            ["work_orders.id"],
+            name=op.f("fk_work_requests_work_order_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_work_requests")),
+    )
+    op.create_index(
+        op.f("ix_work_requests_org_id_change_sequence"),
+        "work_requests",
+        ["org_id", "change_sequence"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_work_requests_work_order_id"), "work_requests", ["work_order_id"], unique=False)
+    op.create_table(
+        "meter_readings",
+        sa.Column("meter_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), nullable=False),
+        sa.Column("value", sa.Numeric(precision=15, scale=3), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("original_value", sa.Numeric(precision=15, scale=3), nullable=True),
+        sa.Column("corrected_by", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["corrected_by"], ["members.id"], name=op.f("fk_meter_readings_corrected_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["meter_id"], ["meters.id"], name=op.f("fk_meter_readings_meter_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["members.id"], name=op.f("fk_meter_readings_user_id")),
+        sa.PrimaryKeyConstraint("meter_id", "id", name=op.f("pk_meter_readings")),
+    )
+    op.create_index(
+        op.f("ix_meter_readings_meter_id_read_at_sequence"),
+        "meter_readings",
+        ["meter_id", "read_at", "sequence"],
+        unique=False,
+    )
+    op.create_table(
+        "schedule_targets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("schedule_id", sa.Uuid(), nullable=False),
+        sa.Column("asset_id", sa.Uuid(), nullable=False),
+        sa.Column("next_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_release_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("work_order_id", sa.Uuid(), nullable=True),
+        sa.Column("has_open_work_order", sa.Boolean(), nullable=False),
+        sa.Column("last_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("meter_id", sa.Uuid(), nullable=True),
+        sa.Column("usage_counted_from", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("carried_usage", sa.Numeric(precision=15, scale=3), nullable=False),
+        sa.Column("next_due_reading", sa.Numeric(precision=15, scale=3), nullable=True),
+        sa.ForeignKeyConstraint(["asset_id"], ["assets.id"], name=op.f("fk_schedule_targets_asset_id")),
+        sa.ForeignKeyConstraint(
+            ["meter_id"], ["meters.id"], name=op.f("fk_schedule_targets_meter_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["schedule_id"],
+            ["schedules.id"],
+            name=op.f("fk_schedule_targets_schedule_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["work_order_id"],
+            ["work_orders.id"],
+            name=op.f("fk_schedule_targets_work_order_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_schedule_targets")),
+    )
+    op.create_index(op.f("ix_schedule_targets_asset_id"), "schedule_targets", ["asset_id"], unique=False)
+    op.create_index(op.f("ix_schedule_targets_meter_id"), "schedule_targets", ["meter_id"], unique=False)
+    op.create_index(
+        op.f("ix_schedule_targets_next_release_at"), "schedule_targets", ["next_release_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_schedule_targets_schedule_id"), "schedule_targets", ["schedule_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_schedule_targets_work_order_id"), "schedule_targets", ["work_order_id"], unique=False
+    )
