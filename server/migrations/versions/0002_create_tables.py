@@ -151,6 +151,30 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
+        "inspection_templates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("items", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False),
+        sa.Column("interval_days", sa.Integer(), nullable=True),
+        sa.Column("asset_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("change_sequence", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_inspection_templates_org_id")
+        ),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_inspection_templates_site_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_inspection_templates")),
+    )
+    op.create_index(
+        op.f("ix_inspection_templates_org_id_change_sequence"),
+        "inspection_templates",
+        ["org_id", "change_sequence"],
+        unique=False,
+    )
+    op.create_table(
         "invites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("code", sa.Text(), nullable=False),
@@ -302,6 +326,105 @@ def upgrade() -> None:
         sa.UniqueConstraint("token", name=op.f("uq_work_request_links_token")),
     )
     op.create_table(
+        "inspection_targets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("template_id", sa.Uuid(), nullable=False),
+        sa.Column("asset_id", sa.Uuid(), nullable=True),
+        sa.Column("tracking_start_date", sa.Date(), nullable=False),
+        sa.Column("last_run_id", sa.Uuid(), nullable=True),
+        sa.Column("last_run_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_result", sa.Text(), nullable=True),
+        sa.Column("due_soon_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("notified_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("interval_ends_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("change_sequence", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["asset_id"], ["assets.id"], name=op.f("fk_inspection_targets_asset_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_inspection_targets_org_id")),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_inspection_targets_site_id")),
+        sa.ForeignKeyConstraint(
+            ["template_id"], ["inspection_templates.id"], name=op.f("fk_inspection_targets_template_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_inspection_targets")),
+        sa.UniqueConstraint(
+            "template_id",
+            "asset_id",
+            name=op.f("uq_inspection_targets_template_id_asset_id"),
+            postgresql_nulls_not_distinct=True,
+        ),
+    )
+    op.create_index(op.f("ix_inspection_targets_asset_id"), "inspection_targets", ["asset_id"], unique=False)
+    op.create_index(
+        op.f("ix_inspection_targets_due_soon_at"), "inspection_targets", ["due_soon_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_inspection_targets_interval_ends_at"),
+        "inspection_targets",
+        ["interval_ends_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_inspection_targets_org_id_change_sequence"),
+        "inspection_targets",
+        ["org_id", "change_sequence"],
+        unique=False,
+    )
+    op.create_table(
+        "inspection_template_versions",
+        sa.Column("template_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("items", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False),
+        sa.Column("asset_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["template_id"],
+            ["inspection_templates.id"],
+            name=op.f("fk_inspection_template_versions_template_id"),
+        ),
+        sa.PrimaryKeyConstraint("template_id", "version", name=op.f("pk_inspection_template_versions")),
+    )
+    op.create_table(
+        "missed_inspections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("template_id", sa.Uuid(), nullable=False),
+        sa.Column("template_name", sa.Text(), nullable=False),
+        sa.Column("site_name", sa.Text(), nullable=False),
+        sa.Column("asset_id", sa.Uuid(), nullable=True),
+        sa.Column("asset_name", sa.Text(), nullable=True),
+        sa.Column("asset_code", sa.Text(), nullable=True),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("change_sequence", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_missed_inspections_org_id")),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_missed_inspections_site_id")),
+        sa.ForeignKeyConstraint(
+            ["template_id"], ["inspection_templates.id"], name=op.f("fk_missed_inspections_template_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_missed_inspections")),
+    )
+    op.create_index(
+        op.f("ix_missed_inspections_org_id_change_sequence"),
+        "missed_inspections",
+        ["org_id", "change_sequence"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_missed_inspections_org_id_due_at"), "missed_inspections", ["org_id", "due_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_missed_inspections_template_id_due_date"),
+        "missed_inspections",
+        ["template_id", "due_date"],
+        unique=False,
+    )
+    op.create_table(
         "work_orders",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -399,6 +522,66 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("work_order_id", "id", name=op.f("pk_checklist_items")),
+    )
+    op.create_table(
+        "inspection_runs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("template_id", sa.Uuid(), nullable=False),
+        sa.Column("template_name", sa.Text(), nullable=False),
+        sa.Column("template_version", sa.Integer(), nullable=False),
+        sa.Column("site_name", sa.Text(), nullable=False),
+        sa.Column("asset_id", sa.Uuid(), nullable=True),
+        sa.Column("asset_name", sa.Text(), nullable=True),
+        sa.Column("asset_code", sa.Text(), nullable=True),
+        sa.Column("items", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False),
+        sa.Column("results", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False),
+        sa.Column("result", sa.Text(), nullable=False),
+        sa.Column("by_user_id", sa.Uuid(), nullable=False),
+        sa.Column("by_user_name", sa.Text(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("follow_up_work_order_id", sa.Uuid(), nullable=True),
+        sa.Column("voided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("voided_by", sa.Uuid(), nullable=True),
+        sa.Column("void_reason", sa.Text(), nullable=True),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("change_sequence", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["by_user_id"], ["members.id"], name=op.f("fk_inspection_runs_by_user_id")),
+        sa.ForeignKeyConstraint(
+            ["follow_up_work_order_id"],
+            ["work_orders.id"],
+            name=op.f("fk_inspection_runs_follow_up_work_order_id"),
+        ),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_inspection_runs_org_id")),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_inspection_runs_site_id")),
+        sa.ForeignKeyConstraint(
+            ["template_id"], ["inspection_templates.id"], name=op.f("fk_inspection_runs_template_id")
+        ),
+        sa.ForeignKeyConstraint(["voided_by"], ["members.id"], name=op.f("fk_inspection_runs_voided_by")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_inspection_runs")),
+    )
+    op.create_index(
+        op.f("ix_inspection_runs_asset_id_at"), "inspection_runs", ["asset_id", "at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_inspection_runs_follow_up_work_order_id"),
+        "inspection_runs",
+        ["follow_up_work_order_id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_inspection_runs_org_id_at"), "inspection_runs", ["org_id", "at"], unique=False)
+    op.create_index(
+        op.f("ix_inspection_runs_org_id_change_sequence"),
+        "inspection_runs",
+        ["org_id", "change_sequence"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_inspection_runs_template_id_asset_id_at"),
+        "inspection_runs",
+        ["template_id", "asset_id", "at"],
+        unique=False,
     )
     op.create_table(
         "meters",
