@@ -1,3 +1,5 @@
 export type CopilotRoutes = {
+  AssetCopilot: { id: string };
+  WorkOrderCopilot: { id: string };
   Insights: undefined;
 };
