@@ -5,6 +5,7 @@ import {
   type AxiosError,
   type AxiosInstance,
   type AxiosRequestConfig,
+  type AxiosResponse,
 } from 'axios';
 
 import { ApiError, NETWORK_ERROR_CODE } from './apiError';
@@ -95,11 +96,18 @@ function expandPathTemplate(template: string, parameters: Record<string, string>
   return template.replace(/\{(\w+)\}/g, (_, name: string) => encodeURIComponent(String(parameters[name])));
 }
 
-function convertAxiosError({
-  response,
-  message,
-}: AxiosError<Partial<Schemas['ErrorResponse']> | null>): ApiError {
+function convertAxiosError({ response, message }: AxiosError): ApiError {
   if (!response) return new ApiError({ code: NETWORK_ERROR_CODE, message }, null);
-  const body = response.data?.error;
+  const body = readErrorResponse(response)?.error;
   return new ApiError(body?.code ? body : { code: 'server_error', message }, response.status);
+}
+
+function readErrorResponse({
+  config,
+  headers,
+  data,
+}: AxiosResponse): Partial<Schemas['ErrorResponse']> | null {
+  const isUndecodedJson =
+    config.responseType === 'arraybuffer' && headers['content-type'] === 'application/json';
+  return isUndecodedJson ? JSON.parse(new TextDecoder().decode(data)) : data;
 }
