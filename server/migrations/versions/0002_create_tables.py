@@ -117,13 +117,28 @@ def upgrade() -> None:
         sa.Column("parent_id", sa.Uuid(), nullable=True),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("previous_codes", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
         sa.Column("location", sa.Text(), nullable=True),
         sa.Column("model", sa.Text(), nullable=True),
         sa.Column("serial", sa.Text(), nullable=True),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
         sa.Column("status", sa.Text(), nullable=False),
+        sa.Column(
+            "outages",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            server_default="[]",
+            nullable=False,
+        ),
         sa.Column("instructions", sa.Text(), nullable=False),
         sa.Column("safety", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "health",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            server_default='{"uptimePercent": 100, "failureCount": 0, "mtbfDays": null, "badge": "good", "downtimeMinutes": 0, "weeklyDowntime": [], "recentDowntime": []}',
+            nullable=False,
+        ),
+        sa.Column("health_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column(
             "field_timestamps", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
         ),
@@ -135,10 +150,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_assets")),
         sa.UniqueConstraint("org_id", "code", name=op.f("uq_assets_org_id_code")),
     )
+    op.create_index(op.f("ix_assets_health_expires_at"), "assets", ["health_expires_at"], unique=False)
+    op.create_index(
+        "ix_assets_lowercase_code", "assets", ["org_id", sa.literal_column("lower(code)")], unique=False
+    )
     op.create_index(
         op.f("ix_assets_org_id_change_sequence"), "assets", ["org_id", "change_sequence"], unique=False
     )
     op.create_index(op.f("ix_assets_parent_id"), "assets", ["parent_id"], unique=False)
+    op.create_index(
+        "ix_assets_with_previous_codes",
+        "assets",
+        ["org_id"],
+        unique=False,
+        postgresql_where=sa.text("previous_codes <> '{}'"),
+    )
     op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -325,6 +351,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("site_id", name=op.f("pk_work_request_links")),
         sa.UniqueConstraint("token", name=op.f("uq_work_request_links_token")),
     )
+    op.create_table(
+        "asset_documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("asset_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["asset_id"], ["assets.id"], name=op.f("fk_asset_documents_asset_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["created_by"], ["members.id"], name=op.f("fk_asset_documents_created_by")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_asset_documents")),
+    )
+    op.create_index(op.f("ix_asset_documents_asset_id"), "asset_documents", ["asset_id"], unique=False)
     op.create_table(
         "inspection_targets",
         sa.Column("id", sa.Uuid(), nullable=False),

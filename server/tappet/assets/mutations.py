@@ -1,24 +1,76 @@
-from sqlalchemy import exists, select
+"""Handlers that create and update an asset."""
 
-from tappet.assets.schemas import CreateAssetPayload
+from typing import Any
+
+from tappet.assets.codes import generate_code, require_unused_code
+from tappet.assets.hierarchy import validate_parent
+from tappet.assets.payloads import CreateAssetPayload, ReleaseCodePayload, UpdateAssetPayload
+from tappet.assets.service import move_subtree, record_status_change
+from tappet.change_tracking.field_merge import merge_fields
 from tappet.change_tracking.mutation import MutationContext
 from tappet.change_tracking.scope import get_scoped_record
-from tappet.core.errors import ConflictError
 from tappet.models.assets import Asset
 from tappet.models.organisations import Site
 
 
-class DuplicateCodeError(ConflictError):
-    code = "duplicate_code"
-
-
 def create_asset(context: MutationContext, payload: CreateAssetPayload) -> None:
-    get_scoped_record(context.session, context.actor, Site, payload.site_id)
+    fields = payload.model_dump(by_alias=False)
+    validate_references(context, fields)
     context.actor.require_manager()
-    code = payload.code or payload.id.hex[:8].upper()
-    if context.session.scalar(
-        select(exists().where(Asset.org_id == context.actor.org_id, Asset.code == code))
-    ):
-        raise DuplicateCodeError(f"An asset with code {code!r} already exists")
-    fields = payload.model_dump(by_alias=False, exclude={"code"})
-    context.changes.add_record(Asset(**fields, code=code, created_at=context.occurred_at))
+    if payload.code is None:
+        fields["code"] = generate_code(context.changes, payload.id)
+    else:
+        require_unused_code(context.changes, payload.code, asset_id=payload.id)
+    asset = Asset(**fields, created_at=context.occurred_at)
+    validate_parent(context.session, asset)
+    context.changes.add_record(asset)
+    if asset.status != "running":
+        record_status_change(
+            context.changes, asset, previous_status="running", occurred_at=context.occurred_at
+        )
+
+
+def update_asset(context: MutationContext, payload: UpdateAssetPayload) -> None:
+    asset = get_scoped_record(context.session, context.actor, Asset, payload.id)
+    fields = payload.fields.get_provided_fields()
+    if not is_operator_edit(asset, fields):
+        context.actor.require_manager()
+    validate_references(context, fields)
+    if "code" in fields:
+        require_unused_code(context.changes, fields["code"], asset_id=asset.id)
+
+    previous_values = merge_fields(asset, fields, occurred_at=context.occurred_at).previous_values
+    if "code" in previous_values:
+        other_codes = [code for code in asset.previous_codes if code != asset.code]
+        asset.previous_codes = [*other_codes, previous_values["code"]]
+    if "parent_id" in previous_values:
+        validate_parent(context.session, asset)
+    elif "site_id" in previous_values:
+        asset.parent_id = None
+    if "site_id" in previous_values:
+        move_subtree(context.changes, asset, previous_site_id=previous_values["site_id"])
+    if "status" in previous_values:
+        record_status_change(
+            context.changes, asset, previous_status=previous_values["status"], occurred_at=context.occurred_at
+        )
+    context.changes.mark_changed(asset)
+
+
+def release_code(context: MutationContext, payload: ReleaseCodePayload) -> None:
+    """Remove payload.code from previous_codes, so that another asset can take it."""
+    asset = get_scoped_record(context.session, context.actor, Asset, payload.id)
+    context.actor.require_manager()
+    asset.previous_codes = [code for code in asset.previous_codes if code != payload.code]
+    context.changes.mark_changed(asset)
+
+
+def is_operator_edit(asset: Asset, fields: dict[str, Any]) -> bool:
+    """Tell whether fields only switches status between "running" and "down"."""
+    return fields.keys() == {"status"} and "retired" not in (asset.status, fields["status"])
+
+
+def validate_references(context: MutationContext, fields: dict[str, Any]) -> None:
+    if "site_id" in fields:
+        get_scoped_record(context.session, context.actor, Site, fields["site_id"])
+    if fields.get("parent_id") is not None:
+        get_scoped_record(context.session, context.actor, Asset, fields["parent_id"])

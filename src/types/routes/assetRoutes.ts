@@ -1,5 +1,13 @@
+export type AssetSection = 'overview' | 'health' | 'history' | 'instructions' | 'safety' | 'documents';
+
 export type AssetRoutes = {
   AssetList: undefined;
-  NewAsset: undefined;
-  Scanner: undefined;
+  AssetDetail: { id: string; section?: AssetSection };
+  NewAsset: { parentId?: string } | undefined;
+  AssetEditor: { id: string };
+  /** `assetId` preselects one asset. */
+  AssetLabels: { assetId?: string } | undefined;
+  ReportProblem: { assetId?: string } | undefined;
+  /** A label's link carries both parameters. */
+  Scanner: { orgId?: string; code?: string } | undefined;
 };

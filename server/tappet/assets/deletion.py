@@ -1,0 +1,58 @@
+from sqlalchemy import insert, select, update
+from sqlalchemy.exc import IntegrityError
+
+from tappet.assets.errors import AssetInUseError
+from tappet.assets.events import AssetDeleting
+from tappet.assets.hierarchy import list_children
+from tappet.assets.service import require_no_open_work_orders
+from tappet.change_tracking.mutation import MutationContext
+from tappet.change_tracking.scope import get_scoped_record
+from tappet.core.schemas import IdPayload
+from tappet.models.assets import Asset
+from tappet.models.work_orders import ActivityEntry, WorkOrder
+
+
+def delete_asset(context: MutationContext, payload: IdPayload) -> None:
+    """Delete the asset. Its children move up one level, and its closed work orders remain."""
+    asset = get_scoped_record(context.session, context.actor, Asset, payload.id)
+    context.actor.require_manager()
+    require_no_open_work_orders(context.session, [asset])
+    context.changes.publish_event(AssetDeleting(asset))
+    detach_closed_work_orders(context, asset)
+    for child in list_children(context.session, [asset.id]):
+        child.parent_id = asset.parent_id
+        context.changes.mark_changed(child)
+    context.session.flush()
+    try:
+        context.changes.delete_record(asset)
+    except IntegrityError as error:
+        raise AssetInUseError(f"Asset {payload.id} is referenced by records that must be kept") from error
+
+
+def detach_closed_work_orders(context: MutationContext, asset: Asset) -> None:
+    """Clear asset_id on the work orders of asset, and keep its name and code in their activity logs."""
+    work_order_ids = context.session.scalars(select(WorkOrder.id).where(WorkOrder.asset_id == asset.id)).all()
+    if not work_order_ids:
+        return
+    sequences = dict(zip(work_order_ids, context.changes.reserve_sequences(len(work_order_ids)), strict=True))
+    context.session.execute(
+        update(WorkOrder),
+        [
+            {"id": work_order_id, "asset_id": None, "change_sequence": sequence}
+            for work_order_id, sequence in sequences.items()
+        ],
+    )
+    entry = {
+        "id": context.mutation_id,
+        "kind": "updated",
+        "user_id": context.actor.user_id,
+        "occurred_at": context.occurred_at,
+        "details": {"text": f"Deleted the asset {asset.name} ({asset.code})"},
+    }
+    context.session.execute(
+        insert(ActivityEntry),
+        [
+            {**entry, "work_order_id": work_order_id, "sequence": sequence}
+            for work_order_id, sequence in sequences.items()
+        ],
+    )

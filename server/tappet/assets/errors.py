@@ -1,0 +1,13 @@
+from tappet.core.errors import ConflictError
+
+
+class DuplicateCodeError(ConflictError):
+    code = "duplicate_code"
+
+
+class AssetHasOpenWorkOrdersError(ConflictError):
+    code = "asset_has_open_work_orders"
+
+
+class AssetInUseError(ConflictError):
+    code = "asset_in_use"
