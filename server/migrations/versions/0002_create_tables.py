@@ -221,6 +221,28 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_invites_org_id"), "invites", ["org_id"], unique=False)
     op.create_table(
+        "media",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("uploaded_by", sa.Uuid(), nullable=True),
+        sa.Column("kinds", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("storage_path", sa.Text(), nullable=True),
+        sa.Column("content_type", sa.Text(), nullable=True),
+        sa.Column("byte_count", sa.BigInteger(), nullable=True),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("purge_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_media_org_id")),
+        sa.ForeignKeyConstraint(["uploaded_by"], ["members.id"], name=op.f("fk_media_uploaded_by")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+    )
+    op.create_index(
+        op.f("ix_media_purge_at"),
+        "media",
+        ["purge_at"],
+        unique=False,
+        postgresql_where=sa.text("purge_at IS NOT NULL"),
+    )
+    op.create_table(
         "mutation_results",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("mutation_id", sa.Uuid(), nullable=False),
@@ -429,6 +451,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("template_id", "version", name=op.f("pk_inspection_template_versions")),
     )
     op.create_table(
+        "media_links",
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.Column("table_name", sa.Text(), nullable=False),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("is_manager_only", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media.id"], name=op.f("fk_media_links_media_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("media_id", "table_name", "record_id", name=op.f("pk_media_links")),
+    )
+    op.create_index(op.f("ix_media_links_record_id"), "media_links", ["record_id"], unique=False)
+    op.create_table(
         "missed_inspections",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -545,6 +579,26 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("work_order_id", "id", name=op.f("pk_activity_entries")),
     )
+    op.create_table(
+        "attachments",
+        sa.Column("work_order_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("duration_sec", sa.Integer(), nullable=True),
+        sa.Column("levels", postgresql.ARRAY(sa.SmallInteger()), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["created_by"], ["members.id"], name=op.f("fk_attachments_created_by")),
+        sa.ForeignKeyConstraint(
+            ["work_order_id"],
+            ["work_orders.id"],
+            name=op.f("fk_attachments_work_order_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("work_order_id", "id", name=op.f("pk_attachments")),
+    )
+    op.create_index(op.f("ix_attachments_id"), "attachments", ["id"], unique=False)
     op.create_table(
         "checklist_items",
         sa.Column("work_order_id", sa.Uuid(), nullable=False),
@@ -724,6 +778,26 @@ def upgrade() -> None:
         "schedule_occurrences",
         ["schedule_id", "due_at"],
         unique=False,
+    )
+    op.create_table(
+        "time_entries",
+        sa.Column("work_order_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_manual", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["members.id"], name=op.f("fk_time_entries_user_id")),
+        sa.ForeignKeyConstraint(
+            ["work_order_id"],
+            ["work_orders.id"],
+            name=op.f("fk_time_entries_work_order_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("work_order_id", "id", name=op.f("pk_time_entries")),
+    )
+    op.create_index(
+        op.f("ix_time_entries_user_id_started_at"), "time_entries", ["user_id", "started_at"], unique=False
     )
     op.create_table(
         "work_requests",

@@ -56,3 +56,8 @@ class WorkOrderDeleted:
 
     work_order: WorkOrder
     actor: Actor
+
+
+@dataclass(frozen=True)
+class MediaUploaded:
+    media_id: UUID

@@ -1,3 +1,22 @@
-from tappet.feature import Feature
+from datetime import timedelta
 
-MEDIA_FEATURE = Feature()
+from tappet.core.settings import Settings
+from tappet.feature import Feature, Job
+from tappet.media.directory_storage import DirectoryMediaStorage
+from tappet.media.router import router
+from tappet.media.s3_storage import S3MediaStorage
+from tappet.media.service import purge_media
+from tappet.media.storage import MediaStorage
+
+
+def create_media_storage(settings: Settings) -> MediaStorage:
+    if settings.media_s3_bucket:
+        return S3MediaStorage(settings.media_s3_bucket, settings.media_s3_endpoint_url)
+    return DirectoryMediaStorage(settings.media_directory)
+
+
+MEDIA_FEATURE = Feature(
+    routers=[router],
+    jobs=[Job(purge_media, timedelta(seconds=30))],
+    service_factories={MediaStorage: create_media_storage},
+)

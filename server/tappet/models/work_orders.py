@@ -2,7 +2,8 @@ from datetime import datetime
 from typing import Any, Literal
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import BigInteger, ForeignKey, Index, SmallInteger, UniqueConstraint, text
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, WriteOnlyMapped, mapped_column, relationship
 
 from tappet.models.base import Base, FieldTimestampsMixin, SiteRecord, build_sync_index
@@ -25,7 +26,17 @@ ActivityKind = Literal[
     "item_removed",
     "item_checked",
     "item_unchecked",
+    "commented",
+    "photo_added",
+    "photo_removed",
+    "voice_added",
+    "voice_removed",
+    "time_added",
+    "time_corrected",
+    "part_added",
+    "part_removed",
 ]
+AttachmentKind = Literal["photo", "voice"]
 
 CLOSED_STATUSES: tuple[WorkOrderStatus, ...] = ("done", "cancelled")
 
@@ -58,6 +69,42 @@ class ActivityEntry(Base):
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
     occurred_at: Mapped[datetime]
     details: Mapped[dict[str, Any]]
+
+
+class Attachment(Base):
+    """A photo or voice note. Its id is the id of its Media row."""
+
+    __tablename__ = "attachments"
+
+    work_order_id: Mapped[UUID] = mapped_column(
+        ForeignKey("work_orders.id", ondelete="CASCADE"), primary_key=True
+    )
+    id: Mapped[UUID] = mapped_column(primary_key=True, index=True)
+    # Orders attachments with equal created_at.
+    sequence: Mapped[int] = mapped_column(BigInteger, default=0)
+    kind: Mapped[AttachmentKind]
+    duration_sec: Mapped[int | None]
+    # The waveform of a voice note, in percent of full scale.
+    levels: Mapped[list[int]] = mapped_column(ARRAY(SmallInteger), default=list)
+    created_by: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
+    created_at: Mapped[datetime]
+
+
+class TimeEntry(Base):
+    """A period that one member spent on a work order. ended_at is None while the timer runs."""
+
+    __tablename__ = "time_entries"
+    __table_args__ = (Index(None, "user_id", "started_at"),)
+
+    work_order_id: Mapped[UUID] = mapped_column(
+        ForeignKey("work_orders.id", ondelete="CASCADE"), primary_key=True
+    )
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
+    started_at: Mapped[datetime]
+    ended_at: Mapped[datetime | None]
+    # True if a member entered or corrected the duration.
+    is_manual: Mapped[bool] = mapped_column(default=False)
 
 
 class WorkOrder(FieldTimestampsMixin, SiteRecord):
@@ -99,6 +146,14 @@ class WorkOrder(FieldTimestampsMixin, SiteRecord):
 
     checklist: Mapped[list[ChecklistItem]] = relationship(
         cascade="all, delete-orphan", passive_deletes=True, order_by=(ChecklistItem.order, ChecklistItem.id)
+    )
+    attachments: Mapped[list[Attachment]] = relationship(
+        cascade="all, delete-orphan",
+        passive_deletes=True,
+        order_by=(Attachment.created_at, Attachment.sequence),
+    )
+    time_entries: Mapped[list[TimeEntry]] = relationship(
+        cascade="all, delete-orphan", passive_deletes=True, order_by=(TimeEntry.started_at, TimeEntry.id)
     )
     activity: WriteOnlyMapped[ActivityEntry] = relationship(
         cascade="all, delete-orphan", passive_deletes=True

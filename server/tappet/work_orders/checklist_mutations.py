@@ -8,9 +8,9 @@ from tappet.work_orders.activity import list_field_changes, log_edit
 from tappet.work_orders.payloads import (
     MAX_CHECKLIST_ITEM_COUNT,
     AddChecklistItemPayload,
-    ChecklistItemPayload,
     SetChecklistItemDonePayload,
     UpdateChecklistItemPayload,
+    WorkOrderChildPayload,
 )
 from tappet.work_orders.records import ActivityDetails
 from tappet.work_orders.service import get_unfinished_work_order
@@ -47,7 +47,7 @@ def update_item(context: MutationContext, payload: UpdateChecklistItemPayload) -
     log_edit(context, work_order, "item_updated", details)
 
 
-def remove_item(context: MutationContext, payload: ChecklistItemPayload) -> None:
+def remove_item(context: MutationContext, payload: WorkOrderChildPayload) -> None:
     work_order = get_unfinished_work_order(context, payload.work_order_id)
     context.actor.require_manager()
     item = get_item(work_order, payload.id)

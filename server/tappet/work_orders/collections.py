@@ -1,10 +1,26 @@
-from sqlalchemy import literal_column
+from sqlalchemy import case, literal_column, select
 
 from tappet.change_tracking.collection import Collection
 from tappet.change_tracking.record_json import build_json_array
 from tappet.change_tracking.scope import build_site_scope
-from tappet.models.work_orders import CLOSED_STATUSES, ActivityEntry, ChecklistItem, WorkOrder
-from tappet.work_orders.records import ActivityEntryRecord, ChecklistItemRecord, WorkOrderRecord
+from tappet.models.media import Media
+from tappet.models.work_orders import (
+    CLOSED_STATUSES,
+    ActivityEntry,
+    Attachment,
+    ChecklistItem,
+    TimeEntry,
+    WorkOrder,
+)
+from tappet.work_orders.records import (
+    ActivityEntryRecord,
+    AttachmentRecord,
+    ChecklistItemRecord,
+    TimeEntryRecord,
+    WorkOrderRecord,
+)
+
+ATTACHMENT_STORAGE_PATH = select(Media.storage_path).where(Media.id == Attachment.id).scalar_subquery()
 
 WORK_ORDERS = Collection(
     WorkOrder,
@@ -18,6 +34,22 @@ WORK_ORDERS = Collection(
             ChecklistItem,
             where=ChecklistItem.work_order_id == WorkOrder.id,
             order_by=[ChecklistItem.order, ChecklistItem.id],
+        ),
+        "attachments": build_json_array(
+            AttachmentRecord,
+            Attachment,
+            where=Attachment.work_order_id == WorkOrder.id,
+            order_by=[Attachment.created_at, Attachment.sequence],
+            computed_fields={
+                "storage_path": ATTACHMENT_STORAGE_PATH,
+                "upload_state": case((ATTACHMENT_STORAGE_PATH.is_(None), "pending"), else_="uploaded"),
+            },
+        ),
+        "time_entries": build_json_array(
+            TimeEntryRecord,
+            TimeEntry,
+            where=TimeEntry.work_order_id == WorkOrder.id,
+            order_by=[TimeEntry.started_at, TimeEntry.id],
         ),
         "activity": build_json_array(
             ActivityEntryRecord,

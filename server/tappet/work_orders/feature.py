@@ -1,7 +1,16 @@
+from tappet.change_tracking.events import MediaUploaded
 from tappet.change_tracking.mutation import MutationType
 from tappet.core.schemas import IdPayload
 from tappet.feature import Feature
-from tappet.work_orders import checklist_mutations, mutations, payloads, status_mutations
+from tappet.work_orders import (
+    attachments,
+    checklist_mutations,
+    comments,
+    mutations,
+    payloads,
+    status_mutations,
+    time_mutations,
+)
 from tappet.work_orders.collections import WORK_ORDERS
 
 WORK_ORDERS_FEATURE = Feature(
@@ -25,6 +34,16 @@ WORK_ORDERS_FEATURE = Feature(
         MutationType(
             "checklist_item.update", payloads.UpdateChecklistItemPayload, checklist_mutations.update_item
         ),
-        MutationType("checklist_item.remove", payloads.ChecklistItemPayload, checklist_mutations.remove_item),
+        MutationType(
+            "checklist_item.remove", payloads.WorkOrderChildPayload, checklist_mutations.remove_item
+        ),
+        MutationType("comment.add", payloads.AddCommentPayload, comments.add_comment),
+        MutationType("attachment.add", payloads.AddAttachmentPayload, attachments.add_attachment),
+        MutationType("attachment.delete", payloads.WorkOrderChildPayload, attachments.delete_attachment),
+        MutationType("time_entry.add", payloads.AddTimeEntryPayload, time_mutations.add_time_entry),
+        MutationType(
+            "time_entry.correct", payloads.CorrectTimeEntryPayload, time_mutations.correct_time_entry
+        ),
     ],
+    subscriptions=[(MediaUploaded, attachments.publish_upload_state)],
 )

@@ -10,6 +10,7 @@ from tappet.change_tracking.mutation import MutationContext
 from tappet.change_tracking.scope import get_scoped_record
 from tappet.core.errors import ForbiddenError, InvalidInputError
 from tappet.core.schemas import IdPayload
+from tappet.media.links import unlink_media
 from tappet.models.assets import Asset
 from tappet.models.organisations import Site
 from tappet.models.work_orders import WorkOrderDeletion
@@ -22,6 +23,7 @@ from tappet.work_orders.service import (
     insert_work_order,
     validate_assignees,
 )
+from tappet.work_orders.timers import list_running_timers, stop_timers
 
 OPERATOR_EDITABLE_FIELDS = {"title", "description"}
 
@@ -60,6 +62,12 @@ def update_work_order(context: MutationContext, payload: UpdateWorkOrderPayload)
     elif "assignee_ids" in previous_values:
         added_ids = set(work_order.assignee_ids) - set(previous_values["assignee_ids"])
         validate_assignees(context.changes, added_ids, site_id=work_order.site_id)
+    if "assignee_ids" in previous_values:
+        running_timers = list_running_timers(work_order)
+        unassigned_timers = [
+            entry for entry in running_timers if entry.user_id not in work_order.assignee_ids
+        ]
+        stop_timers(unassigned_timers, context.occurred_at)
 
     log_edit(
         context, work_order, "updated", ActivityDetails(changes=list_field_changes(work_order, merge_result))
@@ -80,6 +88,7 @@ def delete_work_order(context: MutationContext, payload: IdPayload) -> None:
             deleted_at=context.occurred_at,
         )
     )
+    unlink_media(context.changes, work_order)
     context.changes.delete_record(work_order)
     context.changes.publish_event(WorkOrderDeleted(work_order, context.actor))
 

@@ -15,11 +15,14 @@ from tappet.core.schemas import (
     Timestamp,
     omit_by_default,
 )
-from tappet.models.work_orders import Priority, WorkOrderType
+from tappet.models.work_orders import AttachmentKind, Priority, WorkOrderType
 
 MAX_CHECKLIST_ITEM_COUNT = 200
 MAX_DURATION_MINUTES = 366 * 24 * 60
+MAX_VOICE_NOTE_SECONDS = 5 * 60
+MAX_LEVEL_COUNT = 64
 
+Percentage = Annotated[int, Field(ge=0, le=100)]
 DurationMinutes = Annotated[int, Field(ge=0, le=MAX_DURATION_MINUTES)]
 ItemOrder = Annotated[int, Field(ge=0, le=1_000_000)]
 SvgPath = Annotated[str, StringConstraints(max_length=MAX_TEXT_LENGTH, pattern=r"^[MLQCZmlqcz0-9 ,.\-]*$")]
@@ -85,7 +88,7 @@ class CompleteWorkOrderPayload(IdPayload):
     downtime_minutes: DurationMinutes | None = None
 
 
-class ChecklistItemPayload(IdPayload):
+class WorkOrderChildPayload(IdPayload):
     work_order_id: UUID
 
 
@@ -94,7 +97,7 @@ class AddChecklistItemPayload(NewChecklistItem):
     order: ItemOrder | None = None
 
 
-class SetChecklistItemDonePayload(ChecklistItemPayload):
+class SetChecklistItemDonePayload(WorkOrderChildPayload):
     done: bool
 
 
@@ -104,5 +107,27 @@ class ChecklistItemFields(PatchSchema):
     order: ItemOrder = omit_by_default()
 
 
-class UpdateChecklistItemPayload(ChecklistItemPayload):
+class UpdateChecklistItemPayload(WorkOrderChildPayload):
     fields: ChecklistItemFields
+
+
+class AddCommentPayload(RequestSchema):
+    work_order_id: UUID
+    text: RequiredText
+    mentioned_ids: IdList = Field(default_factory=list)
+
+
+class AddAttachmentPayload(WorkOrderChildPayload):
+    """id is also the id of the upload."""
+
+    kind: AttachmentKind
+    duration_sec: int | None = Field(default=None, ge=0, le=MAX_VOICE_NOTE_SECONDS)
+    levels: list[Percentage] = Field(default_factory=list, max_length=MAX_LEVEL_COUNT)
+
+
+class CorrectTimeEntryPayload(WorkOrderChildPayload):
+    minutes: DurationMinutes
+
+
+class AddTimeEntryPayload(CorrectTimeEntryPayload):
+    user_id: UUID

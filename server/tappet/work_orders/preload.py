@@ -15,7 +15,7 @@ def preload_work_orders(changes: ChangeSet, work_order_ids: Collection[UUID]) ->
     query = (
         select(WorkOrder)
         .where(WorkOrder.org_id == changes.org_id, WorkOrder.id.in_(work_order_ids))
-        .options(selectinload(WorkOrder.checklist))
+        .options(selectinload(WorkOrder.checklist), selectinload(WorkOrder.time_entries))
     )
     # The identity map holds weak references, so session.info keeps the objects alive.
     changes.session.info["preloaded_work_orders"] = changes.session.scalars(query).all()

@@ -1,8 +1,9 @@
 from datetime import datetime
+from typing import Literal
 from uuid import UUID
 
 from tappet.core.schemas import RecordSchema, Schema
-from tappet.models.work_orders import ActivityKind, Priority, WorkOrderStatus, WorkOrderType
+from tappet.models.work_orders import ActivityKind, AttachmentKind, Priority, WorkOrderStatus, WorkOrderType
 from tappet.work_orders.payloads import Signature
 
 FieldValue = str | bool | int | list[str] | None
@@ -14,6 +15,28 @@ class ChecklistItemRecord(Schema):
     mandatory: bool
     done: bool
     order: int
+
+
+class AttachmentRecord(Schema):
+    """Only the device that sends the file knows of a failed attempt, so upload_state is never "failed"."""
+
+    id: UUID
+    work_order_id: UUID
+    kind: AttachmentKind
+    storage_path: str | None
+    duration_sec: int | None
+    levels: list[int]
+    upload_state: Literal["pending", "uploaded"]
+    created_by: UUID
+    created_at: datetime
+
+
+class TimeEntryRecord(Schema):
+    id: UUID
+    user_id: UUID
+    started_at: datetime
+    ended_at: datetime | None
+    is_manual: bool
 
 
 class FieldChange(Schema):
@@ -34,6 +57,10 @@ class ActivityDetails(Schema):
     signature: Signature | None = None
     is_failure: bool | None = None
     downtime_minutes: int | None = None
+    mentioned_ids: list[UUID] | None = None
+    member_id: UUID | None = None
+    minutes: int | None = None
+    previous_minutes: int | None = None
 
 
 class ActivityEntryRecord(Schema):
@@ -68,4 +95,6 @@ class WorkOrderRecord(RecordSchema):
     downtime_minutes: int | None
     signature: Signature | None
     checklist: list[ChecklistItemRecord]
+    attachments: list[AttachmentRecord]
+    time_entries: list[TimeEntryRecord]
     activity: list[ActivityEntryRecord]

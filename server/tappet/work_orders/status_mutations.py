@@ -9,6 +9,7 @@ from tappet.work_orders.errors import InvalidTransitionError, MandatoryItemIncom
 from tappet.work_orders.payloads import CompleteWorkOrderPayload, ReasonPayload
 from tappet.work_orders.records import ActivityDetails
 from tappet.work_orders.service import get_work_order
+from tappet.work_orders.timers import find_timer_running_at, list_running_timers, start_timer, stop_timers
 
 START_ACTIVITY_KINDS: dict[WorkOrderStatus, ActivityKind] = {
     "open": "started",
@@ -31,9 +32,18 @@ def resume_work_order(context: MutationContext, payload: IdPayload) -> None:
 
 
 def pause_work_order(context: MutationContext, payload: ReasonPayload) -> None:
+    """Stop the member's timer, or every timer if they have none. The last timer puts the work on hold.
+
+    A pause that was made before another member stopped the timer only moves that timer's end.
+    """
     work_order = get_work_order(context, payload.id)
-    require_status(work_order, "in_progress")
-    change_status(context, work_order, "on_hold", "paused", ActivityDetails(text=payload.reason))
+    own_timer = find_timer_running_at(work_order, context.actor.user_id, context.occurred_at)
+    if own_timer is None:
+        require_status(work_order, "in_progress")
+    stop_timers([own_timer] if own_timer else list_running_timers(work_order), context.occurred_at)
+    is_idle = work_order.status == "in_progress" and not list_running_timers(work_order)
+    status = "on_hold" if is_idle else work_order.status
+    change_status(context, work_order, status, "paused", ActivityDetails(text=payload.reason))
 
 
 def complete_work_order(context: MutationContext, payload: CompleteWorkOrderPayload) -> None:
@@ -59,6 +69,7 @@ def complete_work_order(context: MutationContext, payload: CompleteWorkOrderPayl
         is_failure=payload.is_failure,
         downtime_minutes=payload.downtime_minutes,
     )
+    stop_timers(list_running_timers(work_order), context.occurred_at)
     change_status(context, work_order, "done", "completed", details)
 
 
@@ -66,6 +77,7 @@ def cancel_work_order(context: MutationContext, payload: ReasonPayload) -> None:
     work_order = get_work_order(context, payload.id)
     context.actor.require_manager()
     require_status(work_order, "open", "in_progress", "on_hold")
+    stop_timers(list_running_timers(work_order), context.occurred_at)
     change_status(context, work_order, "cancelled", "cancelled", ActivityDetails(text=payload.reason))
 
 
@@ -96,6 +108,7 @@ def begin_work(context: MutationContext, work_order: WorkOrder) -> None:
     work_order.started_at = work_order.started_at or context.occurred_at
     if context.actor.user_id not in work_order.assignee_ids:
         work_order.assignee_ids = [*work_order.assignee_ids, context.actor.user_id]
+    start_timer(context, work_order)
     change_status(context, work_order, "in_progress", START_ACTIVITY_KINDS[work_order.status])
 
 

@@ -24,6 +24,15 @@ export const ACTIVITY_APPEARANCES: Record<ActivityEntry['kind'], Appearance> = {
   item_removed: { label: 'Removed a step', tone: 'grey', icon: 'remove' },
   item_checked: { label: 'Ticked a step', tone: 'grey', icon: 'checkmark' },
   item_unchecked: { label: 'Unticked a step', tone: 'grey', icon: 'square-outline' },
+  commented: { label: 'Commented', tone: 'blue', icon: 'chatbubble' },
+  photo_added: { label: 'Added a photo', tone: 'blue', icon: 'camera' },
+  photo_removed: { label: 'Deleted a photo', tone: 'grey', icon: 'trash' },
+  voice_added: { label: 'Added a voice note', tone: 'blue', icon: 'mic' },
+  voice_removed: { label: 'Deleted a voice note', tone: 'grey', icon: 'trash' },
+  time_added: { label: 'Added time', tone: 'grey', icon: 'time' },
+  time_corrected: { label: 'Corrected time', tone: 'grey', icon: 'time' },
+  part_added: { label: 'Added a part', tone: 'grey', icon: 'cog' },
+  part_removed: { label: 'Removed a part', tone: 'grey', icon: 'cog' },
 };
 
 const FIELD_LABELS: Record<string, string> = {

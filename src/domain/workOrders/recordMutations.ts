@@ -5,6 +5,7 @@ import {
   type MutationDefinitions,
 } from '../mutationDefinition';
 import { EMPTY_COMPLETION } from './statusMutations';
+import { stopTimers } from './timeEntries';
 import {
   applyUnfinishedWorkOrderEffect,
   describeWorkOrder,
@@ -35,6 +36,8 @@ export function buildNewWorkOrder(
     createdAt: occurredAt,
     updatedAt: occurredAt,
     startedAt: null,
+    attachments: [],
+    timeEntries: [],
     ...payload,
     checklist: (payload.checklist ?? []).map((item, order) => ({
       mandatory: false,
@@ -58,11 +61,15 @@ export const recordMutations: MutationDefinitions<`work_order.${'create' | 'upda
     getTarget: getWorkOrderTarget,
     describeChange: ({ id }, draft) => `Edited ${describeWorkOrder(draft, id)}`,
     applyEffect(draft, { id, fields }, context) {
-      applyUnfinishedWorkOrderEffect(draft, id, context, (workOrder) => ({
-        fields,
-        kind: 'updated',
-        details: { changes: listFieldChanges(workOrder, fields) },
-      }));
+      applyUnfinishedWorkOrderEffect(draft, id, context, (workOrder) => {
+        const { assigneeIds = workOrder.assigneeIds } = fields;
+        const removedIds = workOrder.assigneeIds.filter((userId) => !assigneeIds.includes(userId));
+        return {
+          fields: { ...fields, timeEntries: stopTimers(workOrder, context.occurredAt, removedIds) },
+          kind: 'updated',
+          details: { changes: listFieldChanges(workOrder, fields) },
+        };
+      });
     },
   },
   'work_order.delete': {

@@ -1,6 +1,7 @@
 import type { ActivityEntry, WorkOrder, WorkOrderStatus } from '../../types/api';
 import type { MutationContext, MutationDefinitions } from '../mutationDefinition';
 import type { RecordDraft } from '../recordDraft';
+import { findRunningTimer, isRunning, startTimer, stopTimers } from './timeEntries';
 import {
   applyUnfinishedWorkOrderEffect,
   applyWorkOrderEffect,
@@ -34,12 +35,13 @@ const START_ACTIVITY_KINDS: Partial<Record<WorkOrderStatus, ActivityEntry['kind'
 const STATUS_COMMAND = { getTarget: getWorkOrderTarget, dependencyTypePrefixes: STATUS_MUTATION_TYPES };
 
 function beginWork(draft: RecordDraft, { id }: { id: string }, context: MutationContext): void {
-  applyUnfinishedWorkOrderEffect(draft, id, context, ({ status, startedAt, assigneeIds }) => ({
-    kind: START_ACTIVITY_KINDS[status] ?? 'started',
+  applyUnfinishedWorkOrderEffect(draft, id, context, (workOrder) => ({
+    kind: START_ACTIVITY_KINDS[workOrder.status] ?? 'started',
     fields: {
       status: 'in_progress',
-      startedAt: startedAt ?? context.occurredAt,
-      assigneeIds: [...new Set([...assigneeIds, context.userId])],
+      startedAt: workOrder.startedAt ?? context.occurredAt,
+      assigneeIds: [...new Set([...workOrder.assigneeIds, context.userId])],
+      timeEntries: startTimer(workOrder, context),
     },
   }));
 }
@@ -59,11 +61,15 @@ export const statusMutations: MutationDefinitions<`work_order.${StatusCommand}`>
     ...STATUS_COMMAND,
     describeChange: ({ id }, draft) => `Paused ${describeWorkOrder(draft, id)}`,
     applyEffect(draft, { id, reason }, context) {
-      applyUnfinishedWorkOrderEffect(draft, id, context, () => ({
-        fields: { status: 'on_hold' },
-        kind: 'paused',
-        details: { text: reason },
-      }));
+      applyUnfinishedWorkOrderEffect(draft, id, context, (workOrder) => {
+        const pausedUserIds = findRunningTimer(workOrder, context.userId) ? [context.userId] : undefined;
+        const timeEntries = stopTimers(workOrder, context.occurredAt, pausedUserIds);
+        return {
+          fields: { status: timeEntries.some(isRunning) ? 'in_progress' : 'on_hold', timeEntries },
+          kind: 'paused',
+          details: { text: reason },
+        };
+      });
     },
   },
   'work_order.complete': {
@@ -76,9 +82,10 @@ export const statusMutations: MutationDefinitions<`work_order.${StatusCommand}`>
       context,
     ) {
       const result = { signature, isFailure, downtimeMinutes };
-      applyUnfinishedWorkOrderEffect(draft, id, context, () => ({
+      applyUnfinishedWorkOrderEffect(draft, id, context, (workOrder) => ({
         fields: {
           ...result,
+          timeEntries: stopTimers(workOrder, context.occurredAt),
           completionNotes,
           status: 'done',
           completedAt: context.occurredAt,
@@ -93,8 +100,8 @@ export const statusMutations: MutationDefinitions<`work_order.${StatusCommand}`>
     getTarget: getWorkOrderTarget,
     describeChange: ({ id }, draft) => `Cancelled ${describeWorkOrder(draft, id)}`,
     applyEffect(draft, { id, reason }, context) {
-      applyUnfinishedWorkOrderEffect(draft, id, context, () => ({
-        fields: { status: 'cancelled' },
+      applyUnfinishedWorkOrderEffect(draft, id, context, (workOrder) => ({
+        fields: { status: 'cancelled', timeEntries: stopTimers(workOrder, context.occurredAt) },
         kind: 'cancelled',
         details: { text: reason },
       }));

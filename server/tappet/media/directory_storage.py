@@ -1,0 +1,33 @@
+import os
+from collections.abc import Iterator
+from pathlib import Path
+
+from tappet.media.storage import CHUNK_BYTES
+
+
+class DirectoryMediaStorage:
+    def __init__(self, directory: Path) -> None:
+        self._directory = directory
+
+    def write_file(self, path: str, content: bytes) -> None:
+        file_path = self._directory / path
+        file_path.parent.mkdir(parents=True, exist_ok=True)
+        with file_path.open("wb") as file:
+            file.write(content)
+            file.flush()
+            os.fsync(file.fileno())
+
+    def read_file(self, path: str, byte_range: range | None = None) -> Iterator[bytes]:
+        file_path = self._directory / path
+        byte_count = file_path.stat().st_size
+        return read_chunks(file_path, byte_range or range(byte_count))
+
+    def delete_file(self, path: str) -> None:
+        (self._directory / path).unlink(missing_ok=True)
+
+
+def read_chunks(file_path: Path, byte_range: range) -> Iterator[bytes]:
+    with file_path.open("rb") as file:
+        file.seek(byte_range.start)
+        for offset in byte_range[::CHUNK_BYTES]:
+            yield file.read(min(CHUNK_BYTES, byte_range.stop - offset))

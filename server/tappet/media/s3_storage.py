@@ -1,0 +1,34 @@
+from collections.abc import Iterator
+from contextlib import closing
+
+import boto3
+from botocore.response import StreamingBody
+
+from tappet.media.storage import CHUNK_BYTES
+
+
+class S3MediaStorage:
+    """An S3-compatible bucket. boto3 reads AWS_ACCESS_KEY_ID and AWS_SECRET_ACCESS_KEY."""
+
+    def __init__(self, bucket: str, endpoint_url: str | None) -> None:
+        self._bucket = bucket
+        self._client = boto3.client("s3", endpoint_url=endpoint_url)
+
+    def write_file(self, path: str, content: bytes) -> None:
+        self._client.put_object(Bucket=self._bucket, Key=path, Body=content)
+
+    def read_file(self, path: str, byte_range: range | None = None) -> Iterator[bytes]:
+        options = {"Range": f"bytes={byte_range.start}-{byte_range[-1]}"} if byte_range else {}
+        try:
+            response = self._client.get_object(Bucket=self._bucket, Key=path, **options)
+        except self._client.exceptions.NoSuchKey as error:
+            raise FileNotFoundError(path) from error
+        return read_chunks(response["Body"])
+
+    def delete_file(self, path: str) -> None:
+        self._client.delete_object(Bucket=self._bucket, Key=path)
+
+
+def read_chunks(body: StreamingBody) -> Iterator[bytes]:
+    with closing(body):
+        yield from body.iter_chunks(CHUNK_BYTES)
