@@ -1,3 +1,4 @@
+from tappet.exports.router import router
 from tappet.feature import Feature
 
-EXPORTS_FEATURE = Feature()
+EXPORTS_FEATURE = Feature(routers=[router])

@@ -1,0 +1,86 @@
+import re
+from contextlib import suppress
+from datetime import UTC, date, datetime, time, tzinfo
+from functools import lru_cache
+from typing import Literal
+
+from dateutil import parser
+from openpyxl.utils.datetime import from_excel
+
+from tappet.imports.errors import InvalidCellError
+from tappet.imports.parsing.text import clean_line, quote_value
+from tappet.imports.reading.sheet import Cell
+
+DateOrder = Literal["day_first", "month_first"]
+
+# The formats apply after every separator has been replaced by a space.
+UNAMBIGUOUS_FORMATS = ("%Y %m %d", "%d %b %Y", "%d %B %Y", "%b %d %Y", "%B %d %Y", "%d %b %y", "%b %d %y")
+ORDERED_FORMATS: dict[DateOrder, tuple[str, ...]] = {
+    "day_first": ("%d %m %Y", "%d %m %y"),
+    "month_first": ("%m %d %Y", "%m %d %y"),
+}
+MIN_YEAR, MAX_YEAR = 1901, 2199
+DATE_SEPARATOR = re.compile(r"(?:(?<=\d)(?:st|nd|rd|th))?[-/., ]+")
+WEEKDAY_PREFIX = re.compile(r"^(mon|tue|wed|thu|fri|sat|sun)[a-z]* ", re.IGNORECASE)
+COMPACT_DATE = re.compile(r"^(\d{4})(\d\d)(\d\d)$")
+EXCEL_SERIAL = re.compile(r"[2-7]\d{4}([.,]\d+)?")
+TIME_SUFFIX = re.compile(
+    r"[ T](\d\d?:\d\d(:\d\d(\.\d+)?)?( ?[AP]M)?( ?(Z|UTC|GMT|[-+]\d\d(:?\d\d)?))?)$", re.IGNORECASE
+)
+
+
+def split_timestamp(cell: Cell) -> tuple[str, str | None]:
+    """Split cell into its date text and its time text."""
+    text = clean_line(cell)
+    if EXCEL_SERIAL.fullmatch(text):
+        text = from_excel(float(text.replace(",", "."))).isoformat().removesuffix("T00:00:00")
+    match = TIME_SUFFIX.search(text)
+    return (text[: match.start()], match[1]) if match else (text, None)
+
+
+def match_date_formats(text: str, date_formats: tuple[str, ...]) -> date | None:
+    for date_format in date_formats:
+        with suppress(ValueError):
+            value = datetime.strptime(text, date_format).replace(tzinfo=UTC).date()
+            if MIN_YEAR <= value.year <= MAX_YEAR:
+                return value
+    return None
+
+
+@lru_cache(maxsize=16_384)
+def list_date_readings(date_text: str) -> dict[DateOrder, date]:
+    """Return the value of date_text under each order for which it is a valid date."""
+    text = DATE_SEPARATOR.sub(" ", COMPACT_DATE.sub(r"\1 \2 \3", date_text)).strip()
+    text = WEEKDAY_PREFIX.sub("", text).replace("Sept ", "Sep ")
+    if value := match_date_formats(text, UNAMBIGUOUS_FORMATS):
+        return dict.fromkeys(ORDERED_FORMATS, value)
+    return {
+        order: value
+        for order, date_formats in ORDERED_FORMATS.items()
+        if (value := match_date_formats(text, date_formats))
+    }
+
+
+@lru_cache(maxsize=2048)
+def parse_time(time_text: str) -> time:
+    try:
+        return time.fromisoformat(time_text)
+    except ValueError:
+        value: datetime = parser.parse(time_text.upper())
+        return value.timetz()
+
+
+def parse_timestamp(cell: Cell, date_order: DateOrder, timezone: tzinfo, default_time: time) -> datetime:
+    """Parse cell to UTC. timezone and default_time apply where cell has no offset or no time."""
+    date_text, time_text = split_timestamp(cell)
+    readings = list_date_readings(date_text)
+    if not readings:
+        raise InvalidCellError(f"{quote_value(cell)} is not a date. Write it like 2025-03-31.")
+    if date_order not in readings:
+        raise InvalidCellError(f"{quote_value(cell)} is not a date with the {date_order.replace('_', ' ')}.")
+    try:
+        time_of_day = parse_time(time_text) if time_text else default_time
+        value = datetime.combine(readings[date_order], time_of_day, time_of_day.tzinfo or timezone)
+        return value.astimezone(UTC)
+    except ValueError as error:
+        raise InvalidCellError(f"{quote_value(cell)} has an impossible time.") from error

@@ -1,0 +1,72 @@
+import re
+import unicodedata
+from functools import lru_cache
+
+from tappet.core.schemas import MAX_NAME_LENGTH, MAX_TEXT_LENGTH
+from tappet.exports.formula_escaping import unescape_formula
+from tappet.imports.errors import InvalidCellError
+from tappet.imports.reading.sheet import Cell
+
+BLANK_PLACEHOLDERS = frozenset({"", "n/a", "n.a.", "null", "-", "--", "–", "—"})
+SPREADSHEET_ERROR = re.compile(r"#(N/A|REF!|VALUE!|DIV/0!|NAME\?|NUM!|NULL!|SPILL!|##+)")
+INVISIBLE_CHARACTERS = re.compile(r"\x1b\[[\d;]*m|[\x00-\x08\x0b-\x1f\x7f\u200b\ufeff]|_x000D_")
+NON_ALPHANUMERIC = re.compile(r"[\W_]+")
+ROUNDED_CODE = re.compile(r"\d([.,]\d+)?E\+\d\d")
+MAX_QUOTED_LENGTH = 40
+
+
+def clean_text(cell: Cell) -> str:
+    if not isinstance(cell, str):
+        return str(cell) if isinstance(cell, int) else f"{cell:.15g}"
+    if not (cell.isascii() and cell.isprintable()):
+        cell = unicodedata.normalize("NFC", INVISIBLE_CHARACTERS.sub("", cell)).replace("\xa0", " ")
+    return unescape_formula(cell.strip()).strip()
+
+
+def clean_line(cell: Cell) -> str:
+    return " ".join(clean_text(cell).split())
+
+
+def build_lookup_key(text: str | None) -> str:
+    """Build the form in which record names and codes are compared."""
+    return clean_line(text).casefold() if text else ""
+
+
+@lru_cache(maxsize=1024)
+def normalise_label(text: str) -> str:
+    """Remove case, accents, spaces and punctuation from a header or a choice. "#" reads as "number"."""
+    return NON_ALPHANUMERIC.sub("", unicodedata.normalize("NFKD", text.replace("#", "number")).casefold())
+
+
+def is_blank(cell: Cell) -> bool:
+    return isinstance(cell, str) and clean_text(cell).lower() in BLANK_PLACEHOLDERS
+
+
+def quote_value(cell: Cell) -> str:
+    text = clean_line(cell)
+    return f"“{text}”" if len(text) <= MAX_QUOTED_LENGTH else f"“{text[:MAX_QUOTED_LENGTH]}…”"
+
+
+def validate_text(text: str, max_length: int) -> str:
+    if SPREADSHEET_ERROR.fullmatch(text):
+        raise InvalidCellError(f"{quote_value(text)} is a spreadsheet error. Correct or clear the cell.")
+    if len(text) > max_length:
+        raise InvalidCellError(f"This has {len(text):,} characters. The most allowed is {max_length:,}.")
+    return text
+
+
+def parse_line(cell: Cell) -> str:
+    return validate_text(clean_line(cell), MAX_NAME_LENGTH)
+
+
+def parse_long_text(cell: Cell) -> str:
+    return validate_text(clean_text(cell), MAX_TEXT_LENGTH)
+
+
+def parse_code(cell: Cell) -> str:
+    code = parse_line(cell)
+    if ROUNDED_CODE.fullmatch(code):
+        raise InvalidCellError(
+            f"The spreadsheet shortened this code to {quote_value(code)}. Format the column as text."
+        )
+    return code

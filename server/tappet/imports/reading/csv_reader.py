@@ -1,0 +1,93 @@
+import csv
+import re
+from collections import Counter
+from collections.abc import Iterable, Iterator
+from itertools import islice
+
+from charset_normalizer import from_bytes
+
+from tappet.imports.errors import ImportLimitError, UnreadableFileError
+from tappet.imports.reading.sheet import (
+    HEADER_SEARCH_ROW_COUNT,
+    MAX_COLUMN_COUNT,
+    MAX_ROW_COUNT,
+    HeaderScorer,
+    Sheet,
+    SheetRow,
+    check_row_limit,
+    compute_header_score,
+)
+
+ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+DELIMITERS = ",;\t|"
+MAX_LINE_COUNT = 2_000_000
+MAX_LINE_LENGTH = 120_000
+
+
+def read_csv_sheet(content: bytes, score_header: HeaderScorer) -> Sheet:
+    lines = decode_lines(content)
+    return Sheet(list(iterate_rows(lines, detect_delimiter(lines, score_header))))
+
+
+def check_csv_limits(content: bytes, score_header: HeaderScorer) -> None:
+    lines = decode_lines(content)
+    if len(lines) > MAX_ROW_COUNT:
+        rows = iterate_rows(lines, detect_delimiter(lines, score_header))
+        check_row_limit(sum(1 for _ in islice(rows, MAX_ROW_COUNT + 2)))
+
+
+def decode_lines(content: bytes) -> list[str]:
+    # Codes and symbols score as noise, so the default threshold would reject valid parts lists.
+    match = from_bytes(content, cp_isolation=ENCODINGS, threshold=10, preemptive_behaviour=False).best()
+    if match is None:
+        raise UnreadableFileError("This file could not be read. Save it as CSV UTF-8 or as Excel (.xlsx).")
+    text = str(match).replace("\r\n", "\n").replace("\r", "\n")
+    if text.count("\n") > MAX_LINE_COUNT:
+        check_row_limit(MAX_LINE_COUNT)
+    lines = text.split("\n")
+    if max(map(len, lines)) > MAX_LINE_LENGTH:
+        raise ImportLimitError(f"This file has a row of more than {MAX_LINE_LENGTH:,} characters.")
+    return lines
+
+
+def detect_delimiter(lines: list[str], score_header: HeaderScorer) -> str:
+    """Choose the delimiter that reveals the most known headers, then the most rows of equal width."""
+
+    def score_delimiter(delimiter: str) -> tuple[int, int]:
+        rows = list(islice(iterate_rows(lines, delimiter), HEADER_SEARCH_ROW_COUNT))
+        width_counts = Counter(len(row.cells) for row in rows if len(row.cells) > 1)
+        return compute_header_score(rows, score_header), max(width_counts.values(), default=0)
+
+    return max(DELIMITERS, key=score_delimiter)
+
+
+def parse_records(lines: Iterable[str], delimiter: str) -> Iterator[list[str]]:
+    return csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
+
+
+def iterate_rows(lines: list[str], delimiter: str) -> Iterator[SheetRow]:
+    """Yield the non-empty records. A line with invalid quoting never absorbs the lines after it."""
+    next_line_index = 0
+    row_number = 0
+    while next_line_index < len(lines):
+        remaining_lines = (lines[index] + "\n" for index in range(next_line_index, len(lines)))
+        try:
+            for cells in parse_records(remaining_lines, delimiter):
+                text = "".join(cells)
+                row_number += 1
+                next_line_index += 1 + text.count("\n")
+                if text.strip():
+                    yield SheetRow(row_number, cells[:MAX_COLUMN_COUNT])
+        except csv.Error:
+            row_number += 1
+            yield parse_nonstandard_line(row_number, lines[next_line_index], delimiter)
+            next_line_index += 1
+
+
+def parse_nonstandard_line(row_number: int, line: str, delimiter: str) -> SheetRow:
+    """Parse a line that escapes quotes with a backslash, or has spaces after a closing quote."""
+    standard_line = re.sub(rf'" +(?={re.escape(delimiter)}|$)', '"', line.replace('\\"', '""'))
+    try:
+        return SheetRow(row_number, next(parse_records([standard_line], delimiter))[:MAX_COLUMN_COUNT])
+    except csv.Error:
+        return SheetRow(row_number, line.split(delimiter)[:MAX_COLUMN_COUNT], has_unbalanced_quote=True)

@@ -1,0 +1,42 @@
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+from typing import NamedTuple
+
+from tappet.imports.errors import ImportLimitError
+
+MAX_ROW_COUNT = 200_000
+MAX_COLUMN_COUNT = 500
+HEADER_SEARCH_ROW_COUNT = 30
+
+# Only a workbook has numeric cells. Its dates become ISO 8601 text.
+Cell = str | int | float
+
+# Counts the cells of a row that are known column names.
+HeaderScorer = Callable[[Sequence[Cell]], int]
+
+
+class SheetRow(NamedTuple):
+    # The 1-based row number that a spreadsheet program shows.
+    number: int
+    cells: Sequence[Cell]
+    has_unbalanced_quote: bool = False
+
+
+@dataclass(frozen=True)
+class Sheet:
+    """The non-empty rows of a CSV file or of one worksheet."""
+
+    rows: list[SheetRow]
+    name: str | None = None
+    workbook_sheet_names: Sequence[str] = ()
+
+
+def check_row_limit(row_count_with_header: int) -> None:
+    if row_count_with_header > MAX_ROW_COUNT + 1:
+        raise ImportLimitError(
+            f"This file has more than {MAX_ROW_COUNT:,} rows. Split it into smaller files."
+        )
+
+
+def compute_header_score(rows: Sequence[SheetRow], score_header: HeaderScorer) -> int:
+    return max((score_header(row.cells) for row in rows), default=0)
