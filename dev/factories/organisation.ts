@@ -33,6 +33,7 @@ export function buildMember(id: string, fields: Partial<Member> = {}): Member {
     isActive: true,
     siteIds: [SITE.id],
     managerId: null,
+    email: `${id}@example.com`,
     ...fields,
   };
 }

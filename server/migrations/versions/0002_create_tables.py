@@ -38,6 +38,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
     )
     op.create_table(
+        "worker_heartbeats",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_worker_heartbeats")),
+    )
+    op.create_table(
         "members",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -54,6 +60,21 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_members_org_id_change_sequence"), "members", ["org_id", "change_sequence"], unique=False
+    )
+    op.create_table(
+        "outbox_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("link_path", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_error", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_outbox_messages_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_messages")),
     )
     op.create_table(
         "parts",
@@ -92,6 +113,19 @@ def upgrade() -> None:
         op.f("ix_sites_org_id_change_sequence"), "sites", ["org_id", "change_sequence"], unique=False
     )
     op.create_table(
+        "teams",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("member_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("change_sequence", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_teams_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_teams")),
+    )
+    op.create_index(
+        op.f("ix_teams_org_id_change_sequence"), "teams", ["org_id", "change_sequence"], unique=False
+    )
+    op.create_table(
         "tombstones",
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("change_sequence", sa.BigInteger(), nullable=False),
@@ -106,6 +140,7 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("email_notification_types", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["members.id"], name=op.f("fk_accounts_user_id")),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_accounts")),
         sa.UniqueConstraint("email", name=op.f("uq_accounts_email")),
@@ -176,6 +211,29 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "edit_counters",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("count", sa.Integer(), nullable=False),
+        sa.Column("alerted", sa.Boolean(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("resets_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("change_sequence", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_edit_counters_org_id")),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_edit_counters_site_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["members.id"], name=op.f("fk_edit_counters_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_edit_counters")),
+        sa.UniqueConstraint("user_id", "date", name=op.f("uq_edit_counters_user_id_date")),
+    )
+    op.create_index(
+        op.f("ix_edit_counters_org_id_change_sequence"),
+        "edit_counters",
+        ["org_id", "change_sequence"],
+        unique=False,
+    )
     op.create_table(
         "inspection_templates",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -251,6 +309,57 @@ def upgrade() -> None:
         sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["members.id"], name=op.f("fk_mutation_results_user_id")),
         sa.PrimaryKeyConstraint("user_id", "mutation_id", name=op.f("pk_mutation_results")),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=True),
+        sa.Column("type", sa.Text(), nullable=False),
+        sa.Column("ref_id", sa.Uuid(), nullable=False),
+        sa.Column("deduplication_key", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("path", sa.Text(), nullable=False),
+        sa.Column("read", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("change_sequence", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_notifications_org_id")),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_notifications_site_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["members.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint(
+            "ref_id",
+            "type",
+            "deduplication_key",
+            "user_id",
+            name=op.f("uq_notifications_ref_id_type_deduplication_key_user_id"),
+        ),
+    )
+    op.create_index(op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_org_id_change_sequence"),
+        "notifications",
+        ["org_id", "change_sequence"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_change_sequence"),
+        "notifications",
+        ["user_id", "change_sequence"],
+        unique=False,
+    )
+    op.create_table(
+        "password_reset_codes",
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["members.id"], name=op.f("fk_password_reset_codes_user_id")),
+        sa.PrimaryKeyConstraint("code_hash", name=op.f("pk_password_reset_codes")),
+    )
+    op.create_index(
+        op.f("ix_password_reset_codes_user_id"), "password_reset_codes", ["user_id"], unique=False
     )
     op.create_table(
         "schedules",

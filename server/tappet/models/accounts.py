@@ -7,6 +7,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 from tappet.core.actor import Role
 from tappet.models.base import Base
 
+DEFAULT_EMAIL_NOTIFICATION_TYPES = ["assigned", "edit_limit", "mention"]
+
 
 class Account(Base):
     __tablename__ = "accounts"
@@ -14,6 +16,15 @@ class Account(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"), primary_key=True)
     email: Mapped[str] = mapped_column(unique=True)
     password_hash: Mapped[str]
+    email_notification_types: Mapped[list[str]] = mapped_column(default=DEFAULT_EMAIL_NOTIFICATION_TYPES.copy)
+
+
+class PasswordResetCode(Base):
+    __tablename__ = "password_reset_codes"
+
+    code_hash: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"), index=True)
+    expires_at: Mapped[datetime]
 
 
 class AuthSession(Base):

@@ -6,7 +6,7 @@ from sqlalchemy import BigInteger, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tappet.core.actor import Role
-from tappet.models.base import SyncedRecord, build_sync_index
+from tappet.models.base import Base, SyncedRecord, build_sync_index
 
 DEFAULT_DAILY_EDIT_LIMIT = 50
 
@@ -45,4 +45,24 @@ class Member(SyncedRecord):
     is_admin: Mapped[bool] = mapped_column(default=False)
     is_active: Mapped[bool] = mapped_column(default=True)
     site_ids: Mapped[list[UUID]] = mapped_column(default=list)
+    # Always an active manager.
     manager_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
+
+
+class Team(SyncedRecord):
+    """A named group of members, who can belong to different sites."""
+
+    __tablename__ = "teams"
+    __table_args__ = (build_sync_index(),)
+
+    name: Mapped[str]
+    member_ids: Mapped[list[UUID]]
+
+
+class WorkerHeartbeat(Base):
+    """One row, which every worker updates while it runs."""
+
+    __tablename__ = "worker_heartbeats"
+
+    id: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
+    recorded_at: Mapped[datetime]

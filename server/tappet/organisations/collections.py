@@ -1,7 +1,10 @@
+from sqlalchemy import select
+
 from tappet.change_tracking.collection import Collection
 from tappet.change_tracking.scope import restrict_to_managers
-from tappet.models.organisations import Member, Organisation, Site
-from tappet.organisations.schemas import MemberRecord, OrganisationRecord, SiteRecord
+from tappet.models.accounts import Account
+from tappet.models.organisations import Member, Organisation, Site, Team
+from tappet.organisations.schemas import MemberRecord, OrganisationRecord, SiteRecord, TeamRecord
 
 ORGANISATIONS = Collection(
     Organisation,
@@ -12,4 +15,9 @@ ORGANISATIONS = Collection(
 # Every member reads every site's name, because stock is visible across sites.
 SITES = Collection(Site, SiteRecord)
 
-MEMBERS = Collection(Member, MemberRecord, computed_fields={"user_id": Member.id})
+MEMBER_EMAIL = select(Account.email).where(Account.user_id == Member.id).scalar_subquery()
+MEMBERS = Collection(
+    Member, MemberRecord, computed_fields={"user_id": Member.id, "email": restrict_to_managers(MEMBER_EMAIL)}
+)
+
+TEAMS = Collection(Team, TeamRecord)

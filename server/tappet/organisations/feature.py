@@ -1,5 +1,5 @@
 from tappet.feature import Feature
-from tappet.organisations.collections import MEMBERS, ORGANISATIONS, SITES
+from tappet.organisations.collections import MEMBERS, ORGANISATIONS, SITES, TEAMS
 from tappet.organisations.router import router
 
-ORGANISATIONS_FEATURE = Feature(routers=[router], collections=[ORGANISATIONS, SITES, MEMBERS])
+ORGANISATIONS_FEATURE = Feature(routers=[router], collections=[ORGANISATIONS, SITES, MEMBERS, TEAMS])

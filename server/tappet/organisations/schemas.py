@@ -44,6 +44,13 @@ class MemberRecord(RecordSchema):
     is_active: bool
     site_ids: list[UUID]
     manager_id: UUID | None
+    # None in an operator's copy, and after the account is deleted.
+    email: str | None
+
+
+class TeamRecord(RecordSchema):
+    name: str
+    member_ids: list[UUID]
 
 
 class CreateSiteRequest(RequestSchema):

@@ -1,6 +1,14 @@
+export type TeamTab = 'members' | 'teams' | 'invites';
+
 export type TeamRoutes = {
-  Team: undefined;
+  Team: { tab?: TeamTab } | undefined;
+  MemberDetail: { id: string };
   NewInvite: undefined;
   Alerts: undefined;
   OrganisationSettings: undefined;
+  ResetPassword: { email?: string; code?: string } | undefined;
+  Profile: undefined;
+  ChangePassword: undefined;
+  AlertPreferences: undefined;
+  DeleteAccount: undefined;
 };

@@ -1,0 +1,17 @@
+import type { Unsubscribe } from '../../src/services/appServices';
+import { InAppNotificationGateway, type DeviceRegistration } from '../../src/services/notificationGateway';
+import type { Notification } from '../../src/types/team';
+
+/** Records registrations, and lets a test emit scripted notifications. */
+export class FakeNotificationGateway extends InAppNotificationGateway {
+  readonly registeredUserIds: string[] = [];
+
+  override registerDevice(registration: DeviceRegistration): Unsubscribe {
+    this.registeredUserIds.push(registration.userId);
+    return super.registerDevice(registration);
+  }
+
+  override emitNotification(notification: Notification): void {
+    super.emitNotification(notification);
+  }
+}

@@ -1,0 +1,2 @@
+class DailyEditLimitChanged:
+    """Published after Organisation.daily_edit_limit is set."""

@@ -1,0 +1,64 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+
+import { useSyncClient } from '../../context/services';
+import { useToast } from '../../context/toast';
+import { hasFewEditsLeft } from '../../domain/editLimits/editAllowance';
+import { useEditAllowance } from '../../hooks/editLimits/useEditAllowance';
+import { useAction } from '../../hooks/useAction';
+import { playWarningHaptic } from '../../services/haptics';
+import { formatCount } from '../../utils/text';
+import { Notice } from '../ui/Notice';
+
+/** Shows an operator's remaining edits at `siteId` when few are left, and retries the rejected ones. */
+export function EditLimitNotice({ siteId }: { siteId: string }): ReactNode {
+  const client = useSyncClient();
+  const { limit, countedEditCount, pendingEditCount, rejectedIds } = useEditAllowance(siteId);
+  const retry = useAction(() => client.retryConflicts(rejectedIds));
+  useRejectionToast(rejectedIds.length);
+  const editCount = countedEditCount + pendingEditCount;
+
+  if (editCount >= limit) {
+    const managerNote = countedEditCount >= limit ? 'Your manager has been told. ' : '';
+    return (
+      <Notice
+        tone="orange"
+        icon="hand-left"
+        title="No edits left today."
+        message={`${managerNote}Further edits are kept on this device, to send after midnight or once the limit is raised.`}
+      />
+    );
+  }
+  if (rejectedIds.length > 0) {
+    return (
+      <Notice
+        tone="green"
+        icon="refresh"
+        title="You can edit again."
+        message={`Send ${formatCount(rejectedIds.length, 'refused change')} now`}
+        onPress={retry.runAction}
+      />
+    );
+  }
+  if (!hasFewEditsLeft(editCount, limit)) return null;
+  return (
+    <Notice
+      tone="amber"
+      icon="speedometer"
+      title={`${formatCount(limit - editCount, 'edit')} left today.`}
+      message="Photos, comments and parts do not count."
+    />
+  );
+}
+
+/** The notice can be scrolled out of view when the server rejects an edit. */
+function useRejectionToast(rejectedCount: number): void {
+  const showToast = useToast();
+  const previousCountRef = useRef(rejectedCount);
+  useEffect(() => {
+    if (rejectedCount > previousCountRef.current) {
+      playWarningHaptic();
+      showToast('Daily edit limit reached. Your change is kept.', 'error');
+    }
+    previousCountRef.current = rejectedCount;
+  }, [rejectedCount, showToast]);
+}

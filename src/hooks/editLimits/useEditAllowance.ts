@@ -1,0 +1,32 @@
+import { isCountedEdit, listLimitRejectedIds } from '../../domain/editLimits/editAllowance';
+import { isManager } from '../../domain/permissions';
+import { listPendingMutations } from '../../store/pendingChanges';
+import { convertToZonedTime } from '../../utils/dates';
+import { useCurrentMember, useOrganisation, useSiteTimezone } from '../organisation/useOrganisation';
+import { useRecords, useReplicaState } from '../records/useRecords';
+import { useNow } from '../useNow';
+
+export type EditAllowance = {
+  /** Infinity for a manager. */
+  limit: number;
+  /** The edits that the server has counted on the site's current date. */
+  countedEditCount: number;
+  pendingEditCount: number;
+  rejectedIds: string[];
+};
+
+export function useEditAllowance(siteId: string): EditAllowance {
+  const member = useCurrentMember();
+  const organisation = useOrganisation();
+  const siteDate = convertToZonedTime(useNow(), useSiteTimezone(siteId)).format('YYYY-MM-DD');
+  const counter = useRecords('editCounters').find(
+    ({ userId, date }) => userId === member.id && date === siteDate,
+  );
+  const queue = useReplicaState((state) => state.queue);
+  return {
+    limit: organisation && !isManager(member) ? organisation.dailyEditLimit : Infinity,
+    countedEditCount: counter?.count ?? 0,
+    pendingEditCount: listPendingMutations(queue).filter(isCountedEdit).length,
+    rejectedIds: listLimitRejectedIds(queue),
+  };
+}
