@@ -632,6 +632,9 @@ def upgrade() -> None:
         sa.Column("is_failure", sa.Boolean(), nullable=False),
         sa.Column("downtime_minutes", sa.Integer(), nullable=True),
         sa.Column("signature", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("inspection_run_id", sa.Uuid(), nullable=True),
+        sa.Column("import_key", sa.Text(), nullable=True),
+        sa.Column("imported_cost", sa.Numeric(precision=15, scale=3), nullable=True),
         sa.Column(
             "field_timestamps", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
         ),
@@ -669,6 +672,13 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_work_orders_org_id_created_at"), "work_orders", ["org_id", "created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_work_orders_org_id_import_key"),
+        "work_orders",
+        ["org_id", "import_key"],
+        unique=True,
+        postgresql_where=sa.text("import_key IS NOT NULL"),
     )
     op.create_table(
         "activity_entries",

@@ -1,4 +1,5 @@
 from datetime import datetime
+from decimal import Decimal
 from typing import Any, Literal
 from uuid import UUID
 
@@ -7,6 +8,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, WriteOnlyMapped, mapped_column, relationship
 
 from tappet.models.base import Base, FieldTimestampsMixin, SiteRecord, build_sync_index
+from tappet.models.inventory import PartUsage
 
 Priority = Literal["low", "medium", "high", "urgent"]
 WorkOrderStatus = Literal["open", "in_progress", "on_hold", "done", "cancelled"]
@@ -34,6 +36,7 @@ ActivityKind = Literal[
     "time_added",
     "time_corrected",
     "part_added",
+    "part_updated",
     "part_removed",
 ]
 AttachmentKind = Literal["photo", "voice"]
@@ -115,6 +118,7 @@ class WorkOrder(FieldTimestampsMixin, SiteRecord):
         Index(None, "asset_id", "completed_at"),
         Index(None, "org_id", "completed_at"),
         Index(None, "org_id", "created_at"),
+        Index(None, "org_id", "import_key", unique=True, postgresql_where=text("import_key IS NOT NULL")),
         Index(
             "ix_work_orders_active",
             "org_id",
@@ -143,6 +147,12 @@ class WorkOrder(FieldTimestampsMixin, SiteRecord):
     is_failure: Mapped[bool]
     downtime_minutes: Mapped[int | None]
     signature: Mapped[dict[str, Any] | None]
+    # The failed inspection that this work order follows up.
+    inspection_run_id: Mapped[UUID | None]
+    # Identifies the spreadsheet row that created this work order, so that a repeated import finds it.
+    import_key: Mapped[str | None]
+    # The total cost that an imported history row states.
+    imported_cost: Mapped[Decimal | None]
 
     checklist: Mapped[list[ChecklistItem]] = relationship(
         cascade="all, delete-orphan", passive_deletes=True, order_by=(ChecklistItem.order, ChecklistItem.id)
@@ -155,6 +165,7 @@ class WorkOrder(FieldTimestampsMixin, SiteRecord):
     time_entries: Mapped[list[TimeEntry]] = relationship(
         cascade="all, delete-orphan", passive_deletes=True, order_by=(TimeEntry.started_at, TimeEntry.id)
     )
+    part_usages: Mapped[list[PartUsage]] = relationship(cascade="all, delete-orphan", passive_deletes=True)
     activity: WriteOnlyMapped[ActivityEntry] = relationship(
         cascade="all, delete-orphan", passive_deletes=True
     )

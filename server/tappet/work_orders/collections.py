@@ -3,6 +3,7 @@ from sqlalchemy import case, literal_column, select
 from tappet.change_tracking.collection import Collection
 from tappet.change_tracking.record_json import build_json_array
 from tappet.change_tracking.scope import build_site_scope
+from tappet.inventory.collections import PART_USAGES_JSON
 from tappet.models.media import Media
 from tappet.models.work_orders import (
     CLOSED_STATUSES,
@@ -51,6 +52,7 @@ WORK_ORDERS = Collection(
             where=TimeEntry.work_order_id == WorkOrder.id,
             order_by=[TimeEntry.started_at, TimeEntry.id],
         ),
+        "part_usages": PART_USAGES_JSON,
         "activity": build_json_array(
             ActivityEntryRecord,
             ActivityEntry,

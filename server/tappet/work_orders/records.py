@@ -3,6 +3,7 @@ from typing import Literal
 from uuid import UUID
 
 from tappet.core.schemas import RecordSchema, Schema
+from tappet.inventory.records import PartUsageRecord
 from tappet.models.work_orders import ActivityKind, AttachmentKind, Priority, WorkOrderStatus, WorkOrderType
 from tappet.work_orders.payloads import Signature
 
@@ -94,7 +95,9 @@ class WorkOrderRecord(RecordSchema):
     is_failure: bool
     downtime_minutes: int | None
     signature: Signature | None
+    inspection_run_id: UUID | None
     checklist: list[ChecklistItemRecord]
     attachments: list[AttachmentRecord]
     time_entries: list[TimeEntryRecord]
+    part_usages: list[PartUsageRecord]
     activity: list[ActivityEntryRecord]

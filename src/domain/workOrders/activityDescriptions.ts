@@ -32,6 +32,7 @@ export const ACTIVITY_APPEARANCES: Record<ActivityEntry['kind'], Appearance> = {
   time_added: { label: 'Added time', tone: 'grey', icon: 'time' },
   time_corrected: { label: 'Corrected time', tone: 'grey', icon: 'time' },
   part_added: { label: 'Added a part', tone: 'grey', icon: 'cog' },
+  part_updated: { label: 'Changed a part', tone: 'grey', icon: 'cog' },
   part_removed: { label: 'Removed a part', tone: 'grey', icon: 'cog' },
 };
 

@@ -36,7 +36,9 @@ export function buildNewWorkOrder(
     createdAt: occurredAt,
     updatedAt: occurredAt,
     startedAt: null,
+    inspectionRunId: null,
     attachments: [],
+    partUsages: [],
     timeEntries: [],
     ...payload,
     checklist: (payload.checklist ?? []).map((item, order) => ({
