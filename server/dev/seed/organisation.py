@@ -12,6 +12,7 @@ from tappet.authentication.sessions import authenticate_token, create_session_to
 from tappet.core.actor import Actor
 from tappet.core.runtime import Runtime
 from tappet.core.settings import Settings
+from tappet.models.organisations import Organisation
 from tappet.organisations.service import create_site
 
 DEMO = json.loads((Path(__file__).parents[3] / "dev" / "demo-accounts.json").read_text())
@@ -32,6 +33,8 @@ def seed_organisation(runtime: Runtime) -> DemoPlant:
             organisation_name=DEMO["organisationName"],
         )
         admin = create_actor(session, runtime.settings, sign_up(session, sign_up_request).id)
+        # A year of edits reaches the server today. seed_team restores the default limit.
+        session.get_one(Organisation, admin.org_id).daily_edit_limit = 1_000_000
         site_ids = {
             name: create_site(session, admin, name=name, timezone=TIMEZONE).id for name in DEMO["sites"]
         }

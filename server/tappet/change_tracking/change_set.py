@@ -1,4 +1,4 @@
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Iterable, Iterator
 from contextlib import contextmanager
 from typing import Any
 from uuid import UUID, uuid4
@@ -42,13 +42,17 @@ class ChangeSet:
         return range(first_sequence, first_sequence + count)
 
     def add_record(self, record: SyncedRecord) -> None:
-        """Insert record at once, so that its defaults are set and other rows can reference it."""
-        record.id = record.id or uuid4()
-        if Session.identity_key(type(record), record.id) in self.session.identity_map:
-            raise InvalidInputError(f"id {record.id} is already in use")
-        record.org_id = self.org_id
-        self.mark_changed(record)
-        self.session.add(record)
+        self.add_records([record])
+
+    def add_records(self, records: Iterable[SyncedRecord]) -> None:
+        """Insert records at once, so that their defaults are set and other rows can reference them."""
+        for record in records:
+            record.id = record.id or uuid4()
+            if Session.identity_key(type(record), record.id) in self.session.identity_map:
+                raise InvalidInputError(f"id {record.id} is already in use")
+            record.org_id = self.org_id
+            self.mark_changed(record)
+            self.session.add(record)
         self.session.flush()
 
     def mark_changed(self, record: SyncedRecord) -> None:
