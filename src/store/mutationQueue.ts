@@ -72,20 +72,21 @@ export class MutationQueue {
     await this.removeEntries(results.filter(({ error }) => error === null).map(({ id }) => id));
   }
 
-  /** Makes the conflicts with `mutationIds` pending again under new ids, with their original order and times. */
+  /** Makes the conflicts with `mutationIds` pending again at the end of the queue, under new ids and with their original times. */
   async retryConflicts(mutationIds: string[]): Promise<void> {
     const conflicts = this.entries.filter(
       (entry) => isConflict(entry) && mutationIds.includes(entry.mutation.id),
     );
     const retriedIds = conflicts.map(({ mutation }) => mutation.id);
-    const retries = conflicts.map(({ mutation, position, description }) => ({
+    const firstPosition = (this.entries.at(-1)?.position ?? 0) + 1;
+    const retries = conflicts.map(({ mutation, description }, index) => ({
       mutation: {
         ...mutation,
         id: deriveRetryId(mutation.id),
         retryOf: mutation.id,
         dependsOn: mutation.dependsOn?.filter((id) => retriedIds.includes(id)).map(deriveRetryId),
       },
-      position,
+      position: firstPosition + index,
       description,
       error: null,
     }));

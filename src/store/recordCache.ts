@@ -66,8 +66,16 @@ export class RecordCache {
     this.historyPositions.set(collection, end);
   }
 
-  async storeChanges(changes: RecordChanges, progress = this.progress): Promise<void> {
-    const chunks = partitionChanges(changes, this.active);
+  storePulledChanges(changes: RecordChanges, progress: PullProgress): Promise<void> {
+    return this.storeChunks(partitionChanges(changes, this.active), progress);
+  }
+
+  /** Keeps even closed records in memory, because the member has just written them and may be viewing them. */
+  storePushedChanges({ records, deletions }: RecordChanges): Promise<void> {
+    return this.storeChunks([{ logName: 'active', changes: { records, deletions } }], this.progress);
+  }
+
+  private async storeChunks(chunks: Chunk[], progress: PullProgress): Promise<void> {
     this.manifest = await this.log.appendChunks({ ...this.manifest, progress }, chunks);
     this.mergeActiveChunks(
       chunks.filter(({ logName }) => logName === 'active').map((chunk) => chunk.changes),

@@ -104,13 +104,12 @@ export class Replica {
   }
 
   async storePushResults(changes: RecordChanges, results: Schemas['MutationResult'][]): Promise<void> {
-    await this.runLocked('records', () => this.cache.storeChanges(changes));
-    await this.readRequestedHistory();
+    await this.runLocked('records', () => this.cache.storePushedChanges(changes));
     await this.changeQueue(() => this.queue.storeResults(results));
   }
 
   storePullPage(changes: RecordChanges, progress: PullProgress): Promise<void> {
-    return this.changeRecords(() => this.cache.storeChanges(changes, progress));
+    return this.changeRecords(() => this.cache.storePulledChanges(changes, progress));
   }
 
   /** Replaces all records and keeps the queue. */

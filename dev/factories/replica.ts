@@ -1,0 +1,19 @@
+import { randomUUID } from 'node:crypto';
+
+import { createInstanceCoordinator } from '../../src/services/instanceCoordinator';
+import { Replica, type ReplicaOptions } from '../../src/store/replica';
+import { MANAGER } from './organisation';
+
+export async function openReplica(
+  options: Partial<ReplicaOptions> & Pick<ReplicaOptions, 'memberStorage'>,
+): Promise<Replica> {
+  const replica = new Replica({
+    identity: MANAGER,
+    coordinator: createInstanceCoordinator(),
+    generateId: randomUUID,
+    getCurrentTime: Date.now,
+    ...options,
+  });
+  await replica.openStorage();
+  return replica;
+}
