@@ -14,6 +14,7 @@ import {
 import { useSessionLifecycle } from '../hooks/accounts/useSessionLifecycle';
 import { useAsyncValue } from '../hooks/useAsyncValue';
 import { LaunchScreen } from '../screens/accounts/LaunchScreen';
+import { prepareOfflineLaunch } from '../services/offlineLaunch';
 import { SessionStore } from '../store/sessionStore';
 import { FONT_SOURCES } from '../theme/fonts';
 
@@ -30,6 +31,7 @@ export function AppLauncher(): ReactNode {
 
   useEffect(() => {
     hideSplashScreen();
+    void prepareOfflineLaunch();
   }, []);
 
   if (!sessionStore.value || !(areFontsLoaded || fontError)) {

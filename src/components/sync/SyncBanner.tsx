@@ -6,6 +6,7 @@ import { useConflictCount, usePendingCount } from '../../hooks/sync/useQueue';
 import { useIsOnline } from '../../hooks/sync/useSyncStatus';
 import { formatConflictLabel, formatOfflineLabel } from '../../hooks/sync/useSyncSummary';
 import { radius, spacing, TOUCH_TARGET } from '../../theme/tokens';
+import { ExpiredSessionNotice } from '../accounts/ExpiredSessionNotice';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
@@ -21,6 +22,7 @@ export function SyncBanner(): ReactNode {
   const openChanges = (): void => navigation.navigate('PendingChanges');
   return (
     <>
+      <ExpiredSessionNotice />
       {!isOnline && (
         <Touchable label={offlineLabel} onPress={openChanges} style={styles.banner}>
           <Icon name="cloud-offline" color="onFill" />

@@ -2,12 +2,18 @@ import { useMemo, type ReactNode } from 'react';
 
 import { AssigneeField } from './AssigneeField';
 import { ChecklistField } from './ChecklistField';
+import { SourceWorkOrderButton } from './SourceWorkOrderButton';
 import { canAccessSite } from '../../domain/permissions';
-import { workOrderSchema, type WorkOrderFormValues } from '../../domain/workOrderEditor/formValues';
+import {
+  copyToFormValues,
+  workOrderSchema,
+  type WorkOrderFormValues,
+} from '../../domain/workOrderEditor/formValues';
 import { PRIORITY_APPEARANCES, TYPE_APPEARANCES } from '../../domain/workOrders/presentation';
 import { useAccessibleSites, useSiteTimezone } from '../../hooks/organisation/useOrganisation';
-import { useRecordMap, useRecords } from '../../hooks/records/useRecords';
+import { useIsCollectionEmpty, useRecordMap, useRecords } from '../../hooks/records/useRecords';
 import { useForm } from '../../hooks/useForm';
+import { generateId } from '../../utils/ids';
 import { compareText } from '../../utils/text';
 import { DateTimeField } from '../ui/fields/DateTimeField';
 import { FieldRow } from '../ui/fields/FieldRow';
@@ -18,15 +24,15 @@ import { FormScreen } from '../ui/FormScreen';
 import { listEnumOptions, listRecordOptions } from '../ui/options';
 
 type Props = {
-  title: string;
-  submitLabel: string;
+  isNew: boolean;
   initialValues: WorkOrderFormValues;
   onSubmit(values: WorkOrderFormValues): Promise<void>;
 };
 
-export function WorkOrderForm({ title, submitLabel, initialValues, onSubmit }: Props): ReactNode {
+export function WorkOrderForm({ isNew, initialValues, onSubmit }: Props): ReactNode {
   const form = useForm({ initialValues, schema: workOrderSchema, onSubmit });
   const { siteId, assetId, assigneeIds } = form.values;
+  const isFirstWorkOrder = useIsCollectionEmpty('workOrders');
   const sites = useAccessibleSites();
   const assets = useRecordMap('assets');
   const members = useRecords('members');
@@ -56,7 +62,14 @@ export function WorkOrderForm({ title, submitLabel, initialValues, onSubmit }: P
   }
 
   return (
-    <FormScreen title={title} form={form} submitLabel={submitLabel}>
+    <FormScreen
+      title={isNew ? 'New work order' : 'Edit work order'}
+      form={form}
+      submitLabel={isNew ? 'Create work order' : 'Save changes'}
+    >
+      {isNew && !isFirstWorkOrder && (
+        <SourceWorkOrderButton onPick={(source) => form.setValues(copyToFormValues(source, generateId))} />
+      )}
       <TextField
         label="Title"
         placeholder="What needs doing?"

@@ -60,6 +60,17 @@ export function convertToFormValues(workOrder: WorkOrder): WorkOrderFormValues {
   };
 }
 
+/** Copies the job itself. Who does it and when are decided anew. */
+export function copyToFormValues(source: WorkOrder, generateId: () => string): WorkOrderFormValues {
+  const values = convertToFormValues(source);
+  return {
+    ...values,
+    assigneeIds: [],
+    dueAt: null,
+    checklist: values.checklist.map((item) => ({ ...item, id: generateId() })),
+  };
+}
+
 export function removeBlankItems(checklist: ChecklistDraftItem[]): ChecklistDraftItem[] {
   return checklist.map((item) => ({ ...item, text: item.text.trim() })).filter(({ text }) => text !== '');
 }

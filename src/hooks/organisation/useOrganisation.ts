@@ -29,6 +29,13 @@ export function useAccessibleSites(): Site[] {
   );
 }
 
+/** Returns the site that a new record starts with: the first one that the member was given. */
+export function useDefaultSiteId(): string {
+  const { siteIds } = useCurrentMember();
+  const [firstSite] = useAccessibleSites();
+  return siteIds[0] ?? firstSite?.id ?? '';
+}
+
 /** Returns the active members who can be assigned work at `siteId`, by name. */
 export function useSiteMembers(siteId: string): Member[] {
   const members = useRecords('members');

@@ -7,6 +7,7 @@ import {
   NewAccountFields,
   newAccountSchema,
 } from '../../components/accounts/NewAccountFields';
+import { ServerAddressPrompt } from '../../components/accounts/ServerAddressPrompt';
 import { TextField } from '../../components/ui/fields/TextField';
 import { createNameSchema } from '../../domain/validation';
 import { useAuthentication } from '../../hooks/accounts/useAuthentication';
@@ -40,6 +41,7 @@ export function RedeemInviteScreen({ navigation, route }: ScreenPropsOf<'RedeemI
       />
       <NewAccountFields form={form} submitLabel="Join" />
       <AuthPrompt question="Have an account?" label="Sign in" onPress={navigation.goBack} />
+      <ServerAddressPrompt key={route.params?.server} linkedAddress={route.params?.server} />
     </AuthLayout>
   );
 }

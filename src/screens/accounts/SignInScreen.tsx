@@ -4,6 +4,8 @@ import { object } from 'yup';
 
 import { AuthLayout } from '../../components/accounts/AuthLayout';
 import { AuthPrompt } from '../../components/accounts/AuthPrompt';
+import { ServerAddressPrompt } from '../../components/accounts/ServerAddressPrompt';
+import { UnsentChangesNotice } from '../../components/accounts/UnsentChangesNotice';
 import { Button } from '../../components/ui/Button';
 import { EmailField } from '../../components/ui/fields/EmailField';
 import { PasswordField } from '../../components/ui/fields/PasswordField';
@@ -26,6 +28,7 @@ export function SignInScreen({ navigation }: ScreenPropsOf<'SignIn'>): ReactNode
   });
   return (
     <AuthLayout title="Sign in">
+      <UnsentChangesNotice />
       <EmailField
         label="E-mail"
         returnKeyType="next"
@@ -53,6 +56,7 @@ export function SignInScreen({ navigation }: ScreenPropsOf<'SignIn'>): ReactNode
         label="Create an organisation"
         onPress={() => navigation.navigate('SignUp')}
       />
+      <ServerAddressPrompt />
     </AuthLayout>
   );
 }

@@ -4,21 +4,24 @@ import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen';
 import { WorkOrderForm } from '../../components/workOrderEditor/WorkOrderForm';
 import {
   buildCreateMutation,
+  copyToFormValues,
   EMPTY_FORM_VALUES,
   type WorkOrderFormValues,
 } from '../../domain/workOrderEditor/formValues';
-import { useAccessibleSites } from '../../hooks/organisation/useOrganisation';
-import { useHasLoadedRecords, useRecord } from '../../hooks/records/useRecords';
+import { useDefaultSiteId } from '../../hooks/organisation/useOrganisation';
+import { useHasLoadedRecords, useRecord, useRecordLookup } from '../../hooks/records/useRecords';
 import { useSaveMutations } from '../../hooks/sync/useSaveMutations';
 import type { ScreenPropsOf } from '../../types/navigation';
 import { generateId } from '../../utils/ids';
 
 export function NewWorkOrderScreen({ navigation, route }: ScreenPropsOf<'NewWorkOrder'>): ReactNode {
+  const { assetId, title = '', sourceId } = route.params ?? {};
   const saveMutations = useSaveMutations();
   const hasLoadedRecords = useHasLoadedRecords();
-  const [firstSite] = useAccessibleSites();
-  const asset = useRecord('assets', route.params?.assetId);
-  if (!hasLoadedRecords) return <MissingRecordScreen title="New work order" isLoading />;
+  const defaultSiteId = useDefaultSiteId();
+  const asset = useRecord('assets', assetId);
+  const source = useRecordLookup('workOrders', sourceId);
+  if (!hasLoadedRecords || source.isLoading) return <MissingRecordScreen title="New work order" isLoading />;
 
   async function createWorkOrder(values: WorkOrderFormValues): Promise<void> {
     const id = generateId();
@@ -26,18 +29,8 @@ export function NewWorkOrderScreen({ navigation, route }: ScreenPropsOf<'NewWork
     navigation.replace('WorkOrderDetail', { id });
   }
 
-  const initialValues = {
-    ...EMPTY_FORM_VALUES,
-    title: route.params?.title ?? '',
-    assetId: asset?.id ?? null,
-    siteId: asset?.siteId ?? firstSite?.id ?? '',
-  };
-  return (
-    <WorkOrderForm
-      title="New work order"
-      submitLabel="Create work order"
-      initialValues={initialValues}
-      onSubmit={createWorkOrder}
-    />
-  );
+  const initialValues = source.record
+    ? copyToFormValues(source.record, generateId)
+    : { ...EMPTY_FORM_VALUES, title, assetId: asset?.id ?? null, siteId: asset?.siteId ?? defaultSiteId };
+  return <WorkOrderForm isNew initialValues={initialValues} onSubmit={createWorkOrder} />;
 }

@@ -17,8 +17,7 @@ export function WorkOrderEditorScreen({ navigation, route }: ScreenPropsOf<'Work
 
   return (
     <WorkOrderForm
-      title="Edit work order"
-      submitLabel="Save changes"
+      isNew={false}
       initialValues={convertToFormValues(original)}
       onSubmit={async (values) => {
         await saveMutations(...buildEditMutations(original, values));

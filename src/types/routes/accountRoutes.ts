@@ -1,6 +1,6 @@
 export type AccountRoutes = {
   SignIn: undefined;
   SignUp: undefined;
-  RedeemInvite: { code?: string } | undefined;
+  RedeemInvite: { code?: string; server?: string } | undefined;
   Settings: undefined;
 };
