@@ -1,10 +1,12 @@
 from tappet.assets import deletion, mutations, payloads
 from tappet.assets.collections import ASSETS
+from tappet.assets.router import router
 from tappet.change_tracking.mutation import MutationType
 from tappet.core.schemas import IdPayload
 from tappet.feature import Feature
 
 ASSETS_FEATURE = Feature(
+    routers=[router],
     collections=[ASSETS],
     mutation_types=[
         MutationType("asset.create", payloads.CreateAssetPayload, mutations.create_asset),
