@@ -7,6 +7,7 @@ import type { AppServices } from './src/services/appServices';
 import { openChangeSocket } from './src/services/changeSocket';
 import { connectivity } from './src/services/connectivity';
 import { createInstanceCoordinator } from './src/services/instanceCoordinator';
+import { InAppNotificationGateway } from './src/services/notificationGateway';
 import { getDefaultServerUrl } from './src/services/serverUrl';
 import { deviceStorage } from './src/services/storage/deviceStorage';
 import { tokenStorage } from './src/services/storage/tokenStorage';
@@ -17,6 +18,7 @@ const services: AppServices = {
   tokenStorage,
   connectivity,
   coordinator: createInstanceCoordinator(),
+  notificationGateway: new InAppNotificationGateway(),
   openChangeSocket,
 };
 

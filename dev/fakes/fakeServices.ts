@@ -1,9 +1,13 @@
+import { FakeNotificationGateway } from './FakeNotificationGateway';
 import type { FakeServer } from './FakeServer';
 import { FakeStorage } from './FakeStorage';
 import type { AppServices, Unsubscribe } from '../../src/services/appServices';
 import { createInstanceCoordinator } from '../../src/services/instanceCoordinator';
 
-export type FakeServices = AppServices & { storage: FakeStorage };
+export type FakeServices = AppServices & {
+  storage: FakeStorage;
+  notificationGateway: FakeNotificationGateway;
+};
 
 function addListener<Listener>(listeners: Set<Listener>, listener: Listener): Unsubscribe {
   listeners.add(listener);
@@ -26,6 +30,7 @@ export function createFakeServices(server: FakeServer): FakeServices {
     },
     connectivity: { subscribe: (listener) => addListener(server.connectivityListeners, listener) },
     coordinator: createInstanceCoordinator(),
+    notificationGateway: new FakeNotificationGateway(),
     httpAdapter: server.adapter,
     openChangeSocket: ({ onChange }) => addListener(server.changeListeners, onChange),
   };

@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 
+import type { NotificationGateway } from './notificationGateway';
 import type { KeyValueStorage } from './storage/keyValueStorage';
 
 export type Unsubscribe = () => void;
@@ -33,6 +34,7 @@ export type AppServices = {
   tokenStorage: TokenStorage;
   connectivity: Connectivity;
   coordinator: InstanceCoordinator;
+  notificationGateway: NotificationGateway;
   httpAdapter?: AxiosAdapter;
   openChangeSocket(options: ChangeSocketOptions): Unsubscribe;
 };

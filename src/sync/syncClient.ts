@@ -1,3 +1,5 @@
+import type { MediaCache } from './mediaCache';
+import { MediaSync } from './mediaSync';
 import { runSyncCycle, SYNC_LOCK } from './syncCycle';
 import { SyncScheduler } from './syncScheduler';
 import type { MemberIdentity } from '../domain/mutations';
@@ -7,6 +9,7 @@ import type { KeyValueStorage } from '../services/storage/keyValueStorage';
 import { createMemberStorage } from '../store/memberStorage';
 import { Replica, REPLICA_TOPIC } from '../store/replica';
 import type { SessionStore } from '../store/sessionStore';
+import type { NewUpload, UploadQueue } from '../store/uploadQueue';
 import type { MutationInput } from '../types/api';
 import { generateId } from '../utils/ids';
 
@@ -16,6 +19,9 @@ export class SyncClient {
   readonly memberStorage: KeyValueStorage;
   readonly replica: Replica;
   readonly scheduler: SyncScheduler;
+  readonly uploads: UploadQueue;
+  readonly media: MediaCache;
+  private readonly mediaSync: MediaSync;
   private subscriptions: Unsubscribe[] = [];
 
   constructor(
@@ -40,6 +46,16 @@ export class SyncClient {
     this.scheduler = new SyncScheduler((signal) =>
       runSyncCycle({ api: this.api, replica: this.replica, getCurrentTime: () => Date.now(), signal }),
     );
+    this.mediaSync = new MediaSync({
+      userId: identity.userId,
+      api: this.api,
+      replica: this.replica,
+      memberStorage: this.memberStorage,
+      connectivity: services.connectivity,
+      coordinator: services.coordinator,
+    });
+    this.uploads = this.mediaSync.uploads;
+    this.media = this.mediaSync.cache;
   }
 
   startSyncing(): void {
@@ -52,13 +68,18 @@ export class SyncClient {
       this.sessionStore.store.subscribe((state, previousState) => {
         if (state.session && state.session.token !== previousState.session?.token) requestSync();
       }),
+      this.scheduler.store.subscribe(({ errorMessage }, previousStatus) => {
+        if (errorMessage === null && previousStatus.errorMessage !== null) this.mediaSync.requestUploads();
+      }),
     ];
     requestSync();
+    this.mediaSync.startSyncing();
   }
 
   stopSyncing(): void {
     this.subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
     this.scheduler.stopSyncing();
+    this.mediaSync.stopSyncing();
   }
 
   /** Resolves once `inputs` are stored on the device. They are sent in the background. */
@@ -67,15 +88,32 @@ export class SyncClient {
     void this.scheduler.requestSync();
   }
 
+  /** Stores the files first, so that no stored mutation refers to a file that a restart could lose. */
+  async saveWithFiles(uploads: NewUpload[], inputs: MutationInput[]): Promise<void> {
+    await this.uploads.addEntries(uploads);
+    try {
+      await this.saveMutations(inputs);
+    } catch (error) {
+      await this.uploads.removeEntries(uploads.map(({ file }) => file.id));
+      throw error;
+    }
+    this.mediaSync.requestUploads();
+  }
+
+  retryUpload(mediaId: string): Promise<void> {
+    return this.mediaSync.retryUpload(mediaId);
+  }
+
   async retryConflicts(mutationIds: string[]): Promise<void> {
     await this.replica.retryConflicts(mutationIds);
     void this.scheduler.requestSync();
   }
 
-  /** Stops syncing and removes the cached records. Unsent changes stay for the member's next sign-in. */
+  /** Stops syncing and removes the cached records and files. Unsent changes stay for the member's next sign-in. */
   async clearRecords(): Promise<void> {
     this.stopSyncing();
     await this.replica.runLocked(SYNC_LOCK, () => this.replica.replaceRecords([]));
+    await this.mediaSync.clearCache();
   }
 
   /** Never returns another member's token, which another tab can store at any time. */

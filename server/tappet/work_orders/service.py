@@ -23,6 +23,7 @@ def insert_work_order(
     created_at: datetime,
     activity_id: UUID | None = None,
     activity_text: str | None = None,
+    inspection_run_id: UUID | None = None,
 ) -> WorkOrder:
     """Insert an open work order with the next number. The caller validates the ids in payload.
 
@@ -34,6 +35,7 @@ def insert_work_order(
         number=changes.organisation.last_work_order_number,
         status="open",
         is_failure=False,
+        inspection_run_id=inspection_run_id,
         created_by=created_by,
         created_at=created_at,
         updated_at=created_at,

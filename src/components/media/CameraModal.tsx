@@ -1,0 +1,126 @@
+import { CameraView, useCameraPermissions } from 'expo-camera';
+import { useRef, useState, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+
+import { FullScreenModal } from './FullScreenModal';
+import { PermissionNotice } from './PermissionNotice';
+import { createStylesHook } from '../../context/theme';
+import { useAppStateListener } from '../../hooks/media/useAppStateListener';
+import { useAction } from '../../hooks/useAction';
+import { playSelectionHaptic } from '../../services/haptics';
+import { JPEG_QUALITY } from '../../services/media/photos';
+import { radius, spacing } from '../../theme/tokens';
+import type { LocalFile } from '../../types/media';
+import { formatCount } from '../../utils/text';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { Column, Row } from '../ui/Layout';
+import { ErrorNotice } from '../ui/Notice';
+import { Touchable } from '../ui/Touchable';
+
+const SHUTTER_SIZE = 76;
+
+type Props = { isMultiple: boolean; onCapture(photo: LocalFile): Promise<void>; onClose(): void };
+
+/** Hands over each shot at once, so that closing the camera or the app loses none. */
+export function CameraModal({ isMultiple, onCapture, onClose }: Props): ReactNode {
+  const styles = useStyles();
+  const [permission, requestPermission, readPermission] = useCameraPermissions({ request: true });
+  const [hasFailed, setHasFailed] = useState(false);
+  const [shotCount, setShotCount] = useState(0);
+  useAppStateListener('active', readPermission);
+
+  async function handleCapture(photo: LocalFile): Promise<void> {
+    await onCapture(photo);
+    setShotCount((count) => count + 1);
+    if (!isMultiple) onClose();
+  }
+
+  return (
+    <FullScreenModal
+      title="Camera"
+      subtitle={shotCount > 0 ? `${formatCount(shotCount, 'photo')} added` : undefined}
+      onClose={onClose}
+    >
+      {permission?.granted && !hasFailed ? (
+        <Viewfinder onCapture={handleCapture} onClose={onClose} onError={() => setHasFailed(true)} />
+      ) : (
+        <Column grow justify="center" style={styles.message}>
+          {hasFailed && (
+            <ErrorNotice message="The camera could not start. You can choose from the gallery instead." />
+          )}
+          {permission?.granted === false && (
+            <PermissionNotice
+              icon="camera"
+              message="Tappet needs the camera to take photos. You can still choose from the gallery."
+              onRequest={permission.canAskAgain ? requestPermission : undefined}
+            />
+          )}
+        </Column>
+      )}
+    </FullScreenModal>
+  );
+}
+
+function Viewfinder({
+  onCapture,
+  onClose,
+  onError,
+}: Omit<Props, 'isMultiple'> & { onError(): void }): ReactNode {
+  const styles = useStyles();
+  const cameraRef = useRef<CameraView>(null);
+  const [isReady, setIsReady] = useState(false);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const capture = useAction(async () => {
+    playSelectionHaptic();
+    const picture = await cameraRef.current?.takePictureAsync({ quality: JPEG_QUALITY, imageType: 'jpg' });
+    if (picture) await onCapture({ uri: picture.uri, mimeType: 'image/jpeg' });
+  });
+  const isBusy = !isReady || capture.isRunning;
+  return (
+    <>
+      <CameraView
+        ref={cameraRef}
+        facing="back"
+        enableTorch={isTorchOn}
+        onCameraReady={() => setIsReady(true)}
+        onMountError={onError}
+        style={styles.camera}
+      />
+      <Row gap="md" style={styles.controls}>
+        <Column grow align="center">
+          {Platform.OS !== 'web' && (
+            <IconButton
+              isOnFill
+              icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
+              label={isTorchOn ? 'Turn the torch off' : 'Turn the torch on'}
+              onPress={() => setIsTorchOn(!isTorchOn)}
+            />
+          )}
+        </Column>
+        <Touchable label="Take photo" disabled={isBusy} onPress={capture.runAction} style={styles.shutter}>
+          <View style={[styles.shutterCore, isBusy && styles.busy]} />
+        </Touchable>
+        <Column grow align="center">
+          <Button label="Done" onPress={onClose} />
+        </Column>
+      </Row>
+    </>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  camera: { flex: 1 },
+  message: { width: '100%', maxWidth: 480, alignSelf: 'center', padding: spacing.lg },
+  controls: { padding: spacing.lg },
+  shutter: {
+    width: SHUTTER_SIZE,
+    height: SHUTTER_SIZE,
+    padding: spacing.xs,
+    borderWidth: 4,
+    borderRadius: radius.pill,
+    borderColor: colors.onFill,
+  },
+  shutterCore: { flex: 1, borderRadius: radius.pill, backgroundColor: colors.onFill },
+  busy: { opacity: 0.35 },
+}));
