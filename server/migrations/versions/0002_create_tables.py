@@ -44,6 +44,30 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_worker_heartbeats")),
     )
     op.create_table(
+        "erp_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("endpoint", sa.Text(), nullable=False),
+        sa.Column("encrypted_secret", sa.Text(), nullable=False),
+        sa.Column(
+            "warehouse_sites", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("next_sync_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("active_sync_id", sa.Uuid(), nullable=True),
+        sa.Column("last_synced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_summary", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("last_failure", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("change_sequence", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_erp_links_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_erp_links")),
+        sa.UniqueConstraint("org_id", name=op.f("uq_erp_links_org_id")),
+    )
+    op.create_index(op.f("ix_erp_links_next_sync_at"), "erp_links", ["next_sync_at"], unique=False)
+    op.create_index(
+        op.f("ix_erp_links_org_id_change_sequence"), "erp_links", ["org_id", "change_sequence"], unique=False
+    )
+    op.create_table(
         "members",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),

@@ -1,4 +1,18 @@
+import { InventoryScreen } from '../../screens/inventory/InventoryScreen';
+import { NewPartScreen } from '../../screens/inventory/NewPartScreen';
+import { PartDetailScreen } from '../../screens/inventory/PartDetailScreen';
+import { PartEditorScreen } from '../../screens/inventory/PartEditorScreen';
 import type { InventoryRoutes } from '../../types/routes/inventoryRoutes';
 import type { ScreenDefinitions } from '../screenDefinition';
 
-export const inventoryScreens: ScreenDefinitions<InventoryRoutes> = {};
+export const inventoryScreens: ScreenDefinitions<InventoryRoutes> = {
+  Inventory: { component: InventoryScreen, title: 'Inventory', path: 'inventory' },
+  NewPart: { component: NewPartScreen, title: 'New part', path: 'inventory/new', access: 'manager' },
+  PartDetail: { component: PartDetailScreen, title: 'Part', path: 'inventory/:id' },
+  PartEditor: {
+    component: PartEditorScreen,
+    title: 'Edit part',
+    path: 'inventory/:id/edit',
+    access: 'manager',
+  },
+};

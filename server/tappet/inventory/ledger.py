@@ -1,0 +1,39 @@
+"""Changes a balance together with its ledger row."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+
+from tappet.change_tracking.change_set import ChangeSet
+from tappet.inventory.errors import InsufficientStockError
+from tappet.inventory.notifications import notify_if_low_stock
+from tappet.models.inventory import Part, StockLevel, StockMovement
+
+
+def get_or_create_stock_level(changes: ChangeSet, *, part_id: UUID, site_id: UUID) -> StockLevel:
+    query = select(StockLevel).where(StockLevel.part_id == part_id, StockLevel.site_id == site_id)
+    stock_level = changes.session.scalar(query)
+    if stock_level is None:
+        stock_level = StockLevel(part_id=part_id, site_id=site_id)
+        changes.add_record(stock_level)
+    return stock_level
+
+
+def record_movement(changes: ChangeSet, movement: StockMovement) -> None:
+    """Add movement.delta to its stock level, set movement.balance and insert movement.
+
+    Raises InsufficientStockError if the balance would be negative.
+    """
+    part = changes.session.get_one(Part, movement.part_id)
+    stock_level = get_or_create_stock_level(changes, part_id=part.id, site_id=movement.site_id)
+    movement.balance = stock_level.qty + movement.delta
+    if movement.balance < 0:
+        raise InsufficientStockError(
+            f"Part {part.sku} has qty {stock_level.qty}; delta {movement.delta} would make it negative",
+            fields={str(part.id): str(-movement.balance)},
+        )
+    stock_level.qty = movement.balance
+    stock_level.is_stocked = True
+    changes.mark_changed(stock_level)
+    changes.add_record(movement)
+    notify_if_low_stock(changes, part, stock_level, movement)

@@ -1,0 +1,125 @@
+import type { ReactNode } from 'react';
+
+import { useToast } from '../../context/toast';
+import {
+  computeAdjustmentDelta,
+  createAdjustmentSchema,
+  type AdjustmentReason,
+  type AdjustmentValues,
+} from '../../domain/inventory/adjustments';
+import type { InventoryItem } from '../../domain/inventory/inventoryItems';
+import { formatQuantity, MOVEMENT_APPEARANCES } from '../../domain/inventory/presentation';
+import { sumQuantities } from '../../domain/inventory/quantities';
+import { getOnHandQty } from '../../domain/inventory/stockLevels';
+import { computeTakenQty } from '../../domain/inventory/usages';
+import { useAccessibleSites } from '../../hooks/organisation/useOrganisation';
+import { useRecords } from '../../hooks/records/useRecords';
+import { useSaveMutations } from '../../hooks/sync/useSaveMutations';
+import { useForm } from '../../hooks/useForm';
+import { formatNumber, parseDecimal } from '../../utils/numbers';
+import { Chip } from '../ui/Chip';
+import { NumberField } from '../ui/fields/NumberField';
+import { PickerField } from '../ui/fields/PickerField';
+import { TextField } from '../ui/fields/TextField';
+import { FormSheet } from '../ui/FormSheet';
+import { Row } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
+import { listRecordOptions, type Option } from '../ui/options';
+
+type Props = { item: InventoryItem; initialSiteId: string; initialQty?: number; onClose(): void };
+
+const REASONS: AdjustmentReason[] = ['received', 'counted', 'damaged', 'other'];
+const QUANTITY_LABELS: Record<AdjustmentReason, string> = {
+  received: 'Quantity received',
+  counted: 'Quantity on the shelf',
+  damaged: 'Quantity damaged',
+  other: 'Quantity',
+};
+const DIRECTION_OPTIONS: Option<AdjustmentValues['direction']>[] = [
+  { value: 'add', label: 'Add to stock' },
+  { value: 'remove', label: 'Remove from stock' },
+];
+
+export function AdjustStockSheet({
+  item: { part, stock },
+  initialSiteId,
+  initialQty,
+  onClose,
+}: Props): ReactNode {
+  const saveMutations = useSaveMutations();
+  const showToast = useToast();
+  const sites = useAccessibleSites();
+  const workOrders = useRecords('workOrders');
+  const getPosition = ({ siteId }: AdjustmentValues) => ({
+    onHandQty: getOnHandQty(stock, { partId: part.id, siteId }),
+    takenQty: computeTakenQty(workOrders, { partId: part.id, siteId }),
+  });
+
+  const form = useForm<AdjustmentValues>({
+    initialValues: {
+      siteId: initialSiteId,
+      reason: 'received',
+      direction: 'add',
+      qty: String(initialQty ?? ''),
+      note: '',
+    },
+    schema: createAdjustmentSchema((values) => getPosition(values).onHandQty),
+    async onSubmit(values) {
+      const { siteId, reason, note } = values;
+      const delta = computeAdjustmentDelta(values, getPosition(values));
+      await saveMutations({
+        type: 'stock.adjust',
+        payload: { partId: part.id, siteId, delta, reason, note: note.trim() || null },
+      });
+      showToast('Stock adjusted');
+      onClose();
+    },
+  });
+
+  const { reason, qty } = form.values;
+  const position = getPosition(form.values);
+  const newQty = sumQuantities([position.onHandQty, computeAdjustmentDelta(form.values, position)]);
+  const outcome = parseDecimal(qty) !== null && newQty >= 0 ? `, ${formatNumber(newQty)} after this` : '';
+  return (
+    <FormSheet title="Adjust stock" form={form} submitLabel="Save adjustment" onClose={onClose}>
+      <Row wrap gap="sm" role="radiogroup" aria-label="Reason">
+        {REASONS.map((value) => (
+          <Chip
+            key={value}
+            role="radio"
+            label={MOVEMENT_APPEARANCES[value].label}
+            isSelected={value === reason}
+            onPress={() => form.setValues({ reason: value })}
+          />
+        ))}
+      </Row>
+      {sites.length > 1 && (
+        <PickerField label="Site" options={listRecordOptions(sites)} {...form.bindField('siteId')} />
+      )}
+      {reason === 'other' && (
+        <PickerField label="Change" options={DIRECTION_OPTIONS} {...form.bindField('direction')} />
+      )}
+      <NumberField
+        label={QUANTITY_LABELS[reason]}
+        hint={`${part.name}: ${formatNumber(position.onHandQty)} on hand now${outcome}`}
+        trailing={part.unit}
+        onSubmitEditing={form.submitOnDesktop}
+        {...form.bindField('qty')}
+      />
+      {reason === 'counted' && position.takenQty > 0 && (
+        <Notice
+          tone="blue"
+          icon="information-circle"
+          title={`${formatQuantity(position.takenQty, part.unit)} taken for unfinished work.`}
+          message="Count only what is on the shelf. The rest is deducted when that work is completed."
+        />
+      )}
+      <TextField
+        label={reason === 'other' ? 'Why?' : 'Note (optional)'}
+        returnKeyType="done"
+        onSubmitEditing={form.submitOnDesktop}
+        {...form.bindField('note')}
+      />
+    </FormSheet>
+  );
+}
