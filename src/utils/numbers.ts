@@ -9,3 +9,7 @@ export function parseDecimal(text: string): number | null {
 export function formatNumber(value: number): string {
   return quantityFormat.format(value);
 }
+
+export function formatMoney(amount: number, currency: string): string {
+  return new Intl.NumberFormat(undefined, { style: 'currency', currency }).format(amount);
+}

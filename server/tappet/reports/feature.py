@@ -1,3 +1,4 @@
 from tappet.feature import Feature
+from tappet.reports.router import router
 
-REPORTS_FEATURE = Feature()
+REPORTS_FEATURE = Feature(routers=[router])

@@ -67,6 +67,8 @@ class MutationRunner:
         except TRANSIENT_DATABASE_ERRORS:
             raise
         except Exception as error:
+            # The rollback expires only modified objects, not those that were read inside the savepoint.
+            self._changes.session.expire_all()
             if len(mutations) == 1:
                 self._reject_mutation(mutations[0], error)
             else:

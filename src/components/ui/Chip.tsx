@@ -3,8 +3,10 @@ import { ScrollView } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { Row } from './Layout';
 import { Touchable } from './Touchable';
 import { createStylesHook } from '../../context/theme';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import type { IconName } from '../../theme/appearance';
 import { radius, spacing, TOUCH_TARGET } from '../../theme/tokens';
 
@@ -44,9 +46,15 @@ export function Chip({
   );
 }
 
-/** One line of chips that scrolls sideways, to the edges of a parent with the standard gutter. */
+/** One line of chips that scrolls sideways on phones. It wraps on wider screens, where a mouse cannot swipe. */
 export function ChipBar({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
+  if (!useBreakpoint().isPhone)
+    return (
+      <Row gap="sm" wrap style={styles.wrappingBar}>
+        {children}
+      </Row>
+    );
   return (
     <ScrollView
       horizontal
@@ -75,5 +83,11 @@ const useStyles = createStylesHook(({ colors, tones }) => ({
   },
   selected: { borderColor: colors.primary, backgroundColor: tones.blue.tint },
   bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
-  barContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  wrappingBar: { paddingVertical: spacing.xs },
+  barContent: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
 }));

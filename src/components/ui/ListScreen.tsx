@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +12,7 @@ import { GradientHeader } from './GradientHeader';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { SegmentedTabs, UnderlineTabs, type TabsProps } from './Tabs';
+import { useUnreadAlertCount } from '../../hooks/notifications/useUnreadAlertCount';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { spacing, TOUCH_TARGET } from '../../theme/tokens';
 import { SyncBanner } from '../sync/SyncBanner';
@@ -19,24 +21,21 @@ type Props<TabValue extends string> = {
   title: string;
   /** The line above the title on phones. */
   overline?: string;
+  headerActions?: ReactNode;
   search?: { label: string; value: string; onChange(value: string): void };
   tabs?: TabsProps<TabValue>;
+  banner?: ReactNode;
   filters?: ReactNode;
-  createAction?: { label: string; onPress(): void };
+  createAction?: { label: string; shortLabel?: string; onPress(): void };
+  footer?: ReactNode;
   children: ReactNode;
 };
 
 /** The frame of a tab: a gradient header on phones, and a plain one as the list pane of wide screens. */
-export function ListScreen<TabValue extends string>({
-  title,
-  overline,
-  search,
-  tabs,
-  filters,
-  createAction,
-  children,
-}: Props<TabValue>): ReactNode {
-  const { isPhone } = useBreakpoint();
+export function ListScreen<TabValue extends string>(props: Props<TabValue>): ReactNode {
+  const { title, overline, headerActions, search, tabs, banner, filters, createAction, footer, children } =
+    props;
+  const { isPhone, isDesktop } = useBreakpoint();
   const insets = useSafeAreaInsets();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const isSearchVisible = !isPhone || isSearchOpen || Boolean(search?.value);
@@ -57,10 +56,17 @@ export function ListScreen<TabValue extends string>({
                   {overline}
                 </AppText>
               )}
-              <AppText variant="display" color="onFill" role="heading" aria-level={1}>
+              <AppText
+                variant="display"
+                color="onFill"
+                role="heading"
+                aria-level={1}
+                maxFontSizeMultiplier={1.3}
+              >
                 {title}
               </AppText>
             </Column>
+            {headerActions}
             {search && (
               <IconButton
                 isOnFill
@@ -69,18 +75,20 @@ export function ListScreen<TabValue extends string>({
                 onPress={toggleSearch}
               />
             )}
+            <AlertsButton />
           </Row>
           {tabs && <SegmentedTabs {...tabs} />}
         </GradientHeader>
       ) : (
-        <Row gap="sm" style={[styles.paneHeader, { marginTop: insets.top + spacing.lg }]}>
-          <AppText grow variant="display" role="heading" aria-level={1}>
+        <Row gap="xs" style={[styles.paneHeader, { marginTop: insets.top + spacing.lg }]}>
+          <AppText grow variant={isDesktop ? 'display' : 'title'} role="heading" aria-level={1}>
             {title}
           </AppText>
+          {headerActions}
           {createAction && (
             <Button
               icon="add"
-              label="New"
+              label={createAction.shortLabel ?? 'New'}
               accessibilityLabel={createAction.label}
               onPress={createAction.onPress}
             />
@@ -91,11 +99,29 @@ export function ListScreen<TabValue extends string>({
         {search && isSearchVisible && <SearchField {...search} autoFocus={isPhone} />}
         {!isPhone && tabs && <UnderlineTabs {...tabs} />}
         <SyncBanner />
+        {banner}
         {filters && <ChipBar>{filters}</ChipBar>}
       </Column>
       <Column grow>{children}</Column>
-      {isPhone && createAction && <FloatingButton {...createAction} />}
+      {footer}
+      {isPhone && createAction && !footer && (
+        <FloatingButton label={createAction.label} onPress={createAction.onPress} />
+      )}
     </Column>
+  );
+}
+
+function AlertsButton(): ReactNode {
+  const navigation = useNavigation();
+  const unreadCount = useUnreadAlertCount();
+  return (
+    <IconButton
+      isOnFill
+      icon="notifications"
+      label={unreadCount > 0 ? `Alerts, ${unreadCount} new` : 'Alerts'}
+      badgeCount={unreadCount}
+      onPress={() => navigation.navigate('Alerts')}
+    />
   );
 }
 

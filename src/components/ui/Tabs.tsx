@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { AppText } from './AppText';
@@ -13,6 +13,8 @@ export type TabsProps<Value extends string> = {
   value: Value;
   onChange(value: Value): void;
 };
+
+const SELECTED_TAB_INSET = 110;
 
 function formatTabLabel({ label, count }: Tab<string>): string {
   return count ? `${label} ${count.toLocaleString()}` : label;
@@ -45,12 +47,28 @@ export function SegmentedTabs<Value extends string>({ tabs, value, onChange }: T
 /** Tabs for a plain surface. They scroll sideways when they do not fit. */
 export function UnderlineTabs<Value extends string>({ tabs, value, onChange }: TabsProps<Value>): ReactNode {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const [tabOffsets, setTabOffsets] = useState<Record<string, number>>({});
+  const selectedOffset = tabOffsets[value] ?? 0;
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SELECTED_TAB_INSET) });
+  }, [selectedOffset]);
+
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.underlineTabs}>
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.underlineTabs}
+    >
       <Row role="tablist">
         {tabs.map((tab) => (
           <Touchable
             key={tab.value}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setTabOffsets((offsets) => ({ ...offsets, [tab.value]: layout.x }))
+            }
             role="tab"
             label={formatTabLabel(tab)}
             aria-selected={tab.value === value}

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { AssigneeField } from './AssigneeField';
 import { ChecklistField } from './ChecklistField';
@@ -14,11 +14,10 @@ import { useAccessibleSites, useSiteTimezone } from '../../hooks/organisation/us
 import { useIsCollectionEmpty, useRecordMap, useRecords } from '../../hooks/records/useRecords';
 import { useForm } from '../../hooks/useForm';
 import { generateId } from '../../utils/ids';
-import { compareText } from '../../utils/text';
+import { AssetField } from '../assets/AssetField';
 import { DateTimeField } from '../ui/fields/DateTimeField';
 import { FieldRow } from '../ui/fields/FieldRow';
 import { PickerField } from '../ui/fields/PickerField';
-import { SelectField } from '../ui/fields/SelectField';
 import { TextField } from '../ui/fields/TextField';
 import { FormScreen } from '../ui/FormScreen';
 import { listEnumOptions, listRecordOptions } from '../ui/options';
@@ -37,18 +36,6 @@ export function WorkOrderForm({ isNew, initialValues, onSubmit }: Props): ReactN
   const assets = useRecordMap('assets');
   const members = useRecords('members');
   const timezone = useSiteTimezone(siteId);
-  const assetOptions = useMemo(
-    () =>
-      [...assets.values()]
-        .filter((asset) => asset.status !== 'retired' || asset.id === assetId)
-        .sort((left, right) => compareText(left.name, right.name))
-        .map((asset) => ({
-          value: asset.id,
-          label: asset.name,
-          description: [asset.code, asset.location].filter(Boolean).join(' · '),
-        })),
-    [assets, assetId],
-  );
 
   /** Keeps the site, the asset and the assignees consistent with each other. */
   function changeLocation(nextSiteId: string, nextAssetId: string | null): void {
@@ -79,12 +66,7 @@ export function WorkOrderForm({ isNew, initialValues, onSubmit }: Props): ReactN
       />
       <TextField multiline label="Description" {...form.bindField('description')} />
       <FieldRow>
-        <SelectField
-          isClearable
-          label="Asset"
-          placeholder="No asset"
-          emptyMessage="There are no assets yet"
-          options={assetOptions}
+        <AssetField
           value={assetId}
           onChange={(id) => changeLocation(assets.get(id ?? '')?.siteId ?? siteId, id)}
         />

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { isManager } from '../../domain/permissions';
+import type { ListTab } from '../../domain/workOrderList/listFilters';
 import { useAccessibleSites, useCurrentMember } from '../../hooks/organisation/useOrganisation';
 import { useRecordMap } from '../../hooks/records/useRecords';
-import type { ListTab } from '../../hooks/workOrderList/useWorkOrderRows';
 import { EmptyState } from '../ui/EmptyState';
 import { ListCard, ListRow } from '../ui/ListRow';
 

@@ -5,12 +5,14 @@ import {
   formatWorkOrderNumber,
   PRIORITY_APPEARANCES,
   STATUS_APPEARANCES,
+  TYPE_APPEARANCES,
 } from '../../domain/workOrders/presentation';
 import { isClosed, isOverdue } from '../../domain/workOrders/transitions';
 import { useSiteTimezone } from '../../hooks/organisation/useOrganisation';
 import { useRecord } from '../../hooks/records/useRecords';
 import type { WorkOrder } from '../../types/api';
 import { formatDay, formatElapsed, formatTime, getDayStart } from '../../utils/dates';
+import { formatMinutes } from '../../utils/duration';
 import { SyncBadge } from '../sync/SyncBadge';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
@@ -26,6 +28,8 @@ type Props = {
   isSelected?: boolean;
   /** Defined while the list is in multiple selection mode. */
   isChecked?: boolean;
+  /** On an asset's own screen, shows the outcome in place of the asset's name. */
+  isAssetImplied?: boolean;
   onPress(workOrderId: string): void;
 };
 
@@ -39,17 +43,23 @@ function describeDate(workOrder: WorkOrder, timezone: string, now: number): stri
     : formatDay(dueTime, timezone, now);
 }
 
+function describeOutcome({ downtimeMinutes, type }: WorkOrder): string {
+  return downtimeMinutes ? `${formatMinutes(downtimeMinutes)} downtime` : TYPE_APPEARANCES[type].label;
+}
+
 export const WorkOrderCard = memo(function WorkOrderCard({
   workOrder,
   now,
   isSelected,
   isChecked,
+  isAssetImplied,
   onPress,
 }: Props): ReactNode {
   const asset = useRecord('assets', workOrder.assetId);
   const site = useRecord('sites', workOrder.siteId);
   const dateLabel = describeDate(workOrder, useSiteTimezone(workOrder.siteId), now);
-  const subtitle = [formatWorkOrderNumber(workOrder), asset?.name ?? site?.name].filter(Boolean).join(' · ');
+  const subject = isAssetImplied ? describeOutcome(workOrder) : (asset?.name ?? site?.name);
+  const subtitle = [formatWorkOrderNumber(workOrder), subject].filter(Boolean).join(' · ');
   const priority = PRIORITY_APPEARANCES[workOrder.priority];
   const status = STATUS_APPEARANCES[workOrder.status];
   const isLate = isOverdue(workOrder, now);
@@ -75,6 +85,11 @@ export const WorkOrderCard = memo(function WorkOrderCard({
           <CheckboxMark isChecked={isChecked} />
         )}
       </Row>
+      {isAssetImplied && workOrder.completionNotes ? (
+        <AppText variant="small" numberOfLines={3}>
+          {workOrder.completionNotes}
+        </AppText>
+      ) : null}
       <Row gap="sm" justify="space-between" wrap>
         <Row gap="xs">
           <Badge {...priority} />

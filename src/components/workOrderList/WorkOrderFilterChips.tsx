@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 
-import type { WorkOrderFilters } from '../../domain/workOrderList/listFilters';
+import { listTabStatuses, type ListTab, type WorkOrderFilters } from '../../domain/workOrderList/listFilters';
 import { PRIORITY_APPEARANCES, STATUS_APPEARANCES } from '../../domain/workOrders/presentation';
-import { isClosed } from '../../domain/workOrders/transitions';
 import { useAccessibleSites } from '../../hooks/organisation/useOrganisation';
 import { useRecords } from '../../hooks/records/useRecords';
-import type { ListTab } from '../../hooks/workOrderList/useWorkOrderRows';
 import { compareText } from '../../utils/text';
 import { FilterChip } from '../ui/FilterChip';
 import { listEnumOptions, listRecordOptions } from '../ui/options';
@@ -14,11 +12,8 @@ type Props = { tab: ListTab; filters: WorkOrderFilters; onChange(filters: Partia
 
 export function WorkOrderFilterChips({ tab, filters, onChange }: Props): ReactNode {
   const sites = useAccessibleSites();
-  const memberOptions = useRecords('members')
-    .map(({ id, displayName }) => ({ value: id, label: displayName }))
-    .sort((left, right) => compareText(left.label, right.label));
-  const statusOptions = listEnumOptions(STATUS_APPEARANCES).filter(
-    ({ value }) => isClosed({ status: value }) === (tab === 'done'),
+  const statusOptions = listEnumOptions(STATUS_APPEARANCES).filter(({ value }) =>
+    listTabStatuses(tab).includes(value),
   );
   return (
     <>
@@ -43,11 +38,38 @@ export function WorkOrderFilterChips({ tab, filters, onChange }: Props): ReactNo
         onChange={(priorities) => onChange({ priorities })}
       />
       {tab !== 'mine' && (
-        <FilterChip
-          label="Assignee"
-          options={memberOptions}
-          values={filters.assigneeIds}
+        <AssigneeChips
+          assigneeIds={filters.assigneeIds}
           onChange={(assigneeIds) => onChange({ assigneeIds })}
+        />
+      )}
+    </>
+  );
+}
+
+/** Choosing a team filters by its members. */
+function AssigneeChips({
+  assigneeIds,
+  onChange,
+}: {
+  assigneeIds: string[];
+  onChange(ids: string[]): void;
+}): ReactNode {
+  const teams = useRecords('teams').filter(({ memberIds }) => memberIds.length > 0);
+  const selectedTeam = teams.find(({ memberIds }) => memberIds.join() === assigneeIds.join());
+  const memberOptions = useRecords('members')
+    .map(({ id, displayName }) => ({ value: id, label: displayName }))
+    .sort((left, right) => compareText(left.label, right.label));
+  return (
+    <>
+      <FilterChip label="Assignee" options={memberOptions} values={assigneeIds} onChange={onChange} />
+      {teams.length > 0 && (
+        <FilterChip
+          label="Team"
+          isMultiple={false}
+          options={listRecordOptions(teams)}
+          values={selectedTeam ? [selectedTeam.id] : []}
+          onChange={([teamId]) => onChange(teams.find(({ id }) => id === teamId)?.memberIds ?? [])}
         />
       )}
     </>

@@ -1,6 +1,8 @@
 import type { Asset, Priority, WorkOrder, WorkOrderStatus } from '../../types/api';
 import { createSearchMatcher, normaliseSearchText } from '../../utils/text';
 
+export type ListTab = 'mine' | 'team' | 'done';
+
 /** An empty list accepts every value. */
 export type WorkOrderFilters = {
   query: string;
@@ -34,6 +36,10 @@ function getSearchText(workOrder: WorkOrder, asset: Asset | undefined): string {
 
 function isAccepted<Value>(acceptedValues: Value[], value: Value): boolean {
   return acceptedValues.length === 0 || acceptedValues.includes(value);
+}
+
+export function listTabStatuses(tab: ListTab): WorkOrderStatus[] {
+  return tab === 'done' ? ['done', 'cancelled'] : ['open', 'in_progress', 'on_hold'];
 }
 
 export function hasActiveFilters(filters: WorkOrderFilters): boolean {

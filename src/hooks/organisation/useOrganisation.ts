@@ -16,6 +16,10 @@ export function useOrganisation(): Organisation | undefined {
   return useRecord('organisations', useSignedInMember().member.orgId);
 }
 
+export function useCurrency(): string {
+  return useOrganisation()?.currency ?? 'USD';
+}
+
 /** Returns the sites that the current member works at, by name. */
 export function useAccessibleSites(): Site[] {
   const member = useCurrentMember();

@@ -1,6 +1,10 @@
 import { useDeferredValue, useMemo } from 'react';
 
-import { filterWorkOrders, type WorkOrderFilters } from '../../domain/workOrderList/listFilters';
+import {
+  filterWorkOrders,
+  type ListTab,
+  type WorkOrderFilters,
+} from '../../domain/workOrderList/listFilters';
 import {
   compareByClosedDate,
   compareByDueDate,
@@ -14,8 +18,6 @@ import { DEVICE_TIMEZONE } from '../../utils/dates';
 import { useCurrentMember } from '../organisation/useOrganisation';
 import { useRecordMap, useRecords, useRecordsWithHistory } from '../records/useRecords';
 import { useNow } from '../useNow';
-
-export type ListTab = 'mine' | 'team' | 'done';
 
 type WorkOrderRows = {
   rows: ListRow[];

@@ -1,21 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 
+import { ExportButton } from '../../components/exports/ExportButton';
+import { Chip } from '../../components/ui/Chip';
 import { NoMatchesState } from '../../components/ui/EmptyState';
 import { ListScreen } from '../../components/ui/ListScreen';
 import { RecordList } from '../../components/ui/RecordList';
 import { SectionHeading } from '../../components/ui/SectionHeading';
 import type { Tab } from '../../components/ui/Tabs';
+import { BulkActionBar } from '../../components/workOrderList/BulkActionBar';
 import { EmptyWorkOrderList } from '../../components/workOrderList/EmptyWorkOrderList';
 import { WorkOrderCard } from '../../components/workOrderList/WorkOrderCard';
 import { WorkOrderFilterChips } from '../../components/workOrderList/WorkOrderFilterChips';
 import { useSelectedRecordId } from '../../context/selectedRecord';
 import { isManager } from '../../domain/permissions';
-import { hasActiveFilters, NO_FILTERS, type WorkOrderFilters } from '../../domain/workOrderList/listFilters';
+import {
+  hasActiveFilters,
+  listTabStatuses,
+  NO_FILTERS,
+  type ListTab,
+  type WorkOrderFilters,
+} from '../../domain/workOrderList/listFilters';
 import { isSection, type ListRow } from '../../domain/workOrderList/listRows';
 import { useCurrentMember } from '../../hooks/organisation/useOrganisation';
 import { useIsCollectionEmpty } from '../../hooks/records/useRecords';
-import { useWorkOrderRows, type ListTab } from '../../hooks/workOrderList/useWorkOrderRows';
+import { useWorkOrderRows } from '../../hooks/workOrderList/useWorkOrderRows';
+import { useWorkOrderSelection } from '../../hooks/workOrderList/useWorkOrderSelection';
 import { getFirstName } from '../../utils/text';
 
 function getGreeting(now: number): string {
@@ -31,13 +41,9 @@ export function WorkOrderListScreen(): ReactNode {
   const [tab, setTab] = useState<ListTab>('mine');
   const [filters, setFilters] = useState(NO_FILTERS);
   const { rows, mineCount, teamCount, isLoading, now } = useWorkOrderRows(tab, filters);
+  const selection = useWorkOrderSelection(rows);
   const isFirstRun = useIsCollectionEmpty('workOrders');
 
-  const tabs: Tab<ListTab>[] = [
-    { value: 'mine', label: 'Mine', count: mineCount },
-    ...(isManager(member) ? [{ value: 'team' as const, label: 'Team', count: teamCount }] : []),
-    { value: 'done', label: 'Done' },
-  ];
   const changeFilters = (changes: Partial<WorkOrderFilters>): void => setFilters({ ...filters, ...changes });
   const openWorkOrder = useCallback(
     (id: string) => navigation.navigate('WorkOrderDetail', { id }),
@@ -47,15 +53,54 @@ export function WorkOrderListScreen(): ReactNode {
   function changeTab(nextTab: ListTab): void {
     setTab(nextTab);
     changeFilters({ statuses: [], assigneeIds: [] });
+    selection.stopSelecting();
   }
 
   function renderRow({ item }: { item: ListRow }): ReactElement {
-    if (isSection(item))
+    if (isSection(item)) {
       return <SectionHeading title={item.title} count={item.workOrders.length} tone={item.tone} />;
+    }
     return (
-      <WorkOrderCard workOrder={item} now={now} isSelected={item.id === selectedId} onPress={openWorkOrder} />
+      <WorkOrderCard
+        workOrder={item}
+        now={now}
+        isSelected={item.id === selectedId}
+        isChecked={selection.checkedIds?.has(item.id)}
+        onPress={selection.checkedIds ? selection.toggleId : openWorkOrder}
+      />
     );
   }
+
+  const tabs: Tab<ListTab>[] = [
+    { value: 'mine', label: 'Mine', count: mineCount },
+    ...(isManager(member) ? [{ value: 'team' as const, label: 'Team', count: teamCount }] : []),
+    { value: 'done', label: 'Done' },
+  ];
+  const exportFilters = {
+    ...filters,
+    statuses: filters.statuses.length > 0 ? filters.statuses : listTabStatuses(tab),
+  };
+  const chips = (
+    <>
+      <WorkOrderFilterChips tab={tab} filters={filters} onChange={changeFilters} />
+      {isManager(member) && tab !== 'done' && (
+        <Chip
+          label="Select"
+          trailingIcon="checkbox-outline"
+          isSelected={selection.checkedIds !== null}
+          onPress={selection.checkedIds ? selection.stopSelecting : selection.startSelecting}
+        />
+      )}
+      {tab !== 'mine' && <ExportButton kind="work_orders" filters={exportFilters} />}
+    </>
+  );
+  const createAction = isManager(member)
+    ? { label: 'New work order', onPress: () => navigation.navigate('NewWorkOrder') }
+    : {
+        label: 'Report a problem',
+        shortLabel: 'Report',
+        onPress: () => navigation.navigate('ReportProblem'),
+      };
 
   return (
     <ListScreen
@@ -67,11 +112,16 @@ export function WorkOrderListScreen(): ReactNode {
         onChange: (query) => changeFilters({ query }),
       }}
       tabs={{ tabs, value: tab, onChange: changeTab }}
-      filters={!isFirstRun && <WorkOrderFilterChips tab={tab} filters={filters} onChange={changeFilters} />}
-      createAction={
-        isManager(member)
-          ? { label: 'New work order', onPress: () => navigation.navigate('NewWorkOrder') }
-          : undefined
+      filters={!isFirstRun && chips}
+      createAction={createAction}
+      footer={
+        selection.checkedIds && (
+          <BulkActionBar
+            workOrders={selection.checkedWorkOrders}
+            onSelectAll={selection.selectAll}
+            onClose={selection.stopSelecting}
+          />
+        )
       }
     >
       <RecordList

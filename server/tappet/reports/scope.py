@@ -1,0 +1,92 @@
+from dataclasses import dataclass, replace
+from datetime import UTC, date, datetime, time, timedelta
+from decimal import Decimal
+from typing import Any
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import ColumnElement, DateTime, SQLColumnExpression, case, false, func, literal, or_, select
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Session
+
+from tappet.change_tracking.scope import get_scoped_record
+from tappet.core.actor import Actor
+from tappet.models.organisations import Organisation, Site
+from tappet.reports.schemas import ReportQuery
+
+Column = SQLColumnExpression[Any]
+
+
+def get_midnight(day: date, timezone: str) -> datetime:
+    return datetime.combine(day, time.min, ZoneInfo(timezone))
+
+
+@dataclass(frozen=True)
+class ReportScope:
+    """The sites and the inclusive date range of a report. Each site's days follow its own time zone."""
+
+    org_id: UUID
+    site_ids_by_timezone: dict[str, list[UUID]]
+    start_date: date
+    end_date: date
+    hourly_rate: Decimal | None
+    now: datetime
+
+    @property
+    def day_count(self) -> int:
+        return (self.end_date - self.start_date).days + 1
+
+    @property
+    def site_ids(self) -> list[UUID]:
+        return [site_id for site_ids in self.site_ids_by_timezone.values() for site_id in site_ids]
+
+    def get_previous_period(self) -> "ReportScope":
+        length = timedelta(days=self.day_count)
+        return replace(self, start_date=self.start_date - length, end_date=self.end_date - length)
+
+    def build_period_condition(self, site_id: Column, timestamp: Column) -> ColumnElement[bool]:
+        conditions = [
+            site_id.in_(site_ids)
+            & (timestamp >= get_midnight(self.start_date, timezone))
+            & (timestamp < get_midnight(self.end_date + timedelta(days=1), timezone))
+            for timezone, site_ids in self.site_ids_by_timezone.items()
+        ]
+        return or_(false(), *conditions)
+
+    def build_interval_index(
+        self, site_id: Column, timestamp: Column, start_dates: list[date]
+    ) -> ColumnElement[int]:
+        """Build the zero-based index of the last of start_dates that is not after timestamp."""
+        branches = [
+            (
+                site_id.in_(site_ids),
+                func.width_bucket(
+                    timestamp,
+                    literal(
+                        [get_midnight(day, timezone) for day in start_dates], ARRAY(DateTime(timezone=True))
+                    ),
+                ),
+            )
+            for timezone, site_ids in self.site_ids_by_timezone.items()
+        ]
+        return case(*branches) - 1 if branches else literal(0)
+
+
+def resolve_scope(session: Session, actor: Actor, query: ReportQuery) -> ReportScope:
+    """Without query.site_ids, the scope is every site that actor can read."""
+    if query.site_ids:
+        sites = [get_scoped_record(session, actor, Site, site_id) for site_id in query.site_ids]
+    else:
+        all_sites = session.scalars(select(Site).where(Site.org_id == actor.org_id))
+        sites = [site for site in all_sites if actor.can_access_site(site.id)]
+    site_ids_by_timezone: dict[str, list[UUID]] = {}
+    for site in sites:
+        site_ids_by_timezone.setdefault(site.timezone, []).append(site.id)
+    return ReportScope(
+        org_id=actor.org_id,
+        site_ids_by_timezone=site_ids_by_timezone,
+        start_date=query.start_date,
+        end_date=query.end_date,
+        hourly_rate=session.get_one(Organisation, actor.org_id).hourly_rate,
+        now=datetime.now(UTC),
+    )

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+
+import { RankingCard, type RankingRow } from './RankingCard';
+import { ThroughputCard } from './ThroughputCard';
+import { describeTotalTrend, formatHours } from '../../domain/reports/formatting';
+import { BACKLOG_AGE_LABELS } from '../../domain/reports/measures';
+import { useCurrency, useOrganisation } from '../../hooks/organisation/useOrganisation';
+import type { Schemas } from '../../types/api';
+import type { OpenReportRecords, Report } from '../../types/reports';
+import { formatMoney, formatNumber } from '../../utils/numbers';
+import { Row } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
+
+function convertToRow({ key, name, value }: Schemas['ReportGroup']): RankingRow {
+  return { key, label: name ?? 'No asset', value };
+}
+
+function describeCosts(
+  { partsCost, labourCost, importedCost }: Schemas['CostGroup'],
+  currency: string,
+): string {
+  return Object.entries({ Parts: partsCost, Labour: labourCost, Imported: importedCost })
+    .flatMap(([label, cost]) => (cost === null ? [] : `${label} ${formatMoney(cost, currency)}`))
+    .join(' · ');
+}
+
+export function ReportCards({ report, onOpen }: { report: Report; onOpen: OpenReportRecords }): ReactNode {
+  const currency = useCurrency();
+  const hourlyRate = useOrganisation()?.hourlyRate;
+  const openCount = report.backlogByAge.reduce((sum, { value }) => sum + value, 0);
+  const backlogRows = Object.entries(BACKLOG_AGE_LABELS).map(([key, label]) => ({
+    key,
+    label,
+    value: report.backlogByAge.find((group) => group.key === key)?.value ?? 0,
+  }));
+  const costRows = report.costByAsset.map((group) => ({
+    ...convertToRow(group),
+    detail: describeCosts(group, currency),
+  }));
+  return (
+    <Row gap="md" align="stretch" wrap>
+      <ThroughputCard report={report} onOpen={onOpen} />
+      <RankingCard
+        measure="downtime"
+        title="Most downtime"
+        rows={report.downtimeByAsset.map(convertToRow)}
+        total={report.downtimeHours.value}
+        formatValue={formatHours}
+        onOpen={onOpen}
+      />
+      <RankingCard
+        measure="cost"
+        rows={costRows}
+        total={report.cost.value}
+        trend={describeTotalTrend(report.cost)}
+        formatValue={(value) => formatMoney(value, currency)}
+        onOpen={onOpen}
+      >
+        {hourlyRate === null && (
+          <Notice
+            tone="amber"
+            icon="information-circle"
+            message="Labour is left out until an admin sets an hourly rate in Organisation Settings."
+          />
+        )}
+      </RankingCard>
+      <RankingCard
+        measure="hours"
+        rows={report.hoursByMember.map(convertToRow)}
+        total={report.workedHours.value}
+        trend={{ ...describeTotalTrend(report.workedHours), tone: 'grey' }}
+        formatValue={formatHours}
+        onOpen={onOpen}
+      />
+      <RankingCard
+        measure="backlog"
+        rows={openCount > 0 ? backlogRows : []}
+        total={openCount || null}
+        formatValue={formatNumber}
+        onOpen={onOpen}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,89 @@
+import { useCallback, useState, type ReactNode } from 'react';
+
+import { ExportButton } from '../../components/exports/ExportButton';
+import { HeadlineFigures } from '../../components/reports/HeadlineFigures';
+import { formatPeriod, getRecentPeriod, PeriodChip, type Period } from '../../components/reports/PeriodChip';
+import { ReportCards } from '../../components/reports/ReportCards';
+import { AppText } from '../../components/ui/AppText';
+import { ChipBar } from '../../components/ui/Chip';
+import { ErrorState } from '../../components/ui/EmptyState';
+import { FilterChip } from '../../components/ui/FilterChip';
+import { listRecordOptions } from '../../components/ui/options';
+import { Screen } from '../../components/ui/Screen';
+import { SkeletonCards } from '../../components/ui/Skeleton';
+import { useSyncClient } from '../../context/services';
+import { useAccessibleSites, useSiteTimezone } from '../../hooks/organisation/useOrganisation';
+import { useAsyncValue } from '../../hooks/useAsyncValue';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
+import { useNow } from '../../hooks/useNow';
+import type { ScreenPropsOf } from '../../types/navigation';
+import type { OpenReportRecords } from '../../types/reports';
+import { parseZonedTime } from '../../utils/dates';
+
+export function ReportsScreen({ navigation }: ScreenPropsOf<'Reports'>): ReactNode {
+  const { api } = useSyncClient();
+  const { isDesktop } = useBreakpoint();
+  const sites = useAccessibleSites();
+  const now = useNow();
+  const [siteIds, setSiteIds] = useState<string[]>([]);
+  const [chosenPeriod, setChosenPeriod] = useState<Period>();
+  const timezone = useSiteTimezone(siteIds[0] ?? sites[0]?.id);
+  const period = chosenPeriod ?? getRecentPeriod(90, now, timezone);
+  const { startDate, endDate } = period;
+  const report = useAsyncValue(
+    useCallback(
+      () => api.sendRequest('get', '/reports', { query: { startDate, endDate, siteIds } }),
+      [api, startDate, endDate, siteIds],
+    ),
+  );
+
+  const openRecords: OpenReportRecords = (measure, groupKey) =>
+    navigation.navigate('ReportRecords', {
+      measure,
+      ...period,
+      ...(groupKey && { groupKey }),
+      ...(siteIds.length > 0 && { siteIds: siteIds.join() }),
+    });
+
+  const chips = (
+    <>
+      {sites.length > 1 && (
+        <FilterChip label="Site" options={listRecordOptions(sites)} values={siteIds} onChange={setSiteIds} />
+      )}
+      <PeriodChip period={period} now={now} timezone={timezone} onChange={setChosenPeriod} />
+    </>
+  );
+  const exportFilters = {
+    siteIds,
+    startAt: parseZonedTime(startDate, timezone),
+    endAt: parseZonedTime(`${endDate}T23:59:59.999`, timezone),
+  };
+  return (
+    <Screen
+      isTopLevel
+      title="Reports"
+      subtitle={formatPeriod(period)}
+      headerActions={
+        <>
+          {isDesktop && chips}
+          <ExportButton kind="work_orders" filters={exportFilters} variant={isDesktop ? 'button' : 'icon'} />
+        </>
+      }
+    >
+      {!isDesktop && <ChipBar>{chips}</ChipBar>}
+      {report.errorMessage !== null && (
+        <ErrorState message={report.errorMessage} onRetry={report.reloadValue} />
+      )}
+      {report.isLoading && !report.value && <SkeletonCards />}
+      {report.value && (
+        <>
+          <HeadlineFigures report={report.value} onOpen={openRecords} />
+          <AppText variant="caption" color="textSecondary">
+            Compared with the same number of days before. Open a figure for its definition and its records.
+          </AppText>
+          <ReportCards report={report.value} onOpen={openRecords} />
+        </>
+      )}
+    </Screen>
+  );
+}
