@@ -124,6 +124,63 @@ def upgrade() -> None:
     )
     op.create_index("uq_parts_org_id_sku", "parts", ["org_id", sa.literal_column("lower(sku)")], unique=True)
     op.create_table(
+        "search_entries",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=True),
+        sa.Column("asset_id", sa.Uuid(), nullable=True),
+        sa.Column("type", sa.Text(), nullable=False),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("page_number", sa.Integer(), nullable=True),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("excerpt", sa.Text(), nullable=False),
+        sa.Column("title_terms", postgresql.TSVECTOR(), nullable=False),
+        sa.Column("terms", postgresql.TSVECTOR(), nullable=False),
+        sa.Column("title_length", sa.Integer(), nullable=False),
+        sa.Column(
+            "word_concepts", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_search_entries_org_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_search_entries")),
+    )
+    op.create_index(
+        op.f("ix_search_entries_org_id_type_asset_id"),
+        "search_entries",
+        ["org_id", "type", "asset_id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_search_entries_record_id"), "search_entries", ["record_id"], unique=False)
+    op.create_index(
+        op.f("ix_search_entries_terms"), "search_entries", ["terms"], unique=False, postgresql_using="gin"
+    )
+    op.create_table(
+        "search_index_states",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("indexed_sequence", sa.BigInteger(), nullable=False),
+        sa.Column("entry_count", sa.Integer(), nullable=False),
+        sa.Column("vocabulary_version", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_search_index_states_org_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("org_id", name=op.f("pk_search_index_states")),
+    )
+    op.create_table(
+        "search_words",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("word", sa.Text(collation="C"), nullable=False),
+        sa.Column("concept", sa.Text(), nullable=False),
+        sa.Column("entry_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_search_words_org_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("org_id", "word", name=op.f("pk_search_words")),
+    )
+    op.create_index(
+        op.f("ix_search_words_org_id_concept"), "search_words", ["org_id", "concept"], unique=False
+    )
+    op.create_table(
         "sites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -235,6 +292,28 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "copilot_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("context_type", sa.Text(), nullable=False),
+        sa.Column("context_id", sa.Uuid(), nullable=False),
+        sa.Column("prompt", sa.Text(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("answer", sa.Text(), nullable=True),
+        sa.Column("sources", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False),
+        sa.Column("actions", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_copilot_requests_org_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["members.id"], name=op.f("fk_copilot_requests_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_copilot_requests")),
+    )
+    op.create_index(op.f("ix_copilot_requests_created_at"), "copilot_requests", ["created_at"], unique=False)
     op.create_table(
         "edit_counters",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -760,6 +839,17 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("work_order_id", "id", name=op.f("pk_checklist_items")),
+    )
+    op.create_table(
+        "indexed_documents",
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["asset_documents.id"],
+            name=op.f("fk_indexed_documents_document_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("document_id", name=op.f("pk_indexed_documents")),
     )
     op.create_table(
         "inspection_runs",

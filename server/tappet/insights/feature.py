@@ -1,3 +1,4 @@
 from tappet.feature import Feature
+from tappet.insights.router import router
 
-INSIGHTS_FEATURE = Feature()
+INSIGHTS_FEATURE = Feature(routers=[router])

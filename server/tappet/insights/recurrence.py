@@ -1,0 +1,102 @@
+"""Finds a fault or a part that recurs in an asset's latest repairs."""
+
+from collections import defaultdict
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import func, or_, select
+
+from tappet.evidence.actions import build_schedule_check_action
+from tappet.evidence.formatting import quote_text
+from tappet.evidence.sources import build_work_order_source
+from tappet.insights.schemas import Insight, InsightKind
+from tappet.insights.scope import InsightScope
+from tappet.models.inventory import Part, PartUsage
+from tappet.models.work_orders import WorkOrder
+from tappet.search.similarity import FaultDescription, is_same_fault, parse_fault
+
+LOOKBACK = timedelta(days=180)
+EXAMINED_REPAIR_COUNT = 8
+MIN_OCCURRENCE_COUNT = 3
+
+
+@dataclass(frozen=True)
+class Repair:
+    id: UUID
+    title: str
+    fault: FaultDescription
+    part_ids: list[UUID]
+
+
+@dataclass(frozen=True)
+class Recurrence:
+    kind: InsightKind
+    subject: str
+    evidence: str
+    repairs: Sequence[Repair]
+
+
+def load_latest_repairs(scope: InsightScope) -> dict[UUID, list[Repair]]:
+    """Load each asset's repairs, newest first."""
+    is_repair = or_(WorkOrder.type == "corrective", WorkOrder.is_failure)
+    repairs = scope.select_latest_work(is_repair, lookback=LOOKBACK, limit=EXAMINED_REPAIR_COUNT)
+    part_ids = select(func.array_agg(PartUsage.part_id.distinct())).where(
+        PartUsage.work_order_id == repairs.c.id, PartUsage.qty > 0
+    )
+    repairs_by_asset = defaultdict(list)
+    for row in scope.session.execute(
+        select(repairs, part_ids.label("part_ids")).order_by(repairs.c.completed_at.desc())
+    ):
+        fault = parse_fault(row.title, asset_name=row.asset_name)
+        repairs_by_asset[row.asset_id].append(Repair(row.id, row.title, fault, row.part_ids or []))
+    return repairs_by_asset
+
+
+def find_recurring_fault(repairs: Sequence[Repair]) -> Recurrence | None:
+    groups = [[other for other in repairs if is_same_fault(repair.fault, other.fault)] for repair in repairs]
+    matches = max(groups, key=len)
+    if len(matches) < MIN_OCCURRENCE_COUNT:
+        return None
+    title = matches[0].title
+    evidence = f"{len(matches)} of the last {len(repairs)} repairs were for {quote_text(title)}."
+    return Recurrence("recurring_fault", title, evidence, matches)
+
+
+def find_recurring_part(scope: InsightScope, repairs: Sequence[Repair]) -> Recurrence | None:
+    groups = {
+        part_id: [other for other in repairs if part_id in other.part_ids]
+        for repair in repairs
+        for part_id in repair.part_ids
+    }
+    part_id = max(groups, key=lambda candidate: len(groups[candidate]), default=None)
+    if part_id is None or len(groups[part_id]) < MIN_OCCURRENCE_COUNT:
+        return None
+    name = scope.session.get_one(Part, part_id).name
+    evidence = f"{len(groups[part_id])} of the last {len(repairs)} repairs used {quote_text(name)}."
+    return Recurrence("recurring_part", name, evidence, groups[part_id])
+
+
+def find_recurrences(scope: InsightScope) -> Iterator[Insight]:
+    recurrences: list[tuple[UUID, Recurrence]] = []
+    for asset_id, repairs in load_latest_repairs(scope).items():
+        if fault := find_recurring_fault(repairs):
+            recurrences.append((asset_id, fault))
+        part = find_recurring_part(scope, repairs)
+        if part and not (fault and all(repair in fault.repairs for repair in part.repairs)):
+            recurrences.append((asset_id, part))
+
+    cited_ids = [repair.id for _, recurrence in recurrences for repair in recurrence.repairs]
+    sources = {
+        work_order.id: build_work_order_source(work_order, scope.timezones[work_order.site_id])
+        for work_order in scope.session.scalars(select(WorkOrder).where(WorkOrder.id == func.any(cited_ids)))
+    }
+    for asset_id, recurrence in recurrences:
+        yield Insight(
+            kind=recurrence.kind,
+            asset_id=asset_id,
+            evidence=recurrence.evidence,
+            sources=[sources[repair.id] for repair in recurrence.repairs if repair.id in sources],
+            action=build_schedule_check_action(asset_id, recurrence.subject),
+        )

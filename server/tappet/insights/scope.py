@@ -1,0 +1,69 @@
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, Subquery, and_, select, true
+from sqlalchemy.orm import Session
+
+from tappet.models.assets import Asset
+from tappet.models.base import SiteRecord
+from tappet.models.work_orders import WorkOrder
+
+
+@dataclass(frozen=True)
+class InsightScope:
+    """The assets and records that the rules examine."""
+
+    session: Session
+    org_id: UUID
+    # The timezone of each site in scope, by site id.
+    timezones: dict[UUID, str]
+    asset_id: UUID | None
+    now: datetime
+
+    def convert_to_days(self, instant: datetime) -> float:
+        """Convert instant to days relative to now, negative in the past."""
+        return (instant - self.now) / timedelta(days=1)
+
+    def build_asset_filter(self) -> ColumnElement[bool]:
+        return and_(
+            Asset.org_id == self.org_id,
+            Asset.site_id.in_(self.timezones),
+            Asset.status != "retired",
+            Asset.id == self.asset_id if self.asset_id else true(),
+        )
+
+    def build_filter(
+        self, model: type[SiteRecord], asset_id: SQLColumnExpression[Any]
+    ) -> ColumnElement[bool]:
+        """Build the condition that a row of model, and the asset that it refers to, are both in scope."""
+        return and_(
+            model.org_id == self.org_id,
+            model.site_id.in_(self.timezones),
+            asset_id.in_(select(Asset.id).where(self.build_asset_filter())),
+        )
+
+    def select_latest_work(
+        self, condition: SQLColumnExpression[bool], *, lookback: timedelta, limit: int
+    ) -> Subquery:
+        """Select up to limit of each asset's latest completed work orders that meet condition."""
+        latest_work = (
+            select(WorkOrder.id, WorkOrder.asset_id, WorkOrder.title, WorkOrder.completed_at)
+            .where(
+                WorkOrder.asset_id == Asset.id,
+                WorkOrder.site_id.in_(self.timezones),
+                WorkOrder.status == "done",
+                WorkOrder.completed_at >= self.now - lookback,
+                condition,
+            )
+            .order_by(WorkOrder.completed_at.desc())
+            .limit(limit)
+            .lateral()
+        )
+        return (
+            select(latest_work, Asset.name.label("asset_name"))
+            .join_from(Asset, latest_work, true())
+            .where(self.build_asset_filter())
+            .subquery()
+        )

@@ -1,0 +1,35 @@
+"""Compares two short fault reports without the index."""
+
+from dataclasses import dataclass
+
+from tappet.search.analysis import analyse_text, extract_concepts
+
+MIN_SHARED_SUBJECT_RATIO = 0.6
+
+
+@dataclass(frozen=True)
+class FaultDescription:
+    subjects: set[str]
+    failure_modes: set[str]
+
+
+def parse_fault(text: str, *, asset_name: str) -> FaultDescription:
+    """Parse text into its components and failure modes. Words of asset_name do not identify a component."""
+    tokens = analyse_text(text)
+    subjects = {token.term for token in tokens if token.role == "subject"}
+    return FaultDescription(
+        subjects=subjects - extract_concepts(asset_name),
+        failure_modes={token.failure_mode for token in tokens if token.failure_mode},
+    )
+
+
+def is_same_fault(first: FaultDescription, second: FaultDescription) -> bool:
+    shares_failure_mode = bool(first.failure_modes & second.failure_modes)
+    if not first.subjects or not second.subjects:
+        return shares_failure_mode and first.subjects == second.subjects
+    if first.failure_modes and second.failure_modes and not shares_failure_mode:
+        return False
+    # With a shared failure mode, the shorter report only has to be contained in the longer one.
+    subject_counts = (len(first.subjects), len(second.subjects))
+    compared_count = min(subject_counts) if shares_failure_mode else sum(subject_counts) / 2
+    return len(first.subjects & second.subjects) / compared_count >= MIN_SHARED_SUBJECT_RATIO

@@ -1,0 +1,61 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AssetAttentionCard } from '../../components/insights/AssetAttentionCard';
+import { EmptyState, ErrorState } from '../../components/ui/EmptyState';
+import { Screen } from '../../components/ui/Screen';
+import { SkeletonCards } from '../../components/ui/Skeleton';
+import { useInsights } from '../../hooks/insights/useInsights';
+import { spacing } from '../../theme/tokens';
+import { groupItems } from '../../utils/arrays';
+import { formatCount } from '../../utils/text';
+
+export function InsightsScreen(): ReactNode {
+  const { value: insights, errorMessage, isLoading, reloadValue } = useInsights({});
+  const assetGroups = [...groupItems(insights ?? [], (insight) => insight.assetId)];
+  const subtitle =
+    assetGroups.length > 0 && `${formatCount(assetGroups.length, 'asset needs', 'assets need')} attention`;
+
+  function renderEmptyState(): ReactElement {
+    if (insights === null)
+      return (
+        <EmptyState
+          icon="cloud-offline"
+          tone="amber"
+          title="Insights need a connection"
+          message="They load as soon as you are back online."
+        />
+      );
+    if (errorMessage) return <ErrorState message={errorMessage} onRetry={reloadValue} />;
+    if (!insights) return <SkeletonCards />;
+    return (
+      <EmptyState
+        icon="checkmark-circle"
+        tone="green"
+        title="No asset needs attention"
+        message="Warning signs appear here as your team completes work, runs inspections and records readings."
+      />
+    );
+  }
+
+  return (
+    <Screen title="Insights" subtitle={subtitle} isTopLevel isScrollable={false}>
+      <FlashList
+        data={assetGroups}
+        keyExtractor={([assetId]) => assetId}
+        renderItem={({ item: [assetId, assetInsights] }) => (
+          <AssetAttentionCard assetId={assetId} insights={assetInsights} />
+        )}
+        ListEmptyComponent={renderEmptyState()}
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshing={isLoading && Boolean(insights)}
+        onRefresh={reloadValue}
+        contentContainerStyle={styles.content}
+      />
+    </Screen>
+  );
+}
+
+// The bottom padding keeps the last card clear of the home indicator.
+const styles = StyleSheet.create({ content: { padding: spacing.lg, paddingBottom: 2 * spacing.xl } });
