@@ -8,6 +8,7 @@ from tappet.assets.service import require_no_open_work_orders
 from tappet.change_tracking.mutation import MutationContext
 from tappet.change_tracking.scope import get_scoped_record
 from tappet.core.schemas import IdPayload
+from tappet.media.links import unlink_media
 from tappet.models.assets import Asset
 from tappet.models.work_orders import ActivityEntry, WorkOrder
 
@@ -19,6 +20,7 @@ def delete_asset(context: MutationContext, payload: IdPayload) -> None:
     require_no_open_work_orders(context.session, [asset])
     context.changes.publish_event(AssetDeleting(asset))
     detach_closed_work_orders(context, asset)
+    unlink_media(context.changes, asset)
     for child in list_children(context.session, [asset.id]):
         child.parent_id = asset.parent_id
         context.changes.mark_changed(child)

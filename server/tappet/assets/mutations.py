@@ -1,6 +1,7 @@
 """Handlers that create and update an asset."""
 
 from typing import Any
+from uuid import UUID
 
 from tappet.assets.codes import generate_code, require_unused_code
 from tappet.assets.hierarchy import validate_parent
@@ -9,6 +10,7 @@ from tappet.assets.service import move_subtree, record_status_change
 from tappet.change_tracking.field_merge import merge_fields
 from tappet.change_tracking.mutation import MutationContext
 from tappet.change_tracking.scope import get_scoped_record
+from tappet.media.links import link_media, unlink_media
 from tappet.models.assets import Asset
 from tappet.models.organisations import Site
 
@@ -24,6 +26,7 @@ def create_asset(context: MutationContext, payload: CreateAssetPayload) -> None:
     asset = Asset(**fields, created_at=context.occurred_at)
     validate_parent(context.session, asset)
     context.changes.add_record(asset)
+    link_photo(context, asset, previous_photo_id=None)
     if asset.status != "running":
         record_status_change(
             context.changes, asset, previous_status="running", occurred_at=context.occurred_at
@@ -49,6 +52,8 @@ def update_asset(context: MutationContext, payload: UpdateAssetPayload) -> None:
         asset.parent_id = None
     if "site_id" in previous_values:
         move_subtree(context.changes, asset, previous_site_id=previous_values["site_id"])
+    if "photo_id" in previous_values:
+        link_photo(context, asset, previous_photo_id=previous_values["photo_id"])
     if "status" in previous_values:
         record_status_change(
             context.changes, asset, previous_status=previous_values["status"], occurred_at=context.occurred_at
@@ -62,6 +67,13 @@ def release_code(context: MutationContext, payload: ReleaseCodePayload) -> None:
     context.actor.require_manager()
     asset.previous_codes = [code for code in asset.previous_codes if code != payload.code]
     context.changes.mark_changed(asset)
+
+
+def link_photo(context: MutationContext, asset: Asset, *, previous_photo_id: UUID | None) -> None:
+    if previous_photo_id is not None:
+        unlink_media(context.changes, asset, previous_photo_id)
+    if asset.photo_id is not None:
+        link_media(context.changes, asset.photo_id, asset, actor=context.actor)
 
 
 def is_operator_edit(asset: Asset, fields: dict[str, Any]) -> bool:

@@ -7,6 +7,7 @@ import {
 } from '../mutationDefinition';
 import type { RecordDraft } from '../recordDraft';
 import { deriveCode } from './codes';
+import { documentMutations } from './documentMutations';
 import { listDescendantLevels } from './hierarchy';
 
 const INITIAL_HEALTH: Asset['health'] = {
@@ -97,6 +98,7 @@ function describeAsset(draft: RecordDraft, id: string): string {
 }
 
 export const assetMutations: MutationDefinitions<'asset'> = {
+  ...documentMutations,
   'asset.create': {
     getTarget: getAssetTarget,
     getCreatedIds: ({ id }) => [id],

@@ -1,0 +1,59 @@
+import type { Page } from '@playwright/test';
+
+import { getButton, getField, getText, signIn } from './support/actions';
+import { decodeBarcodes, renderPdfPage } from './support/barcodes';
+import { expect, test } from './support/cameraFixtures';
+
+async function downloadFile(page: Page, buttonName: string): Promise<string> {
+  const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, buttonName).click()]);
+  return download.path();
+}
+
+test('the smallest PDF labels, rendered at 200 dpi, decode to their links', async ({ page, plant }, testInfo) => {
+  await plant.manager.createAsset({ siteId: plant.siteId, name: 'Pump', code: 'PMP-014' });
+  await plant.manager.createAsset({ siteId: plant.siteId, name: 'Fan', code: 'Lüfter 2/A&B' });
+  await signIn(page, plant.manager, '/assets');
+  await getButton(page, 'Print labels').click();
+  await getButton(page, 'Select all').click();
+  await getButton(page, 'Print 2 labels').click();
+  await getField(page, 'Label sheet').selectOption('letter_30');
+
+  const pdfPath = await downloadFile(page, 'Create PDF');
+
+  const linkPrefix = `tappet://scan?orgId=${plant.manager.member.orgId}&code=`;
+  const links = await decodeBarcodes(renderPdfPage(pdfPath, 200, testInfo.outputPath()));
+  expect(links.sort()).toEqual([`${linkPrefix}L%C3%BCfter%202%2FA%26B`, `${linkPrefix}PMP-014`]);
+});
+
+test('an asset created offline shares a label that decodes to its synced code', async ({ page, plant }) => {
+  await signIn(page, plant.manager, '/assets/new');
+  await getField(page, 'Name').fill('Extractor fan');
+  await page.context().setOffline(true);
+  await getButton(page, 'Create asset').click();
+  await getButton(page, 'Show QR').click();
+
+  const links = await decodeBarcodes(await downloadFile(page, 'Save or share label'));
+  await page.context().setOffline(false);
+
+  const listSyncedLinks = async () =>
+    (await plant.manager.listRecords('assets')).map(({ orgId, code }) => `tappet://scan?orgId=${orgId}&code=${code}`);
+  expect(links).toHaveLength(1);
+  await expect.poll(listSyncedLinks).toEqual(links);
+});
+
+test('an operator goes from an existing barcode to a work order with a photo in three taps', async ({ page, plant, showBarcode }) => {
+  const assetId = await plant.manager.createAsset({ siteId: plant.siteId, name: 'Pump', code: 'INV-20417' });
+  await showBarcode('INV-20417', 'Code128');
+  await signIn(page, plant.operator, '/scan');
+
+  await getButton(page, 'Report a problem').click();
+  await expect(getField(page, 'What is wrong?')).toBeFocused();
+  await page.keyboard.type('Oil leak');
+  await getButton(page, 'Take photo').click();
+  await getButton(page, 'Photo 1').waitFor();
+  await getButton(page, 'Send report').click();
+
+  await expect
+    .poll(() => plant.manager.listRecords('workOrders'))
+    .toMatchObject([{ assetId, title: 'Oil leak', attachments: [{ kind: 'photo', uploadState: 'uploaded' }] }]);
+});

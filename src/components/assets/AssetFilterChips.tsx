@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+
+import type { AssetFilters } from '../../domain/assets/listRows';
+import { ASSET_STATUS_APPEARANCES, HEALTH_APPEARANCES } from '../../domain/assets/presentation';
+import { useAccessibleSites } from '../../hooks/organisation/useOrganisation';
+import { FilterChip } from '../ui/FilterChip';
+import { listEnumOptions, listRecordOptions } from '../ui/options';
+
+type Props = { filters: AssetFilters; onChange(filters: AssetFilters): void };
+
+export function AssetFilterChips({ filters, onChange }: Props): ReactNode {
+  const sites = useAccessibleSites();
+  return (
+    <>
+      {sites.length > 1 && (
+        <FilterChip label="Site" options={listRecordOptions(sites)} values={filters.siteIds} onChange={(siteIds) => onChange({ ...filters, siteIds })} />
+      )}
+      <FilterChip label="Status" options={listEnumOptions(ASSET_STATUS_APPEARANCES)} values={filters.statuses} onChange={(statuses) => onChange({ ...filters, statuses })} />
+      <FilterChip label="Health" options={listEnumOptions(HEALTH_APPEARANCES)} values={filters.badges} onChange={(badges) => onChange({ ...filters, badges })} />
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ComponentType, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AssetActions } from '../../components/assetDetail/AssetActions';
+import { AssetMenu } from '../../components/assetDetail/AssetMenu';
+import { DocumentsSection } from '../../components/assetDetail/DocumentsSection';
+import { HealthSection } from '../../components/assetDetail/HealthSection';
+import { HistorySection } from '../../components/assetDetail/HistorySection';
+import { OverviewSection } from '../../components/assetDetail/OverviewSection';
+import { InstructionsSection, SafetySection } from '../../components/assetDetail/TextSections';
+import { CopilotButton } from '../../components/copilot/CopilotButton';
+import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen';
+import { Screen } from '../../components/ui/Screen';
+import { UnderlineTabs, type Tab } from '../../components/ui/Tabs';
+import { useTheme } from '../../context/theme';
+import { isManager } from '../../domain/permissions';
+import { useCurrentMember } from '../../hooks/organisation/useOrganisation';
+import { useRecord, useRecordLookup } from '../../hooks/records/useRecords';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
+import type { Asset } from '../../types/api';
+import type { ScreenPropsOf } from '../../types/navigation';
+import type { AssetSection } from '../../types/routes/assetRoutes';
+
+type Section = Tab<AssetSection> & { component: ComponentType<{ asset: Asset }> };
+
+const OVERVIEW: Section = { value: 'overview', label: 'Overview', component: OverviewSection };
+const SECTIONS: Section[] = [
+  OVERVIEW,
+  { value: 'health', label: 'Health', component: HealthSection },
+  { value: 'history', label: 'History', component: HistorySection },
+  { value: 'instructions', label: 'Instructions', component: InstructionsSection },
+  { value: 'safety', label: 'Safety', component: SafetySection },
+  { value: 'documents', label: 'Documents', component: DocumentsSection },
+];
+
+export function AssetDetailScreen({ navigation, route }: ScreenPropsOf<'AssetDetail'>): ReactNode {
+  const { colors } = useTheme();
+  const { isDesktop } = useBreakpoint();
+  const member = useCurrentMember();
+  const { record: asset, isLoading } = useRecordLookup('assets', route.params.id);
+  const site = useRecord('sites', asset?.siteId);
+  if (!asset) return <MissingRecordScreen title="Asset" isLoading={isLoading} />;
+
+  const section = SECTIONS.find(({ value }) => value === route.params.section) ?? OVERVIEW;
+  return (
+    <Screen
+      isTopLevel
+      title={asset.name}
+      subtitle={[asset.code, site?.name].filter(Boolean).join(' · ')}
+      headerActions={
+        <>
+          <CopilotButton contextType="asset" contextId={asset.id} />
+          {isDesktop && <AssetActions asset={asset} />}
+          {isManager(member) && <AssetMenu asset={asset} />}
+        </>
+      }
+      toolbar={
+        <View style={{ backgroundColor: colors.surface }}>
+          <UnderlineTabs tabs={SECTIONS} value={section.value} onChange={(value) => navigation.setParams({ section: value })} />
+        </View>
+      }
+      isScrollable={section.value !== 'history'}
+      footer={!isDesktop && <AssetActions asset={asset} />}
+    >
+      <section.component asset={asset} />
+    </Screen>
+  );
+}
