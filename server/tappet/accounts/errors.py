@@ -23,3 +23,11 @@ class ExpiredInviteError(ApiError):
 
 class UsedInviteError(ApiError):
     code = "invite_used"
+
+
+class WrongPasswordError(ApiError):
+    code = "wrong_password"
+
+
+class InvalidResetCodeError(ApiError):
+    code = "reset_code_invalid"

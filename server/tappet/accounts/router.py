@@ -1,16 +1,14 @@
 from fastapi import APIRouter
 
-from tappet.accounts import invites, service
+from tappet.accounts import service
 from tappet.accounts.errors import SignUpClosedError
 from tappet.accounts.schemas import (
-    CreateInviteRequest,
-    InviteResponse,
     RedeemInviteRequest,
     SessionResponse,
     SignInRequest,
     SignUpRequest,
 )
-from tappet.authentication.dependencies import CurrentActor, CurrentManager
+from tappet.authentication.dependencies import CurrentActor
 from tappet.authentication.rate_limits import RateLimit, limit_failures
 from tappet.authentication.sessions import revoke_session
 from tappet.core.dependencies import ClientAddress, CurrentRuntime, DatabaseSession
@@ -54,10 +52,3 @@ def sign_in(
 @router.post("/auth/sign-out", status_code=204)
 def sign_out(actor: CurrentActor, session: DatabaseSession) -> None:
     revoke_session(session, auth_session_id=actor.auth_session_id)
-
-
-@router.post("/invites")
-def create_invite(
-    body: CreateInviteRequest, actor: CurrentManager, session: DatabaseSession
-) -> InviteResponse:
-    return InviteResponse.model_validate(invites.create_invite(session, actor, body))

@@ -44,7 +44,7 @@ class CreateInviteRequest(RequestSchema):
     email: Email | None = None
 
 
-class InviteResponse(Schema):
+class InviteFields(Schema):
     id: UUID
     code: str
     org_id: UUID
@@ -54,3 +54,36 @@ class InviteResponse(Schema):
     email: str | None
     expires_at: datetime
     used_by: UUID | None
+
+
+class InviteResponse(InviteFields):
+    url: str
+    is_emailed: bool
+
+
+class ChangePasswordRequest(RequestSchema):
+    current_password: Password
+    new_password: NewPassword
+
+
+class DeleteAccountRequest(RequestSchema):
+    password: Password
+
+
+class RequestResetCodeRequest(RequestSchema):
+    email: Email
+
+
+class RequestResetCodeResponse(Schema):
+    is_mail_configured: bool
+
+
+class ResetCodeResponse(Schema):
+    code: str
+    expires_at: datetime
+
+
+class ResetPasswordRequest(RequestSchema):
+    email: Email
+    code: Name
+    new_password: NewPassword

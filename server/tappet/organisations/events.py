@@ -1,2 +1,12 @@
+from dataclasses import dataclass
+
+from tappet.models.organisations import Member
+
+
 class DailyEditLimitChanged:
     """Published after Organisation.daily_edit_limit is set."""
+
+
+@dataclass(frozen=True)
+class MemberChanged:
+    member: Member

@@ -1,24 +1,23 @@
 from datetime import datetime
-from functools import cache
 from typing import Annotated
 from uuid import UUID
-from zoneinfo import available_timezones
 
-from pydantic import AfterValidator
+from pydantic import Field, StrictInt
 
 from tappet.core.actor import Role
-from tappet.core.schemas import Name, Quantity, RecordSchema, RequestSchema
+from tappet.core.schemas import (
+    IdList,
+    Name,
+    PatchSchema,
+    Quantity,
+    RecordSchema,
+    RequestSchema,
+    Schema,
+    omit_by_default,
+)
+from tappet.organisations.reference_data import CurrencyCode, TimezoneName
 
-get_timezone_names = cache(available_timezones)
-
-
-def validate_timezone(name: str) -> str:
-    if name not in get_timezone_names():
-        raise ValueError(f"{name!r} is not an IANA time zone name")
-    return name
-
-
-TimezoneName = Annotated[Name, AfterValidator(validate_timezone)]
+MAX_DAILY_EDIT_LIMIT = 1_000_000
 
 
 class OrganisationRecord(RecordSchema):
@@ -56,3 +55,36 @@ class TeamRecord(RecordSchema):
 class CreateSiteRequest(RequestSchema):
     name: Name
     timezone: TimezoneName
+
+
+class UpdateSiteRequest(PatchSchema):
+    name: Name = omit_by_default()
+    timezone: TimezoneName = omit_by_default()
+
+
+class UpdateOrganisationRequest(PatchSchema):
+    name: Name = omit_by_default()
+    daily_edit_limit: Annotated[StrictInt, Field(ge=1, le=MAX_DAILY_EDIT_LIMIT)] = omit_by_default()
+    currency: CurrencyCode = omit_by_default()
+    hourly_rate: Annotated[Quantity, Field(ge=0)] | None = omit_by_default()
+
+
+class UpdateMemberRequest(PatchSchema):
+    display_name: Name = omit_by_default()
+    role: Role = omit_by_default()
+    is_admin: bool = omit_by_default()
+    is_active: bool = omit_by_default()
+    site_ids: IdList = omit_by_default()
+    manager_id: UUID | None = omit_by_default()
+
+
+class TeamRequest(RequestSchema):
+    name: Name
+    member_ids: IdList
+
+
+class ServerStatus(Schema):
+    is_worker_running: bool
+    is_mail_configured: bool
+    failed_mail_count: int
+    last_mail_error: str | None

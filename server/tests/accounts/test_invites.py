@@ -4,6 +4,7 @@ import pytest
 
 from dev.api_client import PASSWORD, generate_email
 from tappet.accounts.router import MAX_INVITE_FAILURES_PER_ADDRESS
+from tests.team_helpers import deliver_mail_to
 
 
 def redeem_invite(http_client, code):
@@ -57,3 +58,36 @@ def test_invite_requires_a_manager_of_the_site(request, site_id, client_name, ex
     response = client.send_request("POST", "/invites", json={"role": "operator", "siteIds": [site_id]})
 
     assert response.status_code == expected_status
+
+
+def test_mail_contains_the_invite_link(runtime, admin, site_id):
+    invite = admin.create_invite("operator", [site_id], email=generate_email())
+
+    (message,) = deliver_mail_to(runtime, invite["email"])
+
+    assert f"{runtime.settings.public_url}/join?code={invite['code']}" in message.get_content()
+
+
+def test_revoked_invite_cannot_be_redeemed(http_client, admin, site_id):
+    invite = admin.create_invite("operator", [site_id])
+
+    admin.send_request("DELETE", f"/invites/{invite['id']}")
+
+    assert redeem_invite(http_client, invite["code"]).json()["error"]["code"] == "invite_invalid"
+
+
+def test_manager_lists_only_unused_invites_within_their_sites(
+    admin, manager, site_id, other_site_id, invite_code
+):
+    admin.create_invite("manager", [site_id, other_site_id])
+
+    assert [invite["code"] for invite in manager.send_request("GET", "/invites").json()] == [invite_code]
+
+
+@pytest.mark.parametrize("client_name", ["other_site_manager", "other_organisation_admin"])
+def test_invite_out_of_scope_cannot_be_revoked(request, admin, site_id, client_name):
+    invite = admin.create_invite("operator", [site_id])
+
+    response = request.getfixturevalue(client_name).send_request("DELETE", f"/invites/{invite['id']}")
+
+    assert response.status_code == 404

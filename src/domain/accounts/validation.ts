@@ -1,9 +1,7 @@
 import { string } from 'yup';
 
-export const emailSchema = string()
-  .trim()
-  .required('Enter your e-mail')
-  .email('Enter a valid e-mail address');
+export const optionalEmailSchema = string().trim().email('Enter a valid e-mail address');
+export const emailSchema = optionalEmailSchema.required('Enter your e-mail');
 export const passwordSchema = string().required('Enter your password');
 export const newPasswordSchema = string()
   .required('Choose a password')

@@ -1,4 +1,4 @@
-export type TeamTab = 'members' | 'teams' | 'invites';
+export type TeamTab = 'members' | 'teams' | 'invites' | 'sites';
 
 export type TeamRoutes = {
   Team: { tab?: TeamTab } | undefined;

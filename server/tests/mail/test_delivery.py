@@ -1,0 +1,71 @@
+from concurrent.futures import ThreadPoolExecutor
+from datetime import UTC, datetime, timedelta
+
+import pytest
+from sqlalchemy import delete
+
+from dev.api_client import generate_email, read_json
+from tappet.mail.delivery import deliver_outbox
+from tappet.mail.mailer import Mailer
+from tappet.models.mail import OutboxMessage
+from tests.team_helpers import deliver_mail_to
+
+
+@pytest.fixture(autouse=True)
+def clear_outbox(runtime):
+    with runtime.session_factory.begin() as session:
+        session.execute(delete(OutboxMessage))
+
+
+def queue_invite_mail(admin, site_id):
+    return admin.create_invite("operator", [site_id], email=generate_email())["email"]
+
+
+@pytest.fixture
+def failed_recipient(runtime, admin, site_id):
+    """The address of a message whose first attempt found the SMTP server down."""
+    recipient = queue_invite_mail(admin, site_id)
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        monkeypatch.setattr(runtime.services.get(Mailer), "is_reachable", False)
+        deliver_outbox(runtime)
+    return recipient
+
+
+@pytest.mark.parametrize(
+    ("delay", "expected_count"),
+    [
+        pytest.param(timedelta(0), 0, id="during the backoff"),
+        pytest.param(timedelta(minutes=1), 1, id="after the backoff"),
+        pytest.param(timedelta(days=4), 0, id="after its expiry"),
+    ],
+)
+def test_message_is_retried_when_smtp_is_back(runtime, failed_recipient, time_machine, delay, expected_count):
+    time_machine.move_to(datetime.now(UTC) + delay)
+
+    assert len(deliver_mail_to(runtime, failed_recipient)) == expected_count
+
+
+@pytest.mark.usefixtures("failed_recipient")
+@pytest.mark.parametrize(("client_name", "expected_count"), [("admin", 1), ("other_organisation_admin", 0)])
+def test_server_status_counts_the_failed_mail_of_the_organisation(request, client_name, expected_count):
+    response = request.getfixturevalue(client_name).send_request("GET", "/organisation/server-status")
+
+    assert read_json(response)["failedMailCount"] == expected_count
+
+
+def test_two_workers_send_each_message_once(runtime, admin, site_id):
+    recipients = [queue_invite_mail(admin, site_id) for _ in range(6)]
+
+    with ThreadPoolExecutor(2) as executor:
+        list(executor.map(deliver_outbox, [runtime, runtime]))
+
+    mailer = runtime.services.get(Mailer)
+    assert [len(mailer.list_messages_to(recipient)) for recipient in recipients] == [1] * 6
+
+
+def test_line_break_in_a_name_stays_in_the_subject(runtime, admin, site_id):
+    admin.send_request("PATCH", "/organisation", json={"name": "Plant\r\nBcc: other@example.com"})
+
+    (message,) = deliver_mail_to(runtime, queue_invite_mail(admin, site_id))
+
+    assert (message["Subject"], message["Bcc"]) == ("Join Plant Bcc: other@example.com on Tappet", None)

@@ -1,0 +1,61 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { NotificationSummary } from './NotificationSummary';
+import { createStylesHook } from '../../context/theme';
+import { useNotificationActions } from '../../hooks/notifications/useNotificationActions';
+import { useNotificationDelivery } from '../../hooks/notifications/useNotificationDelivery';
+import { radius, spacing } from '../../theme/tokens';
+import type { Notification } from '../../types/team';
+import { IconButton } from '../ui/IconButton';
+import { Column, Row } from '../ui/Layout';
+import { Touchable } from '../ui/Touchable';
+
+const DISPLAY_DURATION_MS = 6000;
+
+/** Shows each notification that arrives while the app is open, above the current screen. */
+export function NotificationBanner(): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { openNotification } = useNotificationActions();
+  const [notification, setNotification] = useState<Notification | null>(null);
+  useNotificationDelivery(setNotification);
+
+  useEffect(() => {
+    if (!notification) return;
+    AccessibilityInfo.announceForAccessibility(notification.title);
+    const timer = setTimeout(() => setNotification(null), DISPLAY_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [notification]);
+
+  if (!notification) return null;
+  const openRecord = (): void => {
+    setNotification(null);
+    void openNotification(notification);
+  };
+  return (
+    <Column role="status" align="center" style={[styles.overlay, { top: insets.top + spacing.sm }]}>
+      <Row align="flex-start" style={styles.banner}>
+        <Touchable label={`New alert: ${notification.title}`} onPress={openRecord} style={styles.content}>
+          <NotificationSummary notification={notification} bodyLineCount={2} />
+        </Touchable>
+        <IconButton icon="close" label="Dismiss alert" onPress={() => setNotification(null)} />
+      </Row>
+    </Column>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, shadows }) => ({
+  overlay: { position: 'absolute', left: spacing.sm, right: spacing.sm, pointerEvents: 'box-none' },
+  banner: {
+    width: '100%',
+    maxWidth: 440,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  content: { flex: 1, padding: spacing.md, borderRadius: radius.card },
+}));

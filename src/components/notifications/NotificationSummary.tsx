@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import { NOTIFICATION_APPEARANCES } from '../../domain/notifications/presentation';
+import type { Notification } from '../../types/team';
+import { AppText } from '../ui/AppText';
+import { IconTile } from '../ui/IconTile';
+import { Column, Row } from '../ui/Layout';
+
+type Props = { notification: Notification; bodyLineCount?: number; children?: ReactNode };
+
+export function NotificationSummary({ notification, bodyLineCount, children }: Props): ReactNode {
+  const { icon, tone } = NOTIFICATION_APPEARANCES[notification.type];
+  return (
+    <Row gap="md" align="flex-start">
+      <IconTile icon={icon} tone={notification.read ? 'grey' : tone} />
+      <Column grow gap="xs">
+        <Column>
+          <AppText variant={notification.read ? 'body' : 'bodyStrong'}>{notification.title}</AppText>
+          <AppText variant="small" color="textSecondary" numberOfLines={bodyLineCount}>
+            {notification.body}
+          </AppText>
+        </Column>
+        {children}
+      </Column>
+    </Row>
+  );
+}
