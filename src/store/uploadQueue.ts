@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { FileStore } from '../services/media/fileStoreTypes';
 import { readJsonItems, writeJson, type KeyValueStorage } from '../services/storage/keyValueStorage';
-import type { MediaFile } from '../types/media';
+import type { AttachmentFields, MediaFile } from '../types/media';
 
 export const UPLOADS_TOPIC = 'uploads';
 
@@ -12,12 +12,13 @@ export type NewUpload = {
   description: string;
   /** The record that shows this upload's pending badge. */
   recordId?: string;
+  /** Set for a work order's attachment, so that a refused file can be attached to another one. */
+  attachmentFields?: AttachmentFields;
 };
 
 export type UploadEntry = Omit<NewUpload, 'file'> & {
   /** The media id, which is also the file's key in the file store. */
   id: string;
-  mimeType: string;
   /** Entries are sent in ascending order of position. */
   position: number;
   /** Why the server refused the file, in the user's words. Such an entry waits for the user. */
@@ -64,10 +65,9 @@ export class UploadQueue {
     const { storage, fileStore } = this.options;
     return this.changeEntries(async (entries) => {
       const firstPosition = (entries.at(-1)?.position ?? 0) + 1;
-      const newEntries = uploads.map(({ file: { id, mimeType }, ...fields }, index): UploadEntry => ({
+      const newEntries = uploads.map(({ file: { id }, ...fields }, index): UploadEntry => ({
         ...fields,
         id,
-        mimeType,
         position: firstPosition + index,
         rejectionMessage: null,
       }));

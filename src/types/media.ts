@@ -1,3 +1,5 @@
+import type { PayloadOf } from './api';
+
 /** A file on this device. `blob` is set on the web only. */
 export type LocalFile = { uri: string; mimeType: string; blob?: Blob };
 
@@ -5,3 +7,7 @@ export type LocalFile = { uri: string; mimeType: string; blob?: Blob };
 export type MediaFile = LocalFile & { id: string };
 
 export type MediaSize = 'thumbnail' | 'full';
+
+export type AttachmentFields = Omit<PayloadOf<'attachment.add'>, 'id' | 'workOrderId'>;
+
+export type PermissionDenial = { canAskAgain: boolean };

@@ -5,6 +5,8 @@ from typing import Any
 from uuid import uuid4
 
 from dev.seed.assets import SITE_NAMES_BY_ASSET_CODE
+from dev.seed.field_notes import seed_field_notes
+from dev.seed.inventory import add_job_parts
 from dev.seed.organisation import DEMO
 from dev.seed.plant import DemoPlant
 
@@ -43,6 +45,7 @@ def seed_completed_job(plant: DemoPlant, job: Json, started_at: datetime) -> Non
         due_at=started_at.replace(hour=17, minute=0),
     )
     start_job(plant, operator["key"], payload, started_at=started_at, checked_count=len(payload["checklist"]))
+    add_job_parts(plant, operator["key"], payload, started_at)
     completion = {
         "id": payload["id"],
         "signature": {"signerName": operator["displayName"]},
@@ -66,6 +69,8 @@ def seed_open_work(plant: DemoPlant) -> None:
         actor_key = job["assignees"][-1]
         started_at = plant.now - timedelta(minutes=47)
         start_job(plant, actor_key, payload, started_at=started_at, checked_count=job.get("checkedCount", 0))
+        if job.get("hasFieldNotes"):
+            seed_field_notes(plant, actor_key, payload["id"], started_at)
         if job["status"] == "on_hold":
             pause = {"id": payload["id"], "reason": "Waiting for parts"}
             plant.apply_mutation(actor_key, "work_order.pause", pause, started_at + timedelta(minutes=20))

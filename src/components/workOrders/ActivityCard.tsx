@@ -1,54 +1,51 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { ACTIVITY_APPEARANCES, listActivityDetails } from '../../domain/workOrders/activityDescriptions';
-import { useSiteTimezone } from '../../hooks/organisation/useOrganisation';
-import { useNameLookup } from '../../hooks/records/useNameLookup';
-import { useNow } from '../../hooks/useNow';
-import { spacing } from '../../theme/tokens';
-import type { ActivityEntry, WorkOrder } from '../../types/api';
-import { formatDayAndTime } from '../../utils/dates';
+import { ActivityRow } from './ActivityRow';
+import { groupActivity } from '../../domain/workOrders/activityGroups';
+import { useBylineFormatter } from '../../hooks/workOrders/useBylineFormatter';
+import type { WorkOrder } from '../../types/api';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { DividedList } from '../ui/Divider';
-import { IconTile } from '../ui/IconTile';
-import { Column, Row } from '../ui/Layout';
+import { useFieldStyles } from '../ui/fields/FieldFrame';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
 
 const PAGE_SIZE = 8;
 
-export function ActivityCard({ workOrder }: { workOrder: WorkOrder }): ReactNode {
-  const now = useNow();
-  const timezone = useSiteTimezone(workOrder.siteId);
-  const getName = useNameLookup();
+export function ActivityCard({
+  workOrder,
+  onComment,
+}: {
+  workOrder: WorkOrder;
+  onComment(): void;
+}): ReactNode {
+  const fieldStyles = useFieldStyles();
+  const formatByline = useBylineFormatter(workOrder.siteId);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-
-  function renderEntry(entry: ActivityEntry): ReactNode {
-    const { label, icon, tone } = ACTIVITY_APPEARANCES[entry.kind];
-    const author = entry.userId ? getName(entry.userId) : 'Tappet';
-    return (
-      <Row key={entry.id} gap="md" align="flex-start" style={styles.entry}>
-        <IconTile icon={icon} tone={tone} size={32} />
-        <Column grow>
-          <AppText variant="label">{label}</AppText>
-          {listActivityDetails(entry, { timezone, getName }).map((line, index) => (
-            <AppText key={index} variant="small" selectable>
-              {line}
-            </AppText>
-          ))}
-          <AppText
-            variant="caption"
-            color="textSecondary"
-          >{`${author} · ${formatDayAndTime(entry.occurredAt, timezone, now)}`}</AppText>
-        </Column>
-      </Row>
-    );
-  }
-
+  const groups = groupActivity(workOrder.activity);
   return (
     <Card title="Activity">
-      <DividedList>{workOrder.activity.slice(-visibleCount).reverse().map(renderEntry)}</DividedList>
-      {workOrder.activity.length > visibleCount && (
+      <Touchable
+        label="Write a comment"
+        onPress={onComment}
+        style={[fieldStyles.control, fieldStyles.padded]}
+      >
+        <Icon name="chatbubble-outline" size={18} />
+        <AppText color="textSecondary">Write a comment</AppText>
+      </Touchable>
+      <DividedList>
+        {groups.slice(0, visibleCount).map((group) => (
+          <ActivityRow
+            key={group.latestEntry.id}
+            group={group}
+            siteId={workOrder.siteId}
+            byline={formatByline(group.latestEntry.userId, group.latestEntry.occurredAt)}
+          />
+        ))}
+      </DividedList>
+      {groups.length > visibleCount && (
         <Button
           variant="link"
           label="Show earlier activity"
@@ -58,5 +55,3 @@ export function ActivityCard({ workOrder }: { workOrder: WorkOrder }): ReactNode
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ entry: { paddingVertical: spacing.md } });

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { createStylesHook } from '../../context/theme';
 import { isClosed, listBlockingItems } from '../../domain/workOrders/transitions';
+import { useIsChecklistItemPending } from '../../hooks/sync/useQueue';
 import { useSaveMutations } from '../../hooks/sync/useSaveMutations';
 import { useAction } from '../../hooks/useAction';
 import { playSelectionHaptic } from '../../services/haptics';
@@ -12,6 +13,7 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { CheckboxMark } from '../ui/CheckboxMark';
 import { DividedList } from '../ui/Divider';
+import { Icon } from '../ui/Icon';
 import { Column } from '../ui/Layout';
 import { ProgressBar } from '../ui/ProgressBar';
 import { useRevealRef } from '../ui/RevealScrollView';
@@ -54,6 +56,7 @@ function ChecklistRow({ workOrder, item, blockedAttemptCount }: Props & { item: 
   const styles = useStyles();
   const saveMutations = useSaveMutations();
   const ref = useRevealRef(blockedAttemptCount);
+  const isPending = useIsChecklistItemPending(item.id);
   const isHighlighted = blockedAttemptCount > 0;
   const toggle = useAction(async () => {
     await saveMutations({
@@ -81,6 +84,11 @@ function ChecklistRow({ workOrder, item, blockedAttemptCount }: Props & { item: 
             </AppText>
           )}
         </Column>
+        {isPending && (
+          <View role="img" aria-label="Pending">
+            <Icon name="cloud-upload-outline" size={18} />
+          </View>
+        )}
         {item.mandatory && !item.done && (
           <AppText variant="caption" tone={isHighlighted ? 'red' : 'grey'}>
             Required

@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
 
+import { listMemberEntries } from '../../domain/workOrders/timeEntries';
 import type { StatusAction } from '../../domain/workOrders/transitions';
+import { useCurrentMember } from '../../hooks/organisation/useOrganisation';
 import { useSaveMutations } from '../../hooks/sync/useSaveMutations';
 import { useAction } from '../../hooks/useAction';
+import { useLoggedMinutes } from '../../hooks/workOrders/useLoggedMinutes';
 import type { WorkOrder } from '../../types/api';
+import { formatClock } from '../../utils/clock';
 import { Button, type ButtonProps } from '../ui/Button';
 import { Row } from '../ui/Layout';
 
@@ -11,23 +15,40 @@ const BUTTONS: Record<StatusAction, Omit<ButtonProps, 'onPress'>> = {
   start: { label: 'Start', icon: 'play' },
   join: { label: 'Join', icon: 'person-add', variant: 'secondary' },
   resume: { label: 'Resume', icon: 'play' },
-  pause: { label: 'Pause', icon: 'pause', variant: 'secondary' },
+  pause: { label: 'Pause', accessibilityLabel: 'Pause', icon: 'pause', variant: 'secondary' },
   complete: { label: 'Complete', icon: 'checkmark-circle', variant: 'success' },
   reopen: { label: 'Reopen', icon: 'refresh', variant: 'secondary' },
 };
 
-type Props = { workOrder: WorkOrder; actions: StatusAction[]; onComplete(): void };
+type Props = { workOrder: WorkOrder; actions: StatusAction[]; onPause(): void; onComplete(): void };
 
-export function StatusActions({ workOrder: { id }, actions, onComplete }: Props): ReactNode {
+export function StatusActions({ workOrder, actions, onPause, onComplete }: Props): ReactNode {
   const saveMutations = useSaveMutations();
+  const ownEntries = listMemberEntries(workOrder, useCurrentMember().userId);
+  const ownMinutes = useLoggedMinutes(ownEntries);
   const { runAction } = useAction(async (action: StatusAction) => {
     if (action === 'complete') onComplete();
-    else await saveMutations({ type: `work_order.${action === 'join' ? 'start' : action}`, payload: { id } });
+    else if (action === 'pause') onPause();
+    else
+      await saveMutations({
+        type: `work_order.${action === 'join' ? 'start' : action}`,
+        payload: { id: workOrder.id },
+      });
   });
+  const getLabel = (action: StatusAction): string =>
+    action === 'pause' && ownEntries.length > 0
+      ? `Pause · ${formatClock(ownMinutes)}`
+      : BUTTONS[action].label;
   return (
     <Row gap="sm">
       {actions.map((action) => (
-        <Button key={action} grow {...BUTTONS[action]} onPress={() => runAction(action)} />
+        <Button
+          key={action}
+          grow
+          {...BUTTONS[action]}
+          label={getLabel(action)}
+          onPress={() => runAction(action)}
+        />
       ))}
     </Row>
   );

@@ -2,30 +2,33 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useConfirmation } from '../../context/confirmation';
+import { useSyncClient } from '../../context/services';
 import { isManager } from '../../domain/permissions';
-import { isClosed } from '../../domain/workOrders/transitions';
+import { isClosed, listStatusActions } from '../../domain/workOrders/transitions';
 import { useCurrentMember } from '../../hooks/organisation/useOrganisation';
 import { useSaveMutations } from '../../hooks/sync/useSaveMutations';
+import { useIsOnline } from '../../hooks/sync/useSyncStatus';
 import { useAction } from '../../hooks/useAction';
+import { useFileDownload } from '../../hooks/useFileDownload';
 import type { WorkOrder } from '../../types/api';
 import { ActionMenu, type MenuAction } from '../ui/ActionMenu';
 
-export function WorkOrderMenu({ workOrder }: { workOrder: WorkOrder }): ReactNode {
-  const { id, title } = workOrder;
+type Props = { workOrder: WorkOrder; onPause(): void; onCancel(): void };
+
+export function WorkOrderMenu({ workOrder, onPause, onCancel }: Props): ReactNode {
+  const { id, title, number, status } = workOrder;
   const navigation = useNavigation();
+  const { scheduler } = useSyncClient();
   const member = useCurrentMember();
+  const isOnline = useIsOnline();
   const saveMutations = useSaveMutations();
+  const downloadFile = useFileDownload();
   const requestConfirmation = useConfirmation();
 
-  const cancellation = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      title: 'Cancel this work order?',
-      message: `“${title}” moves to Done as cancelled and cannot be reopened.`,
-      confirmLabel: 'Cancel work order',
-      cancelLabel: 'Keep it',
-      isDestructive: true,
-    });
-    if (isConfirmed) await saveMutations({ type: 'work_order.cancel', payload: { id } });
+  const printing = useAction(async () => {
+    // The server prints its own copy, so pending changes go first.
+    await scheduler.requestSync();
+    await downloadFile(`Work order ${number || title}.pdf`, { url: `/work-orders/${id}/pdf` });
   });
   const deletion = useAction(async () => {
     const isConfirmed = await requestConfirmation({
@@ -39,37 +42,30 @@ export function WorkOrderMenu({ workOrder }: { workOrder: WorkOrder }): ReactNod
     navigation.goBack();
   });
 
-  if (!isManager(member)) return null;
-  const editAction: MenuAction = {
-    label: 'Edit',
-    icon: 'create',
-    onPress: () => navigation.navigate('WorkOrderEditor', { id }),
-  };
-  const copyAction: MenuAction = {
-    label: 'Copy to a new work order',
-    icon: 'copy',
-    onPress: () => navigation.navigate('NewWorkOrder', { sourceId: id }),
-  };
-  const cancelAction: MenuAction = {
-    label: 'Cancel work order',
-    icon: 'close-circle',
-    tone: 'amber',
-    onPress: cancellation.runAction,
-  };
-  const deleteAction: MenuAction = {
-    label: 'Delete work order',
-    icon: 'trash',
-    tone: 'red',
-    onPress: deletion.runAction,
-  };
-  return (
-    <ActionMenu
-      title="Work order"
-      actions={
-        isClosed(workOrder)
-          ? [copyAction, deleteAction]
-          : [editAction, copyAction, cancelAction, deleteAction]
-      }
-    />
-  );
+  const canManage = isManager(member);
+  const canEdit = canManage && !isClosed(workOrder);
+  const canPutOnHold =
+    canManage && status === 'in_progress' && !listStatusActions(workOrder, member).includes('pause');
+  const actions: (MenuAction | false)[] = [
+    canEdit && {
+      label: 'Edit',
+      icon: 'create',
+      onPress: () => navigation.navigate('WorkOrderEditor', { id }),
+    },
+    canManage && {
+      label: 'Copy to a new work order',
+      icon: 'copy',
+      onPress: () => navigation.navigate('NewWorkOrder', { sourceId: id }),
+    },
+    {
+      label: 'Save as PDF',
+      description: isOnline ? undefined : 'This needs a connection',
+      icon: 'document-text',
+      onPress: printing.runAction,
+    },
+    canPutOnHold && { label: 'Put on hold', icon: 'pause', tone: 'amber', onPress: onPause },
+    canEdit && { label: 'Cancel work order', icon: 'close-circle', tone: 'amber', onPress: onCancel },
+    canManage && { label: 'Delete work order', icon: 'trash', tone: 'red', onPress: deletion.runAction },
+  ];
+  return <ActionMenu title="Work order" actions={actions.filter((action) => action !== false)} />;
 }

@@ -92,13 +92,23 @@ function describeFieldChange(
   return `${getFieldLabel(field)}: ${formatFieldValue(field, previousValue, lookups)} → ${valueText}`;
 }
 
+function describeTimeChange(
+  { memberId, minutes, previousMinutes }: ActivityEntry['details'],
+  { getName }: ActivityLookups,
+): string | null {
+  const durations = [previousMinutes, minutes].filter((value) => typeof value === 'number');
+  return memberId ? `${getName(memberId)}: ${durations.map(formatMinutes).join(' → ')}` : null;
+}
+
 /** Lists the lines under an activity entry's label. */
 export function listActivityDetails({ details }: ActivityEntry, lookups: ActivityLookups): string[] {
   const lines = [
     details.text,
     ...(details.changes ?? []).map((change) => describeFieldChange(change, lookups)),
     details.isSuperseded ? 'A later change to this step was kept instead' : null,
+    describeTimeChange(details, lookups),
     details.downtimeMinutes ? `Downtime: ${formatMinutes(details.downtimeMinutes)}` : null,
+    details.signature ? `Signed by ${details.signature.signerName}` : null,
   ];
   return lines.flatMap((line) => line || []);
 }

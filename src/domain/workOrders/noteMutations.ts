@@ -1,6 +1,22 @@
-import type { MutationDefinitions } from '../mutationDefinition';
+import type { PayloadOf } from '../../types/api';
+import type { MutationContext, MutationDefinitions } from '../mutationDefinition';
 import { ATTACHMENT_NOUNS, type Attachment } from './attachments';
 import { applyWorkOrderEffect, describeWorkOrder, getParentWorkOrderTarget } from './workOrderEffects';
+
+export function buildPendingAttachment(
+  { durationSec = null, levels = [], ...payload }: PayloadOf<'attachment.add'>,
+  { userId, occurredAt }: MutationContext,
+): Attachment {
+  return {
+    ...payload,
+    durationSec,
+    levels,
+    storagePath: null,
+    uploadState: 'pending',
+    createdBy: userId,
+    createdAt: occurredAt,
+  };
+}
 
 /** Comments, photos and voice notes, which a work order accepts in every status. */
 export const noteMutations: MutationDefinitions<'attachment.' | 'comment.'> = {
@@ -19,21 +35,10 @@ export const noteMutations: MutationDefinitions<'attachment.' | 'comment.'> = {
     getTarget: getParentWorkOrderTarget,
     describeChange: ({ workOrderId, kind }, draft) =>
       `Added a ${ATTACHMENT_NOUNS[kind]} to ${describeWorkOrder(draft, workOrderId)}`,
-    applyEffect(draft, { workOrderId, id, kind, durationSec = null, levels = [] }, context) {
-      const attachment: Attachment = {
-        id,
-        workOrderId,
-        kind,
-        durationSec,
-        levels,
-        storagePath: null,
-        uploadState: 'pending',
-        createdBy: context.userId,
-        createdAt: context.occurredAt,
-      };
-      applyWorkOrderEffect(draft, workOrderId, context, ({ attachments }) => ({
-        fields: { attachments: [...attachments, attachment] },
-        kind: `${kind}_added`,
+    applyEffect(draft, payload, context) {
+      applyWorkOrderEffect(draft, payload.workOrderId, context, ({ attachments }) => ({
+        fields: { attachments: [...attachments, buildPendingAttachment(payload, context)] },
+        kind: `${payload.kind}_added`,
       }));
     },
   },

@@ -1,4 +1,5 @@
 import type { ActivityEntry, WorkOrder, WorkOrderStatus } from '../../types/api';
+import { deductUsedParts } from '../inventory/stockEffects';
 import type { MutationContext, MutationDefinitions } from '../mutationDefinition';
 import type { RecordDraft } from '../recordDraft';
 import { findRunningTimer, isRunning, startTimer, stopTimers } from './timeEntries';
@@ -94,6 +95,7 @@ export const statusMutations: MutationDefinitions<`work_order.${StatusCommand}`>
         kind: 'completed',
         details: { ...result, text: completionNotes },
       }));
+      deductUsedParts(draft, id, context);
     },
   },
   'work_order.cancel': {

@@ -1,4 +1,5 @@
 import type { Schemas, WorkOrder } from '../../types/api';
+import { compareTimestamps } from '../../utils/dates';
 import { MINUTE_MS } from '../../utils/duration';
 import type { MutationContext } from '../mutationDefinition';
 
@@ -40,4 +41,12 @@ export function stopTimers({ timeEntries }: WorkOrder, stoppedAt: string, userId
       ? { ...entry, endedAt: stoppedAt > entry.startedAt ? stoppedAt : entry.startedAt }
       : entry,
   );
+}
+
+/** Lists the work orders on which `userId`'s timer is running, the latest start first. */
+export function listRunningJobs(workOrders: WorkOrder[], userId: string): WorkOrder[] {
+  const getStart = (workOrder: WorkOrder): string => findRunningTimer(workOrder, userId)?.startedAt ?? '';
+  return workOrders
+    .filter(getStart)
+    .sort((left, right) => compareTimestamps(getStart(right), getStart(left)));
 }

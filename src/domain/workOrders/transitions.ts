@@ -1,10 +1,18 @@
 import type { ChecklistItem, Member, WorkOrder } from '../../types/api';
 import { isManager } from '../permissions';
+import { isRunning, listMemberEntries } from './timeEntries';
 
 export type StatusAction = 'start' | 'join' | 'resume' | 'pause' | 'complete' | 'reopen';
 
 export function isClosed({ status }: Pick<WorkOrder, 'status'>): boolean {
   return status === 'done' || status === 'cancelled';
+}
+
+/** Each member has their own timer on work in progress. Imported work can be in progress without any. */
+function getTimerAction(workOrder: WorkOrder, userId: string): StatusAction {
+  const ownEntries = listMemberEntries(workOrder, userId);
+  if (ownEntries.length > 0) return ownEntries.some(isRunning) ? 'pause' : 'resume';
+  return workOrder.timeEntries.length === 0 && workOrder.assigneeIds.includes(userId) ? 'pause' : 'join';
 }
 
 /** Lists the status actions that `member` can take, with the main one last. */
@@ -13,7 +21,7 @@ export function listStatusActions(workOrder: WorkOrder, member: Member): StatusA
     case 'open':
       return ['start'];
     case 'in_progress':
-      return workOrder.assigneeIds.includes(member.userId) ? ['pause', 'complete'] : ['join', 'complete'];
+      return [getTimerAction(workOrder, member.userId), 'complete'];
     case 'on_hold':
       return ['resume'];
     case 'done':

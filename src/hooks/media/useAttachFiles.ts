@@ -1,9 +1,8 @@
 import { useSaveWithFiles } from './useSaveWithFiles';
-import type { MutationInput, PayloadOf, WorkOrder } from '../../types/api';
-import type { MediaFile } from '../../types/media';
+import type { MutationInput, WorkOrder } from '../../types/api';
+import type { AttachmentFields, MediaFile } from '../../types/media';
 
-export type AttachmentFields = Omit<PayloadOf<'attachment.add'>, 'id' | 'workOrderId'>;
-export type NewAttachment = AttachmentFields & { file: MediaFile };
+type NewAttachment = AttachmentFields & { file: MediaFile };
 
 /** `earlierInputs` are saved together with the attachments and before them, such as the work order's creation. */
 export type AttachFunction<Item> = (
@@ -15,9 +14,10 @@ export type AttachFunction<Item> = (
 export function useAttachFiles(): AttachFunction<NewAttachment> {
   const saveWithFiles = useSaveWithFiles();
   return ({ id: workOrderId, title }, attachments, ...earlierInputs) => {
-    const uploads = attachments.map(({ file, kind }) => ({
+    const uploads = attachments.map(({ file, ...attachmentFields }) => ({
       file,
-      description: `${kind === 'photo' ? 'Photo' : 'Voice note'} for “${title}”`,
+      attachmentFields,
+      description: `${attachmentFields.kind === 'photo' ? 'Photo' : 'Voice note'} for “${title}”`,
       recordId: workOrderId,
     }));
     const inputs = attachments.map(({ file, ...fields }): MutationInput => ({

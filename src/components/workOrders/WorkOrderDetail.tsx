@@ -1,0 +1,117 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { QuickActionBar } from './QuickActionBar';
+import { StatusActions } from './StatusActions';
+import { WorkOrderBadges } from './WorkOrderBadges';
+import { WorkOrderCards } from './WorkOrderCards';
+import { WorkOrderHeading } from './WorkOrderHeading';
+import { WorkOrderMenu } from './WorkOrderMenu';
+import type { SheetName } from './WorkOrderSheet';
+import { formatWorkOrderNumber, TYPE_APPEARANCES } from '../../domain/workOrders/presentation';
+import { listBlockingItems, listStatusActions } from '../../domain/workOrders/transitions';
+import { useStockShortfalls } from '../../hooks/inventory/useStockShortfalls';
+import { useCurrentMember } from '../../hooks/organisation/useOrganisation';
+import { useRecord } from '../../hooks/records/useRecords';
+import { useRecordSyncState } from '../../hooks/sync/useQueue';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
+import { playWarningHaptic } from '../../services/haptics';
+import type { WorkOrder } from '../../types/api';
+import { CopilotButton } from '../copilot/CopilotButton';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Layout';
+import { Screen } from '../ui/Screen';
+
+/** Below this width the sidebar and the list leave the header no room for the status buttons. */
+const MIN_WIDTH_FOR_HEADER_ACTIONS = 1400;
+
+type Props = { workOrder: WorkOrder; onOpenSheet(name: SheetName): void };
+
+export function WorkOrderDetail({ workOrder, onOpenSheet }: Props): ReactNode {
+  const { isDesktop } = useBreakpoint();
+  const hasHeaderActions = useWindowDimensions().width >= MIN_WIDTH_FOR_HEADER_ACTIONS;
+  const actions = listStatusActions(workOrder, useCurrentMember());
+  const hasShortfall = useStockShortfalls(workOrder).length > 0;
+  const [blockedAttemptCount, setBlockedAttemptCount] = useState(0);
+  const requestPause = (): void => onOpenSheet('pause');
+
+  function requestCompletion(): void {
+    if (listBlockingItems(workOrder).length === 0)
+      return onOpenSheet(hasShortfall ? 'shortfall' : 'completion');
+    playWarningHaptic();
+    setBlockedAttemptCount(blockedAttemptCount + 1);
+  }
+
+  const caption = <HeaderCaption workOrder={workOrder} hasNumber={isDesktop} />;
+  const statusActions = actions.length > 0 && (
+    <StatusActions
+      workOrder={workOrder}
+      actions={actions}
+      onPause={requestPause}
+      onComplete={requestCompletion}
+    />
+  );
+  const touchFooter = (
+    <>
+      <QuickActionBar
+        workOrder={workOrder}
+        onAddPart={() => onOpenSheet('part')}
+        onComment={() => onOpenSheet('comment')}
+      />
+      {statusActions}
+    </>
+  );
+  return (
+    <Screen
+      isTopLevel
+      title={isDesktop ? workOrder.title : formatWorkOrderNumber(workOrder)}
+      subtitle={isDesktop ? <WorkOrderBadges workOrder={workOrder}>{caption}</WorkOrderBadges> : caption}
+      headerActions={
+        <>
+          {hasHeaderActions && statusActions}
+          <CopilotButton contextType="work_order" contextId={workOrder.id} />
+          <WorkOrderMenu
+            workOrder={workOrder}
+            onPause={requestPause}
+            onCancel={() => onOpenSheet('cancel')}
+          />
+        </>
+      }
+      footer={isDesktop ? !hasHeaderActions && statusActions : touchFooter}
+    >
+      {!isDesktop && <WorkOrderHeading workOrder={workOrder} />}
+      <WorkOrderCards
+        workOrder={workOrder}
+        blockedAttemptCount={blockedAttemptCount}
+        onOpenSheet={onOpenSheet}
+      />
+    </Screen>
+  );
+}
+
+/** Stays one line high, so that the pending state never moves the checklist under the user's finger. */
+function HeaderCaption({ workOrder, hasNumber }: { workOrder: WorkOrder; hasNumber: boolean }): ReactNode {
+  const site = useRecord('sites', workOrder.siteId);
+  const isPending = useRecordSyncState(workOrder.id) === 'pending';
+  const segments = [
+    hasNumber && formatWorkOrderNumber(workOrder),
+    TYPE_APPEARANCES[workOrder.type].label,
+    site?.name,
+  ];
+  return (
+    <Row gap="xs" grow={hasNumber}>
+      {isPending && <Icon name="cloud-upload-outline" size={15} tone="blue" />}
+      {isPending && (
+        <AppText variant="captionStrong" tone="blue" style={styles.pendingLabel}>
+          Pending
+        </AppText>
+      )}
+      <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+        {segments.filter(Boolean).join(' · ')}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ pendingLabel: { flexShrink: 0 } });
