@@ -1104,7 +1104,7 @@ def upgrade() -> None:
         sa.Column("last_closed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("meter_id", sa.Uuid(), nullable=True),
         sa.Column("usage_counted_from", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("carried_usage", sa.Numeric(precision=15, scale=3), nullable=False),
+        sa.Column("consumed_usage", sa.Numeric(precision=15, scale=3), nullable=False),
         sa.Column("next_due_reading", sa.Numeric(precision=15, scale=3), nullable=True),
         sa.ForeignKeyConstraint(["asset_id"], ["assets.id"], name=op.f("fk_schedule_targets_asset_id")),
         sa.ForeignKeyConstraint(

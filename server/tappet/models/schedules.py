@@ -36,9 +36,9 @@ class ScheduleTarget(Base):
     last_closed_at: Mapped[datetime | None]
 
     meter_id: Mapped[UUID | None] = mapped_column(ForeignKey("meters.id", ondelete="SET NULL"), index=True)
-    # Usage is carried_usage plus the meter's increase after usage_counted_from.
     usage_counted_from: Mapped[datetime]
-    carried_usage: Mapped[Decimal] = mapped_column(default=Decimal(0))
+    # The part of the meter's usage since usage_counted_from that already has an occurrence.
+    consumed_usage: Mapped[Decimal] = mapped_column(default=Decimal(0))
     next_due_reading: Mapped[Decimal | None]
 
 

@@ -1,3 +1,26 @@
-from tappet.feature import Feature
+from datetime import timedelta
 
-SCHEDULES_FEATURE = Feature()
+from tappet.assets.events import AssetDeleting, AssetMoved, AssetStatusChanged
+from tappet.change_tracking.events import WorkOrderDeleting, WorkOrderFieldsChanged, WorkOrderStatusChanged
+from tappet.feature import Feature, Job
+from tappet.meters.events import MeterDeleting, MeterReadingsChanged
+from tappet.schedules import asset_subscribers, subscribers
+from tappet.schedules.collections import SCHEDULES
+from tappet.schedules.jobs import generate_scheduled_work
+from tappet.schedules.router import router
+
+SCHEDULES_FEATURE = Feature(
+    routers=[router],
+    collections=[SCHEDULES],
+    subscriptions=[
+        (WorkOrderStatusChanged, subscribers.handle_status_change),
+        (WorkOrderDeleting, subscribers.handle_work_order_deletion),
+        (WorkOrderFieldsChanged, subscribers.handle_work_order_move),
+        (MeterReadingsChanged, subscribers.generate_meter_work),
+        (MeterDeleting, subscribers.reject_deleting_used_meter),
+        (AssetDeleting, asset_subscribers.remove_deleted_asset),
+        (AssetMoved, asset_subscribers.follow_moved_asset),
+        (AssetStatusChanged, asset_subscribers.resume_reinstated_asset),
+    ],
+    jobs=[Job(generate_scheduled_work, timedelta(minutes=1))],
+)

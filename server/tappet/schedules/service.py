@@ -1,0 +1,98 @@
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from tappet.change_tracking.change_set import ChangeSet
+from tappet.change_tracking.scope import get_scoped_record
+from tappet.core.actor import Actor
+from tappet.models.organisations import Site
+from tappet.models.schedules import Schedule
+from tappet.schedules.due_dates import build_recurrence, is_restart
+from tappet.schedules.errors import NoWorkToCreateError, SchedulePausedError
+from tappet.schedules.references import validate_references
+from tappet.schedules.schemas import CreateScheduleRequest, ScheduleRequest
+from tappet.schedules.target_scheduler import TargetScheduler
+from tappet.schedules.targets import replace_targets
+
+
+def create_schedule(
+    changes: ChangeSet, actor: Actor, request: CreateScheduleRequest, *, now: datetime
+) -> Schedule:
+    """Create a schedule, and the work orders that are already within its lead time."""
+    if changes.session.get(Schedule, request.id):
+        return get_scoped_record(changes.session, actor, Schedule, request.id)
+    schedule = Schedule(
+        **convert_to_columns(request),
+        site_id=validate_references(changes, actor, request),
+        created_by=actor.user_id,
+        created_at=now,
+    )
+    changes.add_record(schedule)
+    replace_targets(changes.session, schedule, request.targets, now=now)
+    for target in schedule.targets:
+        scheduler = TargetScheduler(changes, target, now=now)
+        scheduler.recompute_due_time()
+        scheduler.generate_due_work()
+    return schedule
+
+
+def update_schedule(
+    changes: ChangeSet, actor: Actor, schedule: Schedule, request: ScheduleRequest, *, now: datetime
+) -> None:
+    """Replace the template and the rule. Work orders that already exist stay as they are."""
+    site_id = validate_references(changes, actor, request)
+    previous_site = changes.session.get_one(Site, schedule.site_id)
+    previous_recurrence = build_recurrence(schedule, previous_site)
+    recurrence = build_recurrence(request, previous_site)
+    for name, value in convert_to_columns(request).items():
+        setattr(schedule, name, value)
+    if site_id != previous_site.id:
+        schedule.site_id = site_id
+        changes.move_record(schedule, previous_site_id=previous_site.id)
+    replace_targets(changes.session, schedule, request.targets, now=now)
+    for target in schedule.targets:
+        if is_restart(previous_recurrence, recurrence, now=now):
+            target.last_closed_at = None
+        scheduler = TargetScheduler(changes, target, now=now)
+        if recurrence != previous_recurrence or target.next_due_at is None:
+            scheduler.recompute_due_time()
+        else:
+            scheduler.set_due_time(target.next_due_at)
+        scheduler.generate_due_work()
+
+
+def pause_schedule(changes: ChangeSet, schedule: Schedule) -> None:
+    schedule.is_paused = True
+    changes.mark_changed(schedule)
+
+
+def resume_schedule(changes: ChangeSet, schedule: Schedule, *, now: datetime) -> None:
+    """Resume at the next date. Fixed dates that passed during the pause are not missed."""
+    if not schedule.is_paused:
+        return
+    schedule.is_paused = False
+    for target in schedule.targets:
+        scheduler = TargetScheduler(changes, target, now=now)
+        scheduler.skip_past_dates()
+        scheduler.generate_due_work()
+
+
+def create_work_now(changes: ChangeSet, schedule: Schedule, *, now: datetime) -> list[UUID]:
+    """Create the next work order of each target that has no open one, and return their ids."""
+    if schedule.is_paused:
+        raise SchedulePausedError(f"Schedule {schedule.id} is paused")
+    results = [TargetScheduler(changes, target, now=now).generate_early() for target in schedule.targets]
+    work_order_ids = [work_order_id for work_order_id in results if work_order_id]
+    if not work_order_ids:
+        raise NoWorkToCreateError(
+            f"Each asset of schedule {schedule.id} is retired or has an open work order"
+        )
+    return work_order_ids
+
+
+def convert_to_columns(request: ScheduleRequest) -> dict[str, Any]:
+    return {
+        **request.model_dump(by_alias=False, exclude={"targets"}),
+        "checklist": [item.model_dump(mode="json") for item in request.checklist],
+        "expected_parts": [part.model_dump(mode="json") for part in request.expected_parts],
+    }

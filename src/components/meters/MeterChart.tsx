@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import { isOutsideLimits } from '../../domain/meters/readingChecks';
+import type { Meter } from '../../domain/meters/types';
+import { useSiteTimezone } from '../../hooks/organisation/useOrganisation';
+import { formatInstant } from '../../utils/dates';
+import { formatNumber } from '../../utils/numbers';
+import { LineChart } from '../charts/LineChart';
+
+const MAX_POINT_COUNT = 30;
+
+export function MeterChart({ meter }: { meter: Meter }): ReactNode {
+  const timezone = useSiteTimezone(meter.siteId);
+  const points = meter.readings
+    .slice(0, MAX_POINT_COUNT)
+    .reverse()
+    .map(({ value, readAt }) => ({
+      value,
+      label: formatInstant(readAt, 'dayMonth', timezone),
+      isWarning: isOutsideLimits(meter, value),
+    }));
+  return (
+    <LineChart
+      label={`${meter.name} in ${meter.unit}`}
+      points={points}
+      limits={[meter.minValue, meter.maxValue].filter((limit) => limit !== null)}
+      formatValue={formatNumber}
+    />
+  );
+}

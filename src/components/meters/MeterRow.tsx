@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+
+import { ReadingSheet } from './ReadingSheet';
+import {
+  formatMeterValue,
+  METER_KIND_APPEARANCES,
+  OUTSIDE_LIMITS_APPEARANCE,
+} from '../../domain/meters/presentation';
+import { isOutsideLimits } from '../../domain/meters/readingChecks';
+import type { Meter } from '../../domain/meters/types';
+import { formatTimeAgo } from '../../utils/dates';
+import { SyncBadge } from '../sync/SyncBadge';
+import { IconButton } from '../ui/IconButton';
+import { Column, Row } from '../ui/Layout';
+import { ListRow } from '../ui/ListRow';
+
+export function MeterRow({ meter, now }: { meter: Meter; now: number }): ReactNode {
+  const navigation = useNavigation();
+  const [isReading, setIsReading] = useState(false);
+  const [latest] = meter.readings;
+  const isOutside = latest && isOutsideLimits(meter, latest.value);
+  const { icon, tone, label } = isOutside ? OUTSIDE_LIMITS_APPEARANCE : METER_KIND_APPEARANCES[meter.kind];
+  return (
+    <Row gap="sm">
+      <Column grow>
+        <ListRow
+          icon={icon}
+          tone={tone}
+          title={latest ? formatMeterValue(latest.value, meter.unit) : 'No reading yet'}
+          subtitle={[meter.name, isOutside && label, latest && formatTimeAgo(latest.readAt, now)]
+            .filter(Boolean)
+            .join(' · ')}
+          trailing={<SyncBadge recordId={meter.id} isHiddenWhenSynced />}
+          onPress={() => navigation.navigate('MeterDetail', { id: meter.id })}
+        />
+      </Column>
+      <IconButton
+        icon="add-circle"
+        color="primary"
+        label={`Add a reading to ${meter.name}`}
+        onPress={() => setIsReading(true)}
+      />
+      {isReading && <ReadingSheet meter={meter} onClose={() => setIsReading(false)} />}
+    </Row>
+  );
+}

@@ -1,0 +1,35 @@
+import { convertToZonedTime, parseZonedTime, type Instant } from '../../utils/dates';
+import { DAY_MS } from '../../utils/duration';
+import { WEEKDAY_LABELS } from '../schedules/presentation';
+
+/** `date` is "YYYY-MM-DD". It has no time zone, so that each site's work falls on that site's own day. */
+export type PlannerDay = { date: string; label: string; isToday: boolean };
+
+const DEFAULT_DUE_TIME = '17:00';
+const LAST_DUE_TIME = '23:59';
+
+export function getLocalDate(instant: Instant, timezone: string): string {
+  return convertToZonedTime(instant, timezone).format('YYYY-MM-DD');
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** Lists Monday to Sunday of the week that is `weekOffset` weeks after the week of `today`. */
+export function listWeekDays(today: string, weekOffset: number): PlannerDay[] {
+  const todayIndex = (new Date(today).getUTCDay() + 6) % 7;
+  return WEEKDAY_LABELS.map((weekdayLabel, index) => {
+    const date = addDays(today, 7 * weekOffset + index - todayIndex);
+    return { date, label: `${weekdayLabel} ${new Date(date).getUTCDate()}`, isToday: date === today };
+  });
+}
+
+/** Moves `dueAt` to `date` at the same time of day, or to the end of today if that time has passed. */
+export function moveDueTime(dueAt: string | null, date: string, timezone: string, now: number): string {
+  if (dueAt && getLocalDate(dueAt, timezone) === date) return dueAt;
+  const time = dueAt ? convertToZonedTime(dueAt, timezone).format('HH:mm') : DEFAULT_DUE_TIME;
+  const movedDueAt = parseZonedTime(`${date}T${time}`, timezone);
+  const hasPassedToday = Date.parse(movedDueAt) < now && date === getLocalDate(now, timezone);
+  return hasPassedToday ? parseZonedTime(`${date}T${LAST_DUE_TIME}`, timezone) : movedDueAt;
+}
