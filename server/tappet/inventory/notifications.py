@@ -18,7 +18,10 @@ def notify_if_low_stock(
         return
     stock_level.is_low_stock_notified = True
     site = changes.session.get_one(Site, movement.site_id)
-    body = f"{site.name} has {format_quantity(movement.balance)} left. The minimum is {format_quantity(part.min_qty)}."
+    body = (
+        f"{site.name} has {format_quantity(movement.balance)} left. "
+        f"The minimum is {format_quantity(part.min_qty)}."
+    )
     notify_site_managers(
         changes, build_content(movement, "low_stock", title=f"Low stock: {part.name}", body=body)
     )

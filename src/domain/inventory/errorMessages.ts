@@ -1,6 +1,6 @@
 export const inventoryErrorMessages = {
   insufficient_stock: 'Not enough stock',
-  erp_secret_required: 'Enter the secret again when you change the system or its address',
+  erp_secret_required: 'Enter the secret again for the new system or address',
   erp_endpoint_refused:
-    'This address is on a private network. Ask whoever runs your Tappet server to allow it.',
+    'Use a public https address, or ask whoever runs your Tappet server to allow this one',
 };

@@ -1,3 +1,5 @@
+import { ErpLinkEditorScreen } from '../../screens/erp/ErpLinkEditorScreen';
+import { ErpLinkScreen } from '../../screens/erp/ErpLinkScreen';
 import { InventoryScreen } from '../../screens/inventory/InventoryScreen';
 import { NewPartScreen } from '../../screens/inventory/NewPartScreen';
 import { PartDetailScreen } from '../../screens/inventory/PartDetailScreen';
@@ -14,5 +16,12 @@ export const inventoryScreens: ScreenDefinitions<InventoryRoutes> = {
     title: 'Edit part',
     path: 'inventory/:id/edit',
     access: 'manager',
+  },
+  ErpLink: { component: ErpLinkScreen, title: 'ERP link', path: 'organisation/erp', access: 'admin' },
+  ErpLinkEditor: {
+    component: ErpLinkEditorScreen,
+    title: 'Edit ERP link',
+    path: 'organisation/erp/edit',
+    access: 'admin',
   },
 };

@@ -4,4 +4,5 @@ export type InventoryRoutes = {
   PartDetail: { id: string };
   PartEditor: { id: string };
   ErpLink: undefined;
+  ErpLinkEditor: undefined;
 };
