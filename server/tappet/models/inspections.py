@@ -63,7 +63,7 @@ class InspectionTarget(SiteRecord):
 
 
 class InspectionRun(SiteRecord):
-    """Evidence: it copies the names and items that it needs, and only its follow-up and void fields change."""
+    """Evidence with its own copy of the names and items. Only its follow-up and void fields change."""
 
     __tablename__ = "inspection_runs"
     __table_args__ = (

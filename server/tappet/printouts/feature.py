@@ -1,3 +1,4 @@
 from tappet.feature import Feature
+from tappet.printouts.router import router
 
-PRINTOUTS_FEATURE = Feature()
+PRINTOUTS_FEATURE = Feature(routers=[router])

@@ -6,6 +6,6 @@ export type InspectionRoutes = {
   InspectionRecords: { assetId?: string; templateId?: string } | undefined;
   InspectionTemplateList: undefined;
   /** `sourceId` names a template to duplicate, and `starterKey` a starter template. */
-  NewInspectionTemplate: { sourceId?: string; starterKey?: string; assetId?: string } | undefined;
+  NewInspectionTemplate: { sourceId?: string; starterKey?: string } | undefined;
   InspectionTemplateEditor: { id: string };
 };

@@ -1,0 +1,112 @@
+import { type ReactNode } from 'react';
+
+import {
+  findAnswerErrors,
+  getDraftAnswer,
+  getDraftFinding,
+  MAX_PHOTOS_PER_ITEM,
+  type DraftAnswer,
+} from '../../../domain/inspections/runDraft';
+import { type InspectionItem } from '../../../domain/inspections/types';
+import { MAX_TEXT_LENGTH } from '../../../domain/validation';
+import { type RunEditor } from '../../../hooks/inspections/useRunEditor';
+import { useAction } from '../../../hooks/useAction';
+import { type FieldBinding } from '../../../hooks/useForm';
+import { type MediaFile } from '../../../types/media';
+import { PhotoStrip } from '../../media/PhotoStrip';
+import { Card } from '../../ui/Card';
+import { FieldFrame } from '../../ui/fields/FieldFrame';
+import { SwitchField } from '../../ui/fields/SwitchField';
+import { TextField } from '../../ui/fields/TextField';
+import { IconTile } from '../../ui/IconTile';
+import { Column, Row } from '../../ui/Layout';
+import { PassFailField } from './PassFailField';
+import { ReadingField } from './ReadingField';
+
+type Props = {
+  editor: RunEditor;
+  item: InspectionItem;
+  /** How often Next was refused. Errors are shown from the first time. */
+  blockedAttemptCount: number;
+  onAdvance(): void;
+  onRequestNext(): void;
+};
+
+export function AnswerFields({
+  editor,
+  item,
+  blockedAttemptCount,
+  onAdvance,
+  onRequestNext,
+}: Props): ReactNode {
+  const answer = getDraftAnswer(editor.draft, item);
+  const finding = getDraftFinding(editor.draft, item);
+  const { isFailed } = finding.result;
+  const errors = blockedAttemptCount > 0 ? findAnswerErrors(editor.draft, item) : {};
+  const photoAddition = useAction((files: MediaFile[]) => editor.addPhotos(item, files));
+  const photoRemoval = useAction((photoId: string) => editor.removePhoto(item, photoId));
+
+  function bindField<Name extends keyof DraftAnswer>(
+    name: Name,
+    error?: string,
+  ): FieldBinding<DraftAnswer[Name]> {
+    return {
+      value: answer[name],
+      onChange: (value) => editor.changeAnswer(item, { [name]: value }),
+      error,
+      submitCount: blockedAttemptCount,
+    };
+  }
+
+  return (
+    <>
+      {item.type === 'pass_fail' && (
+        <PassFailField onAdvance={onAdvance} {...bindField('isPassed', errors.value)} />
+      )}
+      {item.type === 'number' && (
+        <ReadingField finding={finding} onSubmit={onRequestNext} {...bindField('text', errors.value)} />
+      )}
+      {item.type === 'text' && (
+        <TextField
+          multiline
+          label="Answer"
+          autoFocus={answer.text === ''}
+          maxLength={MAX_TEXT_LENGTH}
+          {...bindField('text', errors.value)}
+        />
+      )}
+      {(isFailed || answer.comment !== '') && (
+        <TextField
+          multiline
+          label={isFailed ? 'What is wrong?' : 'Comment'}
+          placeholder="Describe what you found"
+          maxLength={MAX_TEXT_LENGTH}
+          {...bindField('comment', errors.comment)}
+        />
+      )}
+      {(isFailed || item.type === 'photo' || answer.photoIds.length > 0) && (
+        <FieldFrame label="Photos" isLabelHidden error={item.type === 'photo' ? errors.value : undefined}>
+          <PhotoStrip
+            photos={answer.photoIds.map((id) => ({ id }))}
+            onAdd={answer.photoIds.length < MAX_PHOTOS_PER_ITEM ? photoAddition.runAction : undefined}
+            onDelete={photoRemoval.runAction}
+          />
+        </FieldFrame>
+      )}
+      {isFailed && (
+        <Card>
+          <Row gap="md">
+            <IconTile icon="construct" tone="orange" size={40} />
+            <Column grow>
+              <SwitchField
+                label="Create follow-up work order"
+                hint="With your comment and photos"
+                {...bindField('needsFollowUp')}
+              />
+            </Column>
+          </Row>
+        </Card>
+      )}
+    </>
+  );
+}

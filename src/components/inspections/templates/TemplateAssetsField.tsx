@@ -1,0 +1,39 @@
+import { useMemo, type ReactNode } from 'react';
+
+import { formatAssetCaption } from '../../../domain/assets/presentation';
+import { isInService } from '../../../domain/inspections/templateForm';
+import { useRecords } from '../../../hooks/records/useRecords';
+import { type FieldBinding } from '../../../hooks/useForm';
+import { compareText, formatCount } from '../../../utils/text';
+import { MultiSelectField } from '../../ui/fields/SelectField';
+
+export function TemplateAssetsField({
+  siteId,
+  ...binding
+}: FieldBinding<string[]> & { siteId: string }): ReactNode {
+  const assets = useRecords('assets');
+  const options = useMemo(
+    () =>
+      assets
+        .filter((asset) => isInService(asset, siteId) || binding.value.includes(asset.id))
+        .sort((left, right) => compareText(left.name, right.name))
+        .map((asset) => ({ value: asset.id, label: asset.name, description: formatAssetCaption(asset) })),
+    [assets, siteId, binding.value],
+  );
+  const assetCount = binding.value.length;
+  return (
+    <MultiSelectField
+      label="Assets"
+      placeholder={assetCount > 0 ? 'No longer available' : 'The whole site'}
+      hint={
+        assetCount > 0
+          ? `${formatCount(assetCount, 'asset')}, each due separately`
+          : 'Choose assets to inspect each of them separately'
+      }
+      emptyMessage="This site has no assets yet"
+      options={options}
+      {...binding}
+      onChange={(ids) => binding.onChange(options.map(({ value }) => value).filter((id) => ids.includes(id)))}
+    />
+  );
+}

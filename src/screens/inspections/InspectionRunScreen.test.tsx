@@ -1,0 +1,125 @@
+import { act, screen } from '@testing-library/react-native';
+
+import {
+  buildInspectionTarget,
+  buildInspectionTemplate,
+  SEAL_ITEM,
+  TEMPERATURE_ITEM,
+} from '../../../dev/factories/inspections';
+import { OPERATOR } from '../../../dev/factories/organisation';
+import { fillField, pressControl, renderApp } from '../../../dev/jest/renderApp';
+import type { InspectionItem } from '../../domain/inspections/types';
+
+function startRun(...items: InspectionItem[]) {
+  const records = {
+    inspectionTemplates: [buildInspectionTemplate({ items })],
+    inspectionTargets: [buildInspectionTarget()],
+  };
+  return renderApp({ member: OPERATOR, records, path: 'inspections/run/template-1' });
+}
+
+async function failItem() {
+  await pressControl('Fail', 'radio');
+  await fillField('What is wrong?', 'Torn at the hinge');
+}
+
+it('advances by one item after a double tap on Pass', async () => {
+  await startRun(SEAL_ITEM, { ...SEAL_ITEM, id: 'light', label: 'Light works' });
+
+  await pressControl('Pass', 'radio');
+  await pressControl('Pass', 'radio');
+
+  await screen.findByRole('heading', { name: 'Light works' });
+  expect(screen.getByRole('radio', { name: 'Pass' })).not.toBeChecked();
+});
+
+it.each([
+  ['-18', 'Within the limits'],
+  ['-17,5', 'Outside the limits, so this item fails'],
+])('answers the reading %s with "%s"', async (reading, expectedText) => {
+  await startRun(TEMPERATURE_ITEM);
+
+  await fillField('Reading', reading);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('requires a comment for a reading outside its limits', async () => {
+  await startRun(TEMPERATURE_ITEM);
+  await fillField('Reading', '4');
+
+  await pressControl('Review');
+
+  expect(screen.getByText('A failed item needs a comment')).toBeOnTheScreen();
+});
+
+it('submits a failure with a follow-up that carries the comment', async () => {
+  const { server } = await startRun(SEAL_ITEM);
+  await failItem();
+
+  await pressControl('Review');
+  await pressControl('Submit');
+
+  expect(server.appliedMutations).toMatchObject([
+    { type: 'inspection_run.submit', payload: { results: [{ value: false, comment: 'Torn at the hinge' }] } },
+    {
+      type: 'inspection_run.create_follow_up',
+      payload: { description: 'Door seal is intact: Fail\nTorn at the hinge' },
+    },
+  ]);
+});
+
+it('submits no follow-up when it is switched off', async () => {
+  const { server } = await startRun(SEAL_ITEM);
+  await failItem();
+
+  await pressControl('Create follow-up work order', 'switch');
+  await pressControl('Review');
+  await pressControl('Submit');
+
+  expect(server.appliedMutations).toMatchObject([{ type: 'inspection_run.submit' }]);
+});
+
+it('asks for an item that was added to the template during the run', async () => {
+  const { server } = await startRun(SEAL_ITEM);
+  await failItem();
+  await pressControl('Review');
+
+  await act(async () =>
+    server.setRecords({ inspectionTemplates: [buildInspectionTemplate({ version: 2 })] }),
+  );
+
+  expect(await screen.findByRole('heading', { name: 'Temperature' })).toBeOnTheScreen();
+});
+
+it('keeps the answers when storage is full at submission', async () => {
+  const { services } = await startRun(SEAL_ITEM);
+  await failItem();
+  await pressControl('Review');
+  services.storage.isFull = true;
+
+  await pressControl('Submit');
+
+  expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
+  expect(screen.getByText('Torn at the hinge')).toBeOnTheScreen();
+});
+
+it('lists an unfinished run as in progress', async () => {
+  await startRun(SEAL_ITEM, TEMPERATURE_ITEM);
+  await failItem();
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('1 of 2 done')).toBeOnTheScreen();
+});
+
+it('starts without answers after a run is discarded', async () => {
+  await startRun(SEAL_ITEM);
+  await failItem();
+
+  await pressControl('Discard inspection');
+  await pressControl('Discard');
+  await pressControl(/^Freezer check, .*overdue/);
+
+  expect(await screen.findByRole('radio', { name: 'Fail' })).not.toBeChecked();
+});

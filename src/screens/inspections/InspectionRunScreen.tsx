@@ -1,0 +1,71 @@
+import { useState, type ReactNode } from 'react';
+
+import { ItemStep } from '../../components/inspections/run/ItemStep';
+import { ReviewStep } from '../../components/inspections/run/ReviewStep';
+import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen';
+import { getDraftKey, type RunDraft } from '../../domain/inspections/runDraft';
+import { type InspectionTemplate } from '../../domain/inspections/types';
+import { useInspectionDrafts } from '../../hooks/inspections/useInspectionDrafts';
+import { useRunEditor } from '../../hooks/inspections/useRunEditor';
+import { useHasLoadedRecords, useRecord } from '../../hooks/records/useRecords';
+import { type ScreenPropsOf } from '../../types/navigation';
+
+export function InspectionRunScreen({ navigation, route }: ScreenPropsOf<'InspectionRun'>): ReactNode {
+  const { templateId, assetId = null } = route.params;
+  const hasLoadedRecords = useHasLoadedRecords();
+  const template = useRecord('inspectionTemplates', templateId);
+  const asset = useRecord('assets', assetId);
+  const site = useRecord('sites', template?.siteId);
+  const { draftsByKey, isLoading } = useInspectionDrafts();
+  const subject = assetId === null ? site : asset;
+  const isCovered = assetId === null ? template?.assetIds.length === 0 : template?.assetIds.includes(assetId);
+  if (isLoading || !template || !subject || !isCovered)
+    return <MissingRecordScreen title="Inspection" isLoading={isLoading || !hasLoadedRecords} />;
+
+  const draftKey = getDraftKey(templateId, assetId);
+  return (
+    <RunSteps
+      key={draftKey}
+      template={template}
+      assetId={assetId}
+      subjectName={subject.name}
+      storedDraft={draftsByKey[draftKey]}
+      onSubmitted={(id) => navigation.replace('InspectionRunDetail', { id })}
+    />
+  );
+}
+
+type RunStepsProps = {
+  template: InspectionTemplate;
+  assetId: string | null;
+  subjectName: string;
+  storedDraft: RunDraft | undefined;
+  onSubmitted(runId: string): void;
+};
+
+function RunSteps({ template, assetId, subjectName, storedDraft, onSubmitted }: RunStepsProps): ReactNode {
+  const editor = useRunEditor(template, assetId, storedDraft);
+  // The step that was opened from the review, to which it returns.
+  const [editedStepIndex, setEditedStepIndex] = useState<number>();
+  const item = template.items[editor.stepIndex];
+
+  function editItem(index: number): void {
+    setEditedStepIndex(index);
+    editor.openStep(index);
+  }
+
+  if (!item)
+    return (
+      <ReviewStep editor={editor} subjectName={subjectName} onEditItem={editItem} onSubmitted={onSubmitted} />
+    );
+  const nextStepIndex = editor.stepIndex === editedStepIndex ? template.items.length : editor.stepIndex + 1;
+  return (
+    <ItemStep
+      key={item.id}
+      editor={editor}
+      subjectName={subjectName}
+      item={item}
+      nextStepIndex={nextStepIndex}
+    />
+  );
+}
