@@ -9,6 +9,7 @@ import { formatInstant } from '../../utils/dates';
 import { formatMinutes } from '../../utils/duration';
 import { AssetBadges } from '../assets/AssetBadges';
 import { BarChart } from '../charts/BarChart';
+import { AssetInsights } from '../insights/AssetInsights';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
@@ -53,6 +54,7 @@ export function HealthSection({ asset }: { asset: Asset }): ReactNode {
           <AppText color="textSecondary">No downtime was recorded in the last 90 days.</AppText>
         )}
       </Card>
+      <AssetInsights assetId={asset.id} />
       <AppText variant="caption" color="textSecondary">
         These figures come from completed work orders. MTBF is the mean time between failures.
       </AppText>

@@ -2,9 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { AssetThumbnail } from './AssetThumbnail';
-import { SafetyNotice } from './SafetyNotice';
 import { ASSET_STATUS_APPEARANCES, formatAssetCaption } from '../../domain/assets/presentation';
-import { isClosed } from '../../domain/workOrders/transitions';
 import { useRecord } from '../../hooks/records/useRecords';
 import type { WorkOrder } from '../../types/api';
 import { AppText } from '../ui/AppText';
@@ -13,7 +11,6 @@ import { PressableCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 
-/** A work order's asset and its safety text, which is shown in full until work starts. */
 export function WorkOrderAssetCard({ workOrder }: { workOrder: WorkOrder }): ReactNode {
   const navigation = useNavigation();
   const asset = useRecord('assets', workOrder.assetId);
@@ -21,7 +18,6 @@ export function WorkOrderAssetCard({ workOrder }: { workOrder: WorkOrder }): Rea
   const caption = formatAssetCaption(asset);
   const status = ASSET_STATUS_APPEARANCES[asset.status];
   return (
-    <>
       <PressableCard
         label={`${asset.name}, ${caption}, ${status.label}`}
         onPress={() => navigation.navigate('AssetDetail', { id: asset.id })}
@@ -37,13 +33,5 @@ export function WorkOrderAssetCard({ workOrder }: { workOrder: WorkOrder }): Rea
           {asset.status === 'running' ? <Icon name="chevron-forward" size={18} /> : <Badge {...status} />}
         </Row>
       </PressableCard>
-      {!isClosed(workOrder) && (
-        <SafetyNotice
-          asset={asset}
-          numberOfLines={workOrder.status === 'in_progress' ? 2 : undefined}
-          onPress={() => navigation.navigate('AssetDetail', { id: asset.id, section: 'safety' })}
-        />
-      )}
-    </>
   );
 }
