@@ -6,6 +6,9 @@ import { StatusCard } from './StatusCard';
 import type { Asset } from '../../types/api';
 import { OpenWorkCard } from '../assets/OpenWorkCard';
 import { SafetyNotice } from '../assets/SafetyNotice';
+import { AssetInspectionsCard } from '../inspections/AssetInspectionsCard';
+import { AssetMetersCard } from '../meters/AssetMetersCard';
+import { AssetSchedulesCard } from '../schedules/AssetSchedulesCard';
 import { RecordConflictNotice } from '../sync/RecordConflictNotice';
 import { SplitColumns } from '../ui/SplitColumns';
 
@@ -18,12 +21,15 @@ export function OverviewSection({ asset }: { asset: Asset }): ReactNode {
       <SplitColumns
         side={
           <>
-            <HierarchyCards asset={asset} />
+            <AssetMetersCard assetId={asset.id} />
+            <AssetSchedulesCard assetId={asset.id} />
           </>
         }
       >
+        <AssetInspectionsCard assetId={asset.id} />
         <OpenWorkCard assetId={asset.id} title="Open work" />
         <DetailsCard asset={asset} />
+        <HierarchyCards asset={asset} />
       </SplitColumns>
     </>
   );
