@@ -1,0 +1,71 @@
+import json
+from datetime import timedelta
+from pathlib import Path
+from uuid import UUID, uuid4
+
+from sqlalchemy import select
+
+from dev.seed.plant import DemoPlant
+from dev.seed.work_orders import JOBS, Json
+from tappet.change_tracking.change_set import ChangeSet, track_changes
+from tappet.models.schedules import Schedule, ScheduleOccurrence
+from tappet.models.work_orders import WorkOrder
+from tappet.schedules.schemas import CreateScheduleRequest
+from tappet.schedules.service import create_schedule
+from tappet.schedules.target_scheduler import TargetScheduler
+
+SCHEDULES = json.loads((Path(__file__).parent / "data" / "schedules.json").read_bytes())
+SERVICES_BY_TITLE = {service["title"]: service for service in JOBS["services"]}
+SCHEDULE_AGE = timedelta(days=9)
+
+
+def seed_schedules(plant: DemoPlant, *, counter_ids: dict[str, UUID]) -> None:
+    with plant.runtime.session_factory.begin() as session, track_changes(session, plant.org_id) as changes:
+        for entry in SCHEDULES:
+            request = build_request(plant, entry, counter_ids)
+            schedule = create_schedule(changes, plant.actors["dana"], request, now=plant.now - SCHEDULE_AGE)
+            add_past_occurrences(changes, schedule)
+            for target in schedule.targets:
+                TargetScheduler(changes, target, now=plant.now).generate_due_work()
+
+
+def build_request(plant: DemoPlant, entry: Json, counter_ids: dict[str, UUID]) -> CreateScheduleRequest:
+    service = SERVICES_BY_TITLE.get(entry["fields"]["title"], {})
+    return CreateScheduleRequest.model_validate(
+        {
+            "targets": [
+                {"assetId": plant.asset_ids[code], "meterId": counter_ids.get(code)}
+                for code in entry["assets"]
+            ],
+            "assigneeIds": [plant.actors[entry["assignee"]].user_id],
+            "firstDueAt": (plant.now + timedelta(days=entry["firstDueInDays"])).replace(hour=17, minute=0),
+            "estimatedMinutes": service.get("minutes"),
+            "checklist": [
+                {"id": uuid4(), "text": text, "mandatory": True} for text in service.get("checklist", [])
+            ],
+            "expectedParts": [
+                {"partId": plant.part_ids[sku], "qty": qty} for sku, qty in entry.get("parts", {}).items()
+            ],
+            **entry["fields"],
+        }
+    )
+
+
+def add_past_occurrences(changes: ChangeSet, schedule: Schedule) -> None:
+    """Link the completed services that have the title of schedule."""
+    query = select(WorkOrder).where(
+        WorkOrder.org_id == changes.org_id, WorkOrder.title == schedule.title, WorkOrder.status == "done"
+    )
+    changes.session.add_all(
+        ScheduleOccurrence(
+            org_id=schedule.org_id,
+            site_id=schedule.site_id,
+            schedule_id=schedule.id,
+            asset_id=work_order.asset_id,
+            due_at=work_order.due_at,
+            interval_days=SERVICES_BY_TITLE[schedule.title]["intervalDays"],
+            is_missed=False,
+            work_order_id=work_order.id,
+        )
+        for work_order in changes.session.scalars(query).all()
+    )
