@@ -3,6 +3,7 @@ from contextlib import asynccontextmanager
 
 from fastapi import APIRouter, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import APIRoute
 
 from tappet.core.body_limit import BodyLimitMiddleware
@@ -11,6 +12,9 @@ from tappet.core.runtime import Services
 from tappet.core.schemas import ErrorResponse
 from tappet.core.settings import Settings
 from tappet.operations.health import router as health_router
+from tappet.operations.metrics import router as metrics_router
+from tappet.operations.request_tracking import RequestTrackingMiddleware
+from tappet.operations.security_headers import SecurityHeadersMiddleware
 from tappet.operations.web_app import WebAppFiles
 from tappet.registry import FEATURES, create_runtime
 from tappet.sync.change_listener import ChangeListener
@@ -42,7 +46,7 @@ def create_api() -> FastAPI:
         docs_url=None,
         redoc_url=None,
     )
-    api_routers: list[APIRouter] = [health_router, sync_router]
+    api_routers: list[APIRouter] = [health_router, metrics_router, sync_router]
     for feature in FEATURES:
         api_routers += feature.routers
         for page_router in feature.page_routers:
@@ -60,6 +64,10 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
 
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    # Higher levels shrink sync pages only slightly and take several times as long.
+    app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=1)
+    app.add_middleware(SecurityHeadersMiddleware)
+    app.add_middleware(RequestTrackingMiddleware)
     if settings.cors_origin_regex:
         app.add_middleware(
             CORSMiddleware,
@@ -69,5 +77,5 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
             expose_headers=["Content-Disposition"],
         )
     if settings.web_directory:
-        app.mount("/", WebAppFiles(directory=settings.web_directory))
+        app.mount("/", GZipMiddleware(WebAppFiles(directory=settings.web_directory), compresslevel=6))
     return app

@@ -2,7 +2,9 @@
 
 from tappet.app import create_app
 from tappet.core.settings import Settings
+from tappet.operations.logs import configure_logging
 from tappet.registry import create_services
 
+configure_logging()
 settings = Settings()
 app = create_app(settings, create_services(settings))

@@ -8,6 +8,7 @@ from apscheduler.schedulers.blocking import BlockingScheduler
 
 from tappet.core.runtime import Services
 from tappet.core.settings import Settings
+from tappet.operations.logs import configure_logging
 from tappet.registry import JOBS, create_runtime, create_services
 
 
@@ -33,5 +34,6 @@ def run_worker(settings: Settings, services: Services) -> None:
 
 
 if __name__ == "__main__":
+    configure_logging()
     production_settings = Settings()
     run_worker(production_settings, create_services(production_settings))

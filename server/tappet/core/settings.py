@@ -19,6 +19,7 @@ class Settings(DatabaseSettings):
     cors_origin_regex: str | None = None
     web_directory: Path | None = None
     allow_sign_up: bool = True
+    metrics_token: SecretStr | None = None
 
     smtp_url: SecretStr | None = None
     mail_from: str = "Tappet <tappet@localhost>"
