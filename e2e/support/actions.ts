@@ -23,5 +23,5 @@ export async function signIn(
   await getField(page, 'E-mail').fill(email);
   await getField(page, 'Password').fill(password);
   await getButton(page, 'Sign in').click();
-  await expect(page).not.toHaveURL(/sign-in/);
+  await expect(getButton(page, 'I have an invite code')).toBeHidden();
 }

@@ -1,8 +1,10 @@
+import json
 import os
 import secrets
 from pathlib import Path
 
 from dev.databases import get_database_url
+from dev.fake_erp.demo import get_demo_erp_url
 from tappet.core.settings import Settings
 
 DATA_DIRECTORY = Path(__file__).parents[1] / ".dev-data"
@@ -24,4 +26,5 @@ def load_dev_settings() -> Settings:
     os.environ.setdefault("MEDIA_DIRECTORY", str(DATA_DIRECTORY / "media"))
     # Expo serves the web app from another port.
     os.environ.setdefault("CORS_ORIGIN_REGEX", r"http://(localhost|127\.0\.0\.1):\d+")
+    os.environ.setdefault("ERP_ALLOWED_ENDPOINTS", json.dumps([get_demo_erp_url()]))
     return Settings()

@@ -11,6 +11,7 @@ from tempfile import TemporaryDirectory
 import uvicorn
 
 from dev.databases import create_temporary_database
+from dev.fake_erp.demo import start_demo_erp
 from dev.seed.demo import seed_demo_once
 from dev.services import create_dev_services
 from dev.settings import load_dev_settings
@@ -21,6 +22,7 @@ WEB_EXPORT_DIRECTORY = Path(__file__).parents[2] / "dist"
 
 
 def run_server(*, port: int, with_demo: bool) -> None:
+    os.environ["FAKE_ERP_PORT"] = str(start_demo_erp(port=0))
     settings = load_dev_settings()
     services = create_dev_services(settings)
     app = create_app(settings, services)

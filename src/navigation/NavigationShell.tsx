@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { findScreen } from './screenRegistry';
 import { Sidebar } from './Sidebar';
+import { NotificationBanner } from '../components/notifications/NotificationBanner';
 import { Column, Row } from '../components/ui/Layout';
 import { SelectedRecordContext } from '../context/selectedRecord';
 import { createStylesHook } from '../context/theme';
@@ -35,6 +36,7 @@ export function NavigationShell({ state, children }: Props): ReactNode {
           </View>
         )}
         <Column grow>{children}</Column>
+        <NotificationBanner />
       </Row>
     </Row>
   );

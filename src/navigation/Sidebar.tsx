@@ -16,6 +16,8 @@ import {
   usePermittedDestinations,
   type Destination,
 } from '../hooks/navigation/useDestinations';
+import { useUnreadAlertCount } from '../hooks/notifications/useUnreadAlertCount';
+import { usePendingRequestCount } from '../hooks/workRequests/usePendingRequestCount';
 import { useCurrentMember } from '../hooks/organisation/useOrganisation';
 import { useSyncSummary } from '../hooks/sync/useSyncSummary';
 import { useBreakpoint } from '../hooks/useBreakpoint';
@@ -56,6 +58,10 @@ export function Sidebar({ openRouteNames }: { openRouteNames: string[] }): React
   const syncSummary = useSyncSummary();
   const destinations = usePermittedDestinations(DESTINATIONS);
   const openDestination = useOpenDestination();
+  const badgeCounts: Record<string, number> = {
+    Alerts: useUnreadAlertCount(),
+    WorkRequestList: usePendingRequestCount(),
+  };
   const activeRouteName = findActiveRouteName(openRouteNames);
 
   function renderItem(destination: Destination, leading?: ReactNode): ReactNode {
@@ -66,6 +72,7 @@ export function Sidebar({ openRouteNames }: { openRouteNames: string[] }): React
         key={routeName}
         label={label}
         isActive={isActive}
+        badgeCount={badgeCounts[routeName]}
         onPress={() => openDestination(routeName)}
       >
         {leading ?? <Icon name={isActive ? icon : getOutlineIcon(destination)} size={22} color="onFill" />}

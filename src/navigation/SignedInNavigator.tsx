@@ -8,6 +8,7 @@ import { NavigationShell } from './NavigationShell';
 import { ScreenGuard } from './ScreenGuard';
 import { SIGNED_IN_SCREENS } from './screenRegistry';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
+import { useDecoderPreload } from '../hooks/assets/useDecoderPreload';
 import { useHasLoadedRecords, useRecordMap } from '../hooks/records/useRecords';
 import { CreateFirstSiteScreen } from '../screens/accounts/CreateFirstSiteScreen';
 import { isTabName } from '../types/navigation';
@@ -23,6 +24,7 @@ type Props = { entryUrl: string | null; onEntryUrlOpened(): void };
 export function SignedInNavigator({ entryUrl, onEntryUrlOpened }: Props): ReactNode {
   const hasLoadedRecords = useHasLoadedRecords();
   const sites = useRecordMap('sites');
+  useDecoderPreload();
   useEffect(onEntryUrlOpened, [onEntryUrlOpened]);
 
   if (hasLoadedRecords && sites.size === 0) return <CreateFirstSiteScreen />;

@@ -1,6 +1,7 @@
 from sqlalchemy import select
 
 from dev.seed.assets import seed_asset_details, seed_assets
+from dev.seed.erp import seed_erp_link
 from dev.seed.inspections import seed_inspections
 from dev.seed.inventory import seed_part_usage, seed_parts
 from dev.seed.organisation import DEMO, seed_organisation
@@ -22,6 +23,7 @@ def seed_demo_once(runtime: Runtime) -> None:
     seed_work_history(plant)
     seed_open_work(plant)
     seed_part_usage(plant)
+    seed_erp_link(plant)
     seed_asset_details(plant)
     seed_inspections(plant)
     seed_planning(plant)

@@ -12,9 +12,9 @@ import { FormSheet } from '../ui/FormSheet';
 import { Notice } from '../ui/Notice';
 
 /** Asks for the password without interrupting work, because changes keep queuing meanwhile. */
-export function ExpiredSessionNotice(): ReactNode {
+export function ExpiredSessionNotice({ fallback = null }: { fallback?: ReactNode }): ReactNode {
   const isExpired = useStore(useSessionStore().store, (state) => state.isExpired);
-  return isExpired ? <PasswordPrompt /> : null;
+  return isExpired ? <PasswordPrompt /> : fallback;
 }
 
 const schema = object({ password: passwordSchema });

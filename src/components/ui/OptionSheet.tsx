@@ -83,6 +83,13 @@ export function OptionSheet<Value extends string>(props: Props<Value>): ReactNod
     <Sheet title={title} onClose={onClose} isScrollable={false} footer={footer}>
       {isSearchable && <SearchField label="Search" value={query} onChange={setQuery} />}
       {header}
+      {isMultiple && query !== '' && matches.length > 1 && (
+        <Button
+          variant="secondary"
+          label={`Select all ${matches.length} matches`}
+          onPress={() => onChange([...new Set([...selectedValues, ...matches.map(({ value }) => value)])])}
+        />
+      )}
       <FlatList
         data={matches}
         extraData={selectedValues}

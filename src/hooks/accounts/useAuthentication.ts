@@ -9,6 +9,7 @@ type Authentication = {
   signIn(body: Schemas['SignInRequest']): Promise<void>;
   signUp(body: Schemas['SignUpRequest']): Promise<void>;
   redeemInvite(body: Schemas['RedeemInviteRequest']): Promise<void>;
+  resetPassword(body: Schemas['ResetPasswordRequest']): Promise<void>;
 };
 
 export function useServerUrl(): string {
@@ -33,6 +34,8 @@ export function useAuthentication(): Authentication {
   return {
     signIn: (body) => startSession(body.email, api.sendRequest('post', '/auth/sign-in', { body })),
     signUp: (body) => startSession(body.email, api.sendRequest('post', '/auth/sign-up', { body })),
+    resetPassword: (body) =>
+      startSession(body.email, api.sendRequest('post', '/auth/reset-password', { body })),
     redeemInvite: (body) =>
       startSession(body.email, api.sendRequest('post', '/auth/redeem-invite', { body })),
   };

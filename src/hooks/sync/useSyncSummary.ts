@@ -1,7 +1,10 @@
 import { useConflictCount, usePendingCount } from './useQueue';
 import { useIsOnline, useSyncStatus } from './useSyncStatus';
 import type { Appearance } from '../../theme/appearance';
+import { DEVICE_TIMEZONE, formatDayAndTime } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
+import { useReplicaState } from '../records/useRecords';
+import { useNow } from '../useNow';
 
 export function formatOfflineLabel(pendingCount: number): string {
   return `Offline – ${formatCount(pendingCount, 'change')} pending`;
@@ -9,6 +12,16 @@ export function formatOfflineLabel(pendingCount: number): string {
 
 export function formatConflictLabel(conflictCount: number): string {
   return `${formatCount(conflictCount, 'change needs', 'changes need')} your attention`;
+}
+
+export function useLastSyncLabel(): string {
+  const now = useNow();
+  const isOnline = useIsOnline();
+  const { lastSyncedAt, hasMore } = useReplicaState((state) => state.progress);
+  if (hasMore && isOnline) return 'Downloading records for offline use…';
+  return lastSyncedAt
+    ? `Last synced: ${formatDayAndTime(lastSyncedAt, DEVICE_TIMEZONE, now)}`
+    : 'Not synced yet';
 }
 
 /** Summarises the device's sync state in one line. */

@@ -38,6 +38,14 @@ export function SignInScreen({ navigation }: ScreenPropsOf<'SignIn'>): ReactNode
       <PasswordField
         ref={passwordRef}
         label="Password"
+        labelAction={
+          <Button
+            variant="link"
+            label="Forgot?"
+            accessibilityLabel="Forgot your password?"
+            onPress={() => navigation.navigate('ResetPassword', { email: form.values.email })}
+          />
+        }
         autoComplete="current-password"
         returnKeyType="go"
         onSubmitEditing={form.submitForm}

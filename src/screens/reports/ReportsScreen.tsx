@@ -1,6 +1,7 @@
 import { useCallback, useState, type ReactNode } from 'react';
 
 import { ExportButton } from '../../components/exports/ExportButton';
+import { InsightList } from '../../components/insights/InsightList';
 import { HeadlineFigures } from '../../components/reports/HeadlineFigures';
 import { formatPeriod, getRecentPeriod, PeriodChip, type Period } from '../../components/reports/PeriodChip';
 import { ReportCards } from '../../components/reports/ReportCards';
@@ -48,7 +49,13 @@ export function ReportsScreen({ navigation }: ScreenPropsOf<'Reports'>): ReactNo
   const chips = (
     <>
       {sites.length > 1 && (
-        <FilterChip label="Site" options={listRecordOptions(sites)} values={siteIds} onChange={setSiteIds} />
+        <FilterChip
+          isMultiple={false}
+          label="Site"
+          options={listRecordOptions(sites)}
+          values={siteIds}
+          onChange={setSiteIds}
+        />
       )}
       <PeriodChip period={period} now={now} timezone={timezone} onChange={setChosenPeriod} />
     </>
@@ -82,6 +89,7 @@ export function ReportsScreen({ navigation }: ScreenPropsOf<'Reports'>): ReactNo
             Compared with the same number of days before. Open a figure for its definition and its records.
           </AppText>
           <ReportCards report={report.value} onOpen={openRecords} />
+          <InsightList siteId={siteIds[0]} />
         </>
       )}
     </Screen>

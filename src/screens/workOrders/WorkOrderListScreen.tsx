@@ -12,6 +12,7 @@ import { BulkActionBar } from '../../components/workOrderList/BulkActionBar';
 import { EmptyWorkOrderList } from '../../components/workOrderList/EmptyWorkOrderList';
 import { WorkOrderCard } from '../../components/workOrderList/WorkOrderCard';
 import { WorkOrderFilterChips } from '../../components/workOrderList/WorkOrderFilterChips';
+import { RunningJobBanner } from '../../components/workOrders/RunningJobBanner';
 import { useSelectedRecordId } from '../../context/selectedRecord';
 import { isManager } from '../../domain/permissions';
 import {
@@ -112,6 +113,7 @@ export function WorkOrderListScreen(): ReactNode {
         onChange: (query) => changeFilters({ query }),
       }}
       tabs={{ tabs, value: tab, onChange: changeTab }}
+      banner={<RunningJobBanner />}
       filters={!isFirstRun && chips}
       createAction={createAction}
       footer={

@@ -11,6 +11,8 @@ import { useRevealRef } from '../RevealScrollView';
 export type FieldFrameProps = {
   label: string;
   isLabelHidden?: boolean;
+  /** A link at the end of the label's line. */
+  labelAction?: ReactNode;
   hint?: string;
   error?: string;
   submitCount?: number;
@@ -20,6 +22,7 @@ export type FieldFrameProps = {
 export function FieldFrame({
   label,
   isLabelHidden,
+  labelAction,
   hint,
   error,
   submitCount = 0,
@@ -38,6 +41,8 @@ export function FieldFrame({
         </AppText>
       )}
       {children}
+      {/* After the control, so that the Tab key goes from one field straight to the next. */}
+      {labelAction && <View style={styles.labelAction}>{labelAction}</View>}
       {error ? (
         <FieldError message={error} />
       ) : (
@@ -64,6 +69,11 @@ export function FieldError({ message }: { message: string }): ReactNode {
 
 export const useFieldStyles = createStylesHook(({ colors }) => ({
   frame: { gap: 6 },
+  labelAction: {
+    position: 'absolute',
+    top: (typography.label.lineHeight - TOUCH_TARGET) / 2,
+    right: -spacing.sm,
+  },
   control: {
     minHeight: TOUCH_TARGET + 2,
     flexDirection: 'row',

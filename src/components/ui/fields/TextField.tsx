@@ -19,6 +19,7 @@ export type TextFieldProps = FieldFrameProps &
 export function TextField({
   label,
   isLabelHidden,
+  labelAction,
   hint,
   error,
   submitCount,
@@ -35,6 +36,7 @@ export function TextField({
     <FieldFrame
       label={label}
       isLabelHidden={isLabelHidden}
+      labelAction={labelAction}
       hint={hint}
       error={error}
       submitCount={submitCount}

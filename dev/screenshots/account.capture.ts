@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+
+import { captureScreen, signInToDemo, test } from './capture';
+import { getButton, getField, getText, signIn } from '../../e2e/support/actions';
+import { MemberApi } from '../../e2e/support/memberApi';
+
+test('signed out', async ({ page, baseURL }) => {
+  const admin = await MemberApi.signUp(String(baseURL));
+  await page.goto('/');
+  await getField(page, 'E-mail').fill(admin.email);
+  await getField(page, 'Password').fill('wrong password');
+  await getButton(page, 'Sign in').click();
+  await getText(page, 'Wrong e-mail or password').waitFor();
+  await captureScreen(page, 'sign-in');
+  await getButton(page, 'Create an organisation').click();
+  await captureScreen(page, 'sign-up');
+  await page.goto('/join?code=7KQ2-M9XD-4HTB');
+  await getButton(page, 'Join').click();
+  await captureScreen(page, 'join-invalid');
+  await signIn(page, admin);
+  await getText(page, 'Create your first site').waitFor();
+  await captureScreen(page, 'first-site');
+});
+
+test('menu and settings', async ({ page }) => {
+  await signInToDemo(page, 'dana', '/more');
+  await getText(page, /Clearwater Bottling/).waitFor();
+  await captureScreen(page, 'more');
+  await getButton(page, /^Settings/).click();
+  await captureScreen(page, 'settings');
+  await getButton(page, /Last synced/).click();
+  await captureScreen(page, 'changes-empty');
+});
+
+test('conflicts', async ({ page, context, plant: { manager, operator, siteId } }) => {
+  const checklist = [{ id: randomUUID(), text: 'Check belt tracking' }];
+  const id = await manager.createWorkOrder({ siteId, title: 'Re-tension drive belt', checklist });
+  await signIn(page, operator, `/work-orders/${id}`);
+  await getButton(page, 'Start').waitFor();
+  await context.setOffline(true);
+  await getButton(page, 'Start').click();
+  await page.getByRole('checkbox').click();
+  await getButton(page, 'Complete').click();
+  await getField(page, 'What did you do?').fill('Belt was glazed. Fitted a new one and set the tension.');
+  await getButton(page, 'Sign and complete').click();
+  await manager.applyMutations({ type: 'work_order.cancel', payload: { id } });
+  await context.setOffline(false);
+  await getText(page, 'Cancelled').waitFor();
+  await captureScreen(page, 'work-order-conflict');
+  await getButton(page, /not applied yet/).click();
+  await context.setOffline(true);
+  await getButton(page, 'Save as a comment').click();
+  await captureScreen(page, 'changes-conflict');
+});

@@ -1,0 +1,66 @@
+import { getErrorMessage } from './errorMessages';
+import type { IconName } from '../theme/appearance';
+import type { ErrorBody } from '../types/api';
+
+export type ConflictDescription = { title: string; advice: string; icon: IconName };
+
+const STATUS_TITLES: Record<string, string> = {
+  done: 'Someone else completed this work order',
+  cancelled: 'This work order was cancelled',
+  on_hold: 'Someone paused this work order',
+  open: 'This work order is not started',
+};
+
+/** Payload fields, at any depth, that hold text which the user typed. */
+const TYPED_TEXT_FIELDS = new Set([
+  'title',
+  'description',
+  'text',
+  'completionNotes',
+  'comment',
+  'note',
+  'instructions',
+  'safety',
+]);
+
+export function describeConflict(error: ErrorBody): ConflictDescription {
+  const title = getErrorMessage(error);
+  switch (error.code) {
+    case 'edit_limit_reached':
+      return {
+        title,
+        icon: 'hand-left',
+        advice: 'Your manager has been told. Try again after midnight, or once the limit is raised.',
+      };
+    case 'insufficient_stock':
+      return {
+        title: 'Not enough stock',
+        icon: 'cog',
+        advice: 'Adjust stock first. What you entered is kept.',
+      };
+    case 'invalid_transition':
+      return {
+        title: STATUS_TITLES[error.fields?.status ?? ''] ?? title,
+        icon: 'git-compare',
+        advice: 'That happened before your change arrived. What you entered is kept here.',
+      };
+    case 'mandatory_item_incomplete':
+      return {
+        title,
+        icon: 'checkbox',
+        advice: `Tick “${Object.values(error.fields ?? {}).join('”, “')}”, then try again.`,
+      };
+    case 'not_found':
+      return { title, icon: 'trash', advice: 'What you entered is kept here until you discard it.' };
+    default:
+      return { title, icon: 'alert-circle', advice: 'What you entered is kept here until you discard it.' };
+  }
+}
+
+export function listTypedTexts(payload: unknown): string[] {
+  if (typeof payload !== 'object' || payload === null) return [];
+  return Object.entries(payload).flatMap(([field, value]) => {
+    if (typeof value !== 'string') return listTypedTexts(value);
+    return value !== '' && TYPED_TEXT_FIELDS.has(field) ? value : [];
+  });
+}
