@@ -1,5 +1,7 @@
 from datetime import timedelta
 
+import boto3
+
 from tappet.core.settings import Settings
 from tappet.feature import Feature, Job
 from tappet.media.directory_storage import DirectoryMediaStorage
@@ -11,7 +13,9 @@ from tappet.media.storage import MediaStorage
 
 def create_media_storage(settings: Settings) -> MediaStorage:
     if settings.media_s3_bucket:
-        return S3MediaStorage(settings.media_s3_bucket, settings.media_s3_endpoint_url)
+        # boto3 reads AWS_ACCESS_KEY_ID and AWS_SECRET_ACCESS_KEY from the environment.
+        client = boto3.client("s3", endpoint_url=settings.media_s3_endpoint_url)
+        return S3MediaStorage(client, settings.media_s3_bucket)
     return DirectoryMediaStorage(settings.media_directory)
 
 

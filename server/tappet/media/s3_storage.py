@@ -1,18 +1,16 @@
 from collections.abc import Iterator
 from contextlib import closing
 
-import boto3
+from botocore.client import BaseClient
 from botocore.response import StreamingBody
 
 from tappet.media.storage import CHUNK_BYTES
 
 
 class S3MediaStorage:
-    """An S3-compatible bucket. boto3 reads AWS_ACCESS_KEY_ID and AWS_SECRET_ACCESS_KEY."""
-
-    def __init__(self, bucket: str, endpoint_url: str | None) -> None:
+    def __init__(self, client: BaseClient, bucket: str) -> None:
+        self._client = client
         self._bucket = bucket
-        self._client = boto3.client("s3", endpoint_url=endpoint_url)
 
     def write_file(self, path: str, content: bytes) -> None:
         self._client.put_object(Bucket=self._bucket, Key=path, Body=content)

@@ -37,7 +37,7 @@ function UploadCard({ upload, onRetry, onDiscard }: CardProps): ReactNode {
     const isConfirmed = await requestConfirmation({
       title: 'Discard this file?',
       message: `${description} will not be sent. This cannot be undone.`,
-      confirmLabel: 'Discard',
+      confirmLabel: 'Discard file',
       isDestructive: true,
     });
     if (isConfirmed) await onDiscard();

@@ -12,7 +12,9 @@ import { isClosed } from '../../domain/workOrders/transitions';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import type { WorkOrder } from '../../types/api';
 import { WorkOrderAssetCard } from '../assets/WorkOrderAssetCard';
+import { WorkOrderSafetyNotice } from '../assets/WorkOrderSafetyNotice';
 import { EditLimitNotice } from '../editLimits/EditLimitNotice';
+import { FollowUpSourceCard } from '../inspections/FollowUpSourceCard';
 import { PartsUsedCard } from '../inventory/PartsUsedCard';
 import { RecordConflictNotice } from '../sync/RecordConflictNotice';
 import { AppText } from '../ui/AppText';
@@ -41,6 +43,7 @@ export function WorkOrderCards({ workOrder, blockedAttemptCount, onOpenSheet }: 
       ) : (
         <WorkOrderAssetCard workOrder={workOrder} />
       )}
+      <WorkOrderSafetyNotice workOrder={workOrder} />
       <SplitColumns side={sideCards}>
         <CompletionCard workOrder={workOrder} />
         {workOrder.description !== '' && (
@@ -48,6 +51,7 @@ export function WorkOrderCards({ workOrder, blockedAttemptCount, onOpenSheet }: 
             <AppText selectable>{workOrder.description}</AppText>
           </Card>
         )}
+        <FollowUpSourceCard workOrderId={workOrder.id} />
         <ChecklistCard workOrder={workOrder} blockedAttemptCount={blockedAttemptCount} />
         <AttachmentsCard workOrder={workOrder} hasRecordButton={isDesktop} />
         <PartsUsedCard workOrder={workOrder} onAddPart={() => onOpenSheet('part')} />
