@@ -68,6 +68,7 @@ def select_work_orders(filters: ExportFilters) -> Select[*tuple[Any, ...]]:
             format_boolean(WorkOrder.is_failure).label("Failure"),
             WorkOrder.downtime_minutes.label("Downtime (minutes)"),
             WorkOrder.estimated_minutes.label("Estimate (minutes)"),
+            WorkOrder.imported_cost.label("Imported cost"),
             CHECKLIST_TEXT.label("Checklist"),
         )
         .join_from(WorkOrder, Site, Site.id == WorkOrder.site_id)

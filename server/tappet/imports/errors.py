@@ -1,6 +1,6 @@
-"""Import errors. The app shows their messages as they are, so they are in the user's words."""
+"""The app shows the messages about a file, a row or a cell as they are, so they are in the user's words."""
 
-from tappet.core.errors import InvalidInputError, PayloadTooLargeError
+from tappet.core.errors import ConflictError, InvalidInputError, PayloadTooLargeError
 
 
 class UnreadableFileError(InvalidInputError):
@@ -21,3 +21,11 @@ class InvalidRowError(Exception):
     def __init__(self, field_name: str, message: str) -> None:
         super().__init__(message)
         self.field_name = field_name
+
+
+class ImportStatusError(ConflictError):
+    code = "invalid_import_status"
+
+
+class StalePlanError(Exception):
+    """Another transaction invalidated a plan before it was committed. The runner plans again."""

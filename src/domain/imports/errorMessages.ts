@@ -1,1 +1,3 @@
-export const importErrorMessages = {};
+export const importErrorMessages = {
+  invalid_import_status: 'This import was changed on another device',
+};

@@ -1,3 +1,5 @@
 export type ImportRoutes = {
-  Import: undefined;
+  /** `kind` preselects an import kind. It is any text when it comes from a link. */
+  Import: { kind?: string } | undefined;
+  ImportJob: { id: string };
 };

@@ -5,7 +5,7 @@ from functools import lru_cache
 from tappet.core.schemas import MAX_NAME_LENGTH, MAX_TEXT_LENGTH
 from tappet.exports.formula_escaping import unescape_formula
 from tappet.imports.errors import InvalidCellError
-from tappet.imports.reading.sheet import Cell
+from tappet.imports.reading.sheet import UNCALCULATED_FORMULA, Cell
 
 BLANK_PLACEHOLDERS = frozenset({"", "n/a", "n.a.", "null", "-", "--", "–", "—"})
 SPREADSHEET_ERROR = re.compile(r"#(N/A|REF!|VALUE!|DIV/0!|NAME\?|NUM!|NULL!|SPILL!|##+)")
@@ -48,6 +48,8 @@ def quote_value(cell: Cell) -> str:
 
 
 def validate_text(text: str, max_length: int) -> str:
+    if text == UNCALCULATED_FORMULA:
+        raise InvalidCellError("This formula has no saved result. Open the file in Excel and save it again.")
     if SPREADSHEET_ERROR.fullmatch(text):
         raise InvalidCellError(f"{quote_value(text)} is a spreadsheet error. Correct or clear the cell.")
     if len(text) > max_length:

@@ -15,6 +15,7 @@ from tappet.imports.reading.sheet import (
     Sheet,
     SheetRow,
     check_row_limit,
+    collect_rows,
     compute_header_score,
 )
 
@@ -26,7 +27,7 @@ MAX_LINE_LENGTH = 120_000
 
 def read_csv_sheet(content: bytes, score_header: HeaderScorer) -> Sheet:
     lines = decode_lines(content)
-    return Sheet(list(iterate_rows(lines, detect_delimiter(lines, score_header))))
+    return Sheet(collect_rows(iterate_rows(lines, detect_delimiter(lines, score_header))))
 
 
 def check_csv_limits(content: bytes, score_header: HeaderScorer) -> None:
@@ -37,8 +38,10 @@ def check_csv_limits(content: bytes, score_header: HeaderScorer) -> None:
 
 
 def decode_lines(content: bytes) -> list[str]:
-    # Codes and symbols score as noise, so the default threshold would reject valid parts lists.
-    match = from_bytes(content, cp_isolation=ENCODINGS, threshold=10, preemptive_behaviour=False).best()
+    # Codes and symbols defeat the statistical scoring, so a minimal sample lets validity alone decide.
+    match = from_bytes(
+        content, cp_isolation=ENCODINGS, steps=1, chunk_size=1, threshold=10, preemptive_behaviour=False
+    ).best()
     if match is None:
         raise UnreadableFileError("This file could not be read. Save it as CSV UTF-8 or as Excel (.xlsx).")
     text = str(match).replace("\r\n", "\n").replace("\r", "\n")

@@ -1,4 +1,4 @@
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Iterable, Sequence
 from dataclasses import dataclass
 from typing import NamedTuple
 
@@ -6,7 +6,10 @@ from tappet.imports.errors import ImportLimitError
 
 MAX_ROW_COUNT = 200_000
 MAX_COLUMN_COUNT = 500
+MAX_CELL_COUNT = 10_000_000
 HEADER_SEARCH_ROW_COUNT = 30
+# The text of a formula cell that was saved without its result.
+UNCALCULATED_FORMULA = "#FORMULA!"
 
 # Only a workbook has numeric cells. Its dates become ISO 8601 text.
 Cell = str | int | float
@@ -40,3 +43,16 @@ def check_row_limit(row_count_with_header: int) -> None:
 
 def compute_header_score(rows: Sequence[SheetRow], score_header: HeaderScorer) -> int:
     return max((score_header(row.cells) for row in rows), default=0)
+
+
+def collect_rows(rows: Iterable[SheetRow]) -> list[SheetRow]:
+    """Raises ImportLimitError as soon as rows exceed MAX_ROW_COUNT or MAX_CELL_COUNT."""
+    collected_rows = []
+    cell_count = 0
+    for row in rows:
+        collected_rows.append(row)
+        check_row_limit(len(collected_rows))
+        cell_count += len(row.cells)
+        if cell_count > MAX_CELL_COUNT:
+            raise ImportLimitError(f"This file has more than {MAX_CELL_COUNT:,} cells. Remove some columns.")
+    return collected_rows

@@ -20,10 +20,9 @@ TOTAL_LABEL = re.compile(r"(grand |sub-?)?totals?:?|sum:?", re.IGNORECASE)
 class Table:
     # Unique and non-empty.
     headers: list[str]
-    header_row_number: int
     rows: list[SheetRow]
-    # The message for each row number whose cells are not one record under headers.
-    structure_errors: dict[int, str]
+    # The rows whose cells are not one record under headers, each with the cause.
+    malformed_rows: list[tuple[SheetRow, str]]
 
 
 def extract_table(sheet: Sheet, score_header: HeaderScorer) -> Table:
@@ -37,11 +36,11 @@ def extract_table(sheet: Sheet, score_header: HeaderScorer) -> Table:
 
     # A workbook's cells cannot shift, so a value without a header is only an unnamed column.
     column_count = max(len(row.cells) for row in rows) if sheet.name else len(header_row.cells)
+    errors = find_structure_errors(header_row, data_rows, column_count)
     return Table(
         headers=build_headers(header_row.cells, column_count),
-        header_row_number=header_row.number,
-        rows=data_rows,
-        structure_errors=find_structure_errors(header_row, data_rows, column_count),
+        rows=[row for row in data_rows if row.number not in errors],
+        malformed_rows=[(row, errors[row.number]) for row in data_rows if row.number in errors],
     )
 
 

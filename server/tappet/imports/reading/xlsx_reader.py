@@ -1,43 +1,34 @@
-import re
 import zlib
 from collections.abc import Iterator
-from contextlib import closing, contextmanager
-from datetime import date, datetime, time, timedelta
+from contextlib import contextmanager
 from io import BytesIO
 from itertools import islice
 from typing import IO
+from xml.etree.ElementTree import ParseError
+from xml.parsers.expat import ExpatError
 from zipfile import BadZipFile, ZipFile
-
-from openpyxl import load_workbook
-from openpyxl.cell.read_only import ReadOnlyCell
-from openpyxl.worksheet.worksheet import Worksheet
 
 from tappet.core.body_limit import MEGABYTE
 from tappet.imports.errors import ImportLimitError, UnreadableFileError
 from tappet.imports.reading.sheet import (
     HEADER_SEARCH_ROW_COUNT,
-    MAX_COLUMN_COUNT,
-    MAX_ROW_COUNT,
-    Cell,
     HeaderScorer,
     Sheet,
-    SheetRow,
     check_row_limit,
+    collect_rows,
     compute_header_score,
 )
+from tappet.imports.reading.xlsx_workbook import XlsxWorkbook
 
 MAX_UNPACKED_MEGABYTES = 250
-EXCEL_MAX_ROW_NUMBER = 1_048_576
-ZERO_PADDED_FORMAT = re.compile(r"00+")
-# openpyxl has no exception type of its own for malformed content.
 MALFORMED_WORKBOOK_ERRORS = (
     BadZipFile,
     EOFError,
+    ExpatError,
     LookupError,
-    OSError,
+    OverflowError,
+    ParseError,
     RuntimeError,
-    SyntaxError,
-    TypeError,
     ValueError,
     zlib.error,
 )
@@ -78,49 +69,12 @@ def read_xlsx_sheet(content: bytes, sheet_name: str | None, score_header: Header
     """Read sheet_name, or the visible worksheet with the most known headers if it is None."""
 
     def score_worksheet(name: str) -> tuple[int, bool]:
-        rows = list(islice(iterate_rows(worksheets[name]), HEADER_SEARCH_ROW_COUNT))
+        rows = list(islice(workbook.iterate_rows(name), HEADER_SEARCH_ROW_COUNT))
         return compute_header_score(rows, score_header), bool(rows)
 
-    with (
-        reject_malformed_workbook(),
-        closing(
-            load_workbook(BytesIO(content), read_only=True, data_only=True, keep_links=False)
-        ) as workbook,
-    ):
-        worksheets = {sheet.title: sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"}
-        sheet_name = sheet_name or max(worksheets, key=score_worksheet)
-        rows = list(islice(iterate_rows(worksheets[sheet_name]), MAX_ROW_COUNT + 2))
-    check_row_limit(len(rows))
-    return Sheet(rows, sheet_name, list(worksheets))
-
-
-def iterate_rows(worksheet: Worksheet) -> Iterator[SheetRow]:
-    # Some programs declare a smaller range than they write.
-    worksheet.reset_dimensions()
-    for row_number, row in enumerate(islice(worksheet.iter_rows(), EXCEL_MAX_ROW_NUMBER), start=1):
-        cells = [convert_cell(cell) for cell in row[:MAX_COLUMN_COUNT]]
-        while cells and cells[-1] == "":
-            cells.pop()
-        if cells:
-            yield SheetRow(row_number, cells)
-
-
-def convert_cell(cell: ReadOnlyCell) -> Cell:
-    value = cell.value
-    match value:
-        case None:
-            return ""
-        case str() | bool():
-            return str(value)
-        case int() if ZERO_PADDED_FORMAT.fullmatch(cell.number_format):
-            return str(value).zfill(len(cell.number_format))
-        case int() | float():
-            return value
-        case datetime() if value.time() == time.min:
-            return value.date().isoformat()
-        case date() | time():
-            return value.isoformat()
-        case timedelta():
-            hours, minutes = divmod(round(value.total_seconds() / 60), 60)
-            return f"{hours}:{minutes:02}"
-    return str(value)
+    with reject_malformed_workbook(), ZipFile(BytesIO(content)) as archive:
+        workbook = XlsxWorkbook(archive)
+        sheet_name = sheet_name or max(workbook.visible_sheet_names, key=score_worksheet)
+        return Sheet(
+            collect_rows(workbook.iterate_rows(sheet_name)), sheet_name, workbook.visible_sheet_names
+        )

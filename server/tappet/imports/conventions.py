@@ -1,0 +1,140 @@
+"""Infers a file's date order and decimal separator from its values, and asks where they prove neither."""
+
+from collections.abc import Callable, Mapping, Sequence
+from dataclasses import dataclass
+from typing import Generic, TypeVar
+
+from tappet.imports.columns import MappedColumn, iterate_filled_cells
+from tappet.imports.parsing.dates import DateOrder, list_date_readings, split_timestamp
+from tappet.imports.parsing.durations import DurationUnit, extract_amount, has_own_unit
+from tappet.imports.parsing.numbers import DecimalSeparator, list_number_readings
+from tappet.imports.parsing.text import quote_value
+from tappet.imports.reading.sheet import Cell
+from tappet.imports.reading.table import Table
+from tappet.imports.schemas import ImportOption, ImportOptions, ImportQuestion
+from tappet.imports.value_formatting import format_value
+
+ConventionT = TypeVar("ConventionT", bound=str)
+
+
+@dataclass(frozen=True)
+class Conventions:
+    """Its values are only meaningful if every question has an answer."""
+
+    date_order: DateOrder
+    decimal_separator: DecimalSeparator
+    duration_unit: DurationUnit
+    questions: list[ImportQuestion]
+
+
+@dataclass(frozen=True)
+class Evidence(Generic[ConventionT]):
+    # For each convention, a description of the first cell that is valid under no other.
+    proofs: dict[ConventionT, str]
+    # The description and the readings of the first cell whose value depends on the convention.
+    ambiguity: tuple[str, Mapping[ConventionT, object]] | None
+
+    def get_proven_convention(self, default: ConventionT) -> ConventionT:
+        return next(iter(self.proofs), default)
+
+
+def describe_cell(row_number: int, column: MappedColumn, cell: Cell) -> str:
+    return f"{quote_value(cell)} in row {row_number} ({column.header})"
+
+
+def collect_evidence(
+    table: Table,
+    columns: Sequence[MappedColumn],
+    list_readings: Callable[[Cell], Mapping[ConventionT, object]],
+) -> Evidence[ConventionT]:
+    proofs: dict[ConventionT, str] = {}
+    ambiguity = None
+    for column in columns:
+        for row_number, cell in iterate_filled_cells(table.rows, column.index):
+            readings = list_readings(cell)
+            if len(readings) == 1 and (convention := next(iter(readings))) not in proofs:
+                proofs[convention] = describe_cell(row_number, column, cell)
+            elif ambiguity is None and len(set(readings.values())) > 1:
+                ambiguity = (describe_cell(row_number, column, cell), readings)
+    return Evidence(proofs, ambiguity)
+
+
+def detect_conventions(table: Table, columns: Sequence[MappedColumn], options: ImportOptions) -> Conventions:
+    date_evidence = collect_evidence(
+        table,
+        [column for column in columns if column.field.type in ("date", "due_date")],
+        lambda cell: list_date_readings(split_timestamp(cell)[0]),
+    )
+    number_evidence = collect_evidence(
+        table,
+        [column for column in columns if column.field.type in ("quantity", "signed_number", "duration")],
+        lambda cell: list_number_readings(extract_amount(cell)),
+    )
+    questions = (
+        build_date_question(date_evidence, options),
+        build_number_question(number_evidence, options),
+        build_duration_question(table, columns, options),
+    )
+    return Conventions(
+        date_order=options.date_order or date_evidence.get_proven_convention("day_first"),
+        decimal_separator=options.decimal_separator or number_evidence.get_proven_convention("point"),
+        duration_unit=options.duration_unit or "minutes",
+        questions=[question for question in questions if question],
+    )
+
+
+def build_date_question(evidence: Evidence[DateOrder], options: ImportOptions) -> ImportQuestion | None:
+    if len(evidence.proofs) > 1:
+        cause = f"{' and '.join(evidence.proofs.values())} are written in different orders."
+    elif evidence.ambiguity and not evidence.proofs:
+        description, readings = evidence.ambiguity
+        cause = f"{description} could be {' or '.join(map(format_value, readings.values()))}."
+    else:
+        return None
+    return ImportQuestion(
+        name="dateOrder",
+        message=f"{cause} Which comes first in this file’s dates?",
+        options=[
+            ImportOption(value="day_first", label="Day first"),
+            ImportOption(value="month_first", label="Month first"),
+        ],
+        answer=options.date_order,
+    )
+
+
+def build_number_question(
+    evidence: Evidence[DecimalSeparator], options: ImportOptions
+) -> ImportQuestion | None:
+    if evidence.ambiguity is None or len(evidence.proofs) == 1:
+        return None
+    description, readings = evidence.ambiguity
+    return ImportQuestion(
+        name="decimalSeparator",
+        message=f"{description} can be read two ways. Which mark comes before decimals in this file?",
+        options=[
+            ImportOption(value=separator, label=f"A {separator}: it is {format_value(number)}")
+            for separator, number in readings.items()
+        ],
+        answer=options.decimal_separator,
+    )
+
+
+def build_duration_question(
+    table: Table, columns: Sequence[MappedColumn], options: ImportOptions
+) -> ImportQuestion | None:
+    descriptions = (
+        describe_cell(row_number, column, cell)
+        for column in columns
+        if column.field.type == "duration" and not has_own_unit(column.header)
+        for row_number, cell in iterate_filled_cells(table.rows, column.index)
+        if not has_own_unit(cell)
+    )
+    description = next(descriptions, None)
+    if description is None:
+        return None
+    return ImportQuestion(
+        name="durationUnit",
+        message=f"Is {description} in minutes or in hours?",
+        options=[ImportOption(value="minutes", label="Minutes"), ImportOption(value="hours", label="Hours")],
+        answer=options.duration_unit,
+    )

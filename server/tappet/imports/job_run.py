@@ -1,0 +1,89 @@
+from typing import Any
+
+from sqlalchemy import select, update
+from sqlalchemy.orm import Session
+
+from tappet.core.database import SessionFactory
+from tappet.imports.bulk_writer import BulkWriter
+from tappet.imports.columns import create_header_scorer
+from tappet.imports.context import ImportContext, load_context
+from tappet.imports.errors import StalePlanError
+from tappet.imports.identity_checksum import compute_identity_checksum
+from tappet.imports.kinds.registry import IMPORTERS
+from tappet.imports.planning import IncompletePlan, Plan, build_plan
+from tappet.imports.reading.files import deserialise_sheet, read_sheet, serialise_sheet
+from tappet.imports.reading.sheet import Sheet
+from tappet.models.imports import ImportJob
+
+# The share of a commit's progress bar that planning takes.
+PLANNING_SHARE = 0.3
+MAX_INSERT_PROGRESS = 0.95
+PREVIEW_CHANGED_MESSAGE = "Your records changed after this preview, so nothing was imported. Check it again."
+
+
+class JobRun:
+    """Takes one revision of a job from "validating" or "running" to its next status."""
+
+    def __init__(self, session_factory: SessionFactory, job: ImportJob) -> None:
+        self._session_factory = session_factory
+        self._job = job
+
+    def execute_step(self) -> None:
+        is_commit = self._job.status == "running"
+        progress_share = PLANNING_SHARE if is_commit else 1
+        with self._session_factory.begin() as session:
+            context = load_context(session, self._job)
+            checksum = compute_identity_checksum(session, self._job.org_id)
+            plan = build_plan(
+                context,
+                self._load_sheet(context),
+                lambda fraction: self.store_values(progress=fraction * progress_share),
+            )
+            values: dict[str, Any] = {"preview": plan.preview.model_dump(mode="json"), "progress": 1}
+            if isinstance(plan, IncompletePlan):
+                values |= {"status": "needs_input", "message": plan.message, "error_csv": None}
+            elif is_commit and plan.digest == self._job.plan_digest:
+                self._write_plan(context, plan, checksum)
+                values |= {"status": "done", "content": b"", "cached_sheet": None}
+            else:
+                values |= {"status": "ready", "plan_digest": plan.digest, "error_csv": plan.error_csv}
+                values["message"] = PREVIEW_CHANGED_MESSAGE if is_commit else None
+            # The records and the status "done" commit together, so a resumed job never writes twice.
+            self._update_job(session, values)
+
+    def store_values(self, **values: Any) -> None:
+        """Update the job in a separate transaction, which clients see at once."""
+        with self._session_factory.begin() as session:
+            self._update_job(session, values)
+
+    def _update_job(self, session: Session, values: dict[str, Any]) -> None:
+        is_same_revision = (ImportJob.id == self._job.id) & (ImportJob.revision == self._job.revision)
+        session.execute(
+            update(ImportJob).where(is_same_revision, ImportJob.status == self._job.status).values(values)
+        )
+
+    def _load_sheet(self, context: ImportContext) -> Sheet:
+        is_this_job = ImportJob.id == self._job.id
+        if cached_sheet := context.session.scalar(select(ImportJob.cached_sheet).where(is_this_job)):
+            return deserialise_sheet(cached_sheet)
+        content = context.session.scalars(select(ImportJob.content).where(is_this_job)).one()
+        score_header = create_header_scorer(IMPORTERS[self._job.kind].fields)
+        sheet = read_sheet(content, context.options.sheet_name, score_header)
+        if sheet.name:
+            self.store_values(cached_sheet=serialise_sheet(sheet))
+        return sheet
+
+    def _write_plan(self, context: ImportContext, plan: Plan, expected_checksum: int) -> None:
+        def store_progress(inserted_count: int) -> None:
+            fraction = inserted_count / max(plan.preview.created_count, inserted_count)
+            self.store_values(progress=PLANNING_SHARE + fraction * (MAX_INSERT_PROGRESS - PLANNING_SHARE))
+
+        writer = BulkWriter(context, self._session_factory, store_progress)
+        plan.importer.insert_records(writer)
+        with writer.lock_organisation() as changes:
+            checksum = compute_identity_checksum(
+                context.session, changes.org_id, sequence_limit=writer.first_staged_sequence
+            )
+            if checksum != expected_checksum:
+                raise StalePlanError("Assets or parts changed between planning and locking")
+            plan.importer.update_records(writer, changes)

@@ -1,0 +1,88 @@
+from collections import Counter
+from collections.abc import Hashable
+from uuid import UUID
+
+from tappet.imports.errors import InvalidRowError
+from tappet.imports.kinds.asset_index import AssetIndex, IndexedAsset
+from tappet.imports.parsing.text import build_lookup_key, quote_value
+from tappet.imports.row_parser import ParsedRow
+
+NO_PARENT_REFERENCES = ("0", "none")
+
+
+def get_code_field_name(row: ParsedRow) -> str:
+    return "code" if "code" in row.values else "external_id"
+
+
+def build_identity(site_id: UUID, *texts: str | None) -> Hashable:
+    return (site_id, *map(build_lookup_key, texts))
+
+
+class AssetMatcher:
+    """Decides which existing asset a row describes: by code, or else by name, place and serial number."""
+
+    def __init__(self, index: AssetIndex, rows: list[ParsedRow]) -> None:
+        self._index = index
+        self._first_row_numbers: dict[Hashable, int] = {}
+        self._name_counts = Counter(build_identity(row.site_id, row.values["name"]) for row in rows)
+        file_codes = {build_lookup_key(row.values.get(get_code_field_name(row))) for row in rows}
+        # An asset whose code is in the file belongs to that row.
+        self._candidates: dict[Hashable, list[IndexedAsset]] = {}
+        for asset in index.existing_assets.values():
+            if build_lookup_key(asset.code) not in file_codes:
+                for identity in self._list_identities(asset):
+                    self._candidates.setdefault(identity, []).append(asset)
+
+    def match_row(self, row: ParsedRow) -> IndexedAsset | None:
+        """Raises InvalidRowError if an earlier row describes the same asset."""
+        field_name = get_code_field_name(row)
+        if code := row.values.get(field_name):
+            asset = self._index.find_by_site_code(row.site_id, code, field_name)
+            self._claim_identity(
+                row, build_lookup_key(asset.code if asset else code), field_name, f"Code {quote_value(code)}"
+            )
+            return asset
+        texts = [row.values.get(name) for name in ("name", "location", "serial", "parent")]
+        identity = build_identity(row.site_id, *texts)
+        exact_matches = self._candidates.get(identity, [])
+        if len(exact_matches) > 1:
+            raise InvalidRowError("name", f"This fits {len(exact_matches)} existing assets. Add its code.")
+        asset = exact_matches[0] if exact_matches else self._find_by_unique_name(row)
+        self._claim_identity(row, asset or identity, "name", "This asset")
+        return asset
+
+    def _list_parent_references(self, asset: IndexedAsset) -> list[str]:
+        parent = self._index.existing_assets[asset.parent_id] if asset.parent_id else None
+        return [parent.name, parent.code] if parent else ["", *NO_PARENT_REFERENCES]
+
+    def _list_identities(self, asset: IndexedAsset) -> set[Hashable]:
+        return {build_identity(asset.site_id, asset.name)} | {
+            build_identity(asset.site_id, asset.name, asset.location, asset.serial, reference)
+            for reference in self._list_parent_references(asset)
+        }
+
+    def _find_by_unique_name(self, row: ParsedRow) -> IndexedAsset | None:
+        """Find the only asset with the row's name, unless the row contradicts what identifies it."""
+        name_identity = build_identity(row.site_id, row.values["name"])
+        candidates = self._candidates.get(name_identity, [])
+        if len(candidates) != 1 or self._name_counts[name_identity] != 1:
+            return None
+        [asset] = candidates
+        known_texts = {
+            "location": [asset.location] if asset.location else [],
+            "serial": [asset.serial] if asset.serial else [],
+            "parent": self._list_parent_references(asset) if asset.parent_id else [],
+        }
+        has_contradiction = any(
+            texts
+            and name in row.values
+            and build_lookup_key(row.values[name]) not in map(build_lookup_key, texts)
+            for name, texts in known_texts.items()
+        )
+        return None if has_contradiction else asset
+
+    def _claim_identity(self, row: ParsedRow, identity: Hashable, field_name: str, subject: str) -> None:
+        first_row_number = self._first_row_numbers.setdefault(identity, row.number)
+        if first_row_number != row.number:
+            message = f"{subject} is already in row {first_row_number}. Give each asset its own code."
+            raise InvalidRowError(field_name, message)

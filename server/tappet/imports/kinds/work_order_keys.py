@@ -1,0 +1,78 @@
+from collections import Counter
+from hashlib import blake2b
+
+from sqlalchemy import Integer, func, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY
+
+from tappet.imports.context import ImportContext
+from tappet.imports.errors import InvalidRowError
+from tappet.imports.kinds.work_order_assets import ASSET_FIELD_NAMES
+from tappet.imports.parsing.text import build_lookup_key, quote_value
+from tappet.imports.row_parser import ParsedRow
+from tappet.models.work_orders import WorkOrder
+
+DATE_FIELD_NAMES = ("created_at", "due_at", "started_at", "completed_at")
+MAX_NUMBER_DIGIT_COUNT = 9
+
+
+class WorkOrderKeys:
+    """Recognises rows that an earlier import created, and rows of this organisation's own exports.
+
+    A row's key is its id and title. Without an id it is its text, asset and first date, and how many
+    identical rows precede it, since real histories repeat a job within a day.
+    """
+
+    def __init__(self, context: ImportContext, rows: list[ParsedRow]) -> None:
+        self.keys_by_row_number: dict[int, str] = {}
+        self._first_row_numbers: dict[str, int] = {}
+        occurrence_counts: Counter[str] = Counter()
+        for row in rows:
+            key = compute_fingerprint(row)
+            if "external_id" in row.values:
+                self._first_row_numbers.setdefault(key, row.number)
+            else:
+                occurrence_counts[key] += 1
+                key = f"{key}-{occurrence_counts[key]}"
+            self.keys_by_row_number[row.number] = key
+
+        is_in_organisation = WorkOrder.org_id == context.job.org_id
+        keys = select(func.string_to_table(" ".join(self.keys_by_row_number.values()), " "))
+        key_query = select(WorkOrder.import_key, WorkOrder.number).where(
+            is_in_organisation, WorkOrder.import_key.in_(keys)
+        )
+        self._numbers_by_key = {row.import_key: row.number for row in context.session.execute(key_query)}
+
+        numbers = select(func.unnest(literal(list_numeric_ids(rows), ARRAY(Integer))))
+        number_query = select(WorkOrder.site_id, WorkOrder.number, WorkOrder.title).where(
+            is_in_organisation, WorkOrder.number.in_(numbers)
+        )
+        for site_id, number, title in context.session.execute(number_query):
+            exported_row = ParsedRow(number, site_id, {"external_id": str(number), "title": title})
+            self._numbers_by_key[compute_fingerprint(exported_row)] = number
+
+    def find_existing_number(self, row: ParsedRow) -> int | None:
+        """Raises InvalidRowError if an earlier row has the same id and title."""
+        key = self.keys_by_row_number[row.number]
+        first_row_number = self._first_row_numbers.get(key, row.number)
+        if first_row_number != row.number:
+            message = (
+                f"Work order {quote_value(row.values['external_id'])} is already in row {first_row_number}."
+            )
+            raise InvalidRowError("external_id", message)
+        return self._numbers_by_key.get(key)
+
+
+def compute_fingerprint(row: ParsedRow) -> str:
+    values = row.values
+    if "external_id" in values:
+        texts = [values["external_id"], values["title"]]
+    else:
+        first_date = next((values[name].isoformat() for name in DATE_FIELD_NAMES if name in values), "")
+        texts = [first_date, *(values.get(name) for name in ("title", "description", *ASSET_FIELD_NAMES))]
+    content = "\n".join(map(build_lookup_key, texts))
+    return blake2b(row.site_id.bytes + content.encode(), digest_size=16).hexdigest()
+
+
+def list_numeric_ids(rows: list[ParsedRow]) -> list[int]:
+    external_ids = (row.values.get("external_id", "") for row in rows)
+    return [int(text) for text in external_ids if text.isdecimal() and len(text) <= MAX_NUMBER_DIGIT_COUNT]

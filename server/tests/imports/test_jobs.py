@@ -1,0 +1,201 @@
+from datetime import UTC, datetime, timedelta
+from io import BytesIO
+from zipfile import ZIP_DEFLATED, ZipFile
+
+import pytest
+import time_machine
+from sqlalchemy import update
+
+from dev.import_client import commit_job, import_file, preview_file, update_job, upload_file, wait_for_job
+from tappet.imports.kinds.assets import AssetImporter
+from tappet.imports.runner import MAX_ATTEMPT_COUNT, delete_expired_import_jobs, resume_import_jobs
+from tappet.models.imports import ImportJob
+from tests.factories import create_asset, create_work_order
+from tests.imports.spreadsheets import get_counts, index_records, parse_csv
+
+ASSET_FILE = "Name,Code\nPump,P-1\nFan,F-1\n"
+
+
+@pytest.fixture
+def job(manager, site_id):
+    return preview_file(manager, site_id, "assets", ASSET_FILE)
+
+
+def simulate_interrupted_commit(runtime, job, *, attempt_count):
+    with runtime.session_factory.begin() as session:
+        values = {"status": "running", "attempt_count": attempt_count}
+        session.execute(update(ImportJob).where(ImportJob.id == job["id"]).values(values))
+
+
+def run_after_first_insert(monkeypatch, action):
+    """Run action once, while the import's rows are inserted but not yet committed."""
+    insert_records = AssetImporter.insert_records
+
+    def insert_then_run(importer, writer):
+        insert_records(importer, writer)
+        monkeypatch.undo()
+        action()
+
+    monkeypatch.setattr(AssetImporter, "insert_records", insert_then_run)
+
+
+def test_preview_writes_nothing(manager, job):
+    assert (job["status"], get_counts(job)) == ("ready", {"created": 2})
+    assert manager.list_records("assets") == []
+
+
+def test_repeated_commit_imports_once(manager, job):
+    commit_job(manager, job)
+
+    assert commit_job(manager, job)["status"] == "done"
+    assert len(manager.list_records("assets")) == 2
+
+
+def test_commit_asks_for_another_review_when_the_preview_is_stale(manager, site_id, job):
+    create_asset(manager, site_id, name="Old pump", code="P-1")
+
+    job = commit_job(manager, job)
+
+    assert (job["status"], get_counts(job)) == ("ready", {"created": 1, "updated": 1})
+    assert list(index_records(manager, "assets")) == ["Old pump"]
+
+
+def test_failed_commit_writes_no_row(manager, job, monkeypatch):
+    def fail_update(*_arguments):
+        raise RuntimeError("simulated failure after the inserts")
+
+    monkeypatch.setattr(AssetImporter, "update_records", fail_update)
+
+    assert commit_job(manager, job)["status"] == "error"
+    assert manager.list_records("assets") == []
+
+
+def test_device_that_syncs_during_a_commit_still_receives_every_row(manager, site_id, job, monkeypatch):
+    cursors = []
+
+    def push_and_pull():
+        create_work_order(manager, site_id)
+        cursors.append(manager.pull_changes().cursor)
+
+    run_after_first_insert(monkeypatch, push_and_pull)
+    commit_job(manager, job)
+
+    assert len(manager.pull_changes(cursors[0]).records["assets"]) == 2
+
+
+def test_code_taken_during_a_commit_is_not_duplicated(manager, site_id, job, monkeypatch):
+    run_after_first_insert(monkeypatch, lambda: create_asset(manager, site_id, code="p-1"))
+
+    assert commit_job(manager, job)["status"] == "ready"
+    assert list(index_records(manager, "assets", "code")) == ["p-1"]
+
+
+def test_poll_resumes_an_interrupted_commit(runtime, manager, job):
+    simulate_interrupted_commit(runtime, job, attempt_count=1)
+
+    assert wait_for_job(manager, job)["status"] == "done"
+
+
+def test_worker_resumes_an_interrupted_commit(runtime, manager, job):
+    simulate_interrupted_commit(runtime, job, attempt_count=1)
+
+    resume_import_jobs(runtime)
+
+    assert len(manager.list_records("assets")) == 2
+
+
+def test_repeatedly_interrupted_job_ends_with_an_error(runtime, manager, job):
+    simulate_interrupted_commit(runtime, job, attempt_count=MAX_ATTEMPT_COUNT)
+
+    assert wait_for_job(manager, job)["status"] == "error"
+
+
+def test_job_with_an_error_can_be_checked_again(runtime, manager, job):
+    simulate_interrupted_commit(runtime, job, attempt_count=MAX_ATTEMPT_COUNT)
+    wait_for_job(manager, job)
+
+    assert update_job(manager, job)["status"] == "ready"
+
+
+def test_job_is_deleted_after_a_week(runtime, manager, job):
+    with time_machine.travel(datetime.now(UTC) + timedelta(days=8)):
+        delete_expired_import_jobs(runtime)
+
+    assert manager.send_request("GET", f"/imports/{job['id']}").status_code == 404
+
+
+def test_error_download_has_each_rejected_row_with_its_cause(manager, site_id):
+    job = import_file(manager, site_id, "parts", "Name,Quantity\nBolt,3\n=Seal,many\n")
+
+    response = manager.send_request("GET", f"/imports/{job['id']}/errors")
+
+    assert parse_csv(response.content) == [
+        {
+            "Original row": "3",
+            "Import problem": "Quantity: “many” is not a number.",
+            "Name": "'=Seal",
+            "Quantity": "many",
+        }
+    ]
+
+
+@pytest.mark.parametrize("file_format", ["csv", "xlsx"])
+@pytest.mark.parametrize("kind", ["assets", "parts", "work_orders", "schedules"])
+def test_template_imports_with_every_column_mapped(admin, site_id, kind, file_format):
+    create_asset(admin, site_id, name="Example pump")
+    template = admin.send_request("GET", f"/imports/templates/{kind}", params={"format": file_format}).content
+
+    job = import_file(admin, site_id, kind, template)
+
+    assert get_counts(job) == {"created": 2}
+    assert len(job["columnMapping"]) == len(job["columns"])
+
+
+def test_operator_cannot_import(operator, site_id):
+    assert upload_file(operator, site_id, "assets", ASSET_FILE).status_code == 403
+
+
+def test_manager_cannot_import_into_another_site(manager, other_site_id):
+    assert upload_file(manager, other_site_id, "assets", ASSET_FILE).status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("method", "suffix"), [("GET", ""), ("PATCH", ""), ("POST", "/commit"), ("GET", "/errors")]
+)
+def test_job_is_hidden_from_another_organisation(other_organisation_admin, job, method, suffix):
+    response = other_organisation_admin.send_request(method, f"/imports/{job['id']}{suffix}", json={})
+
+    assert response.status_code == 404
+
+
+@pytest.mark.parametrize(
+    "content", [b"", b"%PDF-1.7 manual", b"PK\x03\x04truncated", b"\xd0\xcf\x11\xe0legacy"]
+)
+def test_upload_refuses_a_file_that_is_not_a_spreadsheet(admin, site_id, content):
+    assert upload_file(admin, site_id, "assets", content).json()["error"]["code"] == "unreadable_file"
+
+
+def test_upload_refuses_a_csv_file_past_the_row_limit(admin, site_id):
+    response = upload_file(admin, site_id, "assets", "Name\n" + "Pump\n" * 200_001)
+
+    assert response.status_code == 413
+    assert "200,000 rows" in response.json()["error"]["message"]
+
+
+@pytest.mark.parametrize(
+    ("row_xml", "row_count", "expected_limit"),
+    [(b" " * 2**20, 251, "250 MB"), (b"<row><c><v>1</v></c></row>", 200_002, "200,000 rows")],
+    ids=["unpacked size", "row count"],
+)
+def test_upload_refuses_a_workbook_past_a_limit(admin, site_id, row_xml, row_count, expected_limit):
+    output = BytesIO()
+    with (
+        ZipFile(output, "w", ZIP_DEFLATED, compresslevel=1) as archive,
+        archive.open("xl/worksheets/sheet1.xml", "w") as entry,
+    ):
+        entry.writelines([row_xml] * row_count)
+
+    response = upload_file(admin, site_id, "assets", output.getvalue())
+
+    assert response.status_code == 413
+    assert expected_limit in response.json()["error"]["message"]

@@ -1,0 +1,64 @@
+import pytest
+
+from dev.import_client import commit_job, import_file, preview_file
+from tests.imports.spreadsheets import get_counts, list_error_positions
+
+PART_FILE = "Name,Part Number,Quantity,Minimum Quantity,Unit Cost,Area\nSeal,00123,5,8,$12.50,A-3\n"
+
+
+def list_ledger(client):
+    movements = sorted(client.list_records("stockMovements"), key=lambda movement: movement["changeSequence"])
+    return [(movement["delta"], movement["balance"]) for movement in movements]
+
+
+def test_part_is_created_with_its_stock_and_a_ledger_row(admin, site_id):
+    import_file(admin, site_id, "parts", PART_FILE)
+
+    [part], [level] = admin.list_records("parts"), admin.list_records("stockLevels")
+    assert (part["sku"], part["minQty"], part["unitCost"]) == ("00123", 8, 12.5)
+    assert (level["siteId"], level["qty"], level["binLocation"]) == (site_id, 5, "A-3")
+    assert list_ledger(admin) == [(5, 5)]
+
+
+@pytest.mark.parametrize("content", [PART_FILE, "Name,Quantity\nSeal,5\n"])
+def test_second_import_adds_no_part_and_no_stock(admin, site_id, content):
+    import_file(admin, site_id, "parts", content)
+
+    assert get_counts(import_file(admin, site_id, "parts", content)) == {"skipped": 1}
+    assert list_ledger(admin) == [(5, 5)]
+
+
+def test_count_is_recorded_against_the_balance_at_commit(admin, site_id):
+    import_file(admin, site_id, "parts", PART_FILE)
+    job = preview_file(admin, site_id, "parts", "Name,SKU,Quantity\nSeal,00123,9\n")
+    part_id = admin.list_records("parts")[0]["id"]
+    admin.apply_mutation(
+        "stock.adjust", {"partId": part_id, "siteId": site_id, "delta": -2, "reason": "damaged"}
+    )
+
+    commit_job(admin, job)
+
+    assert list_ledger(admin) == [(5, 5), (-2, 3), (6, 9)]
+    assert admin.list_records("stockLevels")[0]["qty"] == 9
+
+
+def test_changed_cost_updates_the_part(admin, site_id):
+    import_file(admin, site_id, "parts", PART_FILE)
+
+    import_file(admin, site_id, "parts", "Name,SKU,Price\nSeal,00123,14\n")
+
+    assert admin.list_records("parts")[0]["unitCost"] == 14
+
+
+def test_part_can_have_one_row_per_site(admin, site_id, other_site_id):
+    import_file(admin, site_id, "parts", "Name,SKU,Site,Qty\nSeal,S,Riverside,5\nSeal,S,north depot,2\n")
+
+    levels = admin.list_records("stockLevels")
+    assert {level["siteId"]: level["qty"] for level in levels} == {site_id: 5, other_site_id: 2}
+
+
+@pytest.mark.parametrize(("row", "expected_column"), [("Other seal,s,1", "SKU"), ("Bolt,B,-1", "Qty")])
+def test_invalid_row_is_named(admin, site_id, row, expected_column):
+    job = preview_file(admin, site_id, "parts", f"Name,SKU,Qty\nSeal,S,5\n{row}\n")
+
+    assert list_error_positions(job) == [(3, expected_column)]
