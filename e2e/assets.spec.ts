@@ -3,13 +3,17 @@ import type { Page } from '@playwright/test';
 import { getButton, getField, getText, signIn } from './support/actions';
 import { decodeBarcodes, renderPdfPage } from './support/barcodes';
 import { expect, test } from './support/cameraFixtures';
+import { addGalleryPhotos } from './support/media';
 
 async function downloadFile(page: Page, buttonName: string): Promise<string> {
   const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, buttonName).click()]);
   return download.path();
 }
 
-test('the smallest PDF labels, rendered at 200 dpi, decode to their links', async ({ page, plant }, testInfo) => {
+test('the smallest PDF labels, rendered at 200 dpi, decode to their links', async ({
+  page,
+  plant,
+}, testInfo) => {
   await plant.manager.createAsset({ siteId: plant.siteId, name: 'Pump', code: 'PMP-014' });
   await plant.manager.createAsset({ siteId: plant.siteId, name: 'Fan', code: 'Lüfter 2/A&B' });
   await signIn(page, plant.manager, '/assets');
@@ -29,6 +33,8 @@ test('an asset created offline shares a label that decodes to its synced code', 
   await signIn(page, plant.manager, '/assets/new');
   await getField(page, 'Name').fill('Extractor fan');
   await page.context().setOffline(true);
+  await addGalleryPhotos(page);
+  await getButton(page, 'Photo 1').waitFor();
   await getButton(page, 'Create asset').click();
   await getButton(page, 'Show QR').click();
 
@@ -36,12 +42,18 @@ test('an asset created offline shares a label that decodes to its synced code', 
   await page.context().setOffline(false);
 
   const listSyncedLinks = async () =>
-    (await plant.manager.listRecords('assets')).map(({ orgId, code }) => `tappet://scan?orgId=${orgId}&code=${code}`);
+    (await plant.manager.listRecords('assets')).map(
+      ({ orgId, code }) => `tappet://scan?orgId=${orgId}&code=${code}`,
+    );
   expect(links).toHaveLength(1);
   await expect.poll(listSyncedLinks).toEqual(links);
 });
 
-test('an operator goes from an existing barcode to a work order with a photo in three taps', async ({ page, plant, showBarcode }) => {
+test('an operator goes from an existing barcode to a work order with a photo in three taps', async ({
+  page,
+  plant,
+  showBarcode,
+}) => {
   const assetId = await plant.manager.createAsset({ siteId: plant.siteId, name: 'Pump', code: 'INV-20417' });
   await showBarcode('INV-20417', 'Code128');
   await signIn(page, plant.operator, '/scan');
@@ -55,5 +67,39 @@ test('an operator goes from an existing barcode to a work order with a photo in 
 
   await expect
     .poll(() => plant.manager.listRecords('workOrders'))
-    .toMatchObject([{ assetId, title: 'Oil leak', attachments: [{ kind: 'photo', uploadState: 'uploaded' }] }]);
+    .toMatchObject([
+      { assetId, title: 'Oil leak', attachments: [{ kind: 'photo', uploadState: 'uploaded' }] },
+    ]);
+});
+
+test('a manual downloads ahead for assigned work and opens offline', async ({ page, plant, openDevice }) => {
+  const { manager, operator, siteId } = plant;
+  const assetId = await manager.createAsset({ siteId, name: 'Pump' });
+  const managerPage = await openDevice();
+  await signIn(managerPage, manager, `/assets/${assetId}?section=documents`);
+  const fileChooser = managerPage.waitForEvent('filechooser');
+  const upload = managerPage.waitForResponse(/media$/);
+  await getButton(managerPage, 'Add a document').click();
+  await (
+    await fileChooser
+  ).setFiles({ name: 'Manual.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.4') });
+  await upload;
+  await manager.createWorkOrder({ siteId, assetId, title: 'Service', assigneeIds: [operator.member.id] });
+  const prefetch = page.waitForResponse('**/media/*');
+  await signIn(page, operator, `/assets/${assetId}?section=documents`);
+  await (await prefetch).finished();
+  await page.context().setOffline(true);
+
+  const [tab] = await Promise.all([page.waitForEvent('popup'), getButton(page, /^Manual.pdf/).click()]);
+
+  await expect(tab).toHaveURL(/^blob:/);
+});
+
+test('the link of a label with a previous code opens its asset after sign-in', async ({ page, plant }) => {
+  const id = await plant.manager.createAsset({ siteId: plant.siteId, name: 'Pump', code: 'Kühl/pump 2' });
+  await plant.manager.applyMutations({ type: 'asset.update', payload: { id, fields: { code: 'PMP-014' } } });
+
+  await signIn(page, plant.operator, `/scan?orgId=${plant.manager.member.orgId}&code=K%C3%BChl%2Fpump%202`);
+
+  await expect(getText(page, 'PMP-014 · Riverside')).toBeVisible();
 });

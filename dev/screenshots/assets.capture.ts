@@ -54,14 +54,16 @@ test('first asset', async ({ page, plant }) => {
   await getButton(page, 'Create asset').click();
   await getText(page, 'Enter a name').waitFor();
   await captureScreen(page, 'asset-editor-invalid');
-  await getField(page, 'Name').fill('Reverse osmosis high-pressure feed pump with variable speed drive, water treatment room, north train, standby unit 2');
+  await getField(page, 'Name').fill(
+    'Reverse osmosis high-pressure feed pump with variable speed drive, water treatment room, north train, standby unit 2',
+  );
   await page.context().setOffline(true);
   await getButton(page, 'Create asset').click();
   await captureSections(page, 'asset-empty');
 });
 
 test('scanner', async ({ page }) => {
-  await signInToDemo(page, 'luis', '/scan');
+  await signInToDemo(page, 'luis', '/scan?code=PMP-999');
   await getText(page, 'Camera access is off').waitFor();
   await captureScreen(page, 'scanner-denied');
   await page.context().grantPermissions(['camera']);

@@ -1,21 +1,17 @@
-from io import BytesIO
-
 import pytest
-from PIL import Image
 
 from dev.api_client import generate_id
+from tests.media_factories import build_image, download_file, upload_file
 
 
-def upload_file(client, file_format):
-    content = BytesIO()
-    Image.new("RGB", (8, 8)).save(content, file_format)
+def upload_sample(client, file_format):
     media_id = generate_id()
-    client.send_request("POST", "/media", data={"id": media_id}, files={"file": content.getvalue()}).raise_for_status()
+    upload_file(client, media_id, build_image(file_format)).raise_for_status()
     return media_id
 
 
 def get_download_status(client, media_id):
-    return client.send_request("GET", f"/media/{media_id}").status_code
+    return download_file(client, media_id).status_code
 
 
 def set_photo(client, asset, photo_id):
@@ -28,7 +24,7 @@ def build_document_payload(asset, media_id):
 
 @pytest.fixture
 def document_id(manager, asset):
-    media_id = upload_file(manager, "PDF")
+    media_id = upload_sample(manager, "PDF")
     manager.apply_mutation("asset_document.add", build_document_payload(asset, media_id))
     return media_id
 
@@ -42,7 +38,10 @@ def test_document_is_readable_only_at_its_site(request, document_id, client_name
 
 
 def test_operator_cannot_add_a_document(operator, asset):
-    assert operator.try_mutation("asset_document.add", build_document_payload(asset, generate_id())) == "forbidden"
+    assert (
+        operator.try_mutation("asset_document.add", build_document_payload(asset, generate_id()))
+        == "forbidden"
+    )
 
 
 def test_operator_cannot_remove_a_document(operator, asset, document_id):
@@ -64,9 +63,12 @@ def test_asset_deletion_removes_its_documents(manager, asset, document_id):
 
 
 def test_only_the_current_photo_is_readable(manager, operator, asset):
-    previous_id, current_id = upload_file(manager, "JPEG"), upload_file(manager, "JPEG")
+    previous_id, current_id = upload_sample(manager, "JPEG"), upload_sample(manager, "JPEG")
     set_photo(manager, asset, previous_id)
 
     set_photo(manager, asset, current_id)
 
-    assert (get_download_status(operator, previous_id), get_download_status(operator, current_id)) == (404, 200)
+    assert (get_download_status(operator, previous_id), get_download_status(operator, current_id)) == (
+        404,
+        200,
+    )

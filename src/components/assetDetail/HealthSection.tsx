@@ -43,20 +43,30 @@ export function HealthSection({ asset }: { asset: Asset }): ReactNode {
         </AppText>
       </Row>
       <Row gap="sm" align="stretch" wrap>
-        <StatTile label="Uptime" value={formatUptime(health)} tone={health.badge === 'good' ? undefined : HEALTH_APPEARANCES[health.badge].tone} />
+        <StatTile
+          label="Uptime"
+          value={formatUptime(health)}
+          tone={health.badge === 'good' ? undefined : HEALTH_APPEARANCES[health.badge].tone}
+        />
         <StatTile label="Failures" value={health.failureCount.toLocaleString()} />
         <StatTile label="MTBF" value={formatMtbf(health)} />
       </Row>
       <Card title="Downtime by week" accessory={health.downtimeMinutes > 0 && total}>
         {health.downtimeMinutes > 0 ? (
-          <BarChart label="Downtime by week" points={points} formatValue={(hours) => formatMinutes(hours * 60)} minimumStep={1} />
+          <BarChart
+            label="Downtime by week"
+            points={points}
+            formatValue={(hours) => formatMinutes(hours * 60)}
+            minimumStep={1}
+          />
         ) : (
           <AppText color="textSecondary">No downtime was recorded in the last 90 days.</AppText>
         )}
       </Card>
       <AssetInsights assetId={asset.id} />
       <AppText variant="caption" color="textSecondary">
-        These figures come from completed work orders. MTBF is the mean time between failures.
+        The chart shows hours. All figures come from completed work orders. MTBF is the mean time between
+        failures.
       </AppText>
     </>
   );

@@ -11,11 +11,11 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
-import { ErrorNotice } from '../ui/Notice';
+import { UnknownCodeNotice } from './UnknownCodeNotice';
 
-type Props = { errorMessage: string | null; onScan(text: string): void };
+type Props = { isCodeUnknown: boolean; onScan(text: string): void };
 
-export function CameraScanner({ errorMessage, onScan }: Props): ReactNode {
+export function CameraScanner({ isCodeUnknown, onScan }: Props): ReactNode {
   const permission = useCameraPermission();
   const decoder = useAsyncValue(loadBarcodeDecoder);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -34,13 +34,17 @@ export function CameraScanner({ errorMessage, onScan }: Props): ReactNode {
       return <Viewfinder hint={isScanning ? 'Point at the label on the machine' : 'Starting the camera…'} />;
     return (
       <Card title="The scanner did not start">
-        <AppText color="textSecondary">Close other apps that use the camera, or type the code instead.</AppText>
+        <AppText color="textSecondary">
+          Close other apps that use the camera, or type the code instead.
+        </AppText>
         <Button variant="secondary" icon="refresh" label="Retry" onPress={restartCamera} />
       </Card>
     );
   }
 
-  const camera = <BarcodeCamera isTorchOn={isTorchOn} onScan={onScan} onError={() => setHasCameraFailed(true)} />;
+  const camera = (
+    <BarcodeCamera isTorchOn={isTorchOn} onScan={onScan} onError={() => setHasCameraFailed(true)} />
+  );
   const torchButton = (
     <IconButton
       isOnFill
@@ -50,9 +54,13 @@ export function CameraScanner({ errorMessage, onScan }: Props): ReactNode {
     />
   );
   return (
-    <ScannerFrame background={isScanning && camera} headerAction={isScanning && torchButton} onEnterCode={onScan}>
+    <ScannerFrame
+      background={isScanning && camera}
+      headerAction={isScanning && torchButton}
+      onEnterCode={onScan}
+    >
       {renderState()}
-      <ErrorNotice message={errorMessage} />
+      {isCodeUnknown && <UnknownCodeNotice />}
     </ScannerFrame>
   );
 }

@@ -1,20 +1,39 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { startActivityAsync } from 'expo-intent-launcher';
+import { Platform } from 'react-native';
 
 import { buildAsset } from '../../../dev/factories/assets';
 import { MANAGER, OPERATOR } from '../../../dev/factories/organisation';
 import { buildWorkOrder } from '../../../dev/factories/workOrders';
+import { acceptUploads } from '../../../dev/jest/mediaHelpers';
+import { createCacheFile } from '../../../dev/jest/mediaMocks';
 import { fillField, pressControl, renderApp } from '../../../dev/jest/renderApp';
 import type { Asset, Member } from '../../types/api';
 import { HOUR_MS } from '../../utils/duration';
 
-const OPEN_WORK_ORDER = buildWorkOrder({ assetId: 'asset-1', status: 'in_progress', assigneeIds: [OPERATOR.id] });
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({})) }));
+
+const OPEN_WORK_ORDER = buildWorkOrder({
+  assetId: 'asset-1',
+  status: 'in_progress',
+  assigneeIds: [OPERATOR.id],
+});
 
 function openAsset(member: Member, fields: Partial<Asset> = {}) {
-  return renderApp({ member, records: { assets: [buildAsset(fields)], workOrders: [OPEN_WORK_ORDER] }, path: 'assets/asset-1' });
+  return renderApp({
+    member,
+    records: { assets: [buildAsset(fields)], workOrders: [OPEN_WORK_ORDER] },
+    path: 'assets/asset-1',
+  });
 }
 
 function buildThreeHourOutage(): Partial<Asset> {
-  return { status: 'down', outages: [{ startedAt: new Date(Date.now() - 3 * HOUR_MS).toISOString(), endedAt: null }] };
+  return {
+    status: 'down',
+    outages: [{ startedAt: new Date(Date.now() - 3 * HOUR_MS).toISOString(), endedAt: null }],
+  };
 }
 
 function buildStatusChange(status: Asset['status']) {
@@ -56,13 +75,41 @@ it('records that the asset is running again without a completion', async () => {
   expect(server.appliedMutations).toMatchObject([buildStatusChange('running')]);
 });
 
+it('opens an added PDF in the viewer of the platform', async () => {
+  const file = {
+    uri: createCacheFile('%PDF-1.4'),
+    name: 'Manual.pdf',
+    mimeType: 'application/pdf',
+    lastModified: 0,
+  };
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [file] });
+  acceptUploads((await openAsset(MANAGER)).server);
+  await pressControl('Documents', 'tab');
+  await pressControl('Add a document');
+
+  await pressControl(/^Manual.pdf/);
+
+  const expectViewer = Platform.select({
+    ios: () =>
+      expect(screen.getByLabelText('Pages of Manual.pdf')).toHaveProp('source', {
+        uri: expect.stringMatching(/^file:.*[.]pdf$/),
+      }),
+    default: () =>
+      expect(startActivityAsync).toHaveBeenCalledWith(
+        'android.intent.action.VIEW',
+        expect.objectContaining({ type: 'application/pdf' }),
+      ),
+  });
+  await waitFor(expectViewer);
+});
+
 describe('reporting a problem', () => {
   it('lists the open work first', async () => {
     await openAsset(OPERATOR);
 
     await pressControl('Report a problem');
 
-    await screen.findByText('Is it one of these?');
+    await screen.findByText('Already reported?');
     expect(screen.getByRole('button', { name: /^Replace leaking seal/ })).toBeOnTheScreen();
   });
 

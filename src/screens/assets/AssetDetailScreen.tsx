@@ -1,5 +1,5 @@
 import type { ComponentType, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AssetActions } from '../../components/assetDetail/AssetActions';
 import { AssetMenu } from '../../components/assetDetail/AssetMenu';
@@ -9,7 +9,9 @@ import { HistorySection } from '../../components/assetDetail/HistorySection';
 import { OverviewSection } from '../../components/assetDetail/OverviewSection';
 import { InstructionsSection, SafetySection } from '../../components/assetDetail/TextSections';
 import { CopilotButton } from '../../components/copilot/CopilotButton';
+import { spacing } from '../../theme/tokens';
 import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen';
+import { useRevealRef } from '../../components/ui/RevealScrollView';
 import { Screen } from '../../components/ui/Screen';
 import { UnderlineTabs, type Tab } from '../../components/ui/Tabs';
 import { useTheme } from '../../context/theme';
@@ -56,13 +58,31 @@ export function AssetDetailScreen({ navigation, route }: ScreenPropsOf<'AssetDet
       }
       toolbar={
         <View style={{ backgroundColor: colors.surface }}>
-          <UnderlineTabs tabs={SECTIONS} value={section.value} onChange={(value) => navigation.setParams({ section: value })} />
+          <UnderlineTabs
+            tabs={SECTIONS}
+            value={section.value}
+            onChange={(value) => navigation.setParams({ section: value })}
+          />
         </View>
       }
       isScrollable={section.value !== 'history'}
       footer={!isDesktop && <AssetActions asset={asset} />}
     >
-      <section.component asset={asset} />
+      <SectionContent key={section.value}>
+        <section.component asset={asset} />
+      </SectionContent>
     </Screen>
   );
 }
+
+/** Scrolls to its top on mount, because the sections share one scroll view. */
+function SectionContent({ children }: { children: ReactNode }): ReactNode {
+  const ref = useRevealRef(1);
+  return (
+    <View ref={ref} collapsable={false} style={styles.section}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ section: { flexGrow: 1, gap: spacing.md } });

@@ -10,7 +10,11 @@ import { FormScreen } from '../../components/ui/FormScreen';
 import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen';
 import { listRecordOptions } from '../../components/ui/options';
 import { useToast } from '../../context/toast';
-import { buildReportMutations, problemReportSchema, type ProblemReportValues } from '../../domain/assets/problemReport';
+import {
+  buildReportMutations,
+  problemReportSchema,
+  type ProblemReportValues,
+} from '../../domain/assets/problemReport';
 import { useAttachPhotos } from '../../hooks/media/useAttachPhotos';
 import { useAccessibleSites, useDefaultSiteId } from '../../hooks/organisation/useOrganisation';
 import { useHasLoadedRecords, useRecord } from '../../hooks/records/useRecords';
@@ -31,7 +35,14 @@ function ReportForm({ navigation, route }: ScreenPropsOf<'ReportProblem'>): Reac
   const isOnline = useIsOnline();
   const sites = useAccessibleSites();
   const form = useForm<ProblemReportValues>({
-    initialValues: { assetId: route.params?.assetId ?? null, siteId: useDefaultSiteId(), title: '', description: '', photos: [], isAssetDown: false },
+    initialValues: {
+      assetId: route.params?.assetId ?? null,
+      siteId: useDefaultSiteId(),
+      title: '',
+      description: '',
+      photos: [],
+      isAssetDown: false,
+    },
     schema: problemReportSchema,
     onSubmit: sendReport,
   });
@@ -39,20 +50,45 @@ function ReportForm({ navigation, route }: ScreenPropsOf<'ReportProblem'>): Reac
 
   async function sendReport(values: ProblemReportValues): Promise<void> {
     const id = generateId();
-    await attachPhotos({ id, title: values.title }, values.photos, ...buildReportMutations(id, values, asset));
+    await attachPhotos(
+      { id, title: values.title },
+      values.photos,
+      ...buildReportMutations(id, values, asset),
+    );
     showToast(isOnline ? 'Problem reported' : 'Saved. It is sent when you are back online.');
     navigation.replace('WorkOrderDetail', { id });
   }
 
   const isAssetFixed = asset !== undefined && asset.id === route.params?.assetId;
   return (
-    <FormScreen title={TITLE} subtitle={isAssetFixed ? `${asset.name} · ${asset.code}` : undefined} form={form} submitLabel="Send report" submitIcon="send">
+    <FormScreen
+      title={TITLE}
+      subtitle={isAssetFixed ? `${asset.name} · ${asset.code}` : undefined}
+      form={form}
+      submitLabel="Send report"
+      submitIcon="send"
+    >
       {!isAssetFixed && <AssetField {...form.bindField('assetId')} />}
-      {!asset && sites.length > 1 && <PickerField label="Site" options={listRecordOptions(sites)} {...form.bindField('siteId')} />}
-      {asset && <OpenWorkCard assetId={asset.id} title="Is it one of these?" />}
-      <TextField autoFocus={isAssetFixed} label="What is wrong?" placeholder="For example Oil leak at the gearbox" returnKeyType="done" onSubmitEditing={form.submitOnDesktop} {...form.bindField('title')} />
+      {!asset && sites.length > 1 && (
+        <PickerField label="Site" options={listRecordOptions(sites)} {...form.bindField('siteId')} />
+      )}
+      {asset && <OpenWorkCard assetId={asset.id} title="Already reported?" />}
+      <TextField
+        autoFocus={isAssetFixed}
+        label="What is wrong?"
+        placeholder="For example Oil leak at the gearbox"
+        returnKeyType="done"
+        onSubmitEditing={form.submitOnDesktop}
+        {...form.bindField('title')}
+      />
+      {asset?.status === 'running' && (
+        <SwitchField
+          label="The asset is down"
+          hint="Downtime counts from now"
+          {...form.bindField('isAssetDown')}
+        />
+      )}
       <ReportPhotosField {...form.bindField('photos')} />
-      {asset?.status === 'running' && <SwitchField label="The asset is down" hint="Downtime counts from now" {...form.bindField('isAssetDown')} />}
       <TextField multiline label="Details" {...form.bindField('description')} />
     </FormScreen>
   );

@@ -4,7 +4,6 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { CameraScanner } from '../../components/scanner/CameraScanner';
 import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen';
 import { findScannedAsset, parseScannedText } from '../../domain/assets/codes';
-import { UNKNOWN_ASSET_MESSAGE } from '../../domain/assets/errorMessages';
 import { useHasLoadedRecords, useRecords } from '../../hooks/records/useRecords';
 import { playSuccessHaptic, playWarningHaptic } from '../../services/haptics';
 import type { ScreenPropsOf } from '../../types/navigation';
@@ -37,5 +36,5 @@ function Scanner({ navigation, route }: ScreenPropsOf<'Scanner'>): ReactNode {
 
   if (hasCode && !isUnknown) return <MissingRecordScreen title="Asset" isLoading />;
   if (!isFocused) return null;
-  return <CameraScanner errorMessage={isUnknown ? UNKNOWN_ASSET_MESSAGE : null} onScan={setScannedText} />;
+  return <CameraScanner isCodeUnknown={isUnknown} onScan={setScannedText} />;
 }
