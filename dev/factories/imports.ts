@@ -1,5 +1,5 @@
-import type { ImportJob } from '../../src/domain/imports/types';
 import { SITE } from './organisation';
+import type { ImportJob } from '../../src/domain/imports/types';
 
 export function buildImportJob(fields: Partial<ImportJob> = {}): ImportJob {
   return {

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { FileFormatSheet, type FileFormat } from './FileFormatSheet';
 import { useToast } from '../../context/toast';
 import { buildExportFileName } from '../../domain/exports/fileNames';
 import { useCurrentMember } from '../../hooks/organisation/useOrganisation';
@@ -9,7 +10,6 @@ import { useFileDownload } from '../../hooks/useFileDownload';
 import type { Schemas } from '../../types/api';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
-import { FileFormatSheet, type FileFormat } from './FileFormatSheet';
 
 type ExportKind = Schemas['ExportRequest']['kind'];
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { MappingRow } from './MappingRow';
 import { buildColumnOptions, findMappedField } from '../../domain/imports/corrections';
 import type { CorrectionProps } from '../../domain/imports/types';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { DividedList } from '../ui/Divider';
-import { MappingRow } from './MappingRow';
 
 export function ColumnsCard({ job, onChange }: CorrectionProps): ReactNode {
   const options = job.fields.map(({ name, label }) => ({ value: name, label }));

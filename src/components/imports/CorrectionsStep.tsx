@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
+import { ColumnsCard } from './ColumnsCard';
+import { ProgressCard } from './ProgressCard';
+import { QuestionCards } from './QuestionCards';
+import { ValueCards } from './ValueCards';
 import type { CorrectionProps } from '../../domain/imports/types';
 import { Card } from '../ui/Card';
 import { SelectField } from '../ui/fields/SelectField';
 import { SwitchField } from '../ui/fields/SwitchField';
 import { Notice } from '../ui/Notice';
-import { ColumnsCard } from './ColumnsCard';
-import { ProgressCard } from './ProgressCard';
-import { QuestionCards } from './QuestionCards';
-import { ValueCards } from './ValueCards';
 
 export function CorrectionsStep({ job, onChange }: CorrectionProps): ReactNode {
   const hasColumns = job.columns.length > 0;

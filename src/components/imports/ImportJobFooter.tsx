@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import type { ImportStep } from './ImportSteps';
 import { IMPORT_KIND_APPEARANCES } from '../../domain/imports/presentation';
 import type { ImportJob, ImportKind } from '../../domain/imports/types';
 import { useIsOnline } from '../../hooks/sync/useSyncStatus';
@@ -8,7 +9,6 @@ import { formatCount } from '../../utils/text';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Layout';
-import type { ImportStep } from './ImportSteps';
 
 const LIST_ACTIONS = {
   assets: StackActions.popTo('Tabs', { screen: 'AssetList' }),

@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { RowCounts } from './RowCounts';
+import { RowErrorsCard } from './RowErrorsCard';
+import { RowListCard, type RowEntry } from './RowListCard';
 import { listIgnoredHeaders } from '../../domain/imports/corrections';
 import type { ImportJob } from '../../domain/imports/types';
 import { AppText } from '../ui/AppText';
@@ -7,9 +10,6 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
-import { RowCounts } from './RowCounts';
-import { RowErrorsCard } from './RowErrorsCard';
-import { RowListCard, type RowEntry } from './RowListCard';
 
 function listSamples(job: ImportJob, action: ImportJob['samples'][number]['action']): RowEntry[] {
   return job.samples

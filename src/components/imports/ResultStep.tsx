@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import type { ImportJob } from '../../domain/imports/types';
-import { formatCount } from '../../utils/text';
-import { EmptyState } from '../ui/EmptyState';
 import { ProgressCard } from './ProgressCard';
 import { RowCounts } from './RowCounts';
 import { RowErrorsCard } from './RowErrorsCard';
+import type { ImportJob } from '../../domain/imports/types';
+import { formatCount } from '../../utils/text';
+import { EmptyState } from '../ui/EmptyState';
 
 export function ResultStep({ job }: { job: ImportJob }): ReactNode {
   const rowCount = formatCount(job.createdCount + job.updatedCount, 'row');

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { RowListCard } from './RowListCard';
 import type { ImportJob } from '../../domain/imports/types';
 import { useIsOnline } from '../../hooks/sync/useSyncStatus';
 import { useAction } from '../../hooks/useAction';
 import { useFileDownload } from '../../hooks/useFileDownload';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { RowListCard } from './RowListCard';
 
 export function RowErrorsCard({ job }: { job: ImportJob }): ReactNode {
   const isOnline = useIsOnline();

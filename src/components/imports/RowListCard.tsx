@@ -69,3 +69,5 @@ export function RowListCard({ title, tone, entries, rowCount, children }: Props)
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ entry: { paddingVertical: spacing.md } });

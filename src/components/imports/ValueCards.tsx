@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { MappingRow } from './MappingRow';
 import type { CorrectionProps } from '../../domain/imports/types';
 import { formatCount } from '../../utils/text';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { DividedList } from '../ui/Divider';
-import { MappingRow } from './MappingRow';
 
 export function ValueCards({ job, onChange }: CorrectionProps): ReactNode {
   return job.valueGroups.map(({ field, label, options, values }) => {

@@ -1,5 +1,5 @@
-import { buildImportJob } from '../../../dev/factories/imports';
 import { buildColumnOptions, listIgnoredHeaders, predictCorrection } from './corrections';
+import { buildImportJob } from '../../../dev/factories/imports';
 
 const job = buildImportJob();
 

@@ -1,5 +1,5 @@
-import type { Appearance } from '../../theme/appearance';
 import type { ImportKind, ImportStatus } from './types';
+import type { Appearance } from '../../theme/appearance';
 
 export const IMPORT_KIND_APPEARANCES: Record<ImportKind, Appearance & { description: string }> = {
   assets: { label: 'Assets', description: 'Machines, with codes and parents', icon: 'cube', tone: 'blue' },
