@@ -34,4 +34,8 @@ export function AppText({ variant = 'body', color, tone, align, grow, style, ...
   );
 }
 
-const styles = StyleSheet.create({ ...typography, grow: { flex: 1 }, shrink: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  ...typography,
+  grow: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
+});

@@ -23,21 +23,24 @@ export function useRevealRef(requestCount: number): RefObject<View | null> {
   return ref;
 }
 
+function measureTop(view: View, ancestor: View): Promise<number> {
+  return new Promise((resolve) => view.measureLayout(ancestor, (_left, top) => resolve(top)));
+}
+
 /** A scroll view for forms. When several descendants ask to be revealed together, the topmost one wins. */
 export function RevealScrollView({ children, contentContainerStyle, ...props }: ScrollViewProps): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const requestedOffsets = useRef<number[]>([]);
+  const requestedViews = useRef<View[]>([]);
 
   const revealView = useCallback((target: View) => {
-    if (!contentRef.current) return;
-    target.measureLayout(contentRef.current, (_left, top) => {
-      requestedOffsets.current.push(top);
-      requestAnimationFrame(() => {
-        const offsets = requestedOffsets.current.splice(0);
-        if (offsets.length > 0)
-          scrollRef.current?.scrollTo({ y: Math.max(0, Math.min(...offsets) - spacing.xl) });
-      });
+    requestedViews.current.push(target);
+    requestAnimationFrame(async () => {
+      const views = requestedViews.current.splice(0);
+      const content = contentRef.current;
+      if (!content || views.length === 0) return;
+      const offsets = await Promise.all(views.map((view) => measureTop(view, content)));
+      scrollRef.current?.scrollTo({ y: Math.max(0, Math.min(...offsets) - spacing.xl) });
     });
   }, []);
 
