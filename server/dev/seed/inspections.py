@@ -2,15 +2,14 @@ import json
 from datetime import timedelta
 from pathlib import Path
 from typing import Any
-from uuid import uuid4
+from uuid import UUID, uuid4
 
+from dev.sample_media import draw_gauge_photo
 from dev.seed.plant import DemoPlant
-from tappet.change_tracking.change_set import ChangeSet, track_changes
+from tappet.change_tracking.change_set import track_changes
 from tappet.change_tracking.mutation import MutationContext
-from tappet.inspections.follow_ups import create_follow_up
 from tappet.inspections.jobs import record_missed_inspections
 from tappet.inspections.payloads import (
-    CreateFollowUpPayload,
     CreateInspectionTemplateRequest,
     InspectionAnswer,
     InspectionItemInput,
@@ -18,6 +17,7 @@ from tappet.inspections.payloads import (
 )
 from tappet.inspections.runs import insert_run
 from tappet.inspections.templates import create_template
+from tappet.media.service import store_media
 from tappet.models.inspections import InspectionTemplate
 
 INSPECTIONS = json.loads((Path(__file__).parent / "data" / "inspections.json").read_text(encoding="utf-8"))
@@ -28,16 +28,15 @@ def seed_inspections(plant: DemoPlant) -> None:
         plant.asset_ids[asset["code"]] = uuid4()
         payload = {"id": plant.asset_ids[asset["code"]], "siteId": plant.site_ids["Riverside"], **asset}
         plant.apply_mutation("dana", "asset.create", payload, plant.now - timedelta(days=400))
-    with plant.runtime.session_factory.begin() as session, track_changes(session, plant.org_id) as changes:
-        for definition in INSPECTIONS["templates"]:
-            template = seed_template(plant, changes, definition)
-            for asset_code, run_days_ago in definition["runDaysAgo"].items():
-                for days_ago in run_days_ago:
-                    seed_run(plant, changes, template, definition, asset_code=asset_code, days_ago=days_ago)
+    for definition in INSPECTIONS["templates"]:
+        template = seed_template(plant, definition)
+        for asset_code, run_days_ago in definition["runDaysAgo"].items():
+            for days_ago in run_days_ago:
+                seed_run(plant, template, definition, asset_code=asset_code, days_ago=days_ago)
     record_missed_inspections(plant.runtime)
 
 
-def seed_template(plant: DemoPlant, changes: ChangeSet, definition: dict[str, Any]) -> InspectionTemplate:
+def seed_template(plant: DemoPlant, definition: dict[str, Any]) -> InspectionTemplate:
     request = CreateInspectionTemplateRequest(
         site_id=plant.site_ids[definition["site"]],
         name=definition["name"],
@@ -48,20 +47,21 @@ def seed_template(plant: DemoPlant, changes: ChangeSet, definition: dict[str, An
             for item in definition["items"]
         ],
     )
-    return create_template(
-        changes, plant.actors["dana"], request, now=plant.now - timedelta(days=definition["ageDays"])
-    )
+    created_at = plant.now - timedelta(days=definition["ageDays"])
+    with plant.runtime.session_factory.begin() as session, track_changes(session, plant.org_id) as changes:
+        return create_template(changes, plant.actors["dana"], request, now=created_at)
 
 
 def seed_run(
     plant: DemoPlant,
-    changes: ChangeSet,
     template: InspectionTemplate,
     definition: dict[str, Any],
     *,
     asset_code: str,
     days_ago: int,
 ) -> None:
+    actor = plant.actors[definition["inspector"]]
+    occurred_at = plant.now - timedelta(days=days_ago)
     answers = [
         InspectionAnswer(item_id=item["id"], value=value)
         for item, value in zip(template.items, definition["values"], strict=True)
@@ -69,8 +69,7 @@ def seed_run(
     failures = {(failure["asset"], failure["daysAgo"]): failure for failure in definition["failures"]}
     failure = failures.get((asset_code, days_ago))
     if failure:
-        answers[failure["itemIndex"]].value = failure["value"]
-        answers[failure["itemIndex"]].comment = failure["comment"]
+        apply_failure(plant, answers[failure["itemIndex"]], failure, user_id=actor.user_id)
     payload = SubmitInspectionRunPayload(
         id=uuid4(),
         template_id=template.id,
@@ -78,14 +77,28 @@ def seed_run(
         asset_id=plant.asset_ids.get(asset_code),
         results=answers,
     )
-    received_at = plant.now - timedelta(days=days_ago)
-    context = MutationContext(changes, plant.actors[definition["inspector"]], uuid4(), received_at)
-    insert_run(context, payload, received_at=received_at)
+    with plant.runtime.session_factory.begin() as session, track_changes(session, plant.org_id) as changes:
+        insert_run(MutationContext(changes, actor, uuid4(), occurred_at), payload, received_at=occurred_at)
     if failure:
-        title = f"Failed check: {template.items[failure['itemIndex']]['label']}"
-        create_follow_up(
-            context,
-            CreateFollowUpPayload(
-                id=payload.id, work_order_id=uuid4(), title=title, description=failure["comment"]
-            ),
+        follow_up = {
+            "id": payload.id,
+            "workOrderId": uuid4(),
+            "title": f"Failed check: {template.items[failure['itemIndex']]['label']}",
+            "description": failure["comment"],
+            "photoIds": answers[failure["itemIndex"]].photo_ids,
+        }
+        plant.apply_mutation(
+            definition["inspector"], "inspection_run.create_follow_up", follow_up, occurred_at
         )
+
+
+def apply_failure(
+    plant: DemoPlant, answer: InspectionAnswer, failure: dict[str, Any], *, user_id: UUID
+) -> None:
+    answer.value, answer.comment = failure["value"], failure["comment"]
+    if failure.get("hasGaugePhoto"):
+        photo_id = uuid4()
+        store_media(
+            plant.runtime, draw_gauge_photo(), media_id=photo_id, org_id=plant.org_id, uploaded_by=user_id
+        )
+        answer.photo_ids = [photo_id]

@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from threading import BoundedSemaphore
 from typing import Annotated
 from uuid import UUID
 
@@ -8,6 +9,7 @@ from reportlab.platypus import Flowable
 from tappet.authentication.dependencies import CurrentActor
 from tappet.change_tracking.scope import get_scoped_record
 from tappet.core.dependencies import CurrentRuntime, DatabaseSession
+from tappet.core.errors import ServiceUnavailableError
 from tappet.models.inspections import InspectionRun
 from tappet.models.work_orders import WorkOrder
 from tappet.pdf.fonts import register_fonts
@@ -17,6 +19,10 @@ from tappet.printouts.inspection_run import build_run_printout
 from tappet.printouts.schemas import InspectionRecordFilters
 from tappet.printouts.source import PrintoutSource
 from tappet.printouts.work_order import build_work_order_printout
+
+# A date range can take many seconds of CPU time, during which it holds a thread and a connection.
+MAX_CONCURRENT_RANGE_COUNT = 2
+range_semaphore = BoundedSemaphore(MAX_CONCURRENT_RANGE_COUNT)
 
 
 class PdfResponse(Response):
@@ -44,7 +50,14 @@ def print_inspection_run(run_id: UUID, actor: CurrentActor, source: CurrentSourc
 def print_inspection_records(
     filters: InspectionRecordFilters, actor: CurrentActor, source: CurrentSource
 ) -> PdfResponse:
-    return build_response(source, build_records_printout(source, actor, filters), title="Inspection records")
+    if not range_semaphore.acquire(blocking=False):
+        raise ServiceUnavailableError(f"{MAX_CONCURRENT_RANGE_COUNT} date ranges are already being printed")
+    try:
+        return build_response(
+            source, build_records_printout(source, actor, filters), title="Inspection records"
+        )
+    finally:
+        range_semaphore.release()
 
 
 @router.get("/work-orders/{work_order_id}/pdf")

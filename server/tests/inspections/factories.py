@@ -1,8 +1,5 @@
-from io import BytesIO
-
-from PIL import Image
-
 from dev.api_client import generate_id, read_json
+from tests.media_factories import upload_file
 
 
 def build_item(item_type="pass_fail", **fields):
@@ -74,11 +71,8 @@ def create_follow_up(client, run, **fields):
 
 
 def upload_photo(client):
-    photo_id, content = generate_id(), BytesIO()
-    Image.new("RGB", (80, 60), "orange").save(content, "JPEG")
-    read_json(
-        client.send_request("POST", "/media", data={"id": photo_id}, files={"file": content.getvalue()})
-    )
+    photo_id = generate_id()
+    upload_file(client, photo_id).raise_for_status()
     return photo_id
 
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { getDueRowAppearance, type DueRow } from '../../domain/inspections/dueList';
 import { formatDayAndTime } from '../../utils/dates';

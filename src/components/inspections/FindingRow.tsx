@@ -1,8 +1,8 @@
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatAnswer, getFindingAppearance } from '../../domain/inspections/presentation';
-import { type Finding } from '../../domain/inspections/types';
+import type { Finding } from '../../domain/inspections/types';
 import { spacing } from '../../theme/tokens';
 import { PhotoStrip } from '../media/PhotoStrip';
 import { AppText } from '../ui/AppText';

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { listFailures, listRunFindings } from '../../domain/inspections/evaluation';
 import { buildFollowUpMutation } from '../../domain/inspections/followUp';
 import { getOutcome } from '../../domain/inspections/recordFilters';
-import { type InspectionRun } from '../../domain/inspections/types';
+import type { InspectionRun } from '../../domain/inspections/types';
 import { formatWorkOrderNumber, STATUS_APPEARANCES } from '../../domain/workOrders/presentation';
+import { useNameLookup } from '../../hooks/records/useNameLookup';
 import { useRecordLookup } from '../../hooks/records/useRecords';
 import { useSaveMutations } from '../../hooks/sync/useSaveMutations';
 import { useAction } from '../../hooks/useAction';
@@ -19,6 +20,7 @@ import { SkeletonCards } from '../ui/Skeleton';
 /** Links a failed run to its follow-up work order, or offers to create one. */
 export function FollowUpCard({ run }: { run: InspectionRun }): ReactNode {
   const navigation = useNavigation();
+  const getName = useNameLookup();
   const saveMutations = useSaveMutations();
   const { record: workOrder, isLoading } = useRecordLookup('workOrders', run.followUpWorkOrderId);
   const creation = useAction(() =>
@@ -53,7 +55,7 @@ export function FollowUpCard({ run }: { run: InspectionRun }): ReactNode {
         icon="construct"
         tone="orange"
         title="Follow-up work order"
-        subtitle={`${formatWorkOrderNumber(workOrder)} · ${workOrder.title}`}
+        subtitle={`${formatWorkOrderNumber(workOrder)} · ${workOrder.assigneeIds.map(getName).join(', ') || 'Not assigned'}`}
         trailing={
           <Column>
             <Badge {...STATUS_APPEARANCES[workOrder.status]} />

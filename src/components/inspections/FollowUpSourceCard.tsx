@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { useSiteTimezone } from '../../hooks/organisation/useOrganisation';
 import { useRecord, useRecordLookup } from '../../hooks/records/useRecords';

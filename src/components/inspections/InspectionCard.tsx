@@ -1,8 +1,8 @@
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useSelectedRecordId } from '../../context/selectedRecord';
-import { type Appearance } from '../../theme/appearance';
+import type { Appearance } from '../../theme/appearance';
 import { SyncBadge } from '../sync/SyncBadge';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';

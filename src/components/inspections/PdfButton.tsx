@@ -1,4 +1,4 @@
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { buildExportFileName } from '../../domain/exports/fileNames';
 import { useIsOnline } from '../../hooks/sync/useSyncStatus';

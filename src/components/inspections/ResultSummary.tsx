@@ -1,8 +1,8 @@
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { listFailures } from '../../domain/inspections/evaluation';
 import { formatFailureCount, OUTCOME_APPEARANCES } from '../../domain/inspections/presentation';
-import { type Finding } from '../../domain/inspections/types';
+import type { Finding } from '../../domain/inspections/types';
 import { AppText } from '../ui/AppText';
 import { IconTile } from '../ui/IconTile';
 import { Column, Row } from '../ui/Layout';

@@ -1,7 +1,7 @@
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { listRunFindings } from '../../domain/inspections/evaluation';
-import { type InspectionRun } from '../../domain/inspections/types';
+import type { InspectionRun } from '../../domain/inspections/types';
 import { useSiteTimezone } from '../../hooks/organisation/useOrganisation';
 import { useNameLookup } from '../../hooks/records/useNameLookup';
 import { formatInstant, formatTime } from '../../utils/dates';

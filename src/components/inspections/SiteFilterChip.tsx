@@ -1,4 +1,4 @@
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { useAccessibleSites } from '../../hooks/organisation/useOrganisation';
 import { FilterChip } from '../ui/FilterChip';

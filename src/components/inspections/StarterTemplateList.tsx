@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { formatInterval } from '../../domain/inspections/presentation';
 import { STARTER_TEMPLATES } from '../../domain/inspections/starterTemplates';

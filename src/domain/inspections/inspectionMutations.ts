@@ -1,4 +1,4 @@
-import { type PayloadOf } from '../../types/api';
+import type { PayloadOf } from '../../types/api';
 import { DEVICE_TIMEZONE, getDayStart } from '../../utils/dates';
 import {
   UNSYNCED_RECORD_FIELDS,
@@ -11,7 +11,7 @@ import { buildPendingAttachment } from '../workOrders/noteMutations';
 import { buildNewWorkOrder } from '../workOrders/recordMutations';
 import { getParentWorkOrderTarget } from '../workOrders/workOrderEffects';
 import { evaluateAnswer } from './evaluation';
-import { type InspectionRun } from './types';
+import type { InspectionRun } from './types';
 
 function getRunTarget({ id }: { id: string }): RecordReference {
   return { collection: 'inspectionRuns', id };

@@ -1,6 +1,6 @@
 import { useDeferredValue, useMemo } from 'react';
 
-import { type DueEntry } from '../../domain/inspections/dueList';
+import type { DueEntry } from '../../domain/inspections/dueList';
 import { getDraftKey } from '../../domain/inspections/runDraft';
 import { useRecordMap, useRecords } from '../records/useRecords';
 import { useInspectionDrafts } from './useInspectionDrafts';

@@ -1,6 +1,6 @@
 import { useState, useRef } from 'react';
 
-import { type Photo } from '../../components/media/PhotoViewer';
+import type { Photo } from '../../components/media/PhotoViewer';
 import { useSyncClient } from '../../context/services';
 import { useToast } from '../../context/toast';
 import {
@@ -13,10 +13,10 @@ import {
   type DraftAnswer,
   type RunDraft,
 } from '../../domain/inspections/runDraft';
-import { type InspectionItem, type InspectionTemplate } from '../../domain/inspections/types';
+import type { InspectionItem, InspectionTemplate } from '../../domain/inspections/types';
 import { describeError } from '../../services/describeError';
 import { getInspectionDrafts } from '../../store/inspectionDrafts';
-import { type MediaFile } from '../../types/media';
+import type { MediaFile } from '../../types/media';
 import { useSaveWithFiles } from '../media/useSaveWithFiles';
 import { useRecord } from '../records/useRecords';
 

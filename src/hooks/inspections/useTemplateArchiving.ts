@@ -1,6 +1,6 @@
 import { useConfirmation } from '../../context/confirmation';
 import { useToast } from '../../context/toast';
-import { type InspectionTemplate } from '../../domain/inspections/types';
+import type { InspectionTemplate } from '../../domain/inspections/types';
 import { useOnlineWrite } from '../sync/useOnlineWrite';
 import { useIsOnline } from '../sync/useSyncStatus';
 import { useAction } from '../useAction';

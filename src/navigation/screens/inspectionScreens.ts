@@ -1,4 +1,4 @@
-import { type InspectionRun } from '../../domain/inspections/types';
+import type { InspectionRun } from '../../domain/inspections/types';
 import { InspectionListScreen } from '../../screens/inspections/InspectionListScreen';
 import { InspectionRecordsScreen } from '../../screens/inspections/InspectionRecordsScreen';
 import { InspectionRunDetailScreen } from '../../screens/inspections/InspectionRunDetailScreen';
@@ -6,8 +6,8 @@ import { InspectionRunScreen } from '../../screens/inspections/InspectionRunScre
 import { InspectionTemplateEditorScreen } from '../../screens/inspections/InspectionTemplateEditorScreen';
 import { InspectionTemplateListScreen } from '../../screens/inspections/InspectionTemplateListScreen';
 import { NewInspectionTemplateScreen } from '../../screens/inspections/NewInspectionTemplateScreen';
-import { type InspectionRoutes } from '../../types/routes/inspectionRoutes';
-import { type ListPane, type ScreenDefinitions } from '../screenDefinition';
+import type { InspectionRoutes } from '../../types/routes/inspectionRoutes';
+import type { ListPane, ScreenDefinitions } from '../screenDefinition';
 
 const listPane: ListPane = {
   component: InspectionListScreen,

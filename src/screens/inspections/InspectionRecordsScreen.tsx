@@ -8,7 +8,7 @@ import { Column } from '../../components/ui/Layout';
 import { Screen } from '../../components/ui/Screen';
 import { NO_RECORD_FILTERS, type RecordFilters } from '../../domain/inspections/recordFilters';
 import { spacing } from '../../theme/tokens';
-import { type ScreenPropsOf } from '../../types/navigation';
+import type { ScreenPropsOf } from '../../types/navigation';
 
 export function InspectionRecordsScreen({ route }: ScreenPropsOf<'InspectionRecords'>): ReactNode {
   const { assetId, templateId } = route.params ?? {};

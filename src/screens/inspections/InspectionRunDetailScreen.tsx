@@ -15,7 +15,7 @@ import { isManager } from '../../domain/permissions';
 import { useCurrentMember } from '../../hooks/organisation/useOrganisation';
 import { useRecord, useRecordLookup } from '../../hooks/records/useRecords';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
-import { type ScreenPropsOf } from '../../types/navigation';
+import type { ScreenPropsOf } from '../../types/navigation';
 
 export function InspectionRunDetailScreen({
   navigation,

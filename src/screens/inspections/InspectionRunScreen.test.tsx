@@ -10,12 +10,19 @@ import { OPERATOR } from '../../../dev/factories/organisation';
 import { fillField, pressControl, renderApp } from '../../../dev/jest/renderApp';
 import type { InspectionItem } from '../../domain/inspections/types';
 
-function startRun(...items: InspectionItem[]) {
+async function startRun(...items: InspectionItem[]) {
   const records = {
     inspectionTemplates: [buildInspectionTemplate({ items })],
     inspectionTargets: [buildInspectionTarget()],
   };
-  return renderApp({ member: OPERATOR, records, path: 'inspections/run/template-1' });
+  const app = await renderApp({ member: OPERATOR, records, path: 'inspections' });
+  await pressControl(/^Freezer check/);
+  return app;
+}
+
+async function pressSubmit() {
+  await screen.findByRole('button', { name: 'Submit', disabled: false });
+  await pressControl('Submit');
 }
 
 async function failItem() {
@@ -23,10 +30,9 @@ async function failItem() {
   await fillField('What is wrong?', 'Torn at the hinge');
 }
 
-it('advances by one item after a double tap on Pass', async () => {
+it('advances to an unanswered item after Pass', async () => {
   await startRun(SEAL_ITEM, { ...SEAL_ITEM, id: 'light', label: 'Light works' });
 
-  await pressControl('Pass', 'radio');
   await pressControl('Pass', 'radio');
 
   await screen.findByRole('heading', { name: 'Light works' });
@@ -58,7 +64,7 @@ it('submits a failure with a follow-up that carries the comment', async () => {
   await failItem();
 
   await pressControl('Review');
-  await pressControl('Submit');
+  await pressSubmit();
 
   expect(server.appliedMutations).toMatchObject([
     { type: 'inspection_run.submit', payload: { results: [{ value: false, comment: 'Torn at the hinge' }] } },
@@ -75,7 +81,7 @@ it('submits no follow-up when it is switched off', async () => {
 
   await pressControl('Create follow-up work order', 'switch');
   await pressControl('Review');
-  await pressControl('Submit');
+  await pressSubmit();
 
   expect(server.appliedMutations).toMatchObject([{ type: 'inspection_run.submit' }]);
 });
@@ -98,7 +104,7 @@ it('keeps the answers when storage is full at submission', async () => {
   await pressControl('Review');
   services.storage.isFull = true;
 
-  await pressControl('Submit');
+  await pressSubmit();
 
   expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
   expect(screen.getByText('Torn at the hinge')).toBeOnTheScreen();

@@ -4,11 +4,11 @@ import { ItemStep } from '../../components/inspections/run/ItemStep';
 import { ReviewStep } from '../../components/inspections/run/ReviewStep';
 import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen';
 import { getDraftKey, type RunDraft } from '../../domain/inspections/runDraft';
-import { type InspectionTemplate } from '../../domain/inspections/types';
+import type { InspectionTemplate } from '../../domain/inspections/types';
 import { useInspectionDrafts } from '../../hooks/inspections/useInspectionDrafts';
 import { useRunEditor } from '../../hooks/inspections/useRunEditor';
 import { useHasLoadedRecords, useRecord } from '../../hooks/records/useRecords';
-import { type ScreenPropsOf } from '../../types/navigation';
+import type { ScreenPropsOf } from '../../types/navigation';
 
 export function InspectionRunScreen({ navigation, route }: ScreenPropsOf<'InspectionRun'>): ReactNode {
   const { templateId, assetId = null } = route.params;

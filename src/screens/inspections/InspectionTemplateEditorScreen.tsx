@@ -9,10 +9,10 @@ import {
   buildTemplateFormValues,
   type TemplateFormValues,
 } from '../../domain/inspections/templateForm';
-import { type InspectionTemplate } from '../../domain/inspections/types';
+import type { InspectionTemplate } from '../../domain/inspections/types';
 import { useHasLoadedRecords, useRecord } from '../../hooks/records/useRecords';
 import { useOnlineWrite } from '../../hooks/sync/useOnlineWrite';
-import { type ScreenPropsOf } from '../../types/navigation';
+import type { ScreenPropsOf } from '../../types/navigation';
 
 export function InspectionTemplateEditorScreen({
   route,

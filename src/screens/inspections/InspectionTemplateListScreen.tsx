@@ -12,7 +12,7 @@ import { RecordList } from '../../components/ui/RecordList';
 import { Screen } from '../../components/ui/Screen';
 import { useRecords } from '../../hooks/records/useRecords';
 import { spacing } from '../../theme/tokens';
-import { type ScreenPropsOf } from '../../types/navigation';
+import type { ScreenPropsOf } from '../../types/navigation';
 import { compareText } from '../../utils/text';
 
 export function InspectionTemplateListScreen({
@@ -68,6 +68,6 @@ export function InspectionTemplateListScreen({
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  tabs: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   footer: { marginTop: spacing.xl },
 });

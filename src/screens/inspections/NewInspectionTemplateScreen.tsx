@@ -1,4 +1,4 @@
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { TemplateForm } from '../../components/inspections/templates/TemplateForm';
 import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen';
@@ -13,7 +13,7 @@ import {
 import { useDefaultSiteId } from '../../hooks/organisation/useOrganisation';
 import { useHasLoadedRecords, useRecord, useRecordMap } from '../../hooks/records/useRecords';
 import { useOnlineWrite } from '../../hooks/sync/useOnlineWrite';
-import { type ScreenPropsOf } from '../../types/navigation';
+import type { ScreenPropsOf } from '../../types/navigation';
 
 const BLANK_TEMPLATE: TemplateSource = { name: '', intervalDays: null, items: [{ label: '' }] };
 

@@ -1,22 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { OUTCOME_APPEARANCES } from '../../../domain/inspections/presentation';
 import { formatDateRange, getOutcome, isRun } from '../../../domain/inspections/recordFilters';
-import {
-  type InspectionRecord,
-  type InspectionRun,
-  type MissedInspection,
-} from '../../../domain/inspections/types';
+import type { InspectionRecord, InspectionRun, MissedInspection } from '../../../domain/inspections/types';
 import { STATUS_APPEARANCES } from '../../../domain/workOrders/presentation';
 import { useSiteTimezone } from '../../../hooks/organisation/useOrganisation';
 import { useRecordLookup } from '../../../hooks/records/useRecords';
-import { type Appearance } from '../../../theme/appearance';
-import { type WorkOrder } from '../../../types/api';
+import type { Appearance } from '../../../theme/appearance';
+import type { WorkOrder } from '../../../types/api';
 import { formatDay } from '../../../utils/dates';
 import { InspectionCard } from '../InspectionCard';
 
-type Props<Record> = { record: Record; now: number };
+type Props<Entry> = { record: Entry; now: number };
 
 export function RecordCard({ record, now }: Props<InspectionRecord>): ReactNode {
   return isRun(record) ? <RunCard record={record} now={now} /> : <MissedCard record={record} />;

@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 
 import { OUTCOME_APPEARANCES } from '../../../domain/inspections/presentation';
-import { type RecordFilters } from '../../../domain/inspections/recordFilters';
+import type { RecordFilters } from '../../../domain/inspections/recordFilters';
 import { useNameLookup } from '../../../hooks/records/useNameLookup';
 import { useRecords } from '../../../hooks/records/useRecords';
 import { compareText } from '../../../utils/text';

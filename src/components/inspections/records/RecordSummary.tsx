@@ -8,7 +8,7 @@ import {
   isRun,
   type RecordFilters,
 } from '../../../domain/inspections/recordFilters';
-import { type InspectionRecord, type Outcome } from '../../../domain/inspections/types';
+import type { InspectionRecord, Outcome } from '../../../domain/inspections/types';
 import { spacing } from '../../../theme/tokens';
 import { groupItems } from '../../../utils/arrays';
 import { formatNumber } from '../../../utils/numbers';

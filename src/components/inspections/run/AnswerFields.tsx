@@ -1,4 +1,5 @@
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import {
   findAnswerErrors,
@@ -7,12 +8,13 @@ import {
   MAX_PHOTOS_PER_ITEM,
   type DraftAnswer,
 } from '../../../domain/inspections/runDraft';
-import { type InspectionItem } from '../../../domain/inspections/types';
+import type { InspectionItem } from '../../../domain/inspections/types';
 import { MAX_TEXT_LENGTH } from '../../../domain/validation';
-import { type RunEditor } from '../../../hooks/inspections/useRunEditor';
+import type { RunEditor } from '../../../hooks/inspections/useRunEditor';
 import { useAction } from '../../../hooks/useAction';
-import { type FieldBinding } from '../../../hooks/useForm';
-import { type MediaFile } from '../../../types/media';
+import type { FieldBinding } from '../../../hooks/useForm';
+import { spacing } from '../../../theme/tokens';
+import type { MediaFile } from '../../../types/media';
 import { PhotoStrip } from '../../media/PhotoStrip';
 import { Card } from '../../ui/Card';
 import { FieldFrame } from '../../ui/fields/FieldFrame';
@@ -94,9 +96,9 @@ export function AnswerFields({
         </FieldFrame>
       )}
       {isFailed && (
-        <Card>
+        <Card style={styles.followUp}>
           <Row gap="md">
-            <IconTile icon="construct" tone="orange" size={40} />
+            <IconTile icon="construct" tone="orange" size={36} />
             <Column grow>
               <SwitchField
                 label="Create follow-up work order"
@@ -110,3 +112,5 @@ export function AnswerFields({
     </>
   );
 }
+
+const styles = StyleSheet.create({ followUp: { padding: spacing.md } });

@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { isAnswerComplete } from '../../../domain/inspections/runDraft';
-import { type InspectionItem } from '../../../domain/inspections/types';
-import { type RunEditor } from '../../../hooks/inspections/useRunEditor';
+import type { InspectionItem } from '../../../domain/inspections/types';
+import type { RunEditor } from '../../../hooks/inspections/useRunEditor';
 import { playWarningHaptic } from '../../../services/haptics';
 import { spacing } from '../../../theme/tokens';
 import { AppText } from '../../ui/AppText';

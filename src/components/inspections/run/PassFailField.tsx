@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 
 import { createStylesHook, useTheme } from '../../../context/theme';
-import { type FieldBinding } from '../../../hooks/useForm';
+import type { FieldBinding } from '../../../hooks/useForm';
 import { playSelectionHaptic } from '../../../services/haptics';
 import { radius, spacing } from '../../../theme/tokens';
 import { AppText } from '../../ui/AppText';
@@ -9,9 +9,7 @@ import { FieldFrame } from '../../ui/fields/FieldFrame';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Layout';
 import { Touchable } from '../../ui/Touchable';
-
-// Long enough to see the choice, and for the second tap of a double tap to stay on this item.
-const ADVANCE_DELAY_MS = 300;
+import { DOUBLE_TAP_INTERVAL_MS } from './doubleTap';
 
 const CHOICES = [
   { isPassed: true, label: 'Pass', tone: 'green', icon: 'checkmark-circle' },
@@ -30,7 +28,7 @@ export function PassFailField({ value, onChange, onAdvance, ...frameProps }: Pro
     playSelectionHaptic();
     onChange(isPassed);
     clearTimeout(timerRef.current);
-    if (isPassed) timerRef.current = setTimeout(onAdvance, ADVANCE_DELAY_MS);
+    if (isPassed) timerRef.current = setTimeout(onAdvance, DOUBLE_TAP_INTERVAL_MS);
   }
 
   return (

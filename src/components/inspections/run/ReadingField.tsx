@@ -1,9 +1,9 @@
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatLimits } from '../../../domain/inspections/presentation';
-import { type Finding } from '../../../domain/inspections/types';
-import { type FieldBinding } from '../../../hooks/useForm';
+import type { Finding } from '../../../domain/inspections/types';
+import type { FieldBinding } from '../../../hooks/useForm';
 import { typography } from '../../../theme/tokens';
 import { NumberField } from '../../ui/fields/NumberField';
 import { Notice } from '../../ui/Notice';

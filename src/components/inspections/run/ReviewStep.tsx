@@ -1,4 +1,4 @@
-import { type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { useToast } from '../../../context/toast';
 import {
@@ -7,17 +7,18 @@ import {
   listDraftFindings,
   listFollowUpFailures,
 } from '../../../domain/inspections/runDraft';
-import { type InspectionItem } from '../../../domain/inspections/types';
-import { type RunEditor } from '../../../hooks/inspections/useRunEditor';
+import type { InspectionItem } from '../../../domain/inspections/types';
+import type { RunEditor } from '../../../hooks/inspections/useRunEditor';
 import { useAction } from '../../../hooks/useAction';
 import { playSuccessHaptic } from '../../../services/haptics';
 import { formatCount } from '../../../utils/text';
 import { AppText } from '../../ui/AppText';
-import { type ButtonProps } from '../../ui/Button';
+import type { ButtonProps } from '../../ui/Button';
 import { ListCard } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { FindingRow } from '../FindingRow';
 import { ResultSummary } from '../ResultSummary';
+import { DOUBLE_TAP_INTERVAL_MS } from './doubleTap';
 import { StepScreen } from './StepScreen';
 
 type Props = {
@@ -33,6 +34,13 @@ export function ReviewStep({ editor, subjectName, onEditItem, onSubmitted }: Pro
   const findings = listDraftFindings(draft, template);
   const followUpCount = listFollowUpFailures(draft, template).length;
   const incompleteIndex = template.items.findIndex((item) => !isAnswerComplete(draft, item));
+
+  // Submit appears where Review was, and cannot be undone.
+  const [canSubmit, setCanSubmit] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setCanSubmit(true), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   const submission = useAction(async () => {
     await editor.submitRun();
@@ -52,6 +60,7 @@ export function ReviewStep({ editor, subjectName, onEditItem, onSubmitted }: Pro
           label: 'Submit',
           variant: 'success',
           icon: 'checkmark',
+          disabled: !canSubmit,
           isLoading: submission.isRunning,
           onPress: submission.runAction,
         }

@@ -1,4 +1,4 @@
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View, StyleSheet } from 'react-native';
 
 import { useTheme } from '../../../context/theme';
@@ -7,8 +7,8 @@ import {
   getDraftFinding,
   isAnswerComplete,
 } from '../../../domain/inspections/runDraft';
-import { type InspectionItem } from '../../../domain/inspections/types';
-import { type RunEditor } from '../../../hooks/inspections/useRunEditor';
+import type { InspectionItem } from '../../../domain/inspections/types';
+import type { RunEditor } from '../../../hooks/inspections/useRunEditor';
 import { radius } from '../../../theme/tokens';
 import { Row } from '../../ui/Layout';
 

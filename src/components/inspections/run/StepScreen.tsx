@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useConfirmation } from '../../../context/confirmation';
-import { type RunEditor } from '../../../hooks/inspections/useRunEditor';
+import type { RunEditor } from '../../../hooks/inspections/useRunEditor';
 import { useAction } from '../../../hooks/useAction';
 import { isEmptyObject } from '../../../utils/objects';
 import { Button, type ButtonProps } from '../../ui/Button';

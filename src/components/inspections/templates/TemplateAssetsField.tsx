@@ -3,7 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { formatAssetCaption } from '../../../domain/assets/presentation';
 import { isInService } from '../../../domain/inspections/templateForm';
 import { useRecords } from '../../../hooks/records/useRecords';
-import { type FieldBinding } from '../../../hooks/useForm';
+import type { FieldBinding } from '../../../hooks/useForm';
 import { compareText, formatCount } from '../../../utils/text';
 import { MultiSelectField } from '../../ui/fields/SelectField';
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatInterval } from '../../../domain/inspections/presentation';
 import { isInService } from '../../../domain/inspections/templateForm';
-import { type InspectionTemplate } from '../../../domain/inspections/types';
+import type { InspectionTemplate } from '../../../domain/inspections/types';
 import { useTemplateArchiving } from '../../../hooks/inspections/useTemplateArchiving';
 import { useNameLookup } from '../../../hooks/records/useNameLookup';
 import { useRecordMap } from '../../../hooks/records/useRecords';

@@ -1,4 +1,4 @@
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ITEM_TYPE_APPEARANCES } from '../../../domain/inspections/presentation';
@@ -8,7 +8,7 @@ import {
   MAX_UNIT_LENGTH,
   type ItemFormValues,
 } from '../../../domain/inspections/templateForm';
-import { type FieldBinding } from '../../../hooks/useForm';
+import type { FieldBinding } from '../../../hooks/useForm';
 import { TOUCH_TARGET } from '../../../theme/tokens';
 import { Card } from '../../ui/Card';
 import { FieldRow } from '../../ui/fields/FieldRow';

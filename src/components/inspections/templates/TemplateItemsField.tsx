@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { buildItemFormValues, type ItemFormValues } from '../../../domain/inspections/templateForm';
-import { type FieldBinding } from '../../../hooks/useForm';
+import type { FieldBinding } from '../../../hooks/useForm';
 import { Button } from '../../ui/Button';
 import { FieldFrame } from '../../ui/fields/FieldFrame';
 import { ReorderControls } from '../../ui/ReorderControls';

@@ -1,0 +1,41 @@
+import { readFileSync } from 'node:fs';
+
+import { getButton, getField, getText, signIn } from '../support/actions';
+import { expect, test } from '../support/fixtures';
+import { createForkliftCheck, passFirstItemAndFailSecond, submitRun } from '../support/inspections';
+import { addGalleryPhotos } from '../support/media';
+
+test.beforeEach(async ({ page, plant }) => {
+  await createForkliftCheck(plant);
+  await signIn(page, plant.operator, '/inspections');
+  await getButton(page, /^Forklift check/).click();
+  await passFirstItemAndFailSecond(page);
+  await getField(page, 'What is wrong?').fill('The left hose is split');
+});
+
+test('a half-finished run survives a restart without a connection', async ({ page }) => {
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await page.context().setOffline(true);
+  await addGalleryPhotos(page);
+  await getButton(page, /^Photo 1/)
+    .locator('img')
+    .waitFor();
+
+  await page.goto('/inspections');
+  await getButton(page, /^Forklift check, Forklift 2, 2 of 2 done/).click();
+
+  await expect(getField(page, 'What is wrong?')).toHaveValue('The left hose is split');
+  await expect(getButton(page, /^Photo 1/).locator('img')).toBeVisible();
+});
+
+test('a submitted run downloads as a PDF', async ({ page }) => {
+  await submitRun(page);
+  await getText(page, 'Inspected by').waitFor();
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, 'Save as PDF').click(),
+  ]);
+
+  expect(readFileSync(await download.path(), 'latin1')).toMatch(/^%PDF-.*Inspection record/s);
+});
