@@ -10,9 +10,9 @@ from dev.seed.work_orders import JOBS, Json
 from tappet.change_tracking.change_set import ChangeSet, track_changes
 from tappet.models.schedules import Schedule, ScheduleOccurrence
 from tappet.models.work_orders import WorkOrder
+from tappet.schedules.generation import generate_due_work
 from tappet.schedules.schemas import CreateScheduleRequest
 from tappet.schedules.service import create_schedule
-from tappet.schedules.target_scheduler import TargetScheduler
 
 SCHEDULES = json.loads((Path(__file__).parent / "data" / "schedules.json").read_bytes())
 SERVICES_BY_TITLE = {service["title"]: service for service in JOBS["services"]}
@@ -20,13 +20,17 @@ SCHEDULE_AGE = timedelta(days=9)
 
 
 def seed_schedules(plant: DemoPlant, *, counter_ids: dict[str, UUID]) -> None:
-    with plant.runtime.session_factory.begin() as session, track_changes(session, plant.org_id) as changes:
-        for entry in SCHEDULES:
-            request = build_request(plant, entry, counter_ids)
-            schedule = create_schedule(changes, plant.actors["dana"], request, now=plant.now - SCHEDULE_AGE)
+    created_at = plant.now - SCHEDULE_AGE
+    for entry in SCHEDULES:
+        request = build_request(plant, entry, counter_ids)
+        with (
+            plant.runtime.session_factory.begin() as session,
+            track_changes(session, plant.org_id) as changes,
+        ):
+            schedule = create_schedule(changes, plant.actors["dana"], request, now=created_at)
             add_past_occurrences(changes, schedule)
-            for target in schedule.targets:
-                TargetScheduler(changes, target, now=plant.now).generate_due_work()
+        generate_due_work(plant.runtime, schedule, now=created_at)
+        generate_due_work(plant.runtime, schedule, now=plant.now)
 
 
 def build_request(plant: DemoPlant, entry: Json, counter_ids: dict[str, UUID]) -> CreateScheduleRequest:

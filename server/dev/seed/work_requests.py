@@ -1,7 +1,6 @@
-from io import BytesIO
-
 from PIL import Image, ImageDraw
 
+from dev.sample_media import encode_jpeg
 from dev.seed.plant import DemoPlant
 from tappet.models.organisations import Site
 from tappet.work_requests.links import enable_link
@@ -14,7 +13,7 @@ LIGHT_REQUEST = WorkRequestSubmission(
     requester_name="Aisha Khan",
 )
 LEAK_REQUEST = WorkRequestSubmission(
-    description="Water is dripping from a pipe joint. There is a puddle on the walkway, so I put a cone there.",
+    description="Water is dripping from a pipe joint. There is a puddle on the walkway, so I put out a cone.",
     location="Line 1, by the rinser",
     requester_name="Sam Reed",
 )
@@ -37,6 +36,4 @@ def draw_leaking_pipe() -> bytes:
     for top in (245, 315, 385):
         draw.ellipse((391, top, 409, top + 30), "#2E8BC0")
     draw.ellipse((230, 470, 590, 550), "#5FA8D3")
-    output = BytesIO()
-    image.save(output, "JPEG")
-    return output.getvalue()
+    return encode_jpeg(image)

@@ -6,12 +6,13 @@ from fastapi import APIRouter
 from tappet.authentication.dependencies import CurrentManager
 from tappet.change_tracking.change_set import track_changes
 from tappet.change_tracking.scope import get_scoped_record
-from tappet.core.dependencies import DatabaseSession
+from tappet.core.dependencies import CurrentRuntime, DatabaseSession
 from tappet.models.organisations import Site
 from tappet.models.schedules import Schedule
 from tappet.schedules import service
 from tappet.schedules.collections import SCHEDULES
 from tappet.schedules.due_dates import build_recurrence
+from tappet.schedules.generation import generate_due_work, generate_work_early
 from tappet.schedules.records import ScheduleRecord
 from tappet.schedules.schemas import (
     CreatedWorkOrders,
@@ -28,11 +29,13 @@ router = APIRouter(prefix="/schedules", tags=["schedules"])
 
 @router.post("")
 def create_schedule(
-    body: CreateScheduleRequest, actor: CurrentManager, session: DatabaseSession
+    body: CreateScheduleRequest, actor: CurrentManager, runtime: CurrentRuntime
 ) -> ScheduleRecord:
-    with track_changes(session, actor.org_id) as changes:
+    with runtime.session_factory.begin() as session, track_changes(session, actor.org_id) as changes:
         schedule = service.create_schedule(changes, actor, body, now=datetime.now(UTC))
-    return SCHEDULES.read_record(session, actor, schedule.id)
+    generate_due_work(runtime, schedule, now=datetime.now(UTC))
+    with runtime.session_factory.begin() as session:
+        return SCHEDULES.read_record(session, actor, schedule.id)
 
 
 @router.post("/preview")
@@ -49,12 +52,14 @@ def preview_schedule(
 
 @router.put("/{schedule_id}")
 def update_schedule(
-    schedule_id: UUID, body: ScheduleRequest, actor: CurrentManager, session: DatabaseSession
+    schedule_id: UUID, body: ScheduleRequest, actor: CurrentManager, runtime: CurrentRuntime
 ) -> ScheduleRecord:
-    with track_changes(session, actor.org_id) as changes:
+    with runtime.session_factory.begin() as session, track_changes(session, actor.org_id) as changes:
         schedule = get_scoped_record(session, actor, Schedule, schedule_id)
         service.update_schedule(changes, actor, schedule, body, now=datetime.now(UTC))
-    return SCHEDULES.read_record(session, actor, schedule_id)
+    generate_due_work(runtime, schedule, now=datetime.now(UTC))
+    with runtime.session_factory.begin() as session:
+        return SCHEDULES.read_record(session, actor, schedule_id)
 
 
 @router.post("/{schedule_id}/pause", status_code=204)
@@ -64,20 +69,20 @@ def pause_schedule(schedule_id: UUID, actor: CurrentManager, session: DatabaseSe
 
 
 @router.post("/{schedule_id}/resume", status_code=204)
-def resume_schedule(schedule_id: UUID, actor: CurrentManager, session: DatabaseSession) -> None:
-    with track_changes(session, actor.org_id) as changes:
+def resume_schedule(schedule_id: UUID, actor: CurrentManager, runtime: CurrentRuntime) -> None:
+    with runtime.session_factory.begin() as session, track_changes(session, actor.org_id) as changes:
         schedule = get_scoped_record(session, actor, Schedule, schedule_id)
         service.resume_schedule(changes, schedule, now=datetime.now(UTC))
+    generate_due_work(runtime, schedule, now=datetime.now(UTC))
 
 
 @router.post("/{schedule_id}/work-orders")
 def create_scheduled_work_now(
-    schedule_id: UUID, actor: CurrentManager, session: DatabaseSession
+    schedule_id: UUID, actor: CurrentManager, runtime: CurrentRuntime
 ) -> CreatedWorkOrders:
-    with track_changes(session, actor.org_id) as changes:
+    with runtime.session_factory.begin() as session:
         schedule = get_scoped_record(session, actor, Schedule, schedule_id)
-        work_order_ids = service.create_work_now(changes, schedule, now=datetime.now(UTC))
-    return CreatedWorkOrders(work_order_ids=work_order_ids)
+    return CreatedWorkOrders(work_order_ids=generate_work_early(runtime, schedule, now=datetime.now(UTC)))
 
 
 @router.delete("/{schedule_id}", status_code=204)

@@ -1,6 +1,7 @@
+"""Changes to a schedule. They create no work orders; the functions in generation.py do."""
+
 from datetime import datetime
 from typing import Any
-from uuid import UUID
 
 from tappet.change_tracking.change_set import ChangeSet
 from tappet.change_tracking.scope import get_scoped_record
@@ -8,7 +9,6 @@ from tappet.core.actor import Actor
 from tappet.models.organisations import Site
 from tappet.models.schedules import Schedule
 from tappet.schedules.due_dates import build_recurrence, is_restart
-from tappet.schedules.errors import NoWorkToCreateError, SchedulePausedError
 from tappet.schedules.references import validate_references
 from tappet.schedules.schemas import CreateScheduleRequest, ScheduleRequest
 from tappet.schedules.target_scheduler import TargetScheduler
@@ -18,7 +18,6 @@ from tappet.schedules.targets import replace_targets
 def create_schedule(
     changes: ChangeSet, actor: Actor, request: CreateScheduleRequest, *, now: datetime
 ) -> Schedule:
-    """Create a schedule, and the work orders that are already within its lead time."""
     if changes.session.get(Schedule, request.id):
         return get_scoped_record(changes.session, actor, Schedule, request.id)
     schedule = Schedule(
@@ -30,9 +29,7 @@ def create_schedule(
     changes.add_record(schedule)
     replace_targets(changes.session, schedule, request.targets, now=now)
     for target in schedule.targets:
-        scheduler = TargetScheduler(changes, target, now=now)
-        scheduler.recompute_due_time()
-        scheduler.generate_due_work()
+        TargetScheduler(changes, target, now=now).recompute_due_time()
     return schedule
 
 
@@ -58,7 +55,6 @@ def update_schedule(
             scheduler.recompute_due_time()
         else:
             scheduler.set_due_time(target.next_due_at)
-        scheduler.generate_due_work()
 
 
 def pause_schedule(changes: ChangeSet, schedule: Schedule) -> None:
@@ -72,22 +68,7 @@ def resume_schedule(changes: ChangeSet, schedule: Schedule, *, now: datetime) ->
         return
     schedule.is_paused = False
     for target in schedule.targets:
-        scheduler = TargetScheduler(changes, target, now=now)
-        scheduler.skip_past_dates()
-        scheduler.generate_due_work()
-
-
-def create_work_now(changes: ChangeSet, schedule: Schedule, *, now: datetime) -> list[UUID]:
-    """Create the next work order of each target that has no open one, and return their ids."""
-    if schedule.is_paused:
-        raise SchedulePausedError(f"Schedule {schedule.id} is paused")
-    results = [TargetScheduler(changes, target, now=now).generate_early() for target in schedule.targets]
-    work_order_ids = [work_order_id for work_order_id in results if work_order_id]
-    if not work_order_ids:
-        raise NoWorkToCreateError(
-            f"Each asset of schedule {schedule.id} is retired or has an open work order"
-        )
-    return work_order_ids
+        TargetScheduler(changes, target, now=now).skip_past_dates()
 
 
 def convert_to_columns(request: ScheduleRequest) -> dict[str, Any]:

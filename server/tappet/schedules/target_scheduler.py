@@ -47,12 +47,13 @@ class TargetScheduler:
 
     def recompute_due_time(self) -> None:
         """Rejoin the calendar after its rule, or the completion that it counts from, has changed."""
-        self.set_due_time(
-            self._recurrence
-            and compute_next_due_time(
-                self._recurrence, self._target, lead_days=self._schedule.lead_days, now=self._now
+        recurrence, lead_days = self._recurrence, self._schedule.lead_days
+        if recurrence is None:
+            self.set_due_time(None)
+        else:
+            self.set_due_time(
+                compute_next_due_time(recurrence, self._target, lead_days=lead_days, now=self._now)
             )
-        )
 
     def set_due_time(self, due_at: datetime | None) -> None:
         """Set the next due time. Its work order is released at a local midnight, leadDays earlier."""
@@ -145,7 +146,8 @@ class TargetScheduler:
         target.work_order_id = work_order.id
         target.has_open_work_order = True
         target.consumed_usage = self._compute_usage()
-        self.set_due_time(self._fixed_recurrence and self._fixed_recurrence.find_fixed_due_time(after=due_at))
+        recurrence = self._fixed_recurrence
+        self.set_due_time(recurrence.find_fixed_due_time(after=due_at) if recurrence else None)
 
     def _add_occurrence(self, due_at: datetime, *, work_order_id: UUID | None) -> None:
         self._target.last_due_at = due_at

@@ -1,9 +1,7 @@
-from io import BytesIO
-
 import pytest
-from PIL import Image
 
 from dev.api_client import generate_id, read_json
+from tests.media_factories import build_image
 
 
 @pytest.fixture
@@ -26,13 +24,6 @@ def post_form(http_client, link_url):
 
 
 @pytest.fixture
-def photo():
-    output = BytesIO()
-    Image.new("RGB", (40, 30), "blue").save(output, "JPEG")
-    return output.getvalue()
-
-
-@pytest.fixture
-def work_request(manager, post_form, photo):
-    post_form(photo=photo)
+def work_request(manager, post_form):
+    post_form(photo=build_image())
     return manager.list_records("workRequests")[0]

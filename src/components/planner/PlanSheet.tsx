@@ -3,7 +3,12 @@ import type { ReactNode } from 'react';
 import { object } from 'yup';
 
 import { buildPlanMutations } from '../../domain/planner/planChanges';
-import { getLocalDate, moveDueTime, type PlannerDay } from '../../domain/planner/plannerDates';
+import {
+  getLocalDate,
+  listPlannableDays,
+  moveDueTime,
+  type PlannerDay,
+} from '../../domain/planner/plannerDates';
 import { listAvailableAssignees } from '../../domain/planner/weekPlan';
 import { durationSchema } from '../../domain/validation';
 import { convertToFormValues } from '../../domain/workOrderEditor/formValues';
@@ -54,7 +59,10 @@ export function PlanSheet({ workOrder, days, now, onClose }: Props): ReactNode {
       <AssigneeField siteId={workOrder.siteId} {...form.bindField('assigneeIds')} />
       <RadioChipField
         label="Day"
-        options={days.map(({ date, label }) => ({ value: date, label }))}
+        options={listPlannableDays(days, getLocalDate(now, timezone)).map(({ date, label }) => ({
+          value: date,
+          label,
+        }))}
         value={dueAt ? getLocalDate(dueAt, timezone) : ''}
         onChange={(date) => form.setValues({ dueAt: moveDueTime(dueAt, date, timezone, now) })}
       />

@@ -17,7 +17,7 @@ const TRIGGER_TEXTS: Record<Trigger, { label: string; leadTimeHint: string }> = 
   meter: { label: 'By meter', leadTimeHint: 'The work order is due this long after the reading' },
   both: {
     label: 'Whichever comes first',
-    leadTimeHint: 'The time from when the work order appears until it is due',
+    leadTimeHint: 'How long the team has to do each work order',
   },
 };
 

@@ -40,6 +40,8 @@ function TargetRow({ schedule, target, now }: Props & { target: ScheduleTarget }
   const nextDue = schedule.isPaused ? undefined : describeNextDue(target, { meterUnit, timezone, now });
   return (
     <ListRow
+      icon="cube"
+      tone="blue"
       title={asset?.name ?? 'Unknown asset'}
       subtitle={asset?.status === 'retired' ? 'Retired, so it gets no new work' : nextDue}
       trailing={

@@ -15,7 +15,7 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { SwitchField } from '../ui/fields/SwitchField';
-import { Row } from '../ui/Layout';
+import { Column, Row } from '../ui/Layout';
 
 export function RequestLinkCard({ site, initialUrl }: { site: Site; initialUrl?: string }): ReactNode {
   const { api } = useSyncClient();
@@ -71,9 +71,11 @@ function LinkDetails({ site, url }: { site: Site; url: string }): ReactNode {
         <View accessible role="img" aria-label={`QR code of the link for ${site.name}`}>
           <QRCode value={url} size={112} quietZone={8} color={colors.ink} backgroundColor={colors.paper} />
         </View>
-        <AppText grow selectable variant="small" color="textSecondary">
-          {url}
-        </AppText>
+        <Column grow>
+          <AppText selectable variant="small" color="textSecondary">
+            {url}
+          </AppText>
+        </Column>
       </Row>
       <Row gap="sm" wrap>
         <Button grow variant="secondary" icon="copy-outline" label="Copy link" onPress={copying.runAction} />

@@ -16,13 +16,26 @@ export function addDays(date: string, dayCount: number): string {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
+function getWeekdayIndex(date: string): number {
+  return (new Date(date).getUTCDay() + 6) % 7;
+}
+
+function listSevenDays(firstDate: string, today: string): PlannerDay[] {
+  return Array.from({ length: 7 }, (_, index) => {
+    const date = addDays(firstDate, index);
+    const label = `${WEEKDAY_LABELS[getWeekdayIndex(date)]} ${new Date(date).getUTCDate()}`;
+    return { date, label, isToday: date === today };
+  });
+}
+
 /** Lists Monday to Sunday of the week that is `weekOffset` weeks after the week of `today`. */
 export function listWeekDays(today: string, weekOffset: number): PlannerDay[] {
-  const todayIndex = (new Date(today).getUTCDay() + 6) % 7;
-  return WEEKDAY_LABELS.map((weekdayLabel, index) => {
-    const date = addDays(today, 7 * weekOffset + index - todayIndex);
-    return { date, label: `${weekdayLabel} ${new Date(date).getUTCDate()}`, isToday: date === today };
-  });
+  return listSevenDays(addDays(today, 7 * weekOffset - getWeekdayIndex(today)), today);
+}
+
+/** Lists the days to which work can move: `weekDays`, or seven days from `today` if that week has begun. */
+export function listPlannableDays(weekDays: PlannerDay[], today: string): PlannerDay[] {
+  return weekDays.some(({ date }) => date < today) ? listSevenDays(today, today) : weekDays;
 }
 
 /** Moves `dueAt` to `date` at the same time of day, or to the end of today if that time has passed. */

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 
-import { PhotoStrip } from '../../components/media/PhotoStrip';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -12,6 +11,7 @@ import { Screen } from '../../components/ui/Screen';
 import { ApprovalSheet } from '../../components/workRequests/ApprovalSheet';
 import { DecisionNotice } from '../../components/workRequests/DecisionNotice';
 import { DeclineSheet } from '../../components/workRequests/DeclineSheet';
+import { RequestPhoto } from '../../components/workRequests/RequestPhoto';
 import { useSiteTimezone } from '../../hooks/organisation/useOrganisation';
 import { useNameLookup } from '../../hooks/records/useNameLookup';
 import { useRecordLookup } from '../../hooks/records/useRecords';
@@ -65,7 +65,7 @@ export function WorkRequestDetailScreen({ route }: ScreenPropsOf<'WorkRequestDet
       <DecisionNotice request={request} now={now} />
       <Card title="What is wrong">
         <AppText selectable>{request.description}</AppText>
-        {request.photoId !== null && <PhotoStrip photos={[{ id: request.photoId }]} />}
+        {request.photoId !== null && <RequestPhoto mediaId={request.photoId} />}
       </Card>
       <Card>
         <Row gap="md" align="flex-start" wrap>
