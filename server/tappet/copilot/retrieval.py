@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from typing import Literal
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, false
 
 from tappet.copilot.context import CopilotContext
 from tappet.evidence.schemas import Source
@@ -17,8 +17,7 @@ from tappet.search.ranking import SearchHit, search_entries
 MAX_CANDIDATE_COUNT = 50
 MIN_SAME_PROBLEM_COVERAGE = 0.6
 MIN_PASSAGE_COVERAGE = 0.5
-# A record of the current asset is evidence at this fraction of the coverage that others need.
-CURRENT_ASSET_COVERAGE_FACTOR = 0.7
+MIN_CURRENT_ASSET_PASSAGE_COVERAGE = 0.32
 ASSET_TEXT_TITLES = {"instructions": "Repair instructions", "safety": "Safety protocols"}
 
 
@@ -27,6 +26,10 @@ class Passage:
     text: str
     source: Source
     is_current_asset: bool
+
+
+def build_current_asset_filter(context: CopilotContext) -> ColumnElement[bool]:
+    return SearchEntry.asset_id == context.asset.id if context.asset else false()
 
 
 def search_evidence(
@@ -42,16 +45,11 @@ def search_evidence(
         query,
         entry_types=entry_types,
         preferred_asset=context.asset,
+        min_coverage=min_coverage,
         limit=MAX_CANDIDATE_COUNT,
         conditions=conditions,
     )
-    asset_min_coverage = min_coverage * CURRENT_ASSET_COVERAGE_FACTOR
-    return [
-        hit
-        for hit in hits
-        if hit.coverage
-        >= (asset_min_coverage if context.is_current_asset(hit.entry.asset_id) else min_coverage)
-    ]
+    return [hit for hit in hits if hit.coverage >= min_coverage]
 
 
 def build_asset_text_source(asset: Asset, text_type: Literal["instructions", "safety"]) -> Source:
@@ -84,10 +82,17 @@ def find_passages(
     context: CopilotContext, query: SearchQuery, entry_types: list[EntryType], *, limit: int
 ) -> list[Passage]:
     """Find the best passage, and further ones only if they concern the same asset and match as fully."""
-    hits = search_evidence(context, query, entry_types, MIN_PASSAGE_COVERAGE)[:limit]
+    is_current_asset = build_current_asset_filter(context)
+    asset_hits = search_evidence(
+        context, query, entry_types, MIN_CURRENT_ASSET_PASSAGE_COVERAGE, is_current_asset
+    )
+    other_hits = search_evidence(
+        context, query, entry_types, MIN_PASSAGE_COVERAGE, is_current_asset.is_not(True)
+    )
+    hits = sorted(asset_hits + other_hits, key=lambda hit: hit.score, reverse=True)
     return [
         Passage(hit.entry.excerpt, source, context.is_current_asset(hit.entry.asset_id))
-        for hit in hits
+        for hit in hits[:limit]
         if hit.entry.asset_id == hits[0].entry.asset_id
         and hit.coverage >= min(hits[0].coverage, MIN_SAME_PROBLEM_COVERAGE)
         and (source := find_passage_source(context, hit.entry))

@@ -1,6 +1,5 @@
 """Derives actions from the evidence. The server only suggests them; the app runs one after a confirmation."""
 
-import re
 from collections.abc import Iterator
 
 from sqlalchemy import select
@@ -21,7 +20,7 @@ from tappet.evidence.schemas import (
 from tappet.models.inventory import PartUsage
 from tappet.models.work_orders import WorkOrder
 from tappet.search.analysis import extract_concepts
-from tappet.search.passages import extract_heading
+from tappet.search.passages import LIST_ITEM_PATTERN, extract_heading
 
 MAX_CHECKLIST_ACTION_COUNT = 2
 MAX_PART_ACTION_COUNT = 2
@@ -29,7 +28,6 @@ MIN_RECURRENCE_COUNT = 2
 MAX_STEP_LENGTH = 300
 MAX_LABEL_LENGTH = 90
 MAX_DESCRIPTION_LENGTH = 1000
-LIST_ITEM_PATTERN = re.compile(r"^[ \t]*(?:\d+[.)]|[-*•])[ \t]+(\S.*(?:\n[a-z].*)*)", re.MULTILINE)
 
 
 def list_steps(passages: list[Passage], history: WorkHistory) -> list[str]:

@@ -3,10 +3,15 @@
 from dataclasses import dataclass
 from typing import Literal
 
-from sqlalchemy import ColumnElement, false, true
+from sqlalchemy import ColumnElement, true
 
 from tappet.copilot.context import CopilotContext
-from tappet.copilot.retrieval import MAX_CANDIDATE_COUNT, MIN_SAME_PROBLEM_COVERAGE, search_evidence
+from tappet.copilot.retrieval import (
+    MAX_CANDIDATE_COUNT,
+    MIN_SAME_PROBLEM_COVERAGE,
+    build_current_asset_filter,
+    search_evidence,
+)
 from tappet.evidence.schemas import Source
 from tappet.evidence.sources import build_work_order_source
 from tappet.models.assets import Asset
@@ -19,7 +24,8 @@ from tappet.search.ranking import SearchHit
 Similarity = Literal["same", "same_fault", "related"]
 
 MAX_MATCH_COUNT = 5
-MIN_COVERAGE = 0.3
+MIN_RELATED_COVERAGE = 0.33
+MIN_CURRENT_ASSET_COVERAGE = 0.21
 
 
 @dataclass(frozen=True)
@@ -43,7 +49,7 @@ class WorkHistory:
 
 
 def classify_hit(query: SearchQuery, hit: SearchHit) -> Similarity:
-    if hit.matches_fault and hit.coverage >= MIN_SAME_PROBLEM_COVERAGE:
+    if hit.matches_fault and hit.matches_subject and hit.coverage >= MIN_SAME_PROBLEM_COVERAGE:
         return "same"
     return "same_fault" if query.names_fault and hit.matches_fault else "related"
 
@@ -60,28 +66,36 @@ def build_past_work(context: CopilotContext, work_order: WorkOrder, similarity: 
 
 
 def search_work_orders(
-    context: CopilotContext, query: SearchQuery, asset_filter: ColumnElement[bool]
+    context: CopilotContext, query: SearchQuery, min_coverage: float, asset_filter: ColumnElement[bool]
 ) -> list[SearchHit]:
     is_other_record = SearchEntry.record_id != context.work_order.id if context.work_order else true()
-    return search_evidence(context, query, ["work_order"], MIN_COVERAGE, asset_filter, is_other_record)
+    return search_evidence(context, query, ["work_order"], min_coverage, asset_filter, is_other_record)
+
+
+def search_other_assets(
+    context: CopilotContext, query: SearchQuery, *, has_asset_match: bool
+) -> list[SearchHit]:
+    """Search for full matches, and for partial ones only if there are too few, because that is slower."""
+    is_elsewhere = build_current_asset_filter(context).is_not(True)
+    full_hits = search_work_orders(context, query, MIN_SAME_PROBLEM_COVERAGE, is_elsewhere)
+    if has_asset_match or len(full_hits) >= MAX_MATCH_COUNT:
+        return full_hits
+    hits = search_work_orders(context, query, MIN_RELATED_COVERAGE, is_elsewhere)
+    return [hit for hit in hits if hit.matches_subject or hit in full_hits]
 
 
 def find_work_history(context: CopilotContext, query: SearchQuery, *, is_newest_first: bool) -> WorkHistory:
     """Find the same problem on the current asset, then fill up with the best of all other matches."""
-    is_current_asset = SearchEntry.asset_id == context.asset.id if context.asset else false()
-    asset_hits = search_work_orders(context, query, is_current_asset)
+    is_current_asset = build_current_asset_filter(context)
+    asset_hits = search_work_orders(context, query, MIN_CURRENT_ASSET_COVERAGE, is_current_asset)
     hits = [hit for hit in asset_hits if classify_hit(query, hit) == "same"]
     if is_newest_first:
         hits.sort(
             key=lambda hit: hit.entry.occurred_at.timestamp() if hit.entry.occurred_at else 0, reverse=True
         )
     if len(hits) < MAX_MATCH_COUNT:
-        other_hits = search_work_orders(context, query, is_current_asset.is_not(True))
-        same_hits = [hit for hit in other_hits if classify_hit(query, hit) == "same"]
-        # A partial match on another asset is listed only when there is no full match.
-        candidates = [hit for hit in asset_hits if hit not in hits] + (
-            same_hits if hits or same_hits else other_hits
-        )
+        other_hits = search_other_assets(context, query, has_asset_match=bool(hits))
+        candidates = [hit for hit in asset_hits if hit not in hits] + other_hits
         hits += sorted(candidates, key=lambda hit: hit.score, reverse=True)
     matches = [
         build_past_work(context, work_order, classify_hit(query, hit))

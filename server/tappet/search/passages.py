@@ -3,6 +3,7 @@ import textwrap
 from collections.abc import Iterator
 from dataclasses import replace
 
+from tappet.search.analysis import extract_concepts
 from tappet.search.entries import EntryText
 
 MAX_PASSAGE_LENGTH = 700
@@ -11,6 +12,7 @@ MAX_HEADING_LENGTH = 80
 PARAGRAPH_BOUNDARY = re.compile(r"\n[ \t\r]*\n(?!\s{0,20}(?:\d+[.)]|[-*•])\s)")
 # The end of a sentence, but not the full stop of a list number.
 SENTENCE_BOUNDARY = re.compile(r"(?<=\D[.!?])(?=\s)")
+LIST_ITEM_PATTERN = re.compile(r"^[ \t]*(?:\d+[.)]|[-*•])[ \t]+(\S.*(?:\n[a-z].*)*)", re.MULTILINE)
 
 
 def split_passages(text: str) -> Iterator[str]:
@@ -27,6 +29,15 @@ def split_passages(text: str) -> Iterator[str]:
                 passage += piece
         if passage.strip():
             yield passage.strip()
+
+
+def narrow_passage(passage: str, concepts: set[str]) -> str:
+    """Keep the sentences from the first to the last that names one of concepts, and the one after them."""
+    sentences = SENTENCE_BOUNDARY.split(passage)
+    indexes = [index for index, sentence in enumerate(sentences) if extract_concepts(sentence) & concepts]
+    if not indexes or LIST_ITEM_PATTERN.search(passage):
+        return passage
+    return "".join(sentences[indexes[0] : indexes[-1] + 2]).strip()
 
 
 def extract_heading(passage: str) -> str:

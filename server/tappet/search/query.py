@@ -2,7 +2,7 @@
 
 import math
 from collections.abc import Collection, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -11,13 +11,14 @@ from sqlalchemy.orm import Session
 from tappet.models.search import SearchIndexState, SearchWord
 from tappet.search.analysis import Token, TokenRole, analyse_text, list_compounds
 from tappet.search.spelling import find_spellings
+from tappet.search.vocabulary import TRADE_TERMS
 
 MAX_TOKEN_COUNT = 16
-ROLE_WEIGHTS: dict[TokenRole, float] = {"subject": 1.0, "fault": 1.0, "action": 0.2, "qualifier": 0.2}
+ROLE_WEIGHTS: dict[TokenRole, float] = {"subject": 1.0, "fault": 1.3, "action": 0.2, "qualifier": 0.2}
 # In "hydraulic pump hose", the last noun is the component and the others only locate it.
 HEAD_NOUN_WEIGHT = 1.3
-IMPLIED_CONCEPT_WEIGHT = 0.3
-IDF_EXPONENT = 1.0
+# A word that is in neither the records nor the vocabulary is more often conversation than a component.
+UNKNOWN_WORD_WEIGHT = 0.6
 PRIOR_ENTRY_COUNT = 200
 PRIOR_MATCH_COUNT = 10
 
@@ -50,19 +51,19 @@ def compute_idf_weights(session: Session, org_id: UUID, concepts: Collection[str
         .group_by(SearchWord.concept)
     )
     entry_counts = {row.concept: row.entry_count for row in rows}
-    return {
-        concept: math.log(
-            (total + PRIOR_ENTRY_COUNT) / (min(entry_counts.get(concept, 0), total) + PRIOR_MATCH_COUNT)
-        )
-        ** IDF_EXPONENT
-        for concept in concepts
-    }
+    weights = {}
+    for concept in concepts:
+        match_count = min(entry_counts.get(concept, 0), total)
+        weights[concept] = math.log((total + PRIOR_ENTRY_COUNT) / (match_count + PRIOR_MATCH_COUNT))
+        if match_count == 0 and concept.isalpha() and concept not in TRADE_TERMS:
+            weights[concept] *= UNKNOWN_WORD_WEIGHT
+    return weights
 
 
 def build_query(
     session: Session, org_id: UUID, text: str, *, implied_concepts: Collection[str] = ()
 ) -> SearchQuery:
-    """Build the query for text. implied_concepts, such as the asset's own name, get little weight."""
+    """Build the query for text. implied_concepts, such as the asset's own name, only qualify it."""
     tokens: list[Token] = []
     alternatives: dict[str, set[str]] = {}
     for typed_token in analyse_text(text)[:MAX_TOKEN_COUNT]:
@@ -81,10 +82,10 @@ def build_query(
     modifiers = {first for first, _, _ in compounds}
     clauses = []
     for concept, token in {token.concept: token for token in tokens}.items():
-        weight = idf_weights[concept] * ROLE_WEIGHTS[token.role]
         if concept in implied_concepts:
-            weight *= IMPLIED_CONCEPT_WEIGHT
-        elif token.role == "subject" and token not in modifiers:
+            token = replace(token, role="qualifier")
+        weight = idf_weights[concept] * ROLE_WEIGHTS[token.role]
+        if token.role == "subject" and token not in modifiers:
             weight *= HEAD_NOUN_WEIGHT
         clauses.append(Clause(token, frozenset(alternatives[concept] - {token.term}), weight))
     return SearchQuery(clauses, [compound_term for _, _, compound_term in compounds])

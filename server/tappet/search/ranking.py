@@ -12,14 +12,17 @@ from tappet.change_tracking.scope import build_site_scope, get_scope_parameters
 from tappet.core.actor import Actor
 from tappet.models.assets import Asset
 from tappet.models.search import EntryType, SearchEntry
+from tappet.search.analysis import TokenRole
 from tappet.search.query import Clause, SearchQuery
 
 ALTERNATIVE_TERM_FACTOR = 0.85
 BODY_FACTOR = 0.75
 COMPOUND_BONUS = 0.05
-LENGTH_PENALTY = 0.05
+LENGTH_PENALTY = 0.03
 SAME_ASSET_FACTOR = 1.6
 SAME_MODEL_FACTOR = 1.25
+# The candidate filter grows exponentially with the number of clauses that it tests.
+MAX_FILTER_CLAUSE_COUNT = 7
 
 
 @dataclass(frozen=True)
@@ -30,6 +33,8 @@ class SearchHit:
     coverage: float
     # False if the query names a fault and the entry reports none of that kind.
     matches_fault: bool
+    # False if the query names components and the entry names none of them.
+    matches_subject: bool
 
 
 def match_terms(column: SQLColumnExpression[str], terms: Iterable[str]) -> ColumnElement[bool]:
@@ -39,6 +44,37 @@ def match_terms(column: SQLColumnExpression[str], terms: Iterable[str]) -> Colum
 
 def collect_terms(clauses: Iterable[Clause]) -> set[str]:
     return {term for clause in clauses for term in (clause.token.term, *clause.alternative_terms)}
+
+
+def match_role(query: SearchQuery, role: TokenRole) -> ColumnElement[bool]:
+    terms = collect_terms(clause for clause in query.clauses if clause.token.role == role)
+    return match_terms(SearchEntry.terms, terms) if terms else true()
+
+
+def format_threshold_query(clauses: Sequence[Clause], required_weight: float) -> str:
+    """Format a tsquery for any combination of clauses, given heaviest first, that reaches required_weight."""
+    options = []
+    for index, clause in enumerate(clauses):
+        if sum(remaining.weight for remaining in clauses[index:]) < required_weight:
+            break
+        option = f"({' | '.join(sorted(collect_terms([clause])))})"
+        if clause.weight < required_weight and (
+            rest := format_threshold_query(clauses[index + 1 :], required_weight - clause.weight)
+        ):
+            option += f" & ({rest})"
+        options.append(option)
+    return " | ".join(options)
+
+
+def build_candidate_filter(clauses: Sequence[Clause], min_coverage: float) -> ColumnElement[bool]:
+    """Build an index condition that spares scoring the entries which cannot reach min_coverage."""
+    ordered = sorted(clauses, key=lambda clause: clause.weight, reverse=True)
+    untested_weight = sum(clause.weight for clause in ordered[MAX_FILTER_CLAUSE_COUNT:])
+    required_weight = min_coverage * sum(clause.weight for clause in clauses) - untested_weight
+    if required_weight <= 0:
+        return true()
+    query_text = format_threshold_query(ordered[:MAX_FILTER_CLAUSE_COUNT], required_weight)
+    return SearchEntry.terms.bool_op("@@")(cast(query_text, TSQUERY))
 
 
 def build_coverage(clauses: Sequence[Clause]) -> ColumnElement[float]:
@@ -73,10 +109,11 @@ def search_entries(
     *,
     entry_types: Sequence[EntryType],
     preferred_asset: Asset | None,
+    min_coverage: float,
     limit: int,
     conditions: Sequence[ColumnElement[bool]] = (),
 ) -> list[SearchHit]:
-    """Return the best entries that actor can read. Equal scores are ordered newest first."""
+    """Return the best entries that actor can read and that can reach min_coverage, newest first on a tie."""
     topic_clauses = [clause for clause in query.clauses if clause.token.role in ("subject", "fault")]
     if not topic_clauses:
         return []
@@ -87,16 +124,15 @@ def search_entries(
     if preferred_asset:
         score *= build_asset_factor(preferred_asset)
 
-    fault_terms = collect_terms(clause for clause in query.clauses if clause.token.role == "fault")
-    matches_fault = match_terms(SearchEntry.terms, fault_terms) if fault_terms else true()
     score_column = score.label("score")
     statement = (
-        select(SearchEntry, score_column, coverage, matches_fault)
+        select(SearchEntry, score_column, coverage, match_role(query, "fault"), match_role(query, "subject"))
         .where(
             SearchEntry.org_id == actor.org_id,
             build_site_scope(SearchEntry.site_id) | SearchEntry.site_id.is_(None),
             SearchEntry.type.in_(entry_types),
             match_terms(SearchEntry.terms, collect_terms(topic_clauses)),
+            build_candidate_filter(query.clauses, min_coverage),
             *conditions,
         )
         .order_by(score_column.desc(), SearchEntry.occurred_at.desc(), SearchEntry.id)

@@ -2,7 +2,10 @@ import type { ReactNode } from 'react';
 
 import { useOpenSource } from '../../hooks/copilot/useOpenSource';
 import type { Source } from '../../types/copilot';
-import { Badge } from '../ui/Badge';
+import { createStylesHook } from '../../context/theme';
+import { radius, spacing } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Column } from '../ui/Layout';
 import { DividedList } from '../ui/Divider';
 import { ListRow } from '../ui/ListRow';
 
@@ -15,10 +18,29 @@ export function SourceList({ sources, isNumbered }: { sources: Source[]; isNumbe
           key={index}
           title={source.title}
           subtitle={source.subtitle}
-          leading={isNumbered && <Badge label={String(index + 1)} tone="violet" />}
+          leading={isNumbered && <SourceNumber number={index + 1} />}
           onPress={() => openSource(source)}
         />
       ))}
     </DividedList>
   );
 }
+
+function SourceNumber({ number }: { number: number }): ReactNode {
+  return (
+    <Column align="center" style={useStyles().number}>
+      <AppText variant="badge" tone="violet">
+        {number}
+      </AppText>
+    </Column>
+  );
+}
+
+const useStyles = createStylesHook(({ tones }) => ({
+  number: {
+    minWidth: spacing.xl,
+    padding: spacing.xs,
+    borderRadius: radius.small,
+    backgroundColor: tones.violet.tint,
+  },
+}));

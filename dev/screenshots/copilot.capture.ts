@@ -1,0 +1,50 @@
+import { captureScreen, signInToDemo, test } from './capture';
+import { getButton, getField, getText, signIn } from '../../e2e/support/actions';
+
+test('copilot', async ({ page }) => {
+  await signInToDemo(page, 'dana');
+  await getButton(page, /^Replace leaking mechanical seal, #/).click();
+  await getButton(page, 'Copilot').click();
+  await getButton(page, 'Has this happened before?').waitFor();
+  await captureScreen(page, 'copilot-start');
+  await getButton(page, 'Has this happened before?').click();
+  await getText(page, 'Sources').waitFor();
+  await captureScreen(page, 'copilot-answer');
+
+  await page.route('**/copilot/requests/*', () => {});
+  await getField(page, 'Ask about this work order').fill('Do we have the seal in stock?');
+  const pollRequest = page.waitForRequest('**/copilot/requests/*');
+  await page.keyboard.press('Enter');
+  await pollRequest;
+  await captureScreen(page, 'copilot-pending');
+  await page.context().setOffline(true);
+  await page.unrouteAll();
+  await getButton(page, 'Retry').waitFor();
+  await getButton(page, /^Add checklist item/)
+    .first()
+    .click();
+  await captureScreen(page, 'copilot-confirmation');
+  await getButton(page, 'Add').click();
+  await getText(page, 'Added to the checklist').waitFor();
+  await captureScreen(page, 'copilot-offline-error');
+});
+
+test('insights', async ({ page }) => {
+  await signInToDemo(page, 'dana', '/reports');
+  await getButton(page, 'See all insights').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'insights-in-reports');
+  await getButton(page, 'See all insights').click();
+  await getButton(page, /See evidence$/)
+    .first()
+    .click();
+  await captureScreen(page, 'insights');
+  await getButton(page, /^Cooling water pump 2/).click();
+  await getButton(page, 'Schedule a regular check').first().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'insights-on-asset');
+});
+
+test('no insights', async ({ page, plant }) => {
+  await signIn(page, plant.manager, '/reports/insights');
+  await getText(page, 'No asset needs attention').waitFor();
+  await captureScreen(page, 'insights-empty');
+});
