@@ -1,9 +1,9 @@
 import { CREATED_AT, MANAGER, OPERATOR, SITE, SYNCED_FIELDS } from './organisation';
-import { buildNewWorkOrder } from '../../src/domain/workOrders/recordMutations';
-import { isClosed } from '../../src/domain/workOrders/transitions';
 import type { Attachment } from '../../src/domain/workOrders/attachments';
 import { buildPendingAttachment } from '../../src/domain/workOrders/noteMutations';
+import { buildNewWorkOrder } from '../../src/domain/workOrders/recordMutations';
 import type { TimeEntry } from '../../src/domain/workOrders/timeEntries';
+import { isClosed } from '../../src/domain/workOrders/transitions';
 import type { ActivityEntry, ChecklistItem, WorkOrder } from '../../src/types/api';
 import { MINUTE_MS } from '../../src/utils/duration';
 

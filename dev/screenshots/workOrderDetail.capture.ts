@@ -37,7 +37,6 @@ test('work order', async ({ page }) => {
   await page.context().setOffline(true);
   await addGalleryPhotos(page);
   await getButton(page, 'Photo 3, Pending').waitFor();
-  await getButton(page, 'Add time').scrollIntoViewIfNeeded();
   await page.getByRole('slider').click();
   await captureScreen(page, 'work-order-media');
   await getText(page, 'Started work').scrollIntoViewIfNeeded();

@@ -26,7 +26,7 @@ export type UploadEntry = Omit<NewUpload, 'file'> & {
 };
 
 /** The latest attempt of this instance: running while `errorMessage` is null, otherwise failed. */
-export type UploadAttempt = { progress: number; errorMessage: string | null };
+export type UploadAttempt = { progress: number; errorMessage: string | null; failedAt?: number };
 
 export type UploadQueueState = {
   entries: readonly UploadEntry[];

@@ -1,6 +1,6 @@
 import { TRANSFER_TIMEOUT_MS } from './uploadCycle';
 import type { ApiClient } from '../services/apiClient';
-import { ApiError } from '../services/apiError';
+import { ApiError, hasErrorCode } from '../services/apiError';
 import type { FileStore } from '../services/media/fileStoreTypes';
 import type { LocalFile, MediaSize } from '../types/media';
 
@@ -32,7 +32,14 @@ export class MediaCache {
   async prefetchFiles(ids: string[]): Promise<void> {
     if (ids.length === 0) return;
     const storedKeys = new Set((await this.fileStore.listFiles()).map(({ key }) => key));
-    for (const id of ids) if (!storedKeys.has(id)) await this.getFile(id);
+    for (const id of ids.filter((otherId) => !storedKeys.has(otherId))) {
+      try {
+        await this.getFile(id);
+      } catch (error) {
+        // The next cycle asks again for a file that the server failed to send.
+        if (!hasErrorCode(error, 'server_error')) throw error;
+      }
+    }
   }
 
   /** Removes the oldest files that are not protected, until those that remain fit in `maxBytes`. */

@@ -1,3 +1,5 @@
+import { AxiosError } from 'axios';
+
 import { SyncClient } from './syncClient';
 import { MANAGER, OPERATOR } from '../../dev/factories/organisation';
 import { buildAttachment, buildWorkOrder } from '../../dev/factories/workOrders';
@@ -91,11 +93,12 @@ describe('uploads', () => {
     expect(handler).toHaveBeenCalledTimes(5);
   });
 
-  it('sends later files although an earlier one keeps failing', async () => {
+  it.each([
+    ['gets a server error', new FakeErrorResponse(500, 'server_error')],
+    ['breaks the connection', new AxiosError('Network Error')],
+  ])('sends later files although an earlier one always %s', async (_name, error) => {
     server.handleRoute('POST /media', ({ body }) =>
-      (body as FormData).get('id') === 'media-1'
-        ? Promise.reject(new FakeErrorResponse(500, 'server_error'))
-        : { storagePath: 'stored' },
+      (body as FormData).get('id') === 'media-1' ? Promise.reject(error) : { storagePath: 'stored' },
     );
 
     await attachPhoto('media-1');

@@ -1,10 +1,10 @@
 import type { ApiClient } from '../services/apiClient';
-import { ApiError } from '../services/apiError';
+import { ApiError, hasErrorCode, NETWORK_ERROR_CODE } from '../services/apiError';
 import { describeError } from '../services/describeError';
 import { appendDocument } from '../services/files/pickDocument';
 import { getFileExtension } from '../services/media/fileExtensions';
 import type { FileStore } from '../services/media/fileStoreTypes';
-import { isRejectedUpload, type UploadQueue } from '../store/uploadQueue';
+import { isRejectedUpload, type UploadQueue, type UploadQueueState } from '../store/uploadQueue';
 import type { LocalFile } from '../types/media';
 import { MINUTE_MS } from '../utils/duration';
 
@@ -20,25 +20,34 @@ export const TRANSFER_TIMEOUT_MS = 15 * MINUTE_MS;
 /** Sending the same file again gives the same answer. */
 const REJECTION_STATUSES: (number | null)[] = [403, 404, 410, 413, 415, 422];
 
-/** Tries each waiting file once. A failure does not stop the others, and is thrown at the end. */
+/** Tries each waiting file once, or until the connection fails. The first failure is thrown at the end. */
 export async function runUploadCycle(dependencies: UploadDependencies): Promise<void> {
   const { uploads, signal } = dependencies;
   const errorsById = new Map<string, unknown>();
+  await uploads.readEntries();
   while (!signal?.aborted) {
-    await uploads.readEntries();
-    const { entries } = uploads.store.getState();
-    const entry = entries.find((other) => !isRejectedUpload(other) && !errorsById.has(other.id));
-    if (!entry) break;
+    const id = listWaitingIds(uploads.store.getState()).find((otherId) => !errorsById.has(otherId));
+    if (!id) break;
     try {
-      await uploadEntry(dependencies, entry.id);
-      uploads.setAttempt(entry.id, undefined);
+      await uploadEntry(dependencies, id);
+      uploads.setAttempt(id, undefined);
     } catch (error) {
-      errorsById.set(entry.id, error);
-      uploads.setAttempt(entry.id, { progress: 0, errorMessage: describeError(error) });
+      errorsById.set(id, error);
+      uploads.setAttempt(id, { progress: 0, errorMessage: describeError(error), failedAt: Date.now() });
+      if (hasErrorCode(error, NETWORK_ERROR_CODE)) break;
     }
   }
   const [firstError] = errorsById.values();
   if (firstError) throw firstError;
+}
+
+/** Puts the latest failure last, so that a file that always breaks the connection blocks no other. */
+function listWaitingIds({ entries, attempts }: UploadQueueState): string[] {
+  const getFailureTime = (id: string): number => attempts[id]?.failedAt ?? 0;
+  return entries
+    .filter((entry) => !isRejectedUpload(entry))
+    .map(({ id }) => id)
+    .sort((left, right) => getFailureTime(left) - getFailureTime(right));
 }
 
 async function uploadEntry(dependencies: UploadDependencies, id: string): Promise<void> {

@@ -18,6 +18,8 @@ from tappet.models.media import Media, MediaKind, MediaLink
 # How long an upload waits for its link, and a removed link for its upload, from a device that is offline.
 UNMATCHED_RETENTION = timedelta(days=90)
 
+IMAGE_KINDS: tuple[MediaKind, ...] = ("image",)
+
 
 def link_media(
     changes: ChangeSet,
@@ -25,7 +27,7 @@ def link_media(
     record: SyncedRecord,
     *,
     actor: Actor | None,
-    kinds: Collection[MediaKind] = ("image",),
+    kinds: Collection[MediaKind] = IMAGE_KINDS,
     is_manager_only: bool = False,
 ) -> None:
     """Link media_id to record, before or after its upload. Linking twice changes nothing.

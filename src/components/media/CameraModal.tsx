@@ -8,7 +8,7 @@ import { createStylesHook } from '../../context/theme';
 import { useAppStateListener } from '../../hooks/media/useAppStateListener';
 import { useAction } from '../../hooks/useAction';
 import { playSelectionHaptic } from '../../services/haptics';
-import { JPEG_QUALITY } from '../../services/media/photos';
+import { takePhoto } from '../../services/media/photos';
 import { radius, spacing } from '../../theme/tokens';
 import type { LocalFile } from '../../types/media';
 import { formatCount } from '../../utils/text';
@@ -73,8 +73,7 @@ function Viewfinder({
   const [isTorchOn, setIsTorchOn] = useState(false);
   const capture = useAction(async () => {
     playSelectionHaptic();
-    const picture = await cameraRef.current?.takePictureAsync({ quality: JPEG_QUALITY, imageType: 'jpg' });
-    if (picture) await onCapture({ uri: picture.uri, mimeType: 'image/jpeg' });
+    if (cameraRef.current) await onCapture(await takePhoto(cameraRef.current));
   });
   const isBusy = !isReady || capture.isRunning;
   return (

@@ -1,30 +1,40 @@
 import { openSettings } from 'expo-linking';
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import type { IconName } from '../../theme/appearance';
+import { TOUCH_TARGET } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
+import { Touchable } from '../ui/Touchable';
 
 type Props = {
   icon: IconName;
   message: string;
   /** Asks again. Omit it when the system no longer shows its prompt. */
   onRequest?(): unknown;
+  /** Shows only a caption, for a fixed footer. */
+  isCompact?: boolean;
 };
 
 /** Explains a denied permission and leads to where it can be allowed. A web page cannot open the browser's settings. */
-export function PermissionNotice({ icon, message, onRequest }: Props): ReactNode {
-  if (Platform.OS === 'web')
-    return (
-      <Notice tone="grey" icon={icon} message={`${message} Allow it in your browser’s site settings.`} />
-    );
-  const instruction = onRequest ? 'Tap to allow it.' : 'Tap to open settings.';
-  return (
-    <Notice
-      tone="grey"
-      icon={icon}
-      message={`${message} ${instruction}`}
-      onPress={onRequest ?? openSettings}
-    />
+export function PermissionNotice({ icon, message, onRequest, isCompact }: Props): ReactNode {
+  const onPress = Platform.OS === 'web' ? undefined : (onRequest ?? openSettings);
+  const tapInstruction = onRequest ? 'Tap to allow it.' : 'Tap to open settings.';
+  const text = `${message} ${onPress ? tapInstruction : 'Allow access in your browser’s site settings.'}`;
+  if (!isCompact) return <Notice tone="grey" icon={icon} message={text} onPress={onPress} />;
+  const caption = (
+    <AppText variant="caption" color="textSecondary" align="center">
+      {text}
+    </AppText>
+  );
+  return onPress ? (
+    <Touchable label={text} onPress={onPress} style={styles.button}>
+      {caption}
+    </Touchable>
+  ) : (
+    caption
   );
 }
+
+const styles = StyleSheet.create({ button: { minHeight: TOUCH_TARGET, justifyContent: 'center' } });

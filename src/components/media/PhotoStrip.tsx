@@ -10,6 +10,7 @@ import { useUpload } from '../../hooks/media/useUploads';
 import { radius, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
+import { IconTile } from '../ui/IconTile';
 import { Row } from '../ui/Layout';
 import { Touchable } from '../ui/Touchable';
 
@@ -64,7 +65,11 @@ function PhotoTile({ photo, label, onPress }: { photo: Photo; label: string; onP
         <MediaImage mediaId={photo.id} label={label} style={styles.tile} />
       )}
       <View style={styles.badge}>
-        <UploadBadge upload={upload} />
+        {upload?.state === 'waiting' ? (
+          <IconTile isRound icon="cloud-upload" tone="grey" size={28} />
+        ) : (
+          <UploadBadge upload={upload} />
+        )}
       </View>
     </Touchable>
   );
@@ -100,5 +105,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderStyle: 'dashed',
     borderColor: colors.primary,
   },
-  badge: { position: 'absolute', left: 0, right: 0, bottom: spacing.xs, alignItems: 'center' },
+  badge: { position: 'absolute', right: spacing.xs, bottom: spacing.xs },
 }));

@@ -65,17 +65,17 @@ function UploadCard({ upload, onRetry, onDiscard }: CardProps): ReactNode {
           <Row gap="sm">
             <Button
               grow
-              variant="secondary"
-              label="Try again"
-              accessibilityLabel={`Try again: ${description}`}
-              onPress={retry.runAction}
-            />
-            <Button
-              grow
               variant="outline"
               label="Discard"
               accessibilityLabel={`Discard: ${description}`}
               onPress={discard.runAction}
+            />
+            <Button
+              grow
+              variant="secondary"
+              label="Try again"
+              accessibilityLabel={`Try again: ${description}`}
+              onPress={retry.runAction}
             />
           </Row>
         </>

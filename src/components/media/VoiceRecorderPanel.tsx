@@ -74,6 +74,7 @@ export function MicrophoneNotice({ denial, requestPermission }: MicrophonePermis
   if (!denial) return null;
   return (
     <PermissionNotice
+      isCompact
       icon="mic-off"
       message="Voice notes need the microphone."
       onRequest={denial.canAskAgain ? requestPermission : undefined}

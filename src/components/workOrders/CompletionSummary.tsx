@@ -12,7 +12,6 @@ export function CompletionSummary({ workOrder }: { workOrder: WorkOrder }): Reac
   const stepCount = workOrder.checklist.length;
   const doneCount = workOrder.checklist.filter(({ done }) => done).length;
   const partCount = listCurrentUsages(workOrder).length;
-  const photoCount = workOrder.attachments.filter(({ kind }) => kind === 'photo').length;
   const minutes = useLoggedMinutes(workOrder.timeEntries);
   return (
     <Row gap="sm" wrap>
@@ -25,7 +24,6 @@ export function CompletionSummary({ workOrder }: { workOrder: WorkOrder }): Reac
       )}
       <Badge label={formatMinutes(minutes)} tone="grey" icon="time-outline" />
       {partCount > 0 && <Badge label={formatCount(partCount, 'part')} tone="grey" icon="cog-outline" />}
-      {photoCount > 0 && <Badge label={formatCount(photoCount, 'photo')} tone="grey" icon="camera-outline" />}
     </Row>
   );
 }

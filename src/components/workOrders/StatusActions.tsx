@@ -20,9 +20,15 @@ const BUTTONS: Record<StatusAction, Omit<ButtonProps, 'onPress'>> = {
   reopen: { label: 'Reopen', icon: 'refresh', variant: 'secondary' },
 };
 
-type Props = { workOrder: WorkOrder; actions: StatusAction[]; onPause(): void; onComplete(): void };
+type Props = {
+  workOrder: WorkOrder;
+  actions: StatusAction[];
+  hasTimer: boolean;
+  onPause(): void;
+  onComplete(): void;
+};
 
-export function StatusActions({ workOrder, actions, onPause, onComplete }: Props): ReactNode {
+export function StatusActions({ workOrder, actions, hasTimer, onPause, onComplete }: Props): ReactNode {
   const saveMutations = useSaveMutations();
   const ownEntries = listMemberEntries(workOrder, useCurrentMember().userId);
   const ownMinutes = useLoggedMinutes(ownEntries);
@@ -36,7 +42,7 @@ export function StatusActions({ workOrder, actions, onPause, onComplete }: Props
       });
   });
   const getLabel = (action: StatusAction): string =>
-    action === 'pause' && ownEntries.length > 0
+    action === 'pause' && hasTimer && ownEntries.length > 0
       ? `Pause · ${formatClock(ownMinutes)}`
       : BUTTONS[action].label;
   return (

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { QuickActionBar } from './QuickActionBar';
 import { StatusActions } from './StatusActions';
@@ -43,11 +43,12 @@ export function WorkOrderDetail({ workOrder, onOpenSheet }: Props): ReactNode {
     setBlockedAttemptCount(blockedAttemptCount + 1);
   }
 
-  const caption = <HeaderCaption workOrder={workOrder} hasNumber={isDesktop} />;
+  const caption = <HeaderCaption workOrder={workOrder} />;
   const statusActions = actions.length > 0 && (
     <StatusActions
       workOrder={workOrder}
       actions={actions}
+      hasTimer={!hasHeaderActions}
       onPause={requestPause}
       onComplete={requestCompletion}
     />
@@ -91,27 +92,18 @@ export function WorkOrderDetail({ workOrder, onOpenSheet }: Props): ReactNode {
 }
 
 /** Stays one line high, so that the pending state never moves the checklist under the user's finger. */
-function HeaderCaption({ workOrder, hasNumber }: { workOrder: WorkOrder; hasNumber: boolean }): ReactNode {
+function HeaderCaption({ workOrder }: { workOrder: WorkOrder }): ReactNode {
+  const { isDesktop } = useBreakpoint();
   const site = useRecord('sites', workOrder.siteId);
   const isPending = useRecordSyncState(workOrder.id) === 'pending';
-  const segments = [
-    hasNumber && formatWorkOrderNumber(workOrder),
-    TYPE_APPEARANCES[workOrder.type].label,
-    site?.name,
-  ];
+  const typeLabel = TYPE_APPEARANCES[workOrder.type].label;
+  const segments = isDesktop ? [formatWorkOrderNumber(workOrder), typeLabel] : [typeLabel, site?.name];
   return (
-    <Row gap="xs" grow={hasNumber}>
-      {isPending && <Icon name="cloud-upload-outline" size={15} tone="blue" />}
-      {isPending && (
-        <AppText variant="captionStrong" tone="blue" style={styles.pendingLabel}>
-          Pending
-        </AppText>
-      )}
-      <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-        {segments.filter(Boolean).join(' · ')}
+    <Row gap="xs" grow={isDesktop}>
+      {isPending && <Icon name="cloud-upload-outline" size={15} />}
+      <AppText variant={isPending ? 'captionStrong' : 'caption'} color="textSecondary" numberOfLines={1}>
+        {isPending ? 'Pending' : segments.filter(Boolean).join(' · ')}
       </AppText>
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ pendingLabel: { flexShrink: 0 } });

@@ -35,7 +35,7 @@ export function WorkOrderFieldsCard({
   return (
     <Card>
       <Row gap="lg" align="flex-start" wrap>
-        {hasAssetField && <AssetValue assetId={workOrder.assetId} />}
+        {hasAssetField && <AssetValue workOrder={workOrder} />}
         <LabelledValue label="Assigned to">
           <Row gap="sm">
             <AssigneeAvatars names={assigneeNames} />
@@ -57,12 +57,14 @@ export function WorkOrderFieldsCard({
   );
 }
 
-function AssetValue({ assetId }: { assetId: string | null }): ReactNode {
+function AssetValue({ workOrder: { assetId, siteId } }: { workOrder: WorkOrder }): ReactNode {
   const navigation = useNavigation();
   const asset = useRecord('assets', assetId);
-  if (!asset) return <LabelledValue label="Asset">No asset</LabelledValue>;
+  const getName = useNameLookup();
+  if (!asset) return <LabelledValue label="Site">{getName(siteId)}</LabelledValue>;
+  const label = asset.status === 'running' ? 'Asset' : `Asset (${asset.status})`;
   return (
-    <LabelledValue label={asset.status === 'running' ? 'Asset' : `Asset (${asset.status})`}>
+    <LabelledValue label={`${label} · ${getName(siteId)}`}>
       <Touchable
         role="link"
         label={asset.name}

@@ -8,6 +8,7 @@ export type ActivityGroup = { latestEntry: ActivityEntry; entries: ActivityEntry
 const GROUP_LABELS: Partial<Record<ActivityEntry['kind'], (count: number) => string>> = {
   item_checked: (count) => `Ticked ${count} steps`,
   item_added: (count) => `Added ${count} steps`,
+  part_added: (count) => `Added ${count} parts`,
   photo_added: (count) => `Added ${count} photos`,
 };
 
