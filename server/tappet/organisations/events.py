@@ -1,6 +1,6 @@
 from dataclasses import dataclass
 
-from tappet.models.organisations import Member
+from tappet.models.organisations import Member, Site
 
 
 class DailyEditLimitChanged:
@@ -10,3 +10,8 @@ class DailyEditLimitChanged:
 @dataclass(frozen=True)
 class MemberChanged:
     member: Member
+
+
+@dataclass(frozen=True)
+class SiteTimezoneChanged:
+    site: Site

@@ -17,7 +17,7 @@ get_timezone_names = cache(available_timezones)
 def get_currency_names() -> dict[str, str]:
     """Map the ISO 4217 code of each currency in circulation to its English name."""
     locale = Locale("en")
-    codes = {code for territory in locale.territories for code in get_territory_currencies(territory)}
+    codes = {code for territory in locale.territories for code in get_territory_currencies(str(territory))}
     return {code: get_currency_name(code, locale=locale) for code in sorted(codes)}
 
 

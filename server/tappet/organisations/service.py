@@ -7,7 +7,7 @@ from tappet.change_tracking.change_set import track_changes
 from tappet.change_tracking.scope import get_scoped_record
 from tappet.core.actor import Actor
 from tappet.models.organisations import Member, Organisation, Site
-from tappet.organisations.events import DailyEditLimitChanged
+from tappet.organisations.events import DailyEditLimitChanged, SiteTimezoneChanged
 from tappet.organisations.schemas import UpdateOrganisationRequest, UpdateSiteRequest
 
 
@@ -50,6 +50,9 @@ def create_site(session: Session, actor: Actor, *, name: str, timezone: str) -> 
 def update_site(session: Session, actor: Actor, site_id: UUID, request: UpdateSiteRequest) -> None:
     with track_changes(session, actor.org_id) as changes:
         site = get_scoped_record(session, actor, Site, site_id)
+        previous_timezone = site.timezone
         for name, value in request.get_provided_fields().items():
             setattr(site, name, value)
         changes.mark_changed(site)
+        if site.timezone != previous_timezone:
+            changes.publish_event(SiteTimezoneChanged(site))

@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
-from dev.api_client import build_mutation
+from dev.api_client import build_mutation, generate_id
 from tappet.edit_limits.service import delete_expired_counters
 from tests.factories import SIGNATURE, build_checklist_item, create_work_order
 from tests.team_helpers import list_notifications, patch_member, set_edit_limit
@@ -61,6 +61,20 @@ def test_field_checklist_and_status_mutations_count_one_each(manager, operator, 
 
 def test_creating_a_work_order_does_not_count(operator, site_id):
     create_work_order(operator, site_id)
+
+    assert get_counts_by_date(operator) == {}
+
+
+def test_comments_attachments_and_parts_do_not_count(manager, operator, site_id, work_order):
+    part = {"id": generate_id(), "name": "Shaft seal", "sku": "SEA-035", "unit": "each", "minQty": 0}
+    manager.apply_mutation("part.create", part)
+    parent = {"workOrderId": work_order["id"]}
+
+    operator.apply_mutation("comment.add", {**parent, "text": "Seal is worn"})
+    operator.apply_mutation("attachment.add", {**parent, "id": generate_id(), "kind": "photo"})
+    operator.apply_mutation(
+        "part_usage.add", {**parent, "id": generate_id(), "partId": part["id"], "siteId": site_id, "qty": 1}
+    )
 
     assert get_counts_by_date(operator) == {}
 

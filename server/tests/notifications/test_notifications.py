@@ -35,6 +35,14 @@ def test_assigning_oneself_notifies_nobody(manager, site_id, work_order):
     assert manager.list_records("notifications") == []
 
 
+def test_mentioning_oneself_notifies_nobody(manager, work_order):
+    comment = {"workOrderId": work_order["id"], "text": "@Dana Okafor", "mentionedIds": [manager.user_id]}
+
+    manager.apply_mutation("comment.add", comment)
+
+    assert manager.list_records("notifications") == []
+
+
 def test_update_notifies_only_added_assignees(admin, manager, operator, assigned_work_order):
     update_work_order(manager, assigned_work_order, assigneeIds=[operator.user_id, admin.user_id])
 

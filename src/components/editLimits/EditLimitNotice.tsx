@@ -1,11 +1,9 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { useSyncClient } from '../../context/services';
-import { useToast } from '../../context/toast';
 import { hasFewEditsLeft } from '../../domain/editLimits/editAllowance';
 import { useEditAllowance } from '../../hooks/editLimits/useEditAllowance';
 import { useAction } from '../../hooks/useAction';
-import { playWarningHaptic } from '../../services/haptics';
 import { formatCount } from '../../utils/text';
 import { Notice } from '../ui/Notice';
 
@@ -14,7 +12,6 @@ export function EditLimitNotice({ siteId }: { siteId: string }): ReactNode {
   const client = useSyncClient();
   const { limit, countedEditCount, pendingEditCount, rejectedIds } = useEditAllowance(siteId);
   const retry = useAction(() => client.retryConflicts(rejectedIds));
-  useRejectionToast(rejectedIds.length);
   const editCount = countedEditCount + pendingEditCount;
 
   if (editCount >= limit) {
@@ -24,7 +21,7 @@ export function EditLimitNotice({ siteId }: { siteId: string }): ReactNode {
         tone="orange"
         icon="hand-left"
         title="No edits left today."
-        message={`${managerNote}Further edits are kept on this device, to send after midnight or once the limit is raised.`}
+        message={`${managerNote}Further edits are kept, for you to send after midnight.`}
       />
     );
   }
@@ -48,17 +45,4 @@ export function EditLimitNotice({ siteId }: { siteId: string }): ReactNode {
       message="Photos, comments and parts do not count."
     />
   );
-}
-
-/** The notice can be scrolled out of view when the server rejects an edit. */
-function useRejectionToast(rejectedCount: number): void {
-  const showToast = useToast();
-  const previousCountRef = useRef(rejectedCount);
-  useEffect(() => {
-    if (rejectedCount > previousCountRef.current) {
-      playWarningHaptic();
-      showToast('Daily edit limit reached. Your change is kept.', 'error');
-    }
-    previousCountRef.current = rejectedCount;
-  }, [rejectedCount, showToast]);
 }

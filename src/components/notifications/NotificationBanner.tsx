@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NotificationSummary } from './NotificationSummary';
 import { createStylesHook } from '../../context/theme';
+import { useEditLimitToast } from '../../hooks/editLimits/useEditLimitToast';
 import { useNotificationActions } from '../../hooks/notifications/useNotificationActions';
 import { useNotificationDelivery } from '../../hooks/notifications/useNotificationDelivery';
 import { radius, spacing } from '../../theme/tokens';
@@ -14,13 +15,14 @@ import { Touchable } from '../ui/Touchable';
 
 const DISPLAY_DURATION_MS = 6000;
 
-/** Shows each notification that arrives while the app is open, above the current screen. */
+/** Announces each new notification and edit limit rejection above the current screen. */
 export function NotificationBanner(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { openNotification } = useNotificationActions();
   const [notification, setNotification] = useState<Notification | null>(null);
   useNotificationDelivery(setNotification);
+  useEditLimitToast();
 
   useEffect(() => {
     if (!notification) return;
@@ -53,7 +55,7 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
     maxWidth: 440,
     borderRadius: radius.card,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.primary,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },

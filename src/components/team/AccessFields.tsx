@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { listMemberOptions } from './memberOptions';
 import { getRoleLabel, isManager } from '../../domain/permissions';
 import { parseRoleChoice, type RoleChoice } from '../../domain/team/members';
 import { useAccessibleSites } from '../../hooks/organisation/useOrganisation';
@@ -8,7 +9,6 @@ import type { FieldBinding } from '../../hooks/useForm';
 import { PickerField } from '../ui/fields/PickerField';
 import { MultiSelectField, SelectField } from '../ui/fields/SelectField';
 import { listRecordOptions } from '../ui/options';
-import { listMemberOptions } from './memberOptions';
 
 const ROLE_DESCRIPTIONS: Record<RoleChoice, string> = {
   operator: 'Does the work, runs inspections and reports problems',

@@ -2,8 +2,8 @@ import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 
 import { useToast } from '../../context/toast';
-import { UserFacingError } from '../../services/describeError';
 import { useAction } from '../../hooks/useAction';
+import { UserFacingError } from '../../services/describeError';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Layout';

@@ -23,9 +23,7 @@ export function InviteDetails({ invite }: { invite: Invite }): ReactNode {
   const share = useAction(() => Share.share({ message: `Join our team on Tappet: ${invite.url}` }));
   return (
     <Column gap="md">
-      {invite.isEmailed && (
-        <Notice tone="green" icon="mail" message={`The link goes to ${invite.email} by e-mail.`} />
-      )}
+      {invite.isEmailed && <Notice tone="green" icon="mail" message={`E-mailed to ${invite.email}`} />}
       {invite.email !== null && !invite.isEmailed && (
         <Notice
           tone="amber"

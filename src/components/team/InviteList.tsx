@@ -81,6 +81,7 @@ export function InviteList(): ReactNode {
           footer={
             <ConfirmedWriteButton
               label="Revoke invite"
+              icon="ban"
               confirmation={{
                 title: 'Revoke this invite?',
                 message: `${getInviteTitle(openInvite)}: the code and the link will stop working.`,

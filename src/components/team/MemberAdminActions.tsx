@@ -28,13 +28,14 @@ export function MemberAdminActions({ member }: { member: Member }): ReactNode {
             icon="person-remove"
             tone="red"
             title="Deactivate member"
-            subtitle="End their access and reassign their work"
+            subtitle="End access and reassign work"
             onPress={() => setOpenSheet('deactivation')}
           />
         </ListCard>
       ) : (
         <ConfirmedWriteButton
           label="Reactivate member"
+          icon="person-add"
           confirmation={{
             title: `Reactivate ${member.displayName}?`,
             message: 'They can sign in again, with the same role and sites.',

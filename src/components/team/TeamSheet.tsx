@@ -5,6 +5,7 @@ import { ConfirmedWriteButton } from './ConfirmedWriteButton';
 import { listMemberOptions } from './memberOptions';
 import { createNameSchema } from '../../domain/validation';
 import { useOnlineWrite } from '../../hooks/sync/useOnlineWrite';
+import { useIsOnline } from '../../hooks/sync/useSyncStatus';
 import { useScopedMembers } from '../../hooks/team/useMembers';
 import { useForm } from '../../hooks/useForm';
 import type { Team } from '../../types/team';
@@ -16,6 +17,7 @@ const schema = object({ name: createNameSchema('Enter the team’s name') });
 
 export function TeamSheet({ team, onClose }: { team?: Team; onClose(): void }): ReactNode {
   const writeOnline = useOnlineWrite();
+  const isOnline = useIsOnline();
   const members = useScopedMembers().filter(({ id, isActive }) => isActive || team?.memberIds.includes(id));
   const form = useForm({
     initialValues: { name: team?.name ?? '', memberIds: team?.memberIds ?? [] },
@@ -57,9 +59,10 @@ export function TeamSheet({ team, onClose }: { team?: Team; onClose(): void }): 
         options={listMemberOptions(members)}
         {...form.bindField('memberIds')}
       />
-      {team && (
+      {team && isOnline && (
         <ConfirmedWriteButton
           label="Delete team"
+          icon="trash-outline"
           confirmation={{
             title: `Delete ${team.name}?`,
             message: 'Its members keep their work.',

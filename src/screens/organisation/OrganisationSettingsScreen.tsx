@@ -12,7 +12,7 @@ import { SectionHeading } from '../../components/ui/SectionHeading';
 import { SplitColumns } from '../../components/ui/SplitColumns';
 import { useOrganisation } from '../../hooks/organisation/useOrganisation';
 import type { ScreenPropsOf } from '../../types/navigation';
-import { formatNumber } from '../../utils/numbers';
+import { formatMoney } from '../../utils/numbers';
 import { formatCount } from '../../utils/text';
 
 export function OrganisationSettingsScreen({ navigation }: ScreenPropsOf<'OrganisationSettings'>): ReactNode {
@@ -21,7 +21,7 @@ export function OrganisationSettingsScreen({ navigation }: ScreenPropsOf<'Organi
   if (!organisation) return <MissingRecordScreen title="Organisation" isLoading />;
 
   const { name, currency, hourlyRate, dailyEditLimit } = organisation;
-  const rateLabel = hourlyRate === null ? 'no labour rate' : `${formatNumber(hourlyRate)} an hour`;
+  const rateLabel = hourlyRate === null ? 'no labour rate' : `${formatMoney(hourlyRate, currency)} an hour`;
   const closeSheet = (): void => setOpenSheet(null);
   const dataSection = (
     <>

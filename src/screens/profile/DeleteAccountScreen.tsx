@@ -95,12 +95,12 @@ function DeleteAccountForm({ isOnlyMember }: { isOnlyMember: boolean }): ReactNo
         <ListRow
           icon="trash"
           tone="red"
-          title="Deleted"
+          title="What is deleted"
           subtitle="Your e-mail address, your password and your sign-in on every device"
         />
         <ListRow
           icon="document-text"
-          title="Kept by your organisation"
+          title="What your organisation keeps"
           subtitle="Your name on the work, comments and inspections that you recorded or signed"
         />
       </ListCard>

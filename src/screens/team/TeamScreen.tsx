@@ -41,7 +41,7 @@ export function TeamScreen({ navigation, route }: ScreenPropsOf<'Team'>): ReactN
         />
       }
       toolbar={
-        <View style={{ paddingHorizontal: isPhone ? spacing.lg : spacing.xl }}>
+        <View style={{ paddingHorizontal: isPhone ? spacing.xs : spacing.xl }}>
           <UnderlineTabs tabs={TABS} value={activeTab} onChange={(tab) => navigation.setParams({ tab })} />
         </View>
       }
