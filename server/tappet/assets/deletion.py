@@ -1,7 +1,5 @@
 from sqlalchemy import insert, select, update
-from sqlalchemy.exc import IntegrityError
 
-from tappet.assets.errors import AssetInUseError
 from tappet.assets.events import AssetDeleting
 from tappet.assets.hierarchy import list_children
 from tappet.assets.service import require_no_open_work_orders
@@ -25,10 +23,7 @@ def delete_asset(context: MutationContext, payload: IdPayload) -> None:
         child.parent_id = asset.parent_id
         context.changes.mark_changed(child)
     context.session.flush()
-    try:
-        context.changes.delete_record(asset)
-    except IntegrityError as error:
-        raise AssetInUseError(f"Asset {payload.id} is referenced by records that must be kept") from error
+    context.changes.delete_record(asset)
 
 
 def detach_closed_work_orders(context: MutationContext, asset: Asset) -> None:

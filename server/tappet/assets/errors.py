@@ -7,7 +7,3 @@ class DuplicateCodeError(ConflictError):
 
 class AssetHasOpenWorkOrdersError(ConflictError):
     code = "asset_has_open_work_orders"
-
-
-class AssetInUseError(ConflictError):
-    code = "asset_in_use"

@@ -22,6 +22,6 @@ class AssetStatusChanged:
 
 @dataclass(frozen=True)
 class AssetDeleting:
-    """Published while the row exists. A foreign key that references it afterwards rejects the deletion."""
+    """Published while the row exists. Subscribers remove the rows that reference it."""
 
     asset: Asset

@@ -27,7 +27,8 @@ export function useAssetRemoval({ id, name, status }: Asset): AssetRemoval {
   async function explainBlockedDeletion(workOrderId: string): Promise<void> {
     const title = 'This asset cannot be deleted';
     const reason = `“${name}” has ${formatCount(openWorkOrders.length, 'open work order')}.`;
-    if (status !== 'retired') return confirmRetirement(title, `${reason} You can retire it instead. ${RETIREMENT_EFFECT}`);
+    if (status !== 'retired')
+      return confirmRetirement(title, `${reason} You can retire it instead. ${RETIREMENT_EFFECT}`);
     if (await requestConfirmation({ title, message: reason, confirmLabel: 'Show open work' }))
       navigation.navigate('WorkOrderDetail', { id: workOrderId });
   }
@@ -36,7 +37,7 @@ export function useAssetRemoval({ id, name, status }: Asset): AssetRemoval {
     if (openWorkOrders[0]) return explainBlockedDeletion(openWorkOrders[0].id);
     const isConfirmed = await requestConfirmation({
       title: 'Delete this asset?',
-      message: `“${name}” and its documents are removed for everyone. Its closed work orders and sub-assets are kept. This cannot be undone.`,
+      message: `“${name}” is removed for everyone, with its documents, meters and schedules. Its closed work orders, inspection records and sub-assets are kept. This cannot be undone.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });

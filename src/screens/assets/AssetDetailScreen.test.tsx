@@ -13,7 +13,6 @@ import type { Asset, Member } from '../../types/api';
 import { HOUR_MS } from '../../utils/duration';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({})) }));
 
 const OPEN_WORK_ORDER = buildWorkOrder({
   assetId: 'asset-1',
