@@ -1,3 +1,4 @@
+import { CREATED_AT, OPERATOR, SITE, SYNCED_FIELDS } from './organisation';
 import type {
   InspectionItem,
   InspectionRun,
@@ -5,7 +6,6 @@ import type {
   InspectionTemplate,
   MissedInspection,
 } from '../../src/domain/inspections/types';
-import { CREATED_AT, OPERATOR, SITE, SYNCED_FIELDS } from './organisation';
 
 const EVIDENCE_FIELDS = {
   ...SYNCED_FIELDS,

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { captureScreen, signInToDemo, test } from './capture';
 import { getButton, getField, getText, signIn } from '../../e2e/support/actions';
 import { addGalleryPhotos } from '../../e2e/support/media';
-import { captureScreen, signInToDemo, test } from './capture';
 
 async function passItem(page: Page, nextLabel: string): Promise<void> {
   await page.getByRole('radio', { name: 'Pass' }).click();
@@ -66,6 +66,15 @@ test('inspection templates', async ({ page }) => {
   await getField(page, 'Highest allowed').fill('10');
   await getButton(page, 'Save template').click();
   await captureScreen(page, 'inspection-template-invalid');
+});
+
+test('inspections of an asset', async ({ page }) => {
+  await signInToDemo(page, 'luis', '/inspections/records');
+  await getButton(page, /^Fire extinguisher check, .*Failed, Follow-up/).click();
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Open the asset').click();
+  await getButton(page, 'Start Fire extinguisher check').waitFor();
+  await captureScreen(page, 'inspections-of-asset');
 });
 
 test('no inspections', async ({ page, plant }) => {

@@ -6,6 +6,7 @@ from tappet.change_tracking.mutation import MutationType
 from tappet.feature import Feature, Job
 from tappet.inspections import collections, follow_ups, jobs, payloads, runs, targets
 from tappet.inspections.router import router
+from tappet.organisations.events import SiteTimezoneChanged
 
 INSPECTIONS_FEATURE = Feature(
     routers=[router],
@@ -26,6 +27,7 @@ INSPECTIONS_FEATURE = Feature(
         (AssetStatusChanged, targets.handle_asset_status_change),
         (AssetMoved, targets.reconcile_asset_targets),
         (AssetDeleting, targets.delete_asset_targets),
+        (SiteTimezoneChanged, targets.refresh_site_targets),
         (WorkOrderDeleting, follow_ups.unlink_follow_up),
     ],
     jobs=[

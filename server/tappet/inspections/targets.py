@@ -10,6 +10,7 @@ from tappet.change_tracking.change_set import ChangeSet
 from tappet.inspections.due_state import get_site_timezone, refresh_targets
 from tappet.models.assets import Asset
 from tappet.models.inspections import InspectionTarget, InspectionTemplate
+from tappet.organisations.events import SiteTimezoneChanged
 
 
 def reconcile_targets(
@@ -59,6 +60,14 @@ def reconcile_asset_targets(changes: ChangeSet, event: AssetMoved | AssetStatusC
     )
     for template in changes.session.scalars(query).all():
         reconcile_targets(changes, template, now=datetime.now(UTC))
+
+
+def refresh_site_targets(changes: ChangeSet, event: SiteTimezoneChanged) -> None:
+    now = datetime.now(UTC)
+    template_query = select(InspectionTemplate).where(InspectionTemplate.site_id == event.site.id)
+    for template in changes.session.scalars(template_query).all():
+        query = select(InspectionTarget).where(InspectionTarget.template_id == template.id)
+        refresh_targets(changes, template, changes.session.scalars(query).all(), since=now, now=now)
 
 
 def delete_asset_targets(changes: ChangeSet, event: AssetDeleting) -> None:

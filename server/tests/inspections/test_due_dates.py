@@ -54,6 +54,12 @@ def test_next_run_is_due_at_the_end_of_a_site_day_across_a_clock_change(admin, t
     assert get_next_due_at(admin) == "2026-03-09T03:59:59.999Z"
 
 
+def test_due_time_follows_a_corrected_timezone(admin, site_id, template):
+    admin.send_request("PATCH", f"/sites/{site_id}", json={"timezone": "America/Chicago"})
+
+    assert get_next_due_at(admin) == "2026-03-08T05:59:59.999Z"
+
+
 def test_template_without_an_interval_is_never_due(admin, site_id):
     submit_run(admin, create_template(admin, site_id))
 

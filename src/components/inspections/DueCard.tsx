@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { InspectionCard } from './InspectionCard';
 import { getDueRowAppearance, type DueRow } from '../../domain/inspections/dueList';
 import { formatDayAndTime } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
-import { InspectionCard } from './InspectionCard';
 
 export function DueCard({ row, now }: { row: DueRow; now: number }): ReactNode {
   const navigation = useNavigation();

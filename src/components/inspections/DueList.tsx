@@ -1,5 +1,6 @@
 import { useMemo, type ReactNode, type ReactElement } from 'react';
 
+import { DueCard } from './DueCard';
 import {
   listSectionedRows,
   SECTION_APPEARANCES,
@@ -9,7 +10,6 @@ import {
 } from '../../domain/inspections/dueList';
 import { RecordList } from '../ui/RecordList';
 import { SectionHeading } from '../ui/SectionHeading';
-import { DueCard } from './DueCard';
 
 type Props = { entries: DueEntry[]; now: number; emptyState: ReactElement };
 

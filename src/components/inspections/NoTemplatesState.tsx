@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { StarterTemplateList } from './StarterTemplateList';
 import { isManager } from '../../domain/permissions';
 import { useCurrentMember } from '../../hooks/organisation/useOrganisation';
 import { EmptyState } from '../ui/EmptyState';
-import { StarterTemplateList } from './StarterTemplateList';
 
 export function NoTemplatesState(): ReactNode {
   const canCreate = isManager(useCurrentMember());

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { ResultSummary } from './ResultSummary';
 import { listRunFindings } from '../../domain/inspections/evaluation';
 import type { InspectionRun } from '../../domain/inspections/types';
 import { useSiteTimezone } from '../../hooks/organisation/useOrganisation';
@@ -10,7 +11,6 @@ import { Card } from '../ui/Card';
 import { LabelledValue } from '../ui/LabelledValue';
 import { Column, Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
-import { ResultSummary } from './ResultSummary';
 
 export function RunFieldsCard({ run }: { run: InspectionRun }): ReactNode {
   const timezone = useSiteTimezone(run.siteId);

@@ -1,5 +1,5 @@
-import { buildInspectionTarget, buildInspectionTemplate } from '../../../dev/factories/inspections';
 import { getDueSection, type DueEntry } from './dueList';
+import { buildInspectionTarget, buildInspectionTemplate } from '../../../dev/factories/inspections';
 
 function buildEntry(lastRunAt: string | null): DueEntry {
   return {

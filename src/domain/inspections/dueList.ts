@@ -1,12 +1,12 @@
+import { OUTCOME_APPEARANCES } from './presentation';
+import { countCompleteAnswers, type RunDraft } from './runDraft';
+import type { InspectionTarget, InspectionTemplate } from './types';
 import type { Appearance } from '../../theme/appearance';
 import type { Asset } from '../../types/api';
 import { groupItems } from '../../utils/arrays';
 import { compareTimestamps, formatDay } from '../../utils/dates';
 import { DAY_MS } from '../../utils/duration';
 import { compareText, createSearchMatcher, formatCount, normaliseSearchText } from '../../utils/text';
-import { OUTCOME_APPEARANCES } from './presentation';
-import { countCompleteAnswers, type RunDraft } from './runDraft';
-import type { InspectionTarget, InspectionTemplate } from './types';
 
 const RECENT_RUN_COUNT = 5;
 

@@ -7,11 +7,11 @@ import {
   type RecordReference,
 } from '../mutationDefinition';
 import { RecordDraft } from '../recordDraft';
+import { evaluateAnswer } from './evaluation';
+import type { InspectionRun } from './types';
 import { buildPendingAttachment } from '../workOrders/noteMutations';
 import { buildNewWorkOrder } from '../workOrders/recordMutations';
 import { getParentWorkOrderTarget } from '../workOrders/workOrderEffects';
-import { evaluateAnswer } from './evaluation';
-import type { InspectionRun } from './types';
 
 function getRunTarget({ id }: { id: string }): RecordReference {
   return { collection: 'inspectionRuns', id };

@@ -1,7 +1,7 @@
+import type { Finding, InspectionItem, Outcome } from './types';
 import type { Appearance } from '../../theme/appearance';
 import { formatNumber } from '../../utils/numbers';
 import { formatCount } from '../../utils/text';
-import type { Finding, InspectionItem, Outcome } from './types';
 
 export const OUTCOME_APPEARANCES: Record<Outcome, Appearance> = {
   pass: { label: 'Passed', tone: 'green', icon: 'checkmark-circle' },

@@ -1,6 +1,6 @@
+import { filterRecords, NO_RECORD_FILTERS, type RecordFilters } from './recordFilters';
 import { buildFailedRun, MISSED_INSPECTION } from '../../../dev/factories/inspections';
 import { SITE } from '../../../dev/factories/organisation';
-import { filterRecords, NO_RECORD_FILTERS, type RecordFilters } from './recordFilters';
 
 const SITES = [SITE, { ...SITE, id: 'tokyo', timezone: 'Asia/Tokyo' }];
 const RECORDS = [

@@ -1,6 +1,6 @@
+import type { InspectionRecord, InspectionRun, Outcome } from './types';
 import type { Site } from '../../types/api';
 import { compareTimestamps, formatInstant, parseZonedTime } from '../../utils/dates';
-import type { InspectionRecord, InspectionRun, Outcome } from './types';
 
 /** The dates are inclusive YYYY-MM-DD days in the timezone of each record's site. */
 export type DateRange = { startDate: string | null; endDate: string | null };

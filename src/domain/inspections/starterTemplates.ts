@@ -1,6 +1,6 @@
+import type { InspectionItem } from './types';
 import type { IconName } from '../../theme/appearance';
 import type { Tone } from '../../theme/palettes';
-import type { InspectionItem } from './types';
 
 /** What a new template can start from: a starter, or an existing template. */
 export type TemplateSource = {

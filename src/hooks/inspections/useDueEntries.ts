@@ -1,9 +1,9 @@
 import { useDeferredValue, useMemo } from 'react';
 
+import { useInspectionDrafts } from './useInspectionDrafts';
 import type { DueEntry } from '../../domain/inspections/dueList';
 import { getDraftKey } from '../../domain/inspections/runDraft';
 import { useRecordMap, useRecords } from '../records/useRecords';
-import { useInspectionDrafts } from './useInspectionDrafts';
 
 /** Returns everything that the member can inspect, in no particular order. */
 export function useDueEntries(): DueEntry[] {

@@ -1,6 +1,5 @@
 import { useState, useRef } from 'react';
 
-import type { Photo } from '../../components/media/PhotoViewer';
 import { useSyncClient } from '../../context/services';
 import { useToast } from '../../context/toast';
 import {
@@ -17,6 +16,7 @@ import type { InspectionItem, InspectionTemplate } from '../../domain/inspection
 import { describeError } from '../../services/describeError';
 import { getInspectionDrafts } from '../../store/inspectionDrafts';
 import type { MediaFile } from '../../types/media';
+import { generateId } from '../../utils/ids';
 import { useSaveWithFiles } from '../media/useSaveWithFiles';
 import { useRecord } from '../records/useRecords';
 
@@ -49,7 +49,9 @@ export function useRunEditor(
   const drafts = getInspectionDrafts(client.memberStorage);
   const draftKey = getDraftKey(template.id, assetId);
 
-  function saveDraft(nextDraft: RunDraft): void {
+  function saveDraft(changedDraft: RunDraft): void {
+    // A draft that another window has submitted continues as a new run.
+    const nextDraft = isSubmitted ? { ...changedDraft, runId: generateId() } : changedDraft;
     latestDraftRef.current = nextDraft;
     setDraft(nextDraft);
     drafts.saveDraft(draftKey, nextDraft).catch((error: unknown) => showToast(describeError(error), 'error'));

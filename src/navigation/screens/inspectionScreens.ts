@@ -1,4 +1,3 @@
-import type { InspectionRun } from '../../domain/inspections/types';
 import { InspectionListScreen } from '../../screens/inspections/InspectionListScreen';
 import { InspectionRecordsScreen } from '../../screens/inspections/InspectionRecordsScreen';
 import { InspectionRunDetailScreen } from '../../screens/inspections/InspectionRunDetailScreen';

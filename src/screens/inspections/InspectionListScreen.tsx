@@ -32,6 +32,16 @@ export function InspectionListScreen(): ReactNode {
     [allEntries, query, siteIds],
   );
 
+  function changeQuery(nextQuery: string): void {
+    setQuery(nextQuery);
+    setTab('due');
+  }
+
+  function changeTab(nextTab: InspectionTab): void {
+    setQuery('');
+    setTab(nextTab);
+  }
+
   function clearFilters(): void {
     setQuery('');
     setFilters(NO_RECORD_FILTERS);
@@ -53,7 +63,7 @@ export function InspectionListScreen(): ReactNode {
     <ListScreen<InspectionTab>
       title="Inspections"
       overline="Safety and compliance"
-      search={tab === 'due' ? { label: 'Search inspections', value: query, onChange: setQuery } : undefined}
+      search={{ label: 'Find an inspection to do', value: query, onChange: changeQuery }}
       tabs={{
         tabs: [
           {
@@ -64,7 +74,7 @@ export function InspectionListScreen(): ReactNode {
           { value: 'records', label: 'Records' },
         ],
         value: tab,
-        onChange: setTab,
+        onChange: changeTab,
       }}
       filters={tab === 'due' ? dueChips : <RecordFilterChips filters={filters} onChange={setFilters} />}
       createAction={

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
   buildInspectionTarget,
@@ -108,6 +108,15 @@ it('keeps the answers when storage is full at submission', async () => {
 
   expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
   expect(screen.getByText('Torn at the hinge')).toBeOnTheScreen();
+});
+
+it('does not submit on a double tap of Review', async () => {
+  await startRun(SEAL_ITEM);
+  await failItem();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Review' }));
+
+  expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
 });
 
 it('lists an unfinished run as in progress', async () => {

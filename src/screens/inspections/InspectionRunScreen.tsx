@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { ItemStep } from '../../components/inspections/run/ItemStep';
 import { ReviewStep } from '../../components/inspections/run/ReviewStep';
@@ -17,6 +17,9 @@ export function InspectionRunScreen({ navigation, route }: ScreenPropsOf<'Inspec
   const asset = useRecord('assets', assetId);
   const site = useRecord('sites', template?.siteId);
   const { draftsByKey, isLoading } = useInspectionDrafts();
+  // A screen above this one can edit the same run, so the steps restart from the stored draft on focus.
+  const [focusCount, setFocusCount] = useState(0);
+  useEffect(() => navigation.addListener('focus', () => setFocusCount((count) => count + 1)), [navigation]);
   const subject = assetId === null ? site : asset;
   const isCovered = assetId === null ? template?.assetIds.length === 0 : template?.assetIds.includes(assetId);
   if (isLoading || !template || !subject || !isCovered)
@@ -25,7 +28,7 @@ export function InspectionRunScreen({ navigation, route }: ScreenPropsOf<'Inspec
   const draftKey = getDraftKey(templateId, assetId);
   return (
     <RunSteps
-      key={draftKey}
+      key={`${draftKey}/${focusCount}`}
       template={template}
       assetId={assetId}
       subjectName={subject.name}

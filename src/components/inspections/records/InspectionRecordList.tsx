@@ -1,5 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 
+import { RecordCard } from './RecordCard';
+import { RecordSummary } from './RecordSummary';
 import {
   filterRecords,
   hasRecordFilters,
@@ -11,8 +13,6 @@ import { useRecordsWithHistory } from '../../../hooks/records/useRecords';
 import { useNow } from '../../../hooks/useNow';
 import { EmptyState, NoMatchesState } from '../../ui/EmptyState';
 import { RecordList } from '../../ui/RecordList';
-import { RecordCard } from './RecordCard';
-import { RecordSummary } from './RecordSummary';
 
 type Props = { filters: RecordFilters; onClearFilters(): void };
 

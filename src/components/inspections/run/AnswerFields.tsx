@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { PassFailField } from './PassFailField';
+import { ReadingField } from './ReadingField';
 import {
   findAnswerErrors,
   getDraftAnswer,
@@ -22,8 +24,6 @@ import { SwitchField } from '../../ui/fields/SwitchField';
 import { TextField } from '../../ui/fields/TextField';
 import { IconTile } from '../../ui/IconTile';
 import { Column, Row } from '../../ui/Layout';
-import { PassFailField } from './PassFailField';
-import { ReadingField } from './ReadingField';
 
 type Props = {
   editor: RunEditor;

@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AnswerFields } from './AnswerFields';
+import { StepScreen } from './StepScreen';
 import { isAnswerComplete } from '../../../domain/inspections/runDraft';
 import type { InspectionItem } from '../../../domain/inspections/types';
 import type { RunEditor } from '../../../hooks/inspections/useRunEditor';
 import { playWarningHaptic } from '../../../services/haptics';
 import { spacing } from '../../../theme/tokens';
 import { AppText } from '../../ui/AppText';
-import { AnswerFields } from './AnswerFields';
-import { StepScreen } from './StepScreen';
 
 type Props = { editor: RunEditor; subjectName: string; item: InspectionItem; nextStepIndex: number };
 

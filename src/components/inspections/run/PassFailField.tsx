@@ -1,5 +1,6 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 
+import { DOUBLE_TAP_INTERVAL_MS } from './doubleTap';
 import { createStylesHook, useTheme } from '../../../context/theme';
 import type { FieldBinding } from '../../../hooks/useForm';
 import { playSelectionHaptic } from '../../../services/haptics';
@@ -9,7 +10,6 @@ import { FieldFrame } from '../../ui/fields/FieldFrame';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Layout';
 import { Touchable } from '../../ui/Touchable';
-import { DOUBLE_TAP_INTERVAL_MS } from './doubleTap';
 
 const CHOICES = [
   { isPassed: true, label: 'Pass', tone: 'green', icon: 'checkmark-circle' },

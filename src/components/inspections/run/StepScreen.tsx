@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { RunProgress } from './RunProgress';
 import { useConfirmation } from '../../../context/confirmation';
 import type { RunEditor } from '../../../hooks/inspections/useRunEditor';
 import { useAction } from '../../../hooks/useAction';
@@ -11,7 +12,6 @@ import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/Layout';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { RunProgress } from './RunProgress';
 
 type Props = { editor: RunEditor; subjectName: string; mainAction: ButtonProps; children: ReactNode };
 

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { TemplateAssetsField } from './TemplateAssetsField';
+import { TemplateItemsField } from './TemplateItemsField';
 import {
   CUSTOM_INTERVAL,
   INTERVAL_OPTIONS,
@@ -14,8 +16,6 @@ import { PickerField } from '../../ui/fields/PickerField';
 import { TextField } from '../../ui/fields/TextField';
 import { FormScreen } from '../../ui/FormScreen';
 import { listRecordOptions } from '../../ui/options';
-import { TemplateAssetsField } from './TemplateAssetsField';
-import { TemplateItemsField } from './TemplateItemsField';
 
 type Props = {
   isNew: boolean;

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 
+import { TemplateItemCard } from './TemplateItemCard';
 import { buildItemFormValues, type ItemFormValues } from '../../../domain/inspections/templateForm';
 import type { FieldBinding } from '../../../hooks/useForm';
 import { Button } from '../../ui/Button';
 import { FieldFrame } from '../../ui/fields/FieldFrame';
 import { ReorderControls } from '../../ui/ReorderControls';
 import { SectionHeading } from '../../ui/SectionHeading';
-import { TemplateItemCard } from './TemplateItemCard';
 
 export function TemplateItemsField({
   value: items,
