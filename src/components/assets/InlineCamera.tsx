@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { createStylesHook } from '../../context/theme';
 import { useAction } from '../../hooks/useAction';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
-import { JPEG_QUALITY, preparePhoto } from '../../services/media/photos';
+import { preparePhoto, takePhoto } from '../../services/media/photos';
 import { radius, spacing } from '../../theme/tokens';
 import type { MediaFile } from '../../types/media';
 import { Button } from '../ui/Button';
@@ -24,19 +24,29 @@ export function InlineCamera({ isEnabled, onCapture, fallback }: Props): ReactNo
   const [isReady, setIsReady] = useState(false);
   const [isClosed, setIsClosed] = useState(false);
   const capture = useAction(async () => {
-    const picture = await cameraRef.current?.takePictureAsync({ quality: JPEG_QUALITY, imageType: 'jpg' });
-    if (picture) onCapture(await preparePhoto({ uri: picture.uri, mimeType: 'image/jpeg' }));
+    if (cameraRef.current) onCapture(await preparePhoto(await takePhoto(cameraRef.current)));
   });
   if (!isEnabled || !permission?.granted || !isFocused || isDesktop || isClosed) return fallback;
 
   const closeCamera = (): void => setIsClosed(true);
   return (
     <View style={styles.frame}>
-      <CameraView ref={cameraRef} facing="back" onCameraReady={() => setIsReady(true)} onMountError={closeCamera} style={StyleSheet.absoluteFill} />
+      <CameraView
+        ref={cameraRef}
+        facing="back"
+        onCameraReady={() => setIsReady(true)}
+        onMountError={closeCamera}
+        style={StyleSheet.absoluteFill}
+      />
       <View style={styles.closeButton}>
         <IconButton icon="close" label="Close camera" color="onFill" onPress={closeCamera} />
       </View>
-      <Button icon="camera" label="Take photo" isLoading={!isReady || capture.isRunning} onPress={capture.runAction} />
+      <Button
+        icon="camera"
+        label="Take photo"
+        isLoading={!isReady || capture.isRunning}
+        onPress={capture.runAction}
+      />
     </View>
   );
 }

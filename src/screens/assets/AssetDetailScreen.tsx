@@ -1,5 +1,5 @@
 import type { ComponentType, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AssetActions } from '../../components/assetDetail/AssetActions';
 import { AssetMenu } from '../../components/assetDetail/AssetMenu';
@@ -18,12 +18,14 @@ import { useTheme } from '../../context/theme';
 import { isManager } from '../../domain/permissions';
 import { useCurrentMember } from '../../hooks/organisation/useOrganisation';
 import { useRecord, useRecordLookup } from '../../hooks/records/useRecords';
-import { useBreakpoint } from '../../hooks/useBreakpoint';
 import type { Asset } from '../../types/api';
 import type { ScreenPropsOf } from '../../types/navigation';
 import type { AssetSection } from '../../types/routes/assetRoutes';
 
 type Section = Tab<AssetSection> & { component: ComponentType<{ asset: Asset }> };
+
+// In a narrower window, the actions would leave the header no room for the asset's name.
+const MIN_HEADER_ACTIONS_WIDTH = 1400;
 
 const OVERVIEW: Section = { value: 'overview', label: 'Overview', component: OverviewSection };
 const SECTIONS: Section[] = [
@@ -37,7 +39,7 @@ const SECTIONS: Section[] = [
 
 export function AssetDetailScreen({ navigation, route }: ScreenPropsOf<'AssetDetail'>): ReactNode {
   const { colors } = useTheme();
-  const { isDesktop } = useBreakpoint();
+  const areActionsInHeader = useWindowDimensions().width >= MIN_HEADER_ACTIONS_WIDTH;
   const member = useCurrentMember();
   const { record: asset, isLoading } = useRecordLookup('assets', route.params.id);
   const site = useRecord('sites', asset?.siteId);
@@ -52,7 +54,7 @@ export function AssetDetailScreen({ navigation, route }: ScreenPropsOf<'AssetDet
       headerActions={
         <>
           <CopilotButton contextType="asset" contextId={asset.id} />
-          {isDesktop && <AssetActions asset={asset} />}
+          {areActionsInHeader && <AssetActions asset={asset} />}
           {isManager(member) && <AssetMenu asset={asset} />}
         </>
       }
@@ -66,7 +68,7 @@ export function AssetDetailScreen({ navigation, route }: ScreenPropsOf<'AssetDet
         </View>
       }
       isScrollable={section.value !== 'history'}
-      footer={!isDesktop && <AssetActions asset={asset} />}
+      footer={!areActionsInHeader && <AssetActions asset={asset} />}
     >
       <SectionContent key={section.value}>
         <section.component asset={asset} />
@@ -79,7 +81,7 @@ export function AssetDetailScreen({ navigation, route }: ScreenPropsOf<'AssetDet
 function SectionContent({ children }: { children: ReactNode }): ReactNode {
   const ref = useRevealRef(1);
   return (
-    <View ref={ref} collapsable={false} style={styles.section}>
+    <View ref={ref} role="tabpanel" tabIndex={0} collapsable={false} style={styles.section}>
       {children}
     </View>
   );

@@ -11,7 +11,7 @@ const MAX_UNCOMPRESSED_BYTES = 10 * 1024 * 1024;
 const MAX_COMPRESSED_SIDE_PIXELS = 3200;
 const MAX_SELECTION_COUNT = 20;
 const UPLOADABLE_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
-export const JPEG_QUALITY = 0.8;
+const JPEG_QUALITY = 0.8;
 const FIRST_FRAME_TIMEOUT_MS = 5000;
 
 /** A browser reports its camera as ready before the first frame arrives, so an early shot waits for it. */
