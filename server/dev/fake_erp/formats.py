@@ -5,6 +5,7 @@ import operator
 from base64 import b64encode
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
+from functools import lru_cache
 from typing import Any
 from urllib.parse import urlencode
 
@@ -86,23 +87,7 @@ def serve_erpnext_bins(request: StockRequest) -> Json:
 
 
 def serve_odoo_quants(request: StockRequest) -> list[Json]:
-    product_ids = assign_ids([row.item_code for row in request.rows])
-    warehouse_ids = assign_ids([row.warehouse for row in request.rows])
-    quants = [
-        {
-            "id": quant_id,
-            "product_id": [product_ids[row.item_code], f"[{row.item_code}] Product"],
-            "warehouse_id": [warehouse_ids[row.warehouse], row.warehouse],
-            "location_id.usage": "internal",
-            "quantity": float(row.qty),
-        }
-        for quant_id, row in enumerate(request.rows, 1)
-    ]
-    if quants:
-        excluded_quant = {**quants[0], "quantity": EXCLUDED_QTY}
-        quants.append({**excluded_quant, "id": len(quants) + 1, "location_id.usage": "customer"})
-        quants.append({**excluded_quant, "id": len(quants) + 1, "warehouse_id": False})
-    return search_odoo_records(quants, request.body)[: request.max_page_size]
+    return search_odoo_records(build_odoo_quants(tuple(request.rows)), request.body)
 
 
 def serve_odoo_products(request: StockRequest) -> list[Json]:
@@ -111,11 +96,33 @@ def serve_odoo_products(request: StockRequest) -> list[Json]:
     return search_odoo_records(products, request.body)
 
 
+@lru_cache(maxsize=1)
+def build_odoo_quants(rows: tuple[ErpRow, ...]) -> list[Json]:
+    product_ids = assign_ids([row.item_code for row in rows])
+    warehouse_ids = assign_ids([row.warehouse for row in rows])
+    quants = [
+        {
+            "id": quant_id,
+            "product_id": [product_ids[row.item_code], f"[{row.item_code}] Product"],
+            "warehouse_id": [warehouse_ids[row.warehouse], row.warehouse],
+            "location_id.usage": "internal",
+            "quantity": float(row.qty),
+        }
+        for quant_id, row in enumerate(rows, 1)
+    ]
+    if quants:
+        excluded_quant = {**quants[0], "quantity": EXCLUDED_QTY}
+        quants.append({**excluded_quant, "id": len(quants) + 1, "location_id.usage": "customer"})
+        quants.append({**excluded_quant, "id": len(quants) + 1, "warehouse_id": False})
+    return quants
+
+
 def assign_ids(names: list[str]) -> dict[str, int]:
     return {name: record_id for record_id, name in enumerate(dict.fromkeys(names), 1)}
 
 
 def search_odoo_records(records: list[Json], query: Json) -> list[Json]:
+    """Apply domain, offset and limit. Odoo has no page size of its own."""
     for field, operator_name, value in query["domain"]:
         operand = set(value) if isinstance(value, list) else value
         records = [record for record in records if ODOO_OPERATORS[operator_name](record[field], operand)]

@@ -7,7 +7,7 @@ import { formatNumber } from '../../utils/numbers';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { DividedList } from '../ui/Divider';
-import { Row } from '../ui/Layout';
+import { FieldRow } from '../ui/fields/FieldRow';
 import { ListRow } from '../ui/ListRow';
 import { StatTile } from '../ui/StatTile';
 
@@ -18,16 +18,16 @@ export function ErpSyncResult({ summary }: { summary: Schemas['ErpSyncSummary'] 
   const unmatchedParts = unmatchedPartIds.flatMap((id) => parts.get(id) ?? []);
   return (
     <>
-      <Row wrap gap="sm" align="stretch">
+      <FieldRow minFieldWidth={130}>
         <StatTile label="Rows read" value={formatNumber(summary.rowCount)} />
-        <StatTile label="Quantities changed" value={formatNumber(summary.changedCount)} />
+        <StatTile label="Changes" value={formatNumber(summary.changedCount)} />
         <StatTile label="Parts matched" value={formatNumber(summary.matchedPartCount)} />
         <StatTile
-          label="Parts not matched"
+          label="Not matched"
           value={formatNumber(unmatchedPartCount)}
           tone={unmatchedPartCount > 0 ? 'amber' : undefined}
         />
-      </Row>
+      </FieldRow>
       {unmatchedPartCount > 0 && (
         <Card title="Parts not found in the ERP">
           <AppText variant="small" color="textSecondary">

@@ -15,14 +15,16 @@ import { computeTakenQty } from '../../domain/inventory/usages';
 import { useAccessibleSites } from '../../hooks/organisation/useOrganisation';
 import { useRecords } from '../../hooks/records/useRecords';
 import { useSaveMutations } from '../../hooks/sync/useSaveMutations';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { useForm } from '../../hooks/useForm';
 import { formatNumber, parseDecimal } from '../../utils/numbers';
 import { Chip } from '../ui/Chip';
+import { FieldRow } from '../ui/fields/FieldRow';
 import { NumberField } from '../ui/fields/NumberField';
 import { PickerField } from '../ui/fields/PickerField';
 import { TextField } from '../ui/fields/TextField';
 import { FormSheet } from '../ui/FormSheet';
-import { Row } from '../ui/Layout';
+import { Column } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { listRecordOptions, type Option } from '../ui/options';
 
@@ -48,6 +50,7 @@ export function AdjustStockSheet({
 }: Props): ReactNode {
   const saveMutations = useSaveMutations();
   const showToast = useToast();
+  const { isPhone } = useBreakpoint();
   const sites = useAccessibleSites();
   const workOrders = useRecords('workOrders');
   const getPosition = ({ siteId }: AdjustmentValues) => ({
@@ -82,17 +85,19 @@ export function AdjustStockSheet({
   const outcome = parseDecimal(qty) !== null && newQty >= 0 ? `, ${formatNumber(newQty)} after this` : '';
   return (
     <FormSheet title="Adjust stock" form={form} submitLabel="Save adjustment" onClose={onClose}>
-      <Row wrap gap="sm" role="radiogroup" aria-label="Reason">
-        {REASONS.map((value) => (
-          <Chip
-            key={value}
-            role="radio"
-            label={MOVEMENT_APPEARANCES[value].label}
-            isSelected={value === reason}
-            onPress={() => form.setValues({ reason: value })}
-          />
-        ))}
-      </Row>
+      <Column role="radiogroup" aria-label="Reason">
+        <FieldRow minFieldWidth={isPhone ? 130 : 100}>
+          {REASONS.map((value) => (
+            <Chip
+              key={value}
+              role="radio"
+              label={MOVEMENT_APPEARANCES[value].label}
+              isSelected={value === reason}
+              onPress={() => form.setValues({ reason: value })}
+            />
+          ))}
+        </FieldRow>
+      </Column>
       {sites.length > 1 && (
         <PickerField label="Site" options={listRecordOptions(sites)} {...form.bindField('siteId')} />
       )}

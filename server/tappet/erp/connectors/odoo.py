@@ -33,7 +33,7 @@ def build_headers(endpoint: httpx.URL, secret: str) -> dict[str, str]:
 
 
 def build_search_url(client: ErpClient, model: str) -> httpx.URL:
-    return client.build_url(f"/json/2/{model}/search_read", {}).copy_remove_param(DATABASE_PARAMETER)
+    return client.build_url(f"/json/2/{model}/search_read", {}).copy_with(query=None)
 
 
 async def read_quants(client: ErpClient, *, after_id: int) -> list[Quant]:
