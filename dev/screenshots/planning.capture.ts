@@ -50,7 +50,7 @@ test('planner', async ({ page }) => {
   await captureScreen(page, 'planner');
   await getButton(page, 'Next week').click();
   await captureScreen(page, 'planner-next-week');
-  await getButton(page, 'This week').click();
+  await getButton(page, 'Today').click();
   await getButton(page, /, #\d+/)
     .first()
     .click();

@@ -72,7 +72,7 @@ export function MeterFormSheet({
           onChange={(kind) => form.setValues({ kind, minValue: '', maxValue: '' })}
         />
       )}
-      <FieldRow minFieldWidth={130}>
+      <FieldRow>
         <TextField label="Name" placeholder={examples.name} {...form.bindField('name')} />
         <TextField
           label="Unit"

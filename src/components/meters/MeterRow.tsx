@@ -11,7 +11,7 @@ import { isOutsideLimits } from '../../domain/meters/readingChecks';
 import type { Meter } from '../../domain/meters/types';
 import { formatTimeAgo } from '../../utils/dates';
 import { SyncBadge } from '../sync/SyncBadge';
-import { IconButton } from '../ui/IconButton';
+import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 
@@ -31,14 +31,14 @@ export function MeterRow({ meter, now }: { meter: Meter; now: number }): ReactNo
           subtitle={[meter.name, isOutside && label, latest && formatTimeAgo(latest.readAt, now)]
             .filter(Boolean)
             .join(' · ')}
-          trailing={<SyncBadge recordId={meter.id} isHiddenWhenSynced />}
           onPress={() => navigation.navigate('MeterDetail', { id: meter.id })}
         />
+        <SyncBadge recordId={meter.id} isHiddenWhenSynced />
       </Column>
-      <IconButton
-        icon="add-circle"
-        color="primary"
-        label={`Add a reading to ${meter.name}`}
+      <Button
+        variant="secondary"
+        label="Add"
+        accessibilityLabel={`Add a reading to ${meter.name}`}
         onPress={() => setIsReading(true)}
       />
       {isReading && <ReadingSheet meter={meter} onClose={() => setIsReading(false)} />}

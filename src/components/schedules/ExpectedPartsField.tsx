@@ -39,22 +39,26 @@ export function ExpectedPartsField({
   function renderDraft(draft: ExpectedPartDraft): ReactNode {
     const { name = 'Unknown part', unit } = parts.get(draft.partId) ?? {};
     return (
-      <Row key={draft.partId} gap="xs">
-        <AppText grow>{name}</AppText>
-        <View style={styles.quantity}>
-          <NumberField
-            isLabelHidden
-            label={`Quantity of ${name}`}
-            trailing={unit}
-            value={draft.qty}
-            onChange={(qty) => onChange(drafts.map((other) => (other === draft ? { ...draft, qty } : other)))}
+      <Row key={draft.partId} gap="xs" wrap>
+        <AppText style={styles.name}>{name}</AppText>
+        <Row gap="xs">
+          <View style={styles.quantity}>
+            <NumberField
+              isLabelHidden
+              label={`Quantity of ${name}`}
+              trailing={unit}
+              value={draft.qty}
+              onChange={(qty) =>
+                onChange(drafts.map((other) => (other === draft ? { ...draft, qty } : other)))
+              }
+            />
+          </View>
+          <IconButton
+            icon="close"
+            label={`Remove ${name}`}
+            onPress={() => onChange(drafts.filter((other) => other !== draft))}
           />
-        </View>
-        <IconButton
-          icon="close"
-          label={`Remove ${name}`}
-          onPress={() => onChange(drafts.filter((other) => other !== draft))}
-        />
+        </Row>
       </Row>
     );
   }
@@ -85,4 +89,4 @@ export function ExpectedPartsField({
   );
 }
 
-const styles = StyleSheet.create({ quantity: { width: 116 } });
+const styles = StyleSheet.create({ name: { flexGrow: 1, flexBasis: 120 }, quantity: { width: 116 } });

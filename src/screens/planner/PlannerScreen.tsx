@@ -76,9 +76,7 @@ export function PlannerScreen(): ReactNode {
               <AppText grow variant="heading" aria-live="polite">
                 {formatWeek(plan)}
               </AppText>
-              {weekOffset !== 0 && (
-                <Button variant="link" label="This week" onPress={() => setWeekOffset(0)} />
-              )}
+              {weekOffset !== 0 && <Button variant="link" label="Today" onPress={() => setWeekOffset(0)} />}
               <IconButton
                 icon="chevron-back"
                 label="Previous week"
