@@ -13,13 +13,13 @@ WO #;Title;Machine;Status;Completed on;Downtime (h);Shift
 
 test('import start', async ({ page }) => {
   await signInToDemo(page, 'dana', '/import');
-  await getButton(page, 'Choose a file').waitFor();
+  await getField(page, 'Site').waitFor();
   await captureScreen(page, 'import-start');
   await getButton(page, 'Download a template').click();
   await captureScreen(page, 'import-template');
   await page.keyboard.press('Escape');
   await chooseImportFile(page, 'Parts', 'manual.csv', '%PDF-1.7');
-  await getText(page, 'The file was not accepted').waitFor();
+  await getText(page, 'The file was not accepted.').waitFor();
   await captureScreen(page, 'import-refused');
 });
 

@@ -8,7 +8,7 @@ from httpx2 import Response
 from dev.api_client import Json, MemberClient, read_json
 from tappet.models.imports import ACTIVE_STATUSES
 
-POLL_INTERVAL_SECONDS = 0.1
+POLL_INTERVAL_SECONDS = 0.4
 TIMEOUT_SECONDS = 600
 
 

@@ -2,6 +2,7 @@ from typing import Any
 
 from sqlalchemy import Select, select
 
+from tappet.change_tracking.scope import build_site_scope
 from tappet.exports.queries import (
     build_list_condition,
     build_period_condition,
@@ -17,7 +18,10 @@ from tappet.models.organisations import Member, Site
 
 def select_parts(filters: ExportFilters) -> Select[*tuple[Any, ...]]:
     """Select one row per part and stocking site, and one row without a site for a part that has none."""
-    level_condition = StockLevel.is_stocked & build_list_condition(StockLevel.site_id, filters.site_ids)
+    # Stock at other sites is readable but cannot be imported again, so it is only exported on request.
+    site_id = StockLevel.site_id
+    site_condition = site_id.in_(filters.site_ids) if filters.site_ids else build_site_scope(site_id)
+    level_condition = StockLevel.is_stocked & site_condition
     return (
         select(
             Part.name.label("Name"),

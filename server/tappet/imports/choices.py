@@ -2,11 +2,11 @@
 
 from collections import Counter
 
-from tappet.imports.columns import MappedColumn, iterate_filled_cells
+from tappet.imports.columns import MappedColumn, list_column_cells
 from tappet.imports.context import ImportContext
 from tappet.imports.fields import Choice, split_aliases
 from tappet.imports.kinds.common_fields import SITE_FIELD
-from tappet.imports.parsing.text import clean_line, normalise_label
+from tappet.imports.parsing.text import clean_line, is_blank, normalise_label
 from tappet.imports.reading.table import Table
 from tappet.imports.schemas import ImportOption, ImportValue, ImportValueGroup
 
@@ -14,11 +14,14 @@ from tappet.imports.schemas import ImportOption, ImportValue, ImportValueGroup
 def build_value_group(context: ImportContext, table: Table, column: MappedColumn) -> ImportValueGroup:
     """List the column's texts: unrecognised ones first, then by frequency."""
     field = column.field
-    row_counts = Counter(clean_line(cell) for _, cell in iterate_filled_cells(table.rows, column.index))
+    row_counts: Counter[str] = Counter()
+    for cell, row_count in Counter(list_column_cells(table.rows, column.index)).items():
+        if not is_blank(cell):
+            row_counts[clean_line(cell)] += row_count
     choices = list_site_choices(context) if field is SITE_FIELD else field.choices
     values_by_key = {
         key: choice.value
-        for choice in choices
+        for choice in reversed(choices)
         for key in (normalise_label(choice.label), *split_aliases(choice.aliases))
     }
     if field is SITE_FIELD and is_single_unknown_site(context, list(row_counts)):
@@ -43,7 +46,9 @@ def build_value_group(context: ImportContext, table: Table, column: MappedColumn
 
 
 def list_site_choices(context: ImportContext) -> list[Choice]:
-    return [Choice(str(site_id), context.site_names[site_id]) for site_id in context.site_timezones]
+    """List the job's site first, so that it wins over another site with the same name."""
+    site_ids = sorted(context.site_timezones, key=lambda site_id: site_id != context.job.site_id)
+    return [Choice(str(site_id), context.site_names[site_id]) for site_id in site_ids]
 
 
 def is_single_unknown_site(context: ImportContext, texts: list[str]) -> bool:

@@ -16,11 +16,18 @@ class MappedColumn:
     index: int
 
 
-def iterate_filled_cells(rows: Sequence[SheetRow], column_index: int) -> Iterator[tuple[int, Cell]]:
-    """Yield the row number and the value of each cell of a column that is not blank."""
-    for number, cells, _ in rows:
-        if column_index < len(cells) and not is_blank(cells[column_index]):
-            yield number, cells[column_index]
+def list_column_cells(rows: Sequence[SheetRow], column_index: int) -> list[Cell]:
+    return [cells[column_index] if column_index < len(cells) else "" for _, cells, _ in rows]
+
+
+def iterate_distinct_cells(rows: Sequence[SheetRow], column_index: int) -> Iterator[tuple[int, Cell]]:
+    """Yield each distinct value of a column that is not blank, after the number of its first row."""
+    seen_cells = set()
+    for row, cell in zip(rows, list_column_cells(rows, column_index), strict=True):
+        if cell not in seen_cells:
+            seen_cells.add(cell)
+            if not is_blank(cell):
+                yield row.number, cell
 
 
 def create_header_scorer(fields: Sequence[ImportField]) -> HeaderScorer:

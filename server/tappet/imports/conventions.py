@@ -4,7 +4,7 @@ from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
 from typing import Generic, TypeVar
 
-from tappet.imports.columns import MappedColumn, iterate_filled_cells
+from tappet.imports.columns import MappedColumn, iterate_distinct_cells
 from tappet.imports.parsing.dates import DateOrder, list_date_readings, split_timestamp
 from tappet.imports.parsing.durations import DurationUnit, extract_amount, has_own_unit
 from tappet.imports.parsing.numbers import DecimalSeparator, list_number_readings
@@ -50,7 +50,7 @@ def collect_evidence(
     proofs: dict[ConventionT, str] = {}
     ambiguity = None
     for column in columns:
-        for row_number, cell in iterate_filled_cells(table.rows, column.index):
+        for row_number, cell in iterate_distinct_cells(table.rows, column.index):
             readings = list_readings(cell)
             if len(readings) == 1 and (convention := next(iter(readings))) not in proofs:
                 proofs[convention] = describe_cell(row_number, column, cell)
@@ -68,7 +68,7 @@ def detect_conventions(table: Table, columns: Sequence[MappedColumn], options: I
     number_evidence = collect_evidence(
         table,
         [column for column in columns if column.field.type in ("quantity", "signed_number", "duration")],
-        lambda cell: list_number_readings(extract_amount(cell)),
+        lambda cell: list_number_readings(cell) or list_number_readings(extract_amount(cell)),
     )
     questions = (
         build_date_question(date_evidence, options),
@@ -126,7 +126,7 @@ def build_duration_question(
         describe_cell(row_number, column, cell)
         for column in columns
         if column.field.type == "duration" and not has_own_unit(column.header)
-        for row_number, cell in iterate_filled_cells(table.rows, column.index)
+        for row_number, cell in iterate_distinct_cells(table.rows, column.index)
         if not has_own_unit(cell)
     )
     description = next(descriptions, None)

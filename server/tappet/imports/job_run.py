@@ -7,12 +7,14 @@ from tappet.core.database import SessionFactory
 from tappet.imports.bulk_writer import BulkWriter
 from tappet.imports.columns import create_header_scorer
 from tappet.imports.context import ImportContext, load_context
+from tappet.imports.error_file import build_error_csv
 from tappet.imports.errors import StalePlanError
 from tappet.imports.identity_checksum import compute_identity_checksum
 from tappet.imports.kinds.registry import IMPORTERS
 from tappet.imports.planning import IncompletePlan, Plan, build_plan
 from tappet.imports.reading.files import deserialise_sheet, read_sheet, serialise_sheet
 from tappet.imports.reading.sheet import Sheet
+from tappet.imports.reading.table import extract_table
 from tappet.models.imports import ImportJob
 
 # The share of a commit's progress bar that planning takes.
@@ -27,6 +29,7 @@ class JobRun:
     def __init__(self, session_factory: SessionFactory, job: ImportJob) -> None:
         self._session_factory = session_factory
         self._job = job
+        self._score_header = create_header_scorer(IMPORTERS[job.kind].fields)
 
     def execute_step(self) -> None:
         is_commit = self._job.status == "running"
@@ -36,7 +39,7 @@ class JobRun:
             checksum = compute_identity_checksum(session, self._job.org_id)
             plan = build_plan(
                 context,
-                self._load_sheet(context),
+                lambda: self._load_sheet(context),
                 lambda fraction: self.store_values(progress=fraction * progress_share),
             )
             values: dict[str, Any] = {"preview": plan.preview.model_dump(mode="json"), "progress": 1}
@@ -46,7 +49,8 @@ class JobRun:
                 self._write_plan(context, plan, checksum)
                 values |= {"status": "done", "content": b"", "cached_sheet": None}
             else:
-                values |= {"status": "ready", "plan_digest": plan.digest, "error_csv": plan.error_csv}
+                values |= {"status": "ready", "plan_digest": plan.digest}
+                values["error_csv"] = self._build_error_csv(context, plan)
                 values["message"] = PREVIEW_CHANGED_MESSAGE if is_commit else None
             # The records and the status "done" commit together, so a resumed job never writes twice.
             self._update_job(session, values)
@@ -65,13 +69,19 @@ class JobRun:
     def _load_sheet(self, context: ImportContext) -> Sheet:
         is_this_job = ImportJob.id == self._job.id
         if cached_sheet := context.session.scalar(select(ImportJob.cached_sheet).where(is_this_job)):
-            return deserialise_sheet(cached_sheet)
+            sheet = deserialise_sheet(cached_sheet)
+            if context.options.sheet_name in (None, sheet.name):
+                return sheet
         content = context.session.scalars(select(ImportJob.content).where(is_this_job)).one()
-        score_header = create_header_scorer(IMPORTERS[self._job.kind].fields)
-        sheet = read_sheet(content, context.options.sheet_name, score_header)
+        sheet = read_sheet(content, context.options.sheet_name, self._score_header)
         if sheet.name:
             self.store_values(cached_sheet=serialise_sheet(sheet))
         return sheet
+
+    def _build_error_csv(self, context: ImportContext, plan: Plan) -> bytes | None:
+        if not plan.errors:
+            return None
+        return build_error_csv(extract_table(self._load_sheet(context), self._score_header), plan.errors)
 
     def _write_plan(self, context: ImportContext, plan: Plan, expected_checksum: int) -> None:
         def store_progress(inserted_count: int) -> None:

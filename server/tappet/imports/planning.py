@@ -4,17 +4,16 @@ from collections.abc import Callable
 from dataclasses import dataclass
 
 from tappet.imports.choices import build_value_group
-from tappet.imports.columns import MappedColumn, create_header_scorer, iterate_filled_cells, map_columns
+from tappet.imports.columns import MappedColumn, create_header_scorer, iterate_distinct_cells, map_columns
 from tappet.imports.context import ImportContext
 from tappet.imports.conventions import detect_conventions
-from tappet.imports.error_file import build_error_csv
 from tappet.imports.errors import UnreadableFileError
 from tappet.imports.importer import Importer
 from tappet.imports.kinds.registry import IMPORTERS
 from tappet.imports.parsing.text import clean_line
 from tappet.imports.reading.sheet import Sheet
 from tappet.imports.reading.table import Table, extract_table
-from tappet.imports.report import ImportReport
+from tappet.imports.report import ImportReport, RowError
 from tappet.imports.row_parser import ParsedRow, RowParser
 from tappet.imports.schemas import (
     ImportColumn,
@@ -45,12 +44,15 @@ class Plan:
     preview: ImportPreview
     importer: Importer
     digest: str
-    error_csv: bytes | None
+    errors: list[RowError]
 
 
-def build_plan(context: ImportContext, sheet: Sheet, on_progress: ProgressCallback) -> Plan | IncompletePlan:
+def build_plan(
+    context: ImportContext, load_sheet: Callable[[], Sheet], on_progress: ProgressCallback
+) -> Plan | IncompletePlan:
     importer_class = IMPORTERS[context.job.kind]
     fields = importer_class.fields
+    sheet = load_sheet()
     preview = create_empty_preview()
     preview.sheet_name, preview.sheet_names = sheet.name, list(sheet.workbook_sheet_names)
     try:
@@ -87,11 +89,13 @@ def build_plan(context: ImportContext, sheet: Sheet, on_progress: ProgressCallba
 
     parser = RowParser(context, columns, conventions, value_groups)
     report = ImportReport(fields, columns, parser.describe_values)
+    rows = parse_rows(table, parser, report, on_progress)
+    # The cells take as much memory as the plan, which can now reuse it.
+    del sheet, table
     importer = importer_class(context, report)
-    importer.plan_rows(parse_rows(table, parser, report, on_progress))
+    importer.plan_rows(rows)
     add_report_summary(preview, report)
-    error_csv = build_error_csv(table, report.errors) if report.errors else None
-    return Plan(preview, importer, report.compute_digest(), error_csv)
+    return Plan(preview, importer, report.compute_digest(), report.errors)
 
 
 def parse_rows(
@@ -116,7 +120,7 @@ def add_table_summary(preview: ImportPreview, table: Table, columns: list[Mapped
     preview.row_count = len(table.rows) + len(table.malformed_rows)
     preview.column_mapping = {column.field.wire_name: column.header for column in columns}
     for index, header in enumerate(table.headers):
-        cells = iterate_filled_cells(table.rows[:EXAMPLE_SEARCH_ROW_COUNT], index)
+        cells = iterate_distinct_cells(table.rows[:EXAMPLE_SEARCH_ROW_COUNT], index)
         example = next((format_value(clean_line(cell)) for _, cell in cells), "")
         preview.columns.append(ImportColumn(header=header, example=example))
 

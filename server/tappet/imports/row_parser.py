@@ -1,6 +1,7 @@
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
-from datetime import datetime, time
+from datetime import datetime, time, tzinfo
+from functools import lru_cache, partial
 from typing import Any
 from uuid import UUID
 
@@ -26,6 +27,8 @@ from tappet.imports.reading.sheet import Cell, SheetRow
 from tappet.imports.schemas import ImportValueGroup
 from tappet.imports.value_formatting import format_value
 
+# Most columns repeat a few thousand values.
+CACHED_CELL_COUNT = 4096
 # Noon keeps a past event on its date for readers in nearby time zones.
 DEFAULT_TIMES: dict[FieldType, time] = {"date": time(12), "due_date": time(23, 59)}
 TEXT_PARSERS: dict[FieldType, Callable[[Cell], object]] = {
@@ -58,7 +61,10 @@ class RowParser:
         self._conventions = conventions
         self._columns = columns
         # The site comes first, because dates are in its time zone.
-        self._columns_in_parse_order = sorted(columns, key=lambda column: column.field is not SITE_FIELD)
+        self._cell_parsers = [
+            (column, lru_cache(CACHED_CELL_COUNT)(partial(self._parse_cell, column)))
+            for column in sorted(columns, key=lambda column: column.field is not SITE_FIELD)
+        ]
         self._options = {
             (group.field, value.text): value.option for group in value_groups for value in group.values
         }
@@ -70,20 +76,18 @@ class RowParser:
         """Return the row, and an error message for each field name whose cell is invalid."""
         row = ParsedRow(sheet_row.number, self._context.job.site_id, {})
         errors: dict[str, str] = {}
-        for column in self._columns_in_parse_order:
-            field = column.field
-            cell = sheet_row.cells[column.index] if column.index < len(sheet_row.cells) else ""
-            if is_blank(cell):
-                if field.is_required:
-                    errors[field.name] = f"{field.label} is missing."
-                continue
+        cells, timezone = sheet_row.cells, self._context.site_timezones[row.site_id]
+        for column, parse_cell in self._cell_parsers:
             try:
-                row.values[field.name] = self._parse_cell(column, cell, row.site_id)
+                value = parse_cell(cells[column.index] if column.index < len(cells) else "", timezone)
             except InvalidCellError as error:
-                errors[field.name] = str(error)
+                errors[column.field.name] = str(error)
                 continue
-            if field is SITE_FIELD:
-                row.site_id = UUID(row.values[field.name])
+            if value is not None:
+                row.values[column.field.name] = value
+                if column.field is SITE_FIELD:
+                    row.site_id = UUID(str(value))
+                    timezone = self._context.site_timezones[row.site_id]
         return row, errors
 
     def describe_values(self, row: ParsedRow) -> list[str]:
@@ -102,15 +106,21 @@ class RowParser:
             value = value.astimezone(self._context.site_timezones[row.site_id])
         return f"{value} min" if column.field.type == "duration" else format_value(value)
 
-    def _parse_cell(self, column: MappedColumn, cell: Cell, site_id: UUID) -> object:
+    def _parse_cell(self, column: MappedColumn, cell: Cell, timezone: tzinfo) -> object:
+        """Return None for a blank cell of an optional field."""
         conventions, field = self._conventions, column.field
+        if is_blank(cell):
+            if field.is_required:
+                raise InvalidCellError(f"{field.label} is missing.")
+            return None
         match field.type:
             case "choice":
                 if option := self._options[field.wire_name, clean_line(cell)]:
                     return option == "yes" if field.choices is BOOLEAN_CHOICES else option
-                raise InvalidCellError(f"{quote_value(cell)} is not recognised. Choose what it means.")
+                raise InvalidCellError(
+                    f"{quote_value(cell)} is not recognised. Match it in the Columns step."
+                )
             case "date" | "due_date":
-                timezone = self._context.site_timezones[site_id]
                 return parse_timestamp(cell, conventions.date_order, timezone, DEFAULT_TIMES[field.type])
             case "quantity":
                 return parse_non_negative_number(cell, conventions.decimal_separator)

@@ -62,10 +62,7 @@ def get_job(session: Session, actor: Actor, job_id: UUID, *, for_update: bool = 
 def update_options(job: ImportJob, patch: ImportOptions) -> None:
     if job.status in COMMITTED_STATUSES:
         raise ImportStatusError(f"ImportJob {job.id} has status {job.status} and cannot be changed")
-    options = merge_options(job, patch)
-    if options.sheet_name not in (None, job.preview["sheetName"]) or job.status == "validating":
-        job.cached_sheet = None
-    job.options = options.model_dump(mode="json")
+    job.options = merge_options(job, patch).model_dump(mode="json")
     start_revision(job, "validating")
 
 

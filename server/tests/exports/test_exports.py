@@ -106,3 +106,9 @@ def test_operator_cannot_export(operator):
     assert (
         operator.send_request("POST", "/exports", json={"kind": "parts", "format": "csv"}).status_code == 403
     )
+
+
+def test_part_export_has_only_the_stock_of_the_managers_sites(admin, manager, other_site_id):
+    import_file(admin, other_site_id, "parts", "Name,Site,Qty\nSeal,Riverside,5\nSeal,North depot,2\n")
+
+    assert list_column(export_file(manager, "parts"), "Site") == ["Riverside"]

@@ -59,6 +59,19 @@ def test_history_feeds_asset_health(admin, site_id):
     assert (health["uptimePercent"], health["failureCount"]) == (99, 1)
 
 
+def test_history_feeds_copilot(admin, site_id):
+    import_file(
+        admin, site_id, "work_orders", "Title,Asset,Completed on\nHydraulic hose blown,Digger,2009-04-09\n"
+    )
+    [work_order] = admin.list_records("workOrders")
+    body = {"contextType": "asset", "contextId": work_order["assetId"], "prompt": "blown hose"}
+
+    request_id = admin.send_request("POST", "/copilot/requests", json=body).json()["id"]
+
+    sources = admin.send_request("GET", f"/copilot/requests/{request_id}").json()["sources"]
+    assert work_order["id"] in [source["id"] for source in sources]
+
+
 def test_assignment_raises_no_notification(manager, operator, site_id):
     import_file(manager, site_id, "work_orders", 'Title,Assigned to\nSeal,"luis moreno, Former Colleague"\n')
 

@@ -32,7 +32,7 @@ export function ImportJobFooter({ job, step, onPreviewChange, onCommit }: Props)
 
   switch (step) {
     case 'File':
-      return <Button variant="outline" label="Choose another file" onPress={chooseAnotherFile} />;
+      return <Button label="Choose another file" onPress={chooseAnotherFile} />;
     case 'Columns':
       return (
         <Column gap="sm">

@@ -20,7 +20,7 @@ export function ResultStep({ job }: { job: ImportJob }): ReactNode {
         icon="checkmark-circle"
         tone="green"
         title={`${rowCount} imported`}
-        message="Your team’s devices update at their next sync."
+        message="Your team can use them now."
       />
       <RowCounts job={job} />
       <RowErrorsCard job={job} />

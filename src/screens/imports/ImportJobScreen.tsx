@@ -40,7 +40,7 @@ function ErrorState({
       tone="red"
       title={title}
       message={message}
-      action={{ label: 'Retry', onPress: onRetry }}
+      action={{ label: 'Retry', icon: 'refresh', variant: 'outline', onPress: onRetry }}
     />
   );
 }
@@ -94,8 +94,8 @@ export function ImportJobScreen({ route }: ScreenPropsOf<'ImportJob'>): ReactNod
         <Notice
           tone="red"
           icon="refresh"
-          title={failure.message}
-          message="Tap to retry"
+          title="Tap to retry."
+          message={failure.message}
           onPress={reloadJob}
         />
       )}

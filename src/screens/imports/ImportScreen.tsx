@@ -15,25 +15,26 @@ import { Screen } from '../../components/ui/Screen';
 import { SectionHeading } from '../../components/ui/SectionHeading';
 import { isImportKind } from '../../domain/imports/presentation';
 import { useImportUpload } from '../../hooks/imports/useImportUpload';
-import { useAccessibleSites } from '../../hooks/organisation/useOrganisation';
+import { useAccessibleSites, useDefaultSiteId } from '../../hooks/organisation/useOrganisation';
 import { useIsOnline } from '../../hooks/sync/useSyncStatus';
 import type { ScreenPropsOf } from '../../types/navigation';
 
 export function ImportScreen({ route, navigation }: ScreenPropsOf<'Import'>): ReactNode {
   const isOnline = useIsOnline();
   const sites = useAccessibleSites();
+  const defaultSiteId = useDefaultSiteId();
   const [chosenSiteId, setChosenSiteId] = useState<string>();
   const { chooseFile, uploadFraction, errorMessage } = useImportUpload(({ id }) =>
     navigation.navigate('ImportJob', { id }),
   );
-  const siteId = chosenSiteId ?? sites[0]?.id;
+  const siteId = chosenSiteId ?? defaultSiteId;
   const kind = isImportKind(route.params?.kind) ? route.params.kind : 'assets';
 
   const footer = (
     <Column gap="sm">
       {!isOnline && <OfflineImportNotice />}
       {errorMessage && (
-        <Notice tone="red" icon="alert-circle" title="The file was not accepted" message={errorMessage} />
+        <Notice tone="red" icon="alert-circle" title="The file was not accepted." message={errorMessage} />
       )}
       {uploadFraction !== null && <ProgressBar label="Uploading" fraction={uploadFraction} />}
       <Button

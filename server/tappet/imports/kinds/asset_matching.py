@@ -19,7 +19,7 @@ def build_identity(site_id: UUID, *texts: str | None) -> Hashable:
 
 
 class AssetMatcher:
-    """Decides which existing asset a row describes: by code, or else by name, place and serial number."""
+    """Decides which existing asset a row describes: by code, or else by its other values."""
 
     def __init__(self, index: AssetIndex, rows: list[ParsedRow]) -> None:
         self._index = index

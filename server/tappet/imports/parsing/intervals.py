@@ -1,6 +1,7 @@
 import re
 
 from tappet.imports.errors import InvalidRowError
+from tappet.imports.parsing.numbers import list_number_readings
 from tappet.imports.parsing.text import normalise_label, quote_value
 from tappet.models.schedules import IntervalUnit
 from tappet.schedules.recurrence import NOMINAL_DAYS
@@ -30,8 +31,11 @@ def parse_interval(text: str, unit_text: str | None, header: str) -> tuple[int, 
     if named_interval := NAMED_INTERVALS.get(normalise_label(text)):
         return named_interval
     interval_text = text
-    if re.fullmatch(WHOLE_NUMBER, text):
-        interval_text += unit_text or "".join(HEADER_UNIT.findall(header.lower()))
+    numbers = set(list_number_readings(text).values())
+    if len(numbers) == 1:
+        interval_text = (
+            f"{numbers.pop().normalize():f} {unit_text or ''.join(HEADER_UNIT.findall(header.lower()))}"
+        )
     match = COUNTED_INTERVAL.fullmatch(interval_text.lower())
     if match is None:
         message = f"{quote_value(text)} is not a clear interval. Write it like “2 weeks” or “6 months”."

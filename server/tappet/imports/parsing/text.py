@@ -20,16 +20,18 @@ def clean_text(cell: Cell) -> str:
         return str(cell) if isinstance(cell, int) else f"{cell:.15g}"
     if not (cell.isascii() and cell.isprintable()):
         cell = unicodedata.normalize("NFC", INVISIBLE_CHARACTERS.sub("", cell)).replace("\xa0", " ")
-    return unescape_formula(cell.strip()).strip()
+    text = cell.strip()
+    return unescape_formula(text).strip() if text.startswith("'") else text
 
 
 def clean_line(cell: Cell) -> str:
     return " ".join(clean_text(cell).split())
 
 
+@lru_cache(maxsize=4096)
 def build_lookup_key(text: str | None) -> str:
     """Build the form in which record names and codes are compared."""
-    return clean_line(text).casefold() if text else ""
+    return unicodedata.normalize("NFKC", clean_line(text)).casefold() if text else ""
 
 
 @lru_cache(maxsize=1024)

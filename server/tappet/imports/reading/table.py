@@ -26,7 +26,7 @@ class Table:
 
 
 def extract_table(sheet: Sheet, score_header: HeaderScorer) -> Table:
-    rows = [row for row in sheet.rows if any(WORD_CHARACTER.search(str(cell)) for cell in row.cells)]
+    rows = [row for row in sheet.rows if any(map(WORD_CHARACTER.search, map(str, row.cells)))]
     if not rows:
         raise UnreadableFileError("This sheet is empty.")
     header_index = find_header_index(rows[:HEADER_SEARCH_ROW_COUNT], score_header)
@@ -69,7 +69,7 @@ def find_structure_errors(header_row: SheetRow, rows: list[SheetRow], column_cou
     [(common_width, _)] = Counter(len(row.cells) for row in rows).most_common(1)
     errors: dict[int, str] = {}
     for row in rows:
-        has_extra_value = any(str(cell).strip() for cell in row.cells[column_count:])
+        has_extra_value = any(map(clean_line, row.cells[column_count:]))
         if row.has_unbalanced_quote:
             errors[row.number] = 'A quotation mark (") in this row is misplaced or not closed.'
         elif has_extra_value or len(row.cells) > max(column_count, common_width):
