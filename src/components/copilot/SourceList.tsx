@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { useOpenSource } from '../../hooks/copilot/useOpenSource';
-import type { Source } from '../../types/copilot';
 import { createStylesHook } from '../../context/theme';
+import { useOpenSource } from '../../hooks/copilot/useOpenSource';
 import { radius, spacing } from '../../theme/tokens';
+import type { Source } from '../../types/copilot';
 import { AppText } from '../ui/AppText';
-import { Column } from '../ui/Layout';
 import { DividedList } from '../ui/Divider';
+import { Column } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 
 export function SourceList({ sources, isNumbered }: { sources: Source[]; isNumbered?: boolean }): ReactNode {

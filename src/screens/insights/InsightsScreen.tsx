@@ -40,7 +40,7 @@ export function InsightsScreen(): ReactNode {
   }
 
   return (
-    <Screen title="Insights" subtitle={subtitle} isTopLevel isScrollable={false}>
+    <Screen title="Insights" subtitle={subtitle} isScrollable={false}>
       <FlashList
         data={assetGroups}
         keyExtractor={([assetId]) => assetId}
