@@ -64,6 +64,7 @@ test('work order sheets', async ({ page }) => {
   await getButton(page, 'Pause').click();
   await captureScreen(page, 'work-order-pause');
   await getButton(page, 'Waiting for parts').click();
+  await getButton(page, 'Waiting for parts').waitFor({ state: 'hidden' });
   await getText(page, /^Waiting for parts/)
     .first()
     .scrollIntoViewIfNeeded();

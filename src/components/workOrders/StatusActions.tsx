@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { listMemberEntries } from '../../domain/workOrders/timeEntries';
 import type { StatusAction } from '../../domain/workOrders/transitions';
@@ -10,6 +11,8 @@ import type { WorkOrder } from '../../types/api';
 import { formatClock } from '../../utils/clock';
 import { Button, type ButtonProps } from '../ui/Button';
 import { Row } from '../ui/Layout';
+
+const MIN_WIDTH_WITH_ICONS = 360;
 
 const BUTTONS: Record<StatusAction, Omit<ButtonProps, 'onPress'>> = {
   start: { label: 'Start', icon: 'play' },
@@ -29,6 +32,8 @@ type Props = {
 };
 
 export function StatusActions({ workOrder, actions, hasTimer, onPause, onComplete }: Props): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = actions.length === 1 || width / fontScale >= MIN_WIDTH_WITH_ICONS;
   const saveMutations = useSaveMutations();
   const ownEntries = listMemberEntries(workOrder, useCurrentMember().userId);
   const ownMinutes = useLoggedMinutes(ownEntries);
@@ -46,12 +51,13 @@ export function StatusActions({ workOrder, actions, hasTimer, onPause, onComplet
       ? `Pause · ${formatClock(ownMinutes)}`
       : BUTTONS[action].label;
   return (
-    <Row gap="sm">
+    <Row gap="sm" wrap>
       {actions.map((action) => (
         <Button
           key={action}
           grow
           {...BUTTONS[action]}
+          icon={hasIcons ? BUTTONS[action].icon : undefined}
           label={getLabel(action)}
           onPress={() => runAction(action)}
         />
