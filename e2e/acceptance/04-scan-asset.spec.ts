@@ -2,7 +2,11 @@ import { getButton, getText, signIn } from '../support/actions';
 import { recordRepair } from '../support/assetHistory';
 import { expect, test } from '../support/cameraFixtures';
 
-test('4: scanning a label offline opens the asset with its history, instructions and safety text', async ({ page, plant, showBarcode }) => {
+test('4: scanning a label offline opens the asset with its history, instructions and safety text', async ({
+  page,
+  plant,
+  showBarcode,
+}) => {
   const assetId = await plant.manager.createAsset({
     siteId: plant.siteId,
     name: 'Cooling water pump 2',

@@ -41,6 +41,10 @@ export async function decodeBarcodes(imagePath: string): Promise<string[]> {
 export function renderPdfPage(pdfPath: string, dotsPerInch: number, outputDirectory: string): string {
   const options = ['--output', outputDirectory, '--prefix', 'page-', '--format', 'png', '--pages', '1'];
   const scale = String(dotsPerInch / POINTS_PER_INCH);
-  execFileSync(path.join(SERVER_DIRECTORY, '.venv/bin/pypdfium2'), ['render', pdfPath, ...options, '--scale', scale], { stdio: 'pipe' });
+  execFileSync(
+    path.join(SERVER_DIRECTORY, '.venv/bin/pypdfium2'),
+    ['render', pdfPath, ...options, '--scale', scale],
+    { stdio: 'pipe' },
+  );
   return path.join(outputDirectory, 'page-1.png');
 }

@@ -35,7 +35,9 @@ def seed_asset_details(plant: DemoPlant) -> None:
 
     media_id = uuid4()
     uploader_id = plant.actors["dana"].user_id
-    store_media(plant.runtime, render_pump_manual(), media_id=media_id, org_id=plant.org_id, uploaded_by=uploader_id)
+    store_media(
+        plant.runtime, render_pump_manual(), media_id=media_id, org_id=plant.org_id, uploaded_by=uploader_id
+    )
     document = {"id": media_id, "assetId": pump_id, "name": "CW 65-160 service sheet.pdf", "kind": "pdf"}
     plant.apply_mutation("dana", "asset_document.add", document, plant.now - timedelta(days=200))
 

@@ -16,11 +16,11 @@ def read_pages(client, assets, **fields):
 
 
 def test_label_shows_name_and_code_as_plain_text(manager, site_id):
-    asset = create_asset(manager, site_id, name="<b>Насос</b> & co", code="Kühl/1")
+    asset = create_asset(manager, site_id, name="<b>Фильтр</b> & co", code="Kühl/1")
 
     [page] = read_pages(manager, [asset])
 
-    assert page.extract_text().split() == ["Kühl/1", "<b>Насос</b>", "&", "co"]
+    assert page.extract_text().split() == ["Kühl/1", "<b>Фильтр</b>", "&", "co"]
 
 
 def test_label_keeps_the_whole_of_a_maximum_length_name(manager, site_id):

@@ -10,7 +10,10 @@ def test_operator_report_notifies_the_site_manager(operator, manager, site_id, a
 
     [notification] = list_problem_notifications(manager)
 
-    assert (notification["refId"], notification["title"]) == (work_order["id"], "Luis Moreno reported a problem")
+    assert (notification["refId"], notification["title"]) == (
+        work_order["id"],
+        "Luis Moreno reported a problem",
+    )
 
 
 def test_notification_says_that_the_asset_is_down(operator, manager, site_id, asset):

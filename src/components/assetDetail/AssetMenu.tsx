@@ -11,9 +11,21 @@ export function AssetMenu({ asset }: { asset: Asset }): ReactNode {
   const navigation = useNavigation();
   const { requestRetirement, requestDeletion } = useAssetRemoval(asset);
   const inServiceActions: MenuAction[] = [
-    { label: 'Report a problem', icon: 'megaphone', onPress: () => navigation.navigate('ReportProblem', { assetId: id }) },
-    { label: 'Add a sub-asset', icon: 'git-branch', onPress: () => navigation.navigate('NewAsset', { parentId: id }) },
-    { label: 'Print labels', icon: 'print', onPress: () => navigation.navigate('AssetLabels', { assetId: id }) },
+    {
+      label: 'Report a problem',
+      icon: 'megaphone',
+      onPress: () => navigation.navigate('ReportProblem', { assetId: id }),
+    },
+    {
+      label: 'Add a sub-asset',
+      icon: 'git-branch',
+      onPress: () => navigation.navigate('NewAsset', { parentId: id }),
+    },
+    {
+      label: 'Print labels',
+      icon: 'print',
+      onPress: () => navigation.navigate('AssetLabels', { assetId: id }),
+    },
     { label: 'Retire asset', icon: 'archive', tone: 'amber', onPress: requestRetirement },
   ];
   return (

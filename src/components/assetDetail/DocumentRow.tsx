@@ -58,12 +58,26 @@ export function DocumentRow({ asset, assetDocument, isRemovable }: Props): React
           subtitle={`${label} · ${formatInstant(createdAt, 'date', timezone)}`}
           icon={icon}
           tone={tone}
-          trailing={pdfOpening.isRunning ? <ActivityIndicator aria-label="Opening" /> : upload && <UploadBadge upload={upload} />}
+          trailing={
+            pdfOpening.isRunning ? (
+              <ActivityIndicator aria-label="Opening" />
+            ) : (
+              upload && <UploadBadge upload={upload} />
+            )
+          }
           onPress={kind === 'pdf' ? pdfOpening.runAction : () => setIsImageOpen(true)}
         />
       </Column>
-      {isRemovable && <IconButton icon="trash-outline" label={`Remove ${name}`} onPress={removal.runAction} />}
-      {isImageOpen && <PhotoViewer photos={[{ id, caption: name }]} initialIndex={0} onClose={() => setIsImageOpen(false)} />}
+      {isRemovable && (
+        <IconButton icon="trash-outline" label={`Remove ${name}`} onPress={removal.runAction} />
+      )}
+      {isImageOpen && (
+        <PhotoViewer
+          photos={[{ id, caption: name }]}
+          initialIndex={0}
+          onClose={() => setIsImageOpen(false)}
+        />
+      )}
       {pdfViewer.modal}
     </Row>
   );

@@ -17,7 +17,10 @@ export function HistorySection({ asset }: { asset: Asset }): ReactNode {
   const now = useNow();
   const { records, isLoading } = useRecordsWithHistory('workOrders');
   const closedWork = useMemo(
-    () => records.filter((workOrder) => workOrder.assetId === asset.id && isClosed(workOrder)).sort(compareByClosedDate),
+    () =>
+      records
+        .filter((workOrder) => workOrder.assetId === asset.id && isClosed(workOrder))
+        .sort(compareByClosedDate),
     [records, asset.id],
   );
   const openWorkOrder = (id: string): void => navigation.navigate('WorkOrderDetail', { id });
@@ -25,11 +28,18 @@ export function HistorySection({ asset }: { asset: Asset }): ReactNode {
     <RecordList
       data={closedWork}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <WorkOrderCard isAssetImplied workOrder={item} now={now} onPress={openWorkOrder} />}
+      renderItem={({ item }) => (
+        <WorkOrderCard isAssetImplied workOrder={item} now={now} onPress={openWorkOrder} />
+      )}
       isLoading={isLoading}
       contentContainerStyle={styles.content}
       emptyState={
-        <EmptyState icon="time" tone="grey" title="No history yet" message="Work orders for this asset appear here once they are closed." />
+        <EmptyState
+          icon="time"
+          tone="grey"
+          title="No history yet"
+          message="Work orders for this asset appear here once they are closed."
+        />
       }
     />
   );

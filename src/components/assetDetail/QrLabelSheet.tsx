@@ -37,13 +37,30 @@ export function QrLabelSheet({ asset, onClose }: { asset: Asset; onClose(): void
     <Sheet
       title="QR label"
       onClose={onClose}
-      footer={<Button icon="share-outline" label="Save or share label" isLoading={sharing.isRunning} onPress={sharing.runAction} />}
+      footer={
+        <Button
+          icon="share-outline"
+          label="Save or share label"
+          isLoading={sharing.isRunning}
+          onPress={sharing.runAction}
+        />
+      }
     >
       <View accessible role="img" aria-label={`QR code of ${asset.name}, ${asset.code}`} style={styles.label}>
-        <Svg ref={labelRef} width={LABEL_WIDTH} height={LABEL_HEIGHT} viewBox={`0 0 ${LABEL_WIDTH} ${LABEL_HEIGHT}`}>
+        <Svg
+          ref={labelRef}
+          width={LABEL_WIDTH}
+          height={LABEL_HEIGHT}
+          viewBox={`0 0 ${LABEL_WIDTH} ${LABEL_HEIGHT}`}
+        >
           <Rect width={LABEL_WIDTH} height={LABEL_HEIGHT} fill={colors.paper} />
           <G transform={`translate(${QR_MARGIN} ${QR_MARGIN})`}>
-            <QRCode value={buildScanLink(asset)} size={QR_SIZE} color={colors.ink} backgroundColor={colors.paper} />
+            <QRCode
+              value={buildScanLink(asset)}
+              size={QR_SIZE}
+              color={colors.ink}
+              backgroundColor={colors.paper}
+            />
           </G>
           <LabelLine text={asset.code} baseline={284} maxFontSize={22} fontWeight="bold" />
           <LabelLine text={asset.name} baseline={306} maxFontSize={15} fontWeight="normal" />
@@ -59,15 +76,30 @@ type LabelLineProps = { text: string; baseline: number; maxFontSize: number; fon
 function LabelLine({ text, baseline, maxFontSize, fontWeight }: LabelLineProps): ReactNode {
   const { colors } = useTheme();
   const characters = [...text];
-  const line = characters.length > MAX_LINE_LENGTH ? `${characters.slice(0, MAX_LINE_LENGTH - 1).join('')}…` : text;
+  const line =
+    characters.length > MAX_LINE_LENGTH ? `${characters.slice(0, MAX_LINE_LENGTH - 1).join('')}…` : text;
   const fontSize = Math.min(maxFontSize, QR_SIZE / (line.length * CHARACTER_WIDTH_RATIO));
   return (
-    <Text x={LABEL_WIDTH / 2} y={baseline} textAnchor="middle" fontFamily={FONT_FAMILY} fontSize={fontSize} fontWeight={fontWeight} fill={colors.ink}>
+    <Text
+      x={LABEL_WIDTH / 2}
+      y={baseline}
+      textAnchor="middle"
+      fontFamily={FONT_FAMILY}
+      fontSize={fontSize}
+      fontWeight={fontWeight}
+      fill={colors.ink}
+    >
       {line}
     </Text>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  label: { alignSelf: 'center', overflow: 'hidden', borderRadius: radius.card, borderWidth: 1, borderColor: colors.border },
+  label: {
+    alignSelf: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
 }));

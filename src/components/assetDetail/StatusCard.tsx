@@ -14,7 +14,10 @@ import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { Column, Row } from '../ui/Layout';
 
-const ACTIONS: Record<Asset['status'], { label: string; variant: ButtonVariant; nextStatus: Asset['status'] }> = {
+const ACTIONS: Record<
+  Asset['status'],
+  { label: string; variant: ButtonVariant; nextStatus: Asset['status'] }
+> = {
   running: { label: 'Mark as down', variant: 'outline', nextStatus: 'down' },
   down: { label: 'Running again', variant: 'success', nextStatus: 'running' },
   retired: { label: 'Return to service', variant: 'secondary', nextStatus: 'running' },

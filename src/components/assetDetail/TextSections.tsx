@@ -14,13 +14,27 @@ import { Row } from '../ui/Layout';
 
 export function InstructionsSection({ asset }: { asset: Asset }): ReactNode {
   return (
-    <TextSection assetId={asset.id} text={asset.instructions} label="Instructions" icon="book" tone="blue" emptyMessage="Managers can write down how to service and repair this asset." />
+    <TextSection
+      assetId={asset.id}
+      text={asset.instructions}
+      label="Instructions"
+      icon="book"
+      tone="blue"
+      emptyMessage="Managers can write down how to service and repair this asset."
+    />
   );
 }
 
 export function SafetySection({ asset }: { asset: Asset }): ReactNode {
   return (
-    <TextSection assetId={asset.id} text={asset.safety} label="Safety protocols" icon="warning" tone="amber" emptyMessage="Managers can write down the rules that every work order for this asset shows first." />
+    <TextSection
+      assetId={asset.id}
+      text={asset.safety}
+      label="Safety protocols"
+      icon="warning"
+      tone="amber"
+      emptyMessage="Managers can write down the rules that every work order for this asset shows first."
+    />
   );
 }
 
@@ -36,7 +50,13 @@ function TextSection({ assetId, text, label, icon, tone, emptyMessage }: Props):
       onPress: () => navigation.navigate('AssetEditor', { id: assetId }),
     };
     return (
-      <EmptyState icon={icon} tone={tone} title={`No ${label.toLowerCase()} yet`} message={emptyMessage} action={isManager(member) ? addAction : undefined} />
+      <EmptyState
+        icon={icon}
+        tone={tone}
+        title={`No ${label.toLowerCase()} yet`}
+        message={emptyMessage}
+        action={isManager(member) ? addAction : undefined}
+      />
     );
   }
   return (

@@ -20,14 +20,23 @@ export function usePdfViewer(mediaId: string, name: string): PdfViewer {
   async function openPdf(): Promise<void> {
     const { uri } = await loadMedia(mediaId);
     if (Platform.OS === 'ios') return setShownUri(uri);
-    const intent = { data: new File(uri).contentUri, type: 'application/pdf', flags: FLAG_GRANT_READ_URI_PERMISSION };
+    const intent = {
+      data: new File(uri).contentUri,
+      type: 'application/pdf',
+      flags: FLAG_GRANT_READ_URI_PERMISSION,
+    };
     // The intent fails when no installed app shows PDFs.
     await startActivityAsync('android.intent.action.VIEW', intent).catch(() => shareMedia(mediaId, name));
   }
 
   const modal = shownUri !== null && (
     <FullScreenModal title={name} onClose={() => setShownUri(null)}>
-      <WebView aria-label={`Pages of ${name}`} source={{ uri: shownUri }} originWhitelist={['file://*']} javaScriptEnabled={false} />
+      <WebView
+        aria-label={`Pages of ${name}`}
+        source={{ uri: shownUri }}
+        originWhitelist={['file://*']}
+        javaScriptEnabled={false}
+      />
     </FullScreenModal>
   );
   return { openPdf, modal };

@@ -13,10 +13,25 @@ export function AssetFilterChips({ filters, onChange }: Props): ReactNode {
   return (
     <>
       {sites.length > 1 && (
-        <FilterChip label="Site" options={listRecordOptions(sites)} values={filters.siteIds} onChange={(siteIds) => onChange({ ...filters, siteIds })} />
+        <FilterChip
+          label="Site"
+          options={listRecordOptions(sites)}
+          values={filters.siteIds}
+          onChange={(siteIds) => onChange({ ...filters, siteIds })}
+        />
       )}
-      <FilterChip label="Status" options={listEnumOptions(ASSET_STATUS_APPEARANCES)} values={filters.statuses} onChange={(statuses) => onChange({ ...filters, statuses })} />
-      <FilterChip label="Health" options={listEnumOptions(HEALTH_APPEARANCES)} values={filters.badges} onChange={(badges) => onChange({ ...filters, badges })} />
+      <FilterChip
+        label="Status"
+        options={listEnumOptions(ASSET_STATUS_APPEARANCES)}
+        values={filters.statuses}
+        onChange={(statuses) => onChange({ ...filters, statuses })}
+      />
+      <FilterChip
+        label="Health"
+        options={listEnumOptions(HEALTH_APPEARANCES)}
+        values={filters.badges}
+        onChange={(badges) => onChange({ ...filters, badges })}
+      />
     </>
   );
 }

@@ -32,9 +32,13 @@ export function AssetForm({ title, submitLabel, initialAsset, buildMutations, on
   const sites = useAccessibleSites();
   const assets = useRecordMap('assets');
   const workOrders = useRecords('workOrders');
-  const schema = useMemo(() => createAssetSchema(original, assets, workOrders), [original, assets, workOrders]);
+  const schema = useMemo(
+    () => createAssetSchema(original, assets, workOrders),
+    [original, assets, workOrders],
+  );
   const subtreeIds = useMemo(
-    () => new Set([original, ...listDescendantLevels(assets.values(), original.id).flat()].map(({ id }) => id)),
+    () =>
+      new Set([original, ...listDescendantLevels(assets.values(), original.id).flat()].map(({ id }) => id)),
     [original, assets],
   );
   const form = useForm({
@@ -42,7 +46,10 @@ export function AssetForm({ title, submitLabel, initialAsset, buildMutations, on
     schema,
     async onSubmit(values) {
       const { photo, name } = values;
-      const uploads = photo && 'uri' in photo ? [{ file: photo, description: `Photo of ${name}`, recordId: original.id }] : [];
+      const uploads =
+        photo && 'uri' in photo
+          ? [{ file: photo, description: `Photo of ${name}`, recordId: original.id }]
+          : [];
       await saveWithFiles(uploads, ...buildMutations(original, values));
       onSaved();
     },
@@ -53,19 +60,49 @@ export function AssetForm({ title, submitLabel, initialAsset, buildMutations, on
 
   function changeSite(nextSiteId: string): void {
     if (nextSiteId === siteId) return;
-    form.setValues({ siteId: nextSiteId, parentId: nextSiteId === original.siteId ? original.parentId : null });
+    form.setValues({
+      siteId: nextSiteId,
+      parentId: nextSiteId === original.siteId ? original.parentId : null,
+    });
   }
 
   return (
     <FormScreen title={title} form={form} submitLabel={submitLabel}>
-      <TextField label="Name" placeholder="For example Air compressor 1" {...lineProps} {...form.bindField('name')} />
-      <TextField label="Code" hint="Printed on the label. To keep an existing barcode, enter its text." {...identifierProps} {...form.bindField('code')} />
+      <TextField
+        label="Name"
+        placeholder="For example Air compressor 1"
+        {...lineProps}
+        {...form.bindField('name')}
+      />
+      <TextField
+        label="Code"
+        hint="Printed on the label. To keep an existing barcode, enter its text."
+        {...identifierProps}
+        {...form.bindField('code')}
+      />
       <PreviousCodesField {...form.bindField('previousCodes')} />
       <FieldRow>
-        <PickerField label="Site" hint={subtreeIds.size > 1 ? 'Sub-assets move with it' : undefined} options={listRecordOptions(sites)} {...form.bindField('siteId')} onChange={changeSite} />
-        <AssetField label="Parent asset" placeholder="None" siteId={siteId} excludedIds={subtreeIds} {...form.bindField('parentId')} />
+        <PickerField
+          label="Site"
+          hint={subtreeIds.size > 1 ? 'Sub-assets move with it' : undefined}
+          options={listRecordOptions(sites)}
+          {...form.bindField('siteId')}
+          onChange={changeSite}
+        />
+        <AssetField
+          label="Parent asset"
+          placeholder="None"
+          siteId={siteId}
+          excludedIds={subtreeIds}
+          {...form.bindField('parentId')}
+        />
       </FieldRow>
-      <TextField label="Location" placeholder="Building, room or line" {...lineProps} {...form.bindField('location')} />
+      <TextField
+        label="Location"
+        placeholder="Building, room or line"
+        {...lineProps}
+        {...form.bindField('location')}
+      />
       <FieldRow minFieldWidth={150}>
         <TextField label="Model" {...lineProps} autoCorrect={false} {...form.bindField('model')} />
         <TextField label="Serial number" {...identifierProps} {...form.bindField('serial')} />
@@ -78,7 +115,12 @@ export function AssetForm({ title, submitLabel, initialAsset, buildMutations, on
           onDelete={() => form.bindField('photo').onChange(null)}
         />
       </FieldFrame>
-      <TextField multiline label="Safety protocols" hint="Shown first on this asset and on its work orders" {...form.bindField('safety')} />
+      <TextField
+        multiline
+        label="Safety protocols"
+        hint="Shown first on this asset and on its work orders"
+        {...form.bindField('safety')}
+      />
       <TextField multiline label="Instructions" {...form.bindField('instructions')} />
     </FormScreen>
   );

@@ -21,12 +21,25 @@ export function AssetListSummary({ assets, isFiltered, canManage }: Props): Reac
     <Row style={canManage ? styles.withActions : styles.textOnly}>
       <AppText grow variant="captionStrong" color="textSecondary">
         {formatCount(assets.length, 'asset')}
-        {downCount > 0 && <AppText variant="captionStrong" tone="red">{` · ${downCount.toLocaleString()} down`}</AppText>}
+        {downCount > 0 && (
+          <AppText variant="captionStrong" tone="red">{` · ${downCount.toLocaleString()} down`}</AppText>
+        )}
       </AppText>
-      {canManage && <Button variant="link" icon="print-outline" label="Labels" accessibilityLabel="Print labels" onPress={() => navigation.navigate('AssetLabels')} />}
+      {canManage && (
+        <Button
+          variant="link"
+          icon="print-outline"
+          label="Labels"
+          accessibilityLabel="Print labels"
+          onPress={() => navigation.navigate('AssetLabels')}
+        />
+      )}
       <ExportButton kind="assets" filters={isFiltered ? { ids: assets.map(({ id }) => id) } : undefined} />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ withActions: { marginTop: -spacing.sm }, textOnly: { marginBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  withActions: { marginTop: -spacing.sm },
+  textOnly: { marginBottom: spacing.sm },
+});

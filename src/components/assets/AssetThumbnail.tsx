@@ -9,7 +9,8 @@ import { IconTile } from '../ui/IconTile';
 const SIZE = 44;
 
 export function AssetThumbnail({ asset }: { asset: Asset }): ReactNode {
-  if (asset.photoId) return <MediaImage mediaId={asset.photoId} label={`Photo of ${asset.name}`} style={styles.photo} />;
+  if (asset.photoId)
+    return <MediaImage mediaId={asset.photoId} label={`Photo of ${asset.name}`} style={styles.photo} />;
   return <IconTile icon="cube" tone={asset.status === 'retired' ? 'grey' : 'blue'} size={SIZE} />;
 }
 

@@ -8,7 +8,14 @@ const TITLE = 'No assets in service';
 
 export function EmptyAssetList({ canManage }: { canManage: boolean }): ReactNode {
   const navigation = useNavigation();
-  if (!canManage) return <EmptyState icon="cube" title={TITLE} message="The machines that a manager adds to your sites appear here." />;
+  if (!canManage)
+    return (
+      <EmptyState
+        icon="cube"
+        title={TITLE}
+        message="The machines that a manager adds to your sites appear here."
+      />
+    );
   return (
     <>
       <EmptyState
@@ -17,7 +24,11 @@ export function EmptyAssetList({ canManage }: { canManage: boolean }): ReactNode
         message="Add a machine to give it a QR label, a history and a health score."
         action={{ label: 'Create an asset', icon: 'add', onPress: () => navigation.navigate('NewAsset') }}
       />
-      <Button variant="link" label="Import from a spreadsheet" onPress={() => navigation.navigate('Import')} />
+      <Button
+        variant="link"
+        label="Import from a spreadsheet"
+        onPress={() => navigation.navigate('Import')}
+      />
     </>
   );
 }

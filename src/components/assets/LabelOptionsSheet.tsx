@@ -41,7 +41,12 @@ export function LabelOptionsSheet({ assetIds, onClose }: { assetIds: string[]; o
         value={form.values.sheetFormat}
         onChange={(sheetFormat) => form.setValues({ sheetFormat, skipCount: '0' })}
       />
-      <PickerField label="Start at" hint="To use up a partly used sheet" options={startOptions} {...form.bindField('skipCount')} />
+      <PickerField
+        label="Start at"
+        hint="To use up a partly used sheet"
+        options={startOptions}
+        {...form.bindField('skipCount')}
+      />
       <Notice tone="blue" icon="information-circle" message="Print at actual size, not scaled to fit." />
     </Sheet>
   );

@@ -2,7 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { PagedRows } from './PagedRows';
-import { formatWorkOrderNumber, PRIORITY_APPEARANCES, STATUS_APPEARANCES, TYPE_APPEARANCES } from '../../domain/workOrders/presentation';
+import {
+  formatWorkOrderNumber,
+  PRIORITY_APPEARANCES,
+  STATUS_APPEARANCES,
+  TYPE_APPEARANCES,
+} from '../../domain/workOrders/presentation';
 import { useOpenWorkOrders } from '../../hooks/assets/useOpenWorkOrders';
 import type { WorkOrder } from '../../types/api';
 import { Card } from '../ui/Card';
@@ -15,7 +20,11 @@ export function OpenWorkCard({ assetId, title }: { assetId: string; title: strin
 
   function renderRow(workOrder: WorkOrder): ReactNode {
     const { id, type, priority, status } = workOrder;
-    const details = [formatWorkOrderNumber(workOrder), PRIORITY_APPEARANCES[priority].label, STATUS_APPEARANCES[status].label];
+    const details = [
+      formatWorkOrderNumber(workOrder),
+      PRIORITY_APPEARANCES[priority].label,
+      STATUS_APPEARANCES[status].label,
+    ];
     return (
       <ListRow
         key={id}

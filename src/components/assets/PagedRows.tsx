@@ -16,7 +16,11 @@ export function PagedRows<Item>({ items, renderRow }: Props<Item>): ReactNode {
     <DividedList>
       {items.slice(0, rowCount).map(renderRow)}
       {nextPageSize > 0 && (
-        <Button variant="link" label={`Show ${nextPageSize} more`} onPress={() => setRowCount(rowCount + PAGE_SIZE)} />
+        <Button
+          variant="link"
+          label={`Show ${nextPageSize} more`}
+          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+        />
       )}
     </DividedList>
   );

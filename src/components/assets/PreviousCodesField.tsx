@@ -24,7 +24,13 @@ export function PreviousCodesField({ value: codes, onChange }: FieldBinding<stri
     <FieldFrame label="Earlier codes" hint="Labels with these codes still open this asset">
       <Row gap="sm" wrap>
         {codes.map((code) => (
-          <Chip key={code} label={code} accessibilityLabel={`Remove ${code}`} trailingIcon="close" onPress={() => removeCode(code)} />
+          <Chip
+            key={code}
+            label={code}
+            accessibilityLabel={`Remove ${code}`}
+            trailingIcon="close"
+            onPress={() => removeCode(code)}
+          />
         ))}
       </Row>
     </FieldFrame>

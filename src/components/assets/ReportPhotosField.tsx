@@ -16,7 +16,11 @@ export function ReportPhotosField({ value: photos, onChange }: FieldBinding<Medi
   );
   return (
     <FieldFrame label="Photos">
-      <InlineCamera isEnabled={photos.length === 0} onCapture={(photo) => onChange([photo])} fallback={strip} />
+      <InlineCamera
+        isEnabled={photos.length === 0}
+        onCapture={(photo) => onChange([photo])}
+        fallback={strip}
+      />
     </FieldFrame>
   );
 }

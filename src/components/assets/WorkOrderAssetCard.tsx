@@ -18,20 +18,20 @@ export function WorkOrderAssetCard({ workOrder }: { workOrder: WorkOrder }): Rea
   const caption = formatAssetCaption(asset);
   const status = ASSET_STATUS_APPEARANCES[asset.status];
   return (
-      <PressableCard
-        label={`${asset.name}, ${caption}, ${status.label}`}
-        onPress={() => navigation.navigate('AssetDetail', { id: asset.id })}
-      >
-        <Row gap="md">
-          <AssetThumbnail asset={asset} />
-          <Column grow>
-            <AppText variant="bodyStrong">{asset.name}</AppText>
-            <AppText variant="caption" color="textSecondary">
-              {caption}
-            </AppText>
-          </Column>
-          {asset.status === 'running' ? <Icon name="chevron-forward" size={18} /> : <Badge {...status} />}
-        </Row>
-      </PressableCard>
+    <PressableCard
+      label={`${asset.name}, ${caption}, ${status.label}`}
+      onPress={() => navigation.navigate('AssetDetail', { id: asset.id })}
+    >
+      <Row gap="md">
+        <AssetThumbnail asset={asset} />
+        <Column grow>
+          <AppText variant="bodyStrong">{asset.name}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {caption}
+          </AppText>
+        </Column>
+        {asset.status === 'running' ? <Icon name="chevron-forward" size={18} /> : <Badge {...status} />}
+      </Row>
+    </PressableCard>
   );
 }

@@ -3,7 +3,19 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 const SCANNER_SETTINGS: BarcodeSettings = {
-  barcodeTypes: ['qr', 'datamatrix', 'code128', 'code39', 'code93', 'codabar', 'ean13', 'ean8', 'itf14', 'upc_a', 'upc_e'],
+  barcodeTypes: [
+    'qr',
+    'datamatrix',
+    'code128',
+    'code39',
+    'code93',
+    'codabar',
+    'ean13',
+    'ean8',
+    'itf14',
+    'upc_a',
+    'upc_e',
+  ],
 };
 
 type Props = { isTorchOn: boolean; onScan(text: string): void; onError(): void };

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { BarcodeCamera } from './BarcodeCamera';
 import { CameraDeniedCard } from './CameraDeniedCard';
 import { ScannerFrame } from './ScannerFrame';
+import { UnknownCodeNotice } from './UnknownCodeNotice';
 import { Viewfinder } from './Viewfinder';
 import { useCameraPermission } from '../../hooks/assets/useCameraPermission';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
@@ -11,7 +12,6 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
-import { UnknownCodeNotice } from './UnknownCodeNotice';
 
 type Props = { isCodeUnknown: boolean; onScan(text: string): void };
 

@@ -29,7 +29,11 @@ export function ManualCodeSheet({ onEnterCode, onClose }: Props): ReactNode {
     },
   });
   return (
-    <Sheet title="Type the asset code" onClose={onClose} footer={<SubmitButton form={form} submitLabel="Open asset" />}>
+    <Sheet
+      title="Type the asset code"
+      onClose={onClose}
+      footer={<SubmitButton form={form} submitLabel="Open asset" />}
+    >
       <TextField
         autoFocus
         label="Asset code"

@@ -6,11 +6,14 @@ function scanText(assets: Asset[], text: string) {
   return findScannedAsset(assets, parseScannedText(text));
 }
 
-it.each(['PMP-014', 'Pump 2', 'L1/PMP/2', 'Kühlpumpe-é', 'A+B&C=100%?#'])('finds the asset from the label of code %s', (code) => {
-  const asset = buildAsset({ code });
+it.each(['PMP-014', 'Pump 2', 'L1/PMP/2', 'Kühlpumpe-é', 'A+B&C=100%?#'])(
+  'finds the asset from the label of code %s',
+  (code) => {
+    const asset = buildAsset({ code });
 
-  expect(scanText([asset], buildScanLink(asset))).toBe(asset);
-});
+    expect(scanText([asset], buildScanLink(asset))).toBe(asset);
+  },
+);
 
 it('finds the asset from a label with a previous code', () => {
   const asset = buildAsset({ code: 'CWP-2', previousCodes: ['PMP-014'] });

@@ -10,7 +10,9 @@ function buildOutage(start: string, end?: string) {
 }
 
 function buildHealthWithEntry(time: string, minutes: number) {
-  return buildHealth({ recentDowntime: [{ workOrderId: 'other', completedAt: buildTimestamp(time), minutes }] });
+  return buildHealth({
+    recentDowntime: [{ workOrderId: 'other', completedAt: buildTimestamp(time), minutes }],
+  });
 }
 
 /** Suggests the downtime at 12:00 for a work order created at 09:00. */
@@ -28,7 +30,9 @@ it('counts a current outage from its start', () => {
 });
 
 it('excludes the time that the asset ran between outages', () => {
-  expect(suggestMinutes({ outages: [buildOutage('09:00', '09:30'), buildOutage('11:00', '11:15')] })).toBe(45);
+  expect(suggestMinutes({ outages: [buildOutage('09:00', '09:30'), buildOutage('11:00', '11:15')] })).toBe(
+    45,
+  );
 });
 
 it('ignores an outage that ended before the work order was created', () => {
@@ -36,11 +40,15 @@ it('ignores an outage that ended before the work order was created', () => {
 });
 
 it('subtracts downtime that another work order recorded', () => {
-  expect(suggestMinutes({ outages: [buildOutage('09:00')], health: buildHealthWithEntry('10:00', 45) })).toBe(135);
+  expect(suggestMinutes({ outages: [buildOutage('09:00')], health: buildHealthWithEntry('10:00', 45) })).toBe(
+    135,
+  );
 });
 
 it('subtracts no more than had elapsed when the other work order was completed', () => {
-  expect(suggestMinutes({ outages: [buildOutage('09:00')], health: buildHealthWithEntry('10:00', 500) })).toBe(120);
+  expect(
+    suggestMinutes({ outages: [buildOutage('09:00')], health: buildHealthWithEntry('10:00', 500) }),
+  ).toBe(120);
 });
 
 it('subtracts the downtime of a completion that has not synced', () => {

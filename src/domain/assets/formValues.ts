@@ -9,7 +9,10 @@ import { isEmptyObject, pickChangedFields } from '../../utils/objects';
 import { createNameSchema, longTextSchema, shortTextSchema } from '../validation';
 import { isClosed } from '../workOrders/transitions';
 
-export type AssetFormValues = Pick<Asset, 'name' | 'code' | 'previousCodes' | 'siteId' | 'parentId' | 'instructions' | 'safety'> & {
+export type AssetFormValues = Pick<
+  Asset,
+  'name' | 'code' | 'previousCodes' | 'siteId' | 'parentId' | 'instructions' | 'safety'
+> & {
   location: string;
   model: string;
   serial: string;
@@ -22,7 +25,13 @@ type EditableFields = Required<Omit<PayloadOf<'asset.update'>['fields'], 'status
 export function convertToFormValues(asset: Asset): AssetFormValues {
   const { name, code, previousCodes, siteId, parentId, instructions, safety, photoId } = asset;
   return {
-    name, code, previousCodes, siteId, parentId, instructions, safety,
+    name,
+    code,
+    previousCodes,
+    siteId,
+    parentId,
+    instructions,
+    safety,
     location: asset.location ?? '',
     model: asset.model ?? '',
     serial: asset.serial ?? '',
@@ -61,25 +70,45 @@ export function buildEditMutations(original: Asset, values: AssetFormValues): Mu
 }
 
 /** Checks the server's rules against the device's records, so that the error shows before the form closes. */
-export function createAssetSchema(original: Asset, assets: ReadonlyMap<string, Asset>, workOrders: WorkOrder[]): Schema {
+export function createAssetSchema(
+  original: Asset,
+  assets: ReadonlyMap<string, Asset>,
+  workOrders: WorkOrder[],
+): Schema {
   const otherAssets = [...assets.values()].filter(({ id }) => id !== original.id);
   const levels = [[original], ...listDescendantLevels(otherAssets, original.id)];
   const subtreeIds = new Set(levels.flat().map(({ id }) => id));
-  const hasOpenWork = workOrders.some((workOrder) => !isClosed(workOrder) && subtreeIds.has(workOrder.assetId ?? ''));
+  const hasOpenWork = workOrders.some(
+    (workOrder) => !isClosed(workOrder) && subtreeIds.has(workOrder.assetId ?? ''),
+  );
   return object({
     name: createNameSchema('Enter a name'),
     code: createNameSchema('Enter a code').test('unique', (code, { createError }) => {
       const owner = code === original.code ? undefined : findAssetByCode(otherAssets, code ?? '');
       // A function, because yup would interpolate a string that contains the asset's name.
-      return !owner || createError({ message: () => `${assetErrorMessages.duplicate_code} by “${owner.name}”` });
+      return (
+        !owner || createError({ message: () => `${assetErrorMessages.duplicate_code} by “${owner.name}”` })
+      );
     }),
     siteId: string()
       .required('Choose a site')
-      .test('movable', 'Close the open work on this asset and its sub-assets before moving it', (siteId) => siteId === original.siteId || !hasOpenWork),
+      .test(
+        'movable',
+        'Close the open work on this asset and its sub-assets before moving it',
+        (siteId) => siteId === original.siteId || !hasOpenWork,
+      ),
     parentId: string()
       .nullable()
-      .test('acyclic', 'An asset cannot be part of itself or of its own sub-asset', (id) => !subtreeIds.has(id ?? ''))
-      .test('depth', `A hierarchy can have at most ${MAX_HIERARCHY_DEPTH} levels`, (id) => listAssetPath(assets, id ?? null).length + levels.length <= MAX_HIERARCHY_DEPTH),
+      .test(
+        'acyclic',
+        'An asset cannot be part of itself or of its own sub-asset',
+        (id) => !subtreeIds.has(id ?? ''),
+      )
+      .test(
+        'depth',
+        `A hierarchy can have at most ${MAX_HIERARCHY_DEPTH} levels`,
+        (id) => listAssetPath(assets, id ?? null).length + levels.length <= MAX_HIERARCHY_DEPTH,
+      ),
     location: shortTextSchema,
     model: shortTextSchema,
     serial: shortTextSchema,

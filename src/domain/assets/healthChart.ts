@@ -8,7 +8,11 @@ type WeeklyDowntime = Asset['health']['weeklyDowntime'];
 const WEEK_COUNT = 14;
 
 /** Lists every week up to the current one in `timezone`, with 0 for the weeks that the server omits. */
-export function fillDowntimeWeeks(weeklyDowntime: WeeklyDowntime, timezone: string, now: number): WeeklyDowntime {
+export function fillDowntimeWeeks(
+  weeklyDowntime: WeeklyDowntime,
+  timezone: string,
+  now: number,
+): WeeklyDowntime {
   const today = new Date(convertToZonedTime(now, timezone).format('YYYY-MM-DD'));
   const daysSinceMonday = (today.getUTCDay() + 6) % 7;
   return Array.from({ length: WEEK_COUNT }, (_, index) => {

@@ -10,7 +10,9 @@ const ASSETS = sortAssets([
 
 function listIndentedIds(changes: Partial<AssetFilters>, collapsedIds: string[] = []) {
   const filters = { ...NO_ASSET_FILTERS, ...changes };
-  return listAssetRows(filterAssets(ASSETS, filters), filters, collapsedIds).map(({ asset, depth }) => '-'.repeat(depth) + asset.id);
+  return listAssetRows(filterAssets(ASSETS, filters), filters, collapsedIds).map(
+    ({ asset, depth }) => '-'.repeat(depth) + asset.id,
+  );
 }
 
 it('lists assets in service under their parents', () => {

@@ -14,7 +14,9 @@ export type AssetRow = { asset: Asset; depth: number; childCount: number };
 export const NO_ASSET_FILTERS: AssetFilters = { query: '', siteIds: [], statuses: [], badges: [] };
 
 export function sortAssets(assets: Asset[]): Asset[] {
-  return [...assets].sort((left, right) => compareText(left.name, right.name) || compareText(left.code, right.code));
+  return [...assets].sort(
+    (left, right) => compareText(left.name, right.name) || compareText(left.code, right.code),
+  );
 }
 
 /** Tells whether the filters select single assets rather than whole hierarchies. */
@@ -52,7 +54,9 @@ export function listAssetRows(matches: Asset[], filters: AssetFilters, collapsed
   if (isFlatSelection(filters)) return matches.map((asset) => ({ asset, depth: 0, childCount: 0 }));
 
   const matchIds = new Set(matches.map(({ id }) => id));
-  const childrenByParentId = groupItems(matches, ({ parentId }) => (matchIds.has(parentId ?? '') ? parentId : null));
+  const childrenByParentId = groupItems(matches, ({ parentId }) =>
+    matchIds.has(parentId ?? '') ? parentId : null,
+  );
   function listSubtreeRows(parentId: string | null, depth: number): AssetRow[] {
     return (childrenByParentId.get(parentId) ?? []).flatMap((asset) => [
       { asset, depth, childCount: childrenByParentId.get(asset.id)?.length ?? 0 },

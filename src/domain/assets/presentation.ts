@@ -22,7 +22,9 @@ export function formatAssetCaption({ code, location }: Asset): string {
 export function getStatusAppearance({ status, outages }: Asset, now: number): Appearance {
   const appearance = ASSET_STATUS_APPEARANCES[status];
   const outage = outages.find(({ endedAt }) => endedAt === null);
-  return outage ? { ...appearance, label: `Down for ${formatElapsed(now - Date.parse(outage.startedAt))}` } : appearance;
+  return outage
+    ? { ...appearance, label: `Down for ${formatElapsed(now - Date.parse(outage.startedAt))}` }
+    : appearance;
 }
 
 /** Lists the health badge, and the status unless the asset is running. */

@@ -21,7 +21,11 @@ export const problemReportSchema = object({
 });
 
 /** The status change comes first, so that the managers' notification can say that the asset is down. */
-export function buildReportMutations(workOrderId: string, values: ProblemReportValues, asset: Asset | undefined): MutationInput[] {
+export function buildReportMutations(
+  workOrderId: string,
+  values: ProblemReportValues,
+  asset: Asset | undefined,
+): MutationInput[] {
   const isGoingDown = asset?.status === 'running' && values.isAssetDown;
   const creation: MutationInput = {
     type: 'work_order.create',

@@ -9,7 +9,10 @@ import { useRecords } from '../records/useRecords';
 export function useOpenWorkOrders(assetId: string): WorkOrder[] {
   const workOrders = useRecords('workOrders');
   return useMemo(
-    () => workOrders.filter((workOrder) => workOrder.assetId === assetId && !isClosed(workOrder)).sort(compareByDueDate),
+    () =>
+      workOrders
+        .filter((workOrder) => workOrder.assetId === assetId && !isClosed(workOrder))
+        .sort(compareByDueDate),
     [workOrders, assetId],
   );
 }

@@ -19,10 +19,27 @@ const listPane: ListPane = {
 
 export const assetScreens: ScreenDefinitions<AssetRoutes> = {
   AssetList: { component: AssetListScreen, title: 'Assets', path: 'assets', listPane },
-  NewAsset: { component: NewAssetScreen, title: 'New asset', path: 'assets/new', access: 'manager', listPane },
-  AssetLabels: { component: AssetLabelsScreen, title: 'Print labels', path: 'assets/labels', access: 'manager' },
+  NewAsset: {
+    component: NewAssetScreen,
+    title: 'New asset',
+    path: 'assets/new',
+    access: 'manager',
+    listPane,
+  },
+  AssetLabels: {
+    component: AssetLabelsScreen,
+    title: 'Print labels',
+    path: 'assets/labels',
+    access: 'manager',
+  },
   ReportProblem: { component: ReportProblemScreen, title: 'Report a problem', path: 'assets/report-problem' },
   AssetDetail: { component: AssetDetailScreen, title: 'Asset', path: 'assets/:id', listPane },
-  AssetEditor: { component: AssetEditorScreen, title: 'Edit asset', path: 'assets/:id/edit', access: 'manager', listPane },
+  AssetEditor: {
+    component: AssetEditorScreen,
+    title: 'Edit asset',
+    path: 'assets/:id/edit',
+    access: 'manager',
+    listPane,
+  },
   Scanner: { component: ScannerScreen, title: 'Scan an asset', path: 'scan' },
 };

@@ -19,7 +19,9 @@ it('saves only the changed fields', async () => {
   await fillField('Location', 'Roof');
   await pressControl('Save changes');
 
-  expect(server.appliedMutations.map(({ payload }) => payload)).toEqual([{ id: 'pump', fields: { location: 'Roof' } }]);
+  expect(server.appliedMutations.map(({ payload }) => payload)).toEqual([
+    { id: 'pump', fields: { location: 'Roof' } },
+  ]);
 });
 
 it.each(['fan-1', 'F1'])('names the asset that already has the code %s', async (code) => {

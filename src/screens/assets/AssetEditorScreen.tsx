@@ -10,6 +10,12 @@ export function AssetEditorScreen({ navigation, route }: ScreenPropsOf<'AssetEdi
   const { record: asset, isLoading } = useRecordLookup('assets', route.params.id);
   if (!asset) return <MissingRecordScreen title="Asset" isLoading={isLoading} />;
   return (
-    <AssetForm title="Edit asset" submitLabel="Save changes" initialAsset={asset} buildMutations={buildEditMutations} onSaved={() => navigation.popTo('AssetDetail', { id: asset.id }, { merge: true })} />
+    <AssetForm
+      title="Edit asset"
+      submitLabel="Save changes"
+      initialAsset={asset}
+      buildMutations={buildEditMutations}
+      onSaved={() => navigation.popTo('AssetDetail', { id: asset.id }, { merge: true })}
+    />
   );
 }

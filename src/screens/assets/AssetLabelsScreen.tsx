@@ -65,10 +65,16 @@ export function AssetLabelsScreen({ route }: ScreenPropsOf<'AssetLabels'>): Reac
       title="Print labels"
       subtitle={`${assetIds.length.toLocaleString()} selected`}
       isScrollable={false}
-      headerActions={<Button variant="link" label={areAllChecked ? 'Select none' : 'Select all'} onPress={toggleAll} />}
+      headerActions={
+        <Button variant="link" label={areAllChecked ? 'Select none' : 'Select all'} onPress={toggleAll} />
+      }
       toolbar={
         <Column gap="sm" style={styles.toolbar}>
-          <SearchField label="Find assets to label" value={filters.query} onChange={(query) => setFilters({ ...filters, query })} />
+          <SearchField
+            label="Find assets to label"
+            value={filters.query}
+            onChange={(query) => setFilters({ ...filters, query })}
+          />
           <ChipBar>
             <AssetFilterChips filters={filters} onChange={setFilters} />
           </ChipBar>
@@ -76,17 +82,28 @@ export function AssetLabelsScreen({ route }: ScreenPropsOf<'AssetLabels'>): Reac
       }
       footer={
         <>
-          {isOverLimit && <ErrorNotice message={`Print at most ${formatCount(MAX_LABEL_COUNT, 'label')} at a time`} />}
+          {isOverLimit && (
+            <ErrorNotice message={`Print at most ${formatCount(MAX_LABEL_COUNT, 'label')} at a time`} />
+          )}
           <Button
             icon="print"
-            label={assetIds.length === 0 ? 'Select assets to print' : `Print ${formatCount(assetIds.length, 'label')}`}
+            label={
+              assetIds.length === 0
+                ? 'Select assets to print'
+                : `Print ${formatCount(assetIds.length, 'label')}`
+            }
             disabled={assetIds.length === 0 || isOverLimit}
             onPress={() => setIsPrinting(true)}
           />
         </>
       }
     >
-      <RecordList data={matches} keyExtractor={({ id }) => id} renderItem={renderRow} emptyState={<NoMatchesState onClear={() => setFilters(NO_ASSET_FILTERS)} />} />
+      <RecordList
+        data={matches}
+        keyExtractor={({ id }) => id}
+        renderItem={renderRow}
+        emptyState={<NoMatchesState onClear={() => setFilters(NO_ASSET_FILTERS)} />}
+      />
       {isPrinting && <LabelOptionsSheet assetIds={assetIds} onClose={() => setIsPrinting(false)} />}
     </Screen>
   );

@@ -8,7 +8,14 @@ import { EmptyAssetList } from '../../components/assets/EmptyAssetList';
 import { NoMatchesState } from '../../components/ui/EmptyState';
 import { ListScreen } from '../../components/ui/ListScreen';
 import { RecordList } from '../../components/ui/RecordList';
-import { filterAssets, hasAssetFilters, listAssetRows, NO_ASSET_FILTERS, sortAssets, type AssetRow } from '../../domain/assets/listRows';
+import {
+  filterAssets,
+  hasAssetFilters,
+  listAssetRows,
+  NO_ASSET_FILTERS,
+  sortAssets,
+  type AssetRow,
+} from '../../domain/assets/listRows';
 import { isManager } from '../../domain/permissions';
 import { useCurrentMember } from '../../hooks/organisation/useOrganisation';
 import { useRecords } from '../../hooks/records/useRecords';
@@ -26,27 +33,51 @@ export function AssetListScreen(): ReactNode {
   const listFilters = useDeferredValue(filters);
   const assets = useMemo(() => sortAssets(records), [records]);
   const matches = useMemo(() => filterAssets(assets, listFilters), [assets, listFilters]);
-  const rows = useMemo(() => listAssetRows(matches, listFilters, collapsedIds), [matches, listFilters, collapsedIds]);
+  const rows = useMemo(
+    () => listAssetRows(matches, listFilters, collapsedIds),
+    [matches, listFilters, collapsedIds],
+  );
   const isFiltered = hasAssetFilters(listFilters);
 
   function renderRow({ item }: { item: AssetRow }): ReactElement {
     const { id } = item.asset;
-    return <AssetCard {...item} now={now} isCollapsed={collapsedIds.includes(id)} onToggle={() => setCollapsedIds(toggleItem(collapsedIds, id))} />;
+    return (
+      <AssetCard
+        {...item}
+        now={now}
+        isCollapsed={collapsedIds.includes(id)}
+        onToggle={() => setCollapsedIds(toggleItem(collapsedIds, id))}
+      />
+    );
   }
 
   return (
     <ListScreen
       title="Assets"
-      search={{ label: 'Search assets', value: filters.query, onChange: (query) => setFilters({ ...filters, query }) }}
+      search={{
+        label: 'Search assets',
+        value: filters.query,
+        onChange: (query) => setFilters({ ...filters, query }),
+      }}
       filters={assets.length > 0 && <AssetFilterChips filters={filters} onChange={setFilters} />}
-      createAction={canManage ? { label: 'New asset', onPress: () => navigation.navigate('NewAsset') } : undefined}
+      createAction={
+        canManage ? { label: 'New asset', onPress: () => navigation.navigate('NewAsset') } : undefined
+      }
     >
       <RecordList
         data={rows}
         keyExtractor={({ asset }) => asset.id}
         renderItem={renderRow}
-        ListHeaderComponent={<AssetListSummary assets={matches} isFiltered={isFiltered} canManage={canManage} />}
-        emptyState={isFiltered ? <NoMatchesState onClear={() => setFilters(NO_ASSET_FILTERS)} /> : <EmptyAssetList canManage={canManage} />}
+        ListHeaderComponent={
+          <AssetListSummary assets={matches} isFiltered={isFiltered} canManage={canManage} />
+        }
+        emptyState={
+          isFiltered ? (
+            <NoMatchesState onClear={() => setFilters(NO_ASSET_FILTERS)} />
+          ) : (
+            <EmptyAssetList canManage={canManage} />
+          )
+        }
       />
     </ListScreen>
   );

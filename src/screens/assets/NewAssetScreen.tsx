@@ -17,12 +17,17 @@ export function NewAssetScreen({ navigation, route }: ScreenPropsOf<'NewAsset'>)
   const parent = useRecord('assets', route.params?.parentId);
   if (!hasLoadedRecords) return <MissingRecordScreen title="New asset" isLoading />;
 
-  const placement = parent ? { parentId: parent.id, siteId: parent.siteId, location: parent.location } : { siteId: defaultSiteId };
+  const placement = parent
+    ? { parentId: parent.id, siteId: parent.siteId, location: parent.location }
+    : { siteId: defaultSiteId };
   return (
     <AssetForm
       title="New asset"
       submitLabel="Create asset"
-      initialAsset={buildNewAsset({ id, name: '', ...placement }, { orgId, occurredAt: new Date().toISOString() })}
+      initialAsset={buildNewAsset(
+        { id, name: '', ...placement },
+        { orgId, occurredAt: new Date().toISOString() },
+      )}
       buildMutations={(_, values) => [buildCreateMutation(id, values)]}
       onSaved={() => navigation.replace('AssetDetail', { id })}
     />
