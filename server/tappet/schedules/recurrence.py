@@ -42,6 +42,10 @@ class Recurrence:
         )
         return next(due_at for due_at in due_times if due_at > after)
 
+    def find_following_due_time(self, due_at: datetime) -> datetime:
+        """Find the first fixed date on a later day, even if due_at was computed in another time zone."""
+        return self.find_fixed_due_time(after=self.get_day_end(due_at))
+
     def add_interval(self, instant: datetime) -> datetime:
         """Return the due time one interval after the local date of instant."""
         return self._set_due_time(self._shift_date(self._get_local_date(instant), 1))

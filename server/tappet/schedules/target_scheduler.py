@@ -102,7 +102,7 @@ class TargetScheduler:
     def _record_missed_dates(self, recurrence: Recurrence, *, until: datetime) -> None:
         """Record each date up to until as missed, except the latest one if it can still get a work order."""
         while (due_at := self._target.next_due_at) and due_at <= until:
-            following_due_at = recurrence.find_fixed_due_time(after=due_at)
+            following_due_at = recurrence.find_following_due_time(due_at)
             if not self._target.has_open_work_order and following_due_at > recurrence.get_day_end(until):
                 return
             self._add_occurrence(due_at, work_order_id=None)
@@ -147,7 +147,7 @@ class TargetScheduler:
         target.has_open_work_order = True
         target.consumed_usage = self._compute_usage()
         recurrence = self._fixed_recurrence
-        self.set_due_time(recurrence.find_fixed_due_time(after=due_at) if recurrence else None)
+        self.set_due_time(recurrence.find_following_due_time(due_at) if recurrence else None)
 
     def _add_occurrence(self, due_at: datetime, *, work_order_id: UUID | None) -> None:
         self._target.last_due_at = due_at

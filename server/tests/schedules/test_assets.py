@@ -60,3 +60,12 @@ def test_each_asset_gets_work_at_its_own_site_after_one_moves(plant):
 
     site_ids = {work_order["assetId"]: work_order["siteId"] for work_order in plant.list_work_orders()}
     assert site_ids == {plant.asset["id"]: site_id, targets[1]["assetId"]: plant.site_id}
+
+
+def test_move_to_another_time_zone_repeats_no_date(plant):
+    plant.create_schedule(firstDueAt="2024-06-05T15:00:00Z")
+
+    plant.update_asset(siteId=plant.admin.create_site("Lyon", "Europe/Paris"))
+    plant.run_worker_at("2025-01-09T06:00")
+
+    assert plant.list_outcomes() == ["open"]

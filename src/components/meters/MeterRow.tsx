@@ -33,7 +33,9 @@ export function MeterRow({ meter, now }: { meter: Meter; now: number }): ReactNo
             .join(' · ')}
           onPress={() => navigation.navigate('MeterDetail', { id: meter.id })}
         />
-        <SyncBadge recordId={meter.id} isHiddenWhenSynced />
+        <Row>
+          <SyncBadge recordId={meter.id} isHiddenWhenSynced />
+        </Row>
       </Column>
       <Button
         variant="secondary"
