@@ -29,6 +29,7 @@ test('inspection run', async ({ page }) => {
   await getButton(page, 'Next').click();
   await getField(page, 'Answer').fill('Filling hall and loading dock');
   await getButton(page, 'Review').click();
+  await page.getByRole('button', { name: 'Submit', disabled: false }).waitFor();
   await captureScreen(page, 'inspection-run-review');
   await getButton(page, 'Submit').click();
   await getText(page, 'Not sent yet').waitFor();
