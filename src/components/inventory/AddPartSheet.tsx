@@ -81,7 +81,6 @@ export function AddPartSheet({ workOrder, onClose }: { workOrder: WorkOrder; onC
             siteId={siteId}
             onChange={setChosenPartId}
           />
-          <StockTable stock={item.stock} hasBinLocations />
           <FieldRow minFieldWidth={150}>
             <NumberField
               label="Quantity"
@@ -98,6 +97,7 @@ export function AddPartSheet({ workOrder, onClose }: { workOrder: WorkOrder; onC
               />
             )}
           </FieldRow>
+          <StockTable stock={item.stock} hasBinLocations />
         </>
       ) : (
         <Notice tone="grey" icon="search" title="No matches." message="Try another name or SKU." />

@@ -1,7 +1,7 @@
 import type { StockMovement } from './types';
+import type { Appearance } from '../../theme/appearance';
 import { compareTimestamps } from '../../utils/dates';
 import { formatNumber } from '../../utils/numbers';
-import type { Appearance } from '../../theme/appearance';
 
 export const MOVEMENT_APPEARANCES: Record<StockMovement['reason'], Appearance> = {
   received: { label: 'Received', tone: 'green', icon: 'download' },
