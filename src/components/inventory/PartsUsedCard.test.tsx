@@ -87,3 +87,14 @@ it('lets a manager adjust the stock before completing', async () => {
   await screen.findByText('Sign and complete');
   expect(server.appliedMutations).toMatchObject([{ type: 'stock.adjust', payload: { delta: 2 } }]);
 });
+
+it('resolves a shortfall when the operator lowers the used quantity', async () => {
+  await openWorkOrder([buildPartUsage({ qty: 7 })]);
+
+  await pressControl('Complete');
+  await pressControl('Used less or none of Shaft seal');
+  await fillField('Quantity', '5');
+  await pressControl('Save quantity');
+
+  expect(await screen.findByText('There is enough stock now.')).toBeOnTheScreen();
+});

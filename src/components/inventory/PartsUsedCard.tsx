@@ -86,6 +86,11 @@ export function PartsUsedCard({ workOrder, onAddPart }: Props): ReactNode {
           None yet. Parts leave stock when the work is completed.
         </AppText>
       )}
+      {isEditable && usages.length > 0 && (
+        <AppText variant="caption" color="textSecondary">
+          These leave stock when the work is completed.
+        </AppText>
+      )}
       {editedPart && (
         <PartUsageSheet usage={editedUsage} part={editedPart} onClose={() => setEditedUsage(null)} />
       )}

@@ -1,11 +1,15 @@
 import { useState, type ReactNode } from 'react';
 
 import { AdjustStockSheet } from './AdjustStockSheet';
-import { formatStockKey } from '../../domain/inventory/stockLevels';
+import { PartUsageSheet } from './PartUsageSheet';
+import { formatStockKey, hasStockKey } from '../../domain/inventory/stockLevels';
+import type { PartUsage } from '../../domain/inventory/types';
+import { listCurrentUsages } from '../../domain/inventory/usages';
 import { canAccessSite, isManager } from '../../domain/permissions';
 import { useInventoryItem } from '../../hooks/inventory/useInventoryItems';
 import { useStockShortfalls, type DescribedShortfall } from '../../hooks/inventory/useStockShortfalls';
 import { useCurrentMember } from '../../hooks/organisation/useOrganisation';
+import { useRecord } from '../../hooks/records/useRecords';
 import { useSaveMutations } from '../../hooks/sync/useSaveMutations';
 import { useAction } from '../../hooks/useAction';
 import type { MutationInput, WorkOrder } from '../../types/api';
@@ -33,6 +37,8 @@ export function StockShortfallSheet({ workOrder, onClose, onResolved }: Props): 
   const [isResolved, setIsResolved] = useState(false);
   const [adjustedShortfall, setAdjustedShortfall] = useState<DescribedShortfall | null>(null);
   const adjustedItem = useInventoryItem(adjustedShortfall?.partId);
+  const [editedUsage, setEditedUsage] = useState<PartUsage>();
+  const editedPart = useRecord('parts', editedUsage?.partId);
   const canRecordFoundStock =
     !isManager(member) && shortfalls.every(({ siteId }) => canAccessSite(member, siteId));
 
@@ -47,6 +53,7 @@ export function StockShortfallSheet({ workOrder, onClose, onResolved }: Props): 
 
   function renderShortfall(shortfall: DescribedShortfall): ReactNode {
     const { partName, shortfallQty, description, siteId } = shortfall;
+    const usage = listCurrentUsages(workOrder).find((other) => hasStockKey(other, shortfall));
     const isAccessible = canAccessSite(member, siteId);
     return (
       <Card key={formatStockKey(shortfall)}>
@@ -65,6 +72,14 @@ export function StockShortfallSheet({ workOrder, onClose, onResolved }: Props): 
             label="Adjust stock"
             accessibilityLabel={`Adjust stock of ${partName}`}
             onPress={() => setAdjustedShortfall(shortfall)}
+          />
+        )}
+        {isAccessible && (
+          <Button
+            variant="outline"
+            label="Used less or none"
+            accessibilityLabel={`Used less or none of ${partName}`}
+            onPress={() => setEditedUsage(usage)}
           />
         )}
       </Card>
@@ -107,6 +122,9 @@ export function StockShortfallSheet({ workOrder, onClose, onResolved }: Props): 
           initialQty={adjustedShortfall.shortfallQty}
           onClose={() => setAdjustedShortfall(null)}
         />
+      )}
+      {editedUsage && editedPart && (
+        <PartUsageSheet usage={editedUsage} part={editedPart} onClose={() => setEditedUsage(undefined)} />
       )}
     </Sheet>
   );
