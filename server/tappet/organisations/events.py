@@ -15,3 +15,4 @@ class MemberChanged:
 @dataclass(frozen=True)
 class SiteTimezoneChanged:
     site: Site
+    previous_timezone: str

@@ -55,4 +55,4 @@ def update_site(session: Session, actor: Actor, site_id: UUID, request: UpdateSi
             setattr(site, name, value)
         changes.mark_changed(site)
         if site.timezone != previous_timezone:
-            changes.publish_event(SiteTimezoneChanged(site))
+            changes.publish_event(SiteTimezoneChanged(site, previous_timezone))
