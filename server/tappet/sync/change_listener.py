@@ -33,6 +33,9 @@ class ChangeListener:
             if not events:
                 del self._events_by_org_id[str(org_id)]
 
+    def count_subscribers(self, org_id: UUID) -> int:
+        return len(self._events_by_org_id.get(str(org_id), ()))
+
     @asynccontextmanager
     async def run_in_background(self) -> AsyncIterator[None]:
         task = asyncio.create_task(self._listen_with_reconnect())

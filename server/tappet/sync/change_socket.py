@@ -1,7 +1,9 @@
 """The WebSocket protocol: the client sends {"token"} once, then receives {"type": "changed"} frames."""
 
 import asyncio
+import random
 from contextlib import suppress
+from uuid import UUID
 
 from fastapi import WebSocket, WebSocketDisconnect, status
 from fastapi.concurrency import run_in_threadpool
@@ -15,6 +17,8 @@ from tappet.sync.schemas import SocketAuthentication
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 MIN_SIGNAL_INTERVAL_SECONDS = 0.2
+# Each signal causes a pull, so a busy organisation's devices share this budget in each process.
+MAX_SIGNALS_PER_SECOND = 10
 
 
 async def serve_change_socket(socket: WebSocket, runtime: Runtime, listener: ChangeListener) -> None:
@@ -30,7 +34,7 @@ async def serve_change_socket(socket: WebSocket, runtime: Runtime, listener: Cha
         return
 
     with listener.subscribe_to_changes(actor.org_id) as change_event:
-        sender = asyncio.create_task(send_change_signals(socket, change_event))
+        sender = asyncio.create_task(send_change_signals(socket, change_event, listener, actor.org_id))
         try:
             while (await socket.receive())["type"] != "websocket.disconnect":
                 pass
@@ -38,11 +42,18 @@ async def serve_change_socket(socket: WebSocket, runtime: Runtime, listener: Cha
             sender.cancel()
 
 
-async def send_change_signals(socket: WebSocket, change_event: asyncio.Event) -> None:
+async def send_change_signals(
+    socket: WebSocket, change_event: asyncio.Event, listener: ChangeListener, org_id: UUID
+) -> None:
     """Send one frame at once, for changes made before the subscription, then one per change."""
     with suppress(WebSocketDisconnect):
         while True:
             change_event.clear()
             await socket.send_json({"type": "changed"})
-            await asyncio.sleep(MIN_SIGNAL_INTERVAL_SECONDS)
+            interval = max(
+                MIN_SIGNAL_INTERVAL_SECONDS, listener.count_subscribers(org_id) / MAX_SIGNALS_PER_SECOND
+            )
+            await asyncio.sleep(interval * random.uniform(0.5, 1.5))
             await change_event.wait()
+            # Spreads the pulls that one change causes on idle devices.
+            await asyncio.sleep(interval * random.uniform(0, 0.25))

@@ -41,19 +41,11 @@ export function ConflictCard({ group }: { group: ConflictGroup }): ReactNode {
 
   return (
     <Card>
-      <Row gap="md" align="flex-start">
+      <Row gap="md">
         <IconTile icon={icon} tone="red" size={40} />
-        <Column grow gap="xs">
-          <AppText variant="bodyStrong">{title}</AppText>
-          {group.map(({ mutation, description }) => (
-            <AppText key={mutation.id} variant="small">
-              {description}
-            </AppText>
-          ))}
-          <AppText variant="small" color="textSecondary">
-            {advice}
-          </AppText>
-        </Column>
+        <AppText grow variant="bodyStrong">
+          {title}
+        </AppText>
         {detailRoute && (
           <IconButton
             icon="chevron-forward"
@@ -62,6 +54,16 @@ export function ConflictCard({ group }: { group: ConflictGroup }): ReactNode {
           />
         )}
       </Row>
+      <Column gap="xs">
+        {group.map(({ mutation, description }) => (
+          <AppText key={mutation.id} variant="label">
+            {description}
+          </AppText>
+        ))}
+        <AppText variant="small" color="textSecondary">
+          {advice}
+        </AppText>
+      </Column>
       {typedText !== '' && <KeptText text={typedText} workOrder={workOrder} />}
       {group.map(
         ({ mutation }) =>

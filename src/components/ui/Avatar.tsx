@@ -6,10 +6,10 @@ import { useTheme } from '../../context/theme';
 import type { Tone } from '../../theme/palettes';
 import { getInitials } from '../../utils/text';
 
-const AVATAR_TONES: Tone[] = ['blue', 'green', 'violet', 'orange', 'amber'];
+const AVATAR_TONES: Tone[] = ['orange', 'amber', 'blue', 'green', 'violet'];
 
 function selectTone(name: string): Tone {
-  const checksum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const checksum = [...getInitials(name)].reduce((sum, character) => sum + character.charCodeAt(0), 0);
   return AVATAR_TONES[checksum % AVATAR_TONES.length] ?? 'blue';
 }
 

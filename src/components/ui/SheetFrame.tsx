@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +12,9 @@ import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { radius, spacing } from '../../theme/tokens';
 
 const ANIMATION_MS = 160;
+
+/** Lets a sheet tell the sheet that contains it to hide from screen readers. */
+const ParentSheetContext = createContext<((isCovered: boolean) => void) | null>(null);
 
 export type SheetProps = {
   title: string;
@@ -40,51 +43,62 @@ export function SheetFrame({
   const { isPhone } = useBreakpoint();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
+  const [isCovered, setIsCovered] = useState(false);
+  const setIsParentCovered = useContext(ParentSheetContext);
+
+  useEffect(() => {
+    setIsParentCovered?.(true);
+    return () => setIsParentCovered?.(false);
+  }, [setIsParentCovered]);
+
   return (
-    <Modal
-      isVisible={isVisible}
-      aria-label={title}
-      onBackButtonPress={onClose}
-      onModalHide={() => onHidden?.()}
-      customBackdrop={<Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />}
-      backdropOpacity={1}
-      animationIn={isPhone ? 'slideInUp' : 'fadeIn'}
-      animationOut={isPhone ? 'slideOutDown' : 'fadeOut'}
-      animationInTiming={ANIMATION_MS}
-      animationOutTiming={ANIMATION_MS}
-      backdropTransitionInTiming={ANIMATION_MS}
-      backdropTransitionOutTiming={ANIMATION_MS}
-      deviceWidth={frame.width}
-      deviceHeight={frame.height}
-      statusBarTranslucent
-      style={styles.modal}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[isPhone ? styles.bottomAligned : styles.centred, { marginTop: insets.top + spacing.xl }]}
+    <ParentSheetContext value={setIsCovered}>
+      <Modal
+        aria-hidden={isCovered}
+        isVisible={isVisible}
+        aria-label={title}
+        onBackButtonPress={onClose}
+        onModalHide={() => onHidden?.()}
+        customBackdrop={<Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />}
+        backdropOpacity={1}
+        animationIn={isPhone ? 'slideInUp' : 'fadeIn'}
+        animationOut={isPhone ? 'slideOutDown' : 'fadeOut'}
+        animationInTiming={ANIMATION_MS}
+        animationOutTiming={ANIMATION_MS}
+        backdropTransitionInTiming={ANIMATION_MS}
+        backdropTransitionOutTiming={ANIMATION_MS}
+        deviceWidth={frame.width}
+        deviceHeight={frame.height}
+        statusBarTranslucent
+        style={styles.modal}
       >
-        <View style={[styles.panel, isPhone ? { paddingBottom: insets.bottom } : styles.dialog]}>
-          <Row gap="sm" style={styles.header}>
-            <AppText grow variant="title" role="heading" aria-level={2}>
-              {title}
-            </AppText>
-            <IconButton icon="close" label="Close" onPress={onClose} />
-          </Row>
-          {isScrollable ? (
-            <RevealScrollView style={styles.shrink} contentContainerStyle={styles.content}>
-              {children}
-            </RevealScrollView>
-          ) : (
-            <View style={[styles.shrink, styles.content]}>{children}</View>
-          )}
-          {footer && (
-            <Column gap="sm" style={styles.footer}>
-              {footer}
-            </Column>
-          )}
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[isPhone ? styles.bottomAligned : styles.centred, { marginTop: insets.top + spacing.xl }]}
+        >
+          <View style={[styles.panel, isPhone ? { paddingBottom: insets.bottom } : styles.dialog]}>
+            <Row gap="sm" style={styles.header}>
+              <AppText grow variant="title" role="heading" aria-level={2}>
+                {title}
+              </AppText>
+              <IconButton icon="close" label="Close" onPress={onClose} />
+            </Row>
+            {isScrollable ? (
+              <RevealScrollView style={styles.shrink} contentContainerStyle={styles.content}>
+                {children}
+              </RevealScrollView>
+            ) : (
+              <View style={[styles.shrink, styles.content]}>{children}</View>
+            )}
+            {footer && (
+              <Column gap="sm" style={styles.footer}>
+                {footer}
+              </Column>
+            )}
+          </View>
+        </KeyboardAvoidingView>
+      </Modal>
+    </ParentSheetContext>
   );
 }
 

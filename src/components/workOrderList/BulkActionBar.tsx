@@ -32,9 +32,11 @@ export function BulkActionBar({ workOrders, onSelectAll, onClose }: Props): Reac
   }
 
   const cancellation = useAction(async () => {
+    const startedCount = workOrders.filter(({ status }) => status !== 'open').length;
+    const warning = startedCount > 0 ? `${formatCount(startedCount, 'is', 'are')} already started. ` : '';
     const isConfirmed = await requestConfirmation({
       title: `Cancel ${subject}?`,
-      message: 'Cancelled work moves to Done and cannot be reopened.',
+      message: `${warning}Cancelled work moves to Done and cannot be reopened.`,
       confirmLabel: `Cancel ${subject}`,
       cancelLabel: 'Keep',
       isDestructive: true,

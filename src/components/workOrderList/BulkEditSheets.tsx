@@ -46,7 +46,8 @@ export function BulkAssignSheet({ workOrders, subject, onSave, onClose }: Props)
     <FormSheet
       title={`Assign ${subject}`}
       form={form}
-      submitLabel={form.values.assigneeIds.length > 0 ? 'Save' : 'Leave unassigned'}
+      submitLabel={form.values.assigneeIds.length > 0 ? 'Save' : 'Remove all assignees'}
+      submitVariant={form.values.assigneeIds.length > 0 ? 'primary' : 'outline'}
       onClose={onClose}
     >
       <AppText color="textSecondary">The people you choose replace the current assignees.</AppText>

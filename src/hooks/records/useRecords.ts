@@ -1,5 +1,5 @@
-import { useEffect, useMemo } from 'react';
-import { useStore } from 'zustand';
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
 
 import { useSyncClient } from '../../context/services';
 import { findRecord, getCollection } from '../../domain/recordMaps';
@@ -7,8 +7,24 @@ import type { ReplicaState } from '../../store/replica';
 import type { CollectionName, RecordOf } from '../../types/api';
 import { useIsOnline } from '../sync/useSyncStatus';
 
+/** A covered screen catches up when it is shown again, so a save never waits for the list beneath it to render. */
 export function useReplicaState<Selection>(selectState: (state: ReplicaState) => Selection): Selection {
-  return useStore(useSyncClient().replica.store, selectState);
+  const { store } = useSyncClient().replica;
+  const screen = useContext(NavigationContext);
+  const subscribeWhileFocused = useCallback(
+    (listener: () => void) => {
+      const removeFocusListener = screen?.addListener('focus', listener);
+      const removeStoreListener = store.subscribe(() => {
+        if (!screen || screen.isFocused()) listener();
+      });
+      return () => {
+        removeFocusListener?.();
+        removeStoreListener();
+      };
+    },
+    [store, screen],
+  );
+  return useSyncExternalStore(subscribeWhileFocused, () => selectState(store.getState()));
 }
 
 /** False on a new device until the first sync has delivered every active record. */

@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 
 import { useSyncClient } from '../../context/services';
 import type { ApiClient } from '../../services/apiClient';
+import { isPending } from '../../store/mutationQueue';
 
 type OnlineWrite = <Result>(sendRequest: (api: ApiClient) => Promise<Result>) => Promise<Result>;
 
@@ -10,6 +11,8 @@ export function useOnlineWrite(): OnlineWrite {
   const client = useSyncClient();
   return useCallback(
     async (sendRequest) => {
+      // The request can refer to a record whose creation is still queued.
+      if (client.replica.store.getState().queue.some(isPending)) await client.scheduler.requestSync();
       const result = await sendRequest(client.api);
       await client.scheduler.requestSync();
       return result;
