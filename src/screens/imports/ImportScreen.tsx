@@ -48,7 +48,7 @@ export function ImportScreen({ route, navigation }: ScreenPropsOf<'Import'>): Re
   );
 
   return (
-    <Screen title="Import" subtitle="Move in from a spreadsheet" isTopLevel isNarrow footer={footer}>
+    <Screen title="Import" subtitle="Move in from a spreadsheet" isNarrow footer={footer}>
       <ImportSteps currentStep="File" />
       <SectionHeading title="What is in your file?" />
       <ImportKindOptions value={kind} onChange={(nextKind) => navigation.setParams({ kind: nextKind })} />
