@@ -22,6 +22,17 @@ test('schedules', async ({ page }) => {
   await captureScreen(page, 'schedule-editor-invalid');
 });
 
+test('schedule states', async ({ page, context }) => {
+  await signInToDemo(page, 'dana', '/schedules');
+  await getField(page, 'Search schedules').fill('turbine');
+  await captureScreen(page, 'schedules-no-matches');
+  await getField(page, 'Search schedules').fill('');
+  await getButton(page, /^500-hour service, Every/).click();
+  await context.setOffline(true);
+  await getText(page, 'Changing a schedule needs a connection').waitFor();
+  await captureScreen(page, 'schedule-offline');
+});
+
 test('meters', async ({ page }) => {
   await signInToDemo(page, 'dana', '/assets');
   await getButton(page, /^Air compressor 1/).click();
@@ -40,6 +51,9 @@ test('meters', async ({ page }) => {
   await getButton(page, 'Edit meter').click();
   await getField(page, 'Lower limit').waitFor();
   await captureScreen(page, 'meter-editor');
+  await page.reload();
+  await getButton(page, 'Correct 97 °C').click();
+  await captureScreen(page, 'meter-correction');
 });
 
 test('planner', async ({ page }) => {
@@ -65,6 +79,9 @@ test('requests', async ({ page }) => {
   await captureScreen(page, 'request-detail');
   await getButton(page, 'Approve').click();
   await captureScreen(page, 'request-approval');
+  await page.reload();
+  await getButton(page, 'Decline').click();
+  await captureScreen(page, 'request-decline');
   await page.goto('/requests/links');
   const url = await getText(page, /^http.*\/request\//).innerText();
   await captureScreen(page, 'request-links');
@@ -72,6 +89,8 @@ test('requests', async ({ page }) => {
   await captureScreen(page, 'request-page');
   await page.goto(`${url}?sent=1`);
   await captureScreen(page, 'request-page-sent');
+  await page.goto('/request/revoked');
+  await captureScreen(page, 'request-page-revoked');
 });
 
 test('planning without records', async ({ page, plant }) => {

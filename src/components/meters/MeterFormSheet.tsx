@@ -27,16 +27,16 @@ const KIND_EXAMPLES = {
   },
 };
 
-/** Edits `meter`, or adds a meter to the asset if there is none. */
-export function MeterFormSheet({
-  assetId,
-  meter,
-  onClose,
-}: {
+type Props = {
   assetId: string;
   meter?: Meter;
+  isCounterOnly?: boolean;
+  onCreate?(meterId: string): void;
   onClose(): void;
-}): ReactNode {
+};
+
+/** Edits `meter`, or adds a meter to the asset if there is none. */
+export function MeterFormSheet({ assetId, meter, isCounterOnly, onCreate, onClose }: Props): ReactNode {
   const saveMutations = useSaveMutations();
   const form = useForm({
     initialValues: convertToMeterFormValues(meter),
@@ -44,13 +44,13 @@ export function MeterFormSheet({
     async onSubmit(values) {
       const fields = convertToMeterFields(values);
       const changedFields = pickChangedFields(meter ?? {}, fields);
-      if (!meter)
-        await saveMutations({
-          type: 'meter.create',
-          payload: { id: generateId(), assetId, kind: values.kind, ...fields },
-        });
-      else if (!isEmptyObject(changedFields))
+      if (!meter) {
+        const id = generateId();
+        await saveMutations({ type: 'meter.create', payload: { id, assetId, kind: values.kind, ...fields } });
+        onCreate?.(id);
+      } else if (!isEmptyObject(changedFields)) {
         await saveMutations({ type: 'meter.update', payload: { id: meter.id, fields: changedFields } });
+      }
       onClose();
     },
   });
@@ -63,7 +63,7 @@ export function MeterFormSheet({
       submitLabel="Save meter"
       onClose={onClose}
     >
-      {!meter && (
+      {!meter && !isCounterOnly && (
         <RadioChipField
           label="Kind"
           hint={examples.hint}

@@ -55,7 +55,12 @@ export function MeterIntervalFields({ form }: { form: Form<ScheduleFormValues> }
       />
       {targets.map(renderTarget)}
       {newMeterAssetId && (
-        <MeterFormSheet assetId={newMeterAssetId} onClose={() => setNewMeterAssetId(null)} />
+        <MeterFormSheet
+          isCounterOnly
+          assetId={newMeterAssetId}
+          onCreate={(meterId) => selectMeter(newMeterAssetId, meterId)}
+          onClose={() => setNewMeterAssetId(null)}
+        />
       )}
     </>
   );

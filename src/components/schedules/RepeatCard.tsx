@@ -6,10 +6,12 @@ import { MeterIntervalFields } from './MeterIntervalFields';
 import { convertToTiming, type ScheduleFormValues, type Trigger } from '../../domain/schedules/formValues';
 import { timingSchema } from '../../domain/schedules/validation';
 import type { Form } from '../../hooks/useForm';
+import { useNow } from '../../hooks/useNow';
 import { Card } from '../ui/Card';
 import { NumberField } from '../ui/fields/NumberField';
 import { RadioChipField } from '../ui/fields/RadioChipField';
 import { Column } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
 import { listEnumOptions } from '../ui/options';
 
 const TRIGGER_TEXTS: Record<Trigger, { label: string; leadTimeHint: string }> = {
@@ -23,6 +25,22 @@ const TRIGGER_TEXTS: Record<Trigger, { label: string; leadTimeHint: string }> = 
 
 export function RepeatCard({ form }: { form: Form<ScheduleFormValues> }): ReactNode {
   const { values } = form;
+  const now = useNow();
+
+  function renderPreview(): ReactNode {
+    const timing = convertToTiming(values);
+    // Once such a schedule has begun, each asset has its own dates.
+    return timing.basis === 'completion' && Date.parse(timing.firstDueAt ?? '') <= now ? (
+      <Notice
+        tone="grey"
+        icon="calendar"
+        message="The first due date has passed. Each asset counts from its last completion, or is due at once if it has none."
+      />
+    ) : (
+      <DatePreview siteId={values.siteId} timing={timing} />
+    );
+  }
+
   return (
     <Card title="Repeat">
       <Column gap="md">
@@ -41,9 +59,7 @@ export function RepeatCard({ form }: { form: Form<ScheduleFormValues> }): ReactN
           hint={TRIGGER_TEXTS[values.trigger].leadTimeHint}
           {...form.bindField('leadDays')}
         />
-        {values.trigger !== 'meter' && timingSchema.isValidSync(values) && (
-          <DatePreview siteId={values.siteId} timing={convertToTiming(values)} />
-        )}
+        {values.trigger !== 'meter' && timingSchema.isValidSync(values) && renderPreview()}
       </Column>
     </Card>
   );

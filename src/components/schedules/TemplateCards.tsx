@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { formatQuantity } from '../../domain/inventory/presentation';
 import type { Schedule } from '../../domain/schedules/types';
 import { useRecordMap } from '../../hooks/records/useRecords';
-import { formatNumber } from '../../utils/numbers';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { DividedList } from '../ui/Divider';
@@ -38,14 +38,14 @@ export function TemplateCards({ schedule }: { schedule: Schedule }): ReactNode {
         <Card title="Expected parts">
           <DividedList>
             {expectedParts.map(({ partId, qty }) => {
-              const { name = 'Unknown part', sku, isArchived } = parts.get(partId) ?? {};
+              const { name = 'Unknown part', unit = '', sku, isArchived } = parts.get(partId) ?? {};
               return (
                 <ListRow
                   key={partId}
                   icon="cog"
                   title={name}
                   subtitle={isArchived ? 'Archived, so it is left out' : sku}
-                  trailing={<AppText variant="bodyStrong">{`× ${formatNumber(qty)}`}</AppText>}
+                  trailing={<AppText variant="bodyStrong">{formatQuantity(qty, unit)}</AppText>}
                 />
               );
             })}

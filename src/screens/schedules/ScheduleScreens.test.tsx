@@ -42,6 +42,27 @@ it("creates a meter schedule on the asset's counter without a calendar rule", as
   });
 });
 
+it('selects a counter that is added from the form', async () => {
+  await renderApp({ records, path: 'schedules/new?assetId=asset-1' });
+  await pressControl('By meter', 'radio');
+  await pressControl(/has no counter/);
+  await fillField('Name', 'Run hours');
+  await fillField('Unit', 'h');
+
+  await pressControl('Save meter');
+
+  expect(await screen.findByRole('radio', { name: 'Run hours' })).toBeChecked();
+});
+
+it('previews no dates for a from-completion schedule that has begun', async () => {
+  const schedule = buildSchedule({ basis: 'completion', firstDueAt: '2020-01-08T15:00:00.000Z' });
+
+  await renderApp({ records: { ...records, schedules: [schedule] }, path: 'schedules/schedule-1/edit' });
+
+  expect(await screen.findByText(/Each asset counts from its last completion/)).toBeOnTheScreen();
+  expect(screen.queryByText('Next dates')).toBeNull();
+});
+
 it('drops an assignee who has left when the schedule is saved', async () => {
   const app = await renderApp({ records, path: 'schedules/schedule-1/edit' });
 
