@@ -21,8 +21,8 @@ class RequestAlreadyDecidedError(ConflictError):
 def approve_request(
     changes: ChangeSet, actor: Actor, request: WorkRequest, approval: ApprovalRequest, *, now: datetime
 ) -> None:
-    """Create the work order of request. Approving again changes nothing."""
-    if request.status == "approved":
+    """Create the work order of request. A repeated approval by actor changes nothing."""
+    if (request.status, request.decided_by) == ("approved", actor.user_id):
         return
     record_decision(changes, actor, request, "approved", now=now)
     validate_asset(
@@ -51,8 +51,8 @@ def approve_request(
 def decline_request(
     changes: ChangeSet, actor: Actor, request: WorkRequest, *, reason: str | None, now: datetime
 ) -> None:
-    """Decline request. Declining again changes nothing."""
-    if request.status == "declined":
+    """Decline request. A repeated decline by actor changes nothing."""
+    if (request.status, request.decided_by) == ("declined", actor.user_id):
         return
     record_decision(changes, actor, request, "declined", now=now)
     request.decline_reason = reason

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Request, Response
+from fastapi import APIRouter, Depends, Response
 from sqlalchemy import delete, select
 
 from tappet.authentication.dependencies import CurrentManager
@@ -17,22 +17,19 @@ from tappet.work_requests.schemas import WorkRequestLinkResponse
 router = APIRouter(prefix="/work-request-links", tags=["work requests"])
 
 
-async def get_server_url(request: Request, runtime: CurrentRuntime) -> str:
-    """PUBLIC_URL is the web app's address, so it reaches this server only if this server hosts the app."""
-    settings = runtime.settings
-    is_public_url_served = settings.web_directory and "public_url" in settings.model_fields_set
-    return settings.public_url if is_public_url_served else str(request.base_url)
+async def get_public_url(runtime: CurrentRuntime) -> str:
+    return runtime.settings.public_url
 
 
-ServerUrl = Annotated[str, Depends(get_server_url)]
+PublicUrl = Annotated[str, Depends(get_public_url)]
 
 
 @router.get("")
 def list_work_request_links(
-    actor: CurrentManager, session: DatabaseSession, server_url: ServerUrl
+    actor: CurrentManager, session: DatabaseSession, public_url: PublicUrl
 ) -> list[WorkRequestLinkResponse]:
     return [
-        WorkRequestLinkResponse(site_id=link.site_id, url=build_link_url(server_url, link))
+        WorkRequestLinkResponse(site_id=link.site_id, url=build_link_url(public_url, link))
         for link in session.scalars(select(WorkRequestLink).join(Site).where(Site.org_id == actor.org_id))
         if actor.can_access_site(link.site_id)
     ]
@@ -40,10 +37,10 @@ def list_work_request_links(
 
 @router.put("/{site_id}")
 def enable_work_request_link(
-    site_id: UUID, actor: CurrentManager, session: DatabaseSession, server_url: ServerUrl
+    site_id: UUID, actor: CurrentManager, session: DatabaseSession, public_url: PublicUrl
 ) -> WorkRequestLinkResponse:
     link = enable_link(session, get_scoped_record(session, actor, Site, site_id).id)
-    return WorkRequestLinkResponse(site_id=site_id, url=build_link_url(server_url, link))
+    return WorkRequestLinkResponse(site_id=site_id, url=build_link_url(public_url, link))
 
 
 @router.delete("/{site_id}", status_code=204)
@@ -54,11 +51,11 @@ def revoke_work_request_link(site_id: UUID, actor: CurrentManager, session: Data
 
 @router.get("/{site_id}/poster", response_class=Response)
 def download_work_request_poster(
-    site_id: UUID, actor: CurrentManager, session: DatabaseSession, server_url: ServerUrl
+    site_id: UUID, actor: CurrentManager, session: DatabaseSession, public_url: PublicUrl
 ) -> Response:
     site = get_scoped_record(session, actor, Site, site_id)
     link = session.get(WorkRequestLink, site_id)
     if link is None:
         raise NotFoundError(f"Site {site_id} has no work request link")
-    poster = render_poster(site_name=site.name, url=build_link_url(server_url, link))
+    poster = render_poster(site_name=site.name, url=build_link_url(public_url, link))
     return Response(poster, media_type="application/pdf")

@@ -28,5 +28,5 @@ def find_link_site(session: Session, token: str) -> Site | None:
     return session.scalar(select(Site).join(WorkRequestLink).where(WorkRequestLink.token == token))
 
 
-def build_link_url(server_url: str, link: WorkRequestLink) -> str:
-    return f"{server_url.rstrip('/')}{PAGE_PREFIX}/{link.token}"
+def build_link_url(public_url: str, link: WorkRequestLink) -> str:
+    return f"{public_url.rstrip('/')}{PAGE_PREFIX}/{link.token}"

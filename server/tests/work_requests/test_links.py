@@ -4,6 +4,10 @@ import pytest
 from pypdf import PdfReader
 
 
+def test_link_starts_with_the_public_url(runtime, link_url):
+    assert link_url.startswith(f"{runtime.settings.public_url}/request/")
+
+
 def test_revoked_link_takes_no_request(manager, site_id, post_form):
     manager.send_request("DELETE", f"/work-request-links/{site_id}")
 
