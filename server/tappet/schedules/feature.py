@@ -4,10 +4,12 @@ from tappet.assets.events import AssetDeleting, AssetMoved, AssetStatusChanged
 from tappet.change_tracking.events import WorkOrderDeleting, WorkOrderFieldsChanged, WorkOrderStatusChanged
 from tappet.feature import Feature, Job
 from tappet.meters.events import MeterDeleting, MeterReadingsChanged
+from tappet.organisations.events import SiteTimezoneChanged
 from tappet.schedules import asset_subscribers, subscribers
 from tappet.schedules.collections import SCHEDULES
 from tappet.schedules.jobs import generate_scheduled_work
 from tappet.schedules.router import router
+from tappet.schedules.timezones import follow_site_timezone
 
 SCHEDULES_FEATURE = Feature(
     routers=[router],
@@ -21,6 +23,7 @@ SCHEDULES_FEATURE = Feature(
         (AssetDeleting, asset_subscribers.remove_deleted_asset),
         (AssetMoved, asset_subscribers.follow_moved_asset),
         (AssetStatusChanged, asset_subscribers.resume_reinstated_asset),
+        (SiteTimezoneChanged, follow_site_timezone),
     ],
     jobs=[Job(generate_scheduled_work, timedelta(minutes=1))],
 )

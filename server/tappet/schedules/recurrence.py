@@ -43,7 +43,7 @@ class Recurrence:
         return next(due_at for due_at in due_times if due_at > after)
 
     def find_following_due_time(self, due_at: datetime) -> datetime:
-        """Find the first fixed date on a later day, even if due_at was computed in another time zone."""
+        """Find the first fixed date on a later local day than due_at."""
         return self.find_fixed_due_time(after=self.get_day_end(due_at))
 
     def add_interval(self, instant: datetime) -> datetime:

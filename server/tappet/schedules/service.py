@@ -8,8 +8,9 @@ from tappet.change_tracking.scope import get_scoped_record
 from tappet.core.actor import Actor
 from tappet.models.organisations import Site
 from tappet.models.schedules import Schedule
-from tappet.schedules.due_dates import build_recurrence, is_restart
+from tappet.schedules.due_dates import build_recurrence
 from tappet.schedules.references import validate_references
+from tappet.schedules.restarts import is_restart, restart_target
 from tappet.schedules.schemas import CreateScheduleRequest, ScheduleRequest
 from tappet.schedules.target_scheduler import TargetScheduler
 from tappet.schedules.targets import replace_targets
@@ -36,7 +37,7 @@ def create_schedule(
 def update_schedule(
     changes: ChangeSet, actor: Actor, schedule: Schedule, request: ScheduleRequest, *, now: datetime
 ) -> None:
-    """Replace the template and the rule. Work orders that already exist stay as they are."""
+    """Replace the template and the rule. Only a restart changes a work order that already exists."""
     site_id = validate_references(changes, actor, request)
     previous_site = changes.session.get_one(Site, schedule.site_id)
     previous_recurrence = build_recurrence(schedule, previous_site)
@@ -48,8 +49,8 @@ def update_schedule(
         changes.move_record(schedule, previous_site_id=previous_site.id)
     replace_targets(changes.session, schedule, request.targets, now=now)
     for target in schedule.targets:
-        if is_restart(previous_recurrence, recurrence, now=now):
-            target.last_closed_at = None
+        if recurrence and is_restart(previous_recurrence, recurrence, now=now):
+            restart_target(changes, actor, target, recurrence, now=now)
         scheduler = TargetScheduler(changes, target, now=now)
         if recurrence != previous_recurrence or target.next_due_at is None:
             scheduler.recompute_due_time()

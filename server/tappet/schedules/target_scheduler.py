@@ -1,5 +1,6 @@
 from datetime import datetime, timedelta
 from decimal import Decimal
+from functools import cached_property
 from uuid import UUID
 
 from tappet.change_tracking.change_set import ChangeSet
@@ -7,7 +8,7 @@ from tappet.meters.readings import compute_usage, find_latest_reading
 from tappet.models.assets import Asset
 from tappet.models.organisations import Site
 from tappet.models.schedules import Schedule, ScheduleOccurrence, ScheduleTarget
-from tappet.schedules.due_dates import build_recurrence, compute_next_due_time
+from tappet.schedules.due_dates import build_recurrence, compute_next_due_time, skip_cancelled_date
 from tappet.schedules.recurrence import Recurrence
 from tappet.schedules.template import insert_scheduled_work_order
 
@@ -25,8 +26,11 @@ class TargetScheduler:
             self._schedule, self._session.get_one(Site, self._schedule.site_id)
         )
         self._fixed_recurrence = self._recurrence if self._schedule.basis == "fixed" else None
-        self._is_retired = self._session.get_one(Asset, target.asset_id).status == "retired"
         changes.mark_changed(self._schedule)
+
+    @cached_property
+    def _is_retired(self) -> bool:
+        return self._session.get_one(Asset, self._target.asset_id).status == "retired"
 
     def generate_due_work(self) -> None:
         """Record what was missed, and create at most one work order."""
@@ -80,8 +84,10 @@ class TargetScheduler:
             target.usage_counted_from = closed_at
         target.consumed_usage = Decimal(0)
         target.has_open_work_order = False
-        # Cancelling ahead of the due date skips that date, so the next interval starts there.
-        target.last_closed_at = closed_at if is_completed else max(closed_at, target.last_due_at or closed_at)
+        if is_completed:
+            target.last_closed_at = closed_at
+        elif self._recurrence:
+            skip_cancelled_date(self._recurrence, target, cancelled_at=closed_at)
         if not self._fixed_recurrence:
             self.recompute_due_time()
         self.generate_due_work()

@@ -52,6 +52,16 @@ def test_cancelling_the_work_of_a_corrected_reading_keeps_the_due_reading(plant,
     assert plant.get_target()["nextDueReading"] == 1500
 
 
+def test_cancelling_the_work_of_a_corrected_reading_keeps_the_due_date(plant):
+    meter = create_meter_schedule(plant, intervalUnit="year", firstDueAt="2025-01-20T15:00:00Z")
+    reading = add_readings(plant.admin, meter, 12480)
+    plant.admin.apply_mutation("meter_reading.correct", {**reading, "value": 1248})
+
+    plant.mutate_latest_work_order("work_order.cancel")
+
+    assert plant.get_target()["nextDueAt"] == "2025-01-20T15:00:00.000Z"
+
+
 def test_cancelling_due_work_waits_for_another_interval(plant, meter):
     add_readings(plant.admin, meter, 1510)
 
