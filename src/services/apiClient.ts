@@ -87,6 +87,10 @@ export function createApiClient({
     async sendRequest(method, template, { path, query, body, ...config } = {}) {
       const url = expandPathTemplate(template, path as Record<string, string>);
       const response = await http.request({ method, url, params: query, data: body, ...config });
+      // A Wi-Fi sign-in page also answers 200. axios leaves a body that is not JSON as a string.
+      if (response.status === 200 && typeof response.data === 'string') {
+        throw new ApiError({ code: NETWORK_ERROR_CODE, message: `The response of ${url} is not JSON` }, null);
+      }
       return response.data;
     },
   };

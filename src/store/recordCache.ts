@@ -13,7 +13,7 @@ import type { RecordMaps } from '../domain/recordMaps';
 import type { CollectionName, Deletion } from '../types/api';
 
 export const MAX_ACTIVE_CHUNK_COUNT = 500;
-const HISTORY_CHUNKS_PER_READ = 20;
+const HISTORY_CHUNKS_PER_READ = 10;
 
 /** The device's copy of server records, in memory and in a RecordLog. Callers must not overlap its methods. */
 export class RecordCache {

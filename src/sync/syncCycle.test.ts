@@ -74,6 +74,22 @@ it.each([401, 429, 500, 503])('keeps a mutation pending when the push answers %i
   expect(replica.store.getState().queue).toMatchObject([{ error: null }]);
 });
 
+it('treats a Wi-Fi sign-in page as a network error', async () => {
+  await replica.saveMutations(buildCreations(1));
+  server.handleRoute('POST /sync/push', () => '<html>');
+
+  await expect(runCycle()).rejects.toMatchObject({ body: { code: 'network_error' } });
+});
+
+it('drops a pushed record that was deleted before the first pull', async () => {
+  await replica.saveMutations(buildCreations(1));
+  answerPullsWith([LAST_PAGE]);
+
+  await runCycle();
+
+  expect(listWorkOrderIds()).toEqual([]);
+});
+
 it('turns a mutation that is too large to send into a conflict', async () => {
   await replica.saveMutations(buildCreations(1));
   failPushWith(413);

@@ -4,6 +4,7 @@ import { listPendingMutations } from '../store/pendingChanges';
 import type { PullProgress } from '../store/recordLog';
 import type { Replica } from '../store/replica';
 import type { Mutation, Schemas } from '../types/api';
+import { isEmptyObject } from '../utils/objects';
 
 type PullResponse = Schemas['PullResponse'];
 
@@ -72,7 +73,10 @@ async function pushBatch(
 }
 
 async function pullNextPage(dependencies: SyncDependencies): Promise<boolean> {
-  const page = await fetchPage(dependencies, dependencies.replica.store.getState().progress.cursor);
+  const { progress, serverView } = dependencies.replica.store.getState();
+  // Records that a push stored before the first pull would never get a tombstone.
+  if (progress.cursor === null && !isEmptyObject(serverView.active)) return reloadRecords(dependencies);
+  const page = await fetchPage(dependencies, progress.cursor);
   if (page.resetRequired) return reloadRecords(dependencies);
   await dependencies.replica.storePullPage(page, getProgress(dependencies, page));
   return page.hasMore;

@@ -5,7 +5,8 @@ from tappet.change_tracking.events import WorkOrderDeleted, WorkOrderStatusChang
 
 def refresh_after_status_change(changes: ChangeSet, event: WorkOrderStatusChanged) -> None:
     work_order = event.work_order
-    if work_order.asset_id is not None and "done" in (work_order.status, event.previous_status):
+    affects_health = work_order.is_failure or work_order.downtime_minutes or event.previous_status == "done"
+    if work_order.asset_id is not None and affects_health:
         refresh_health(changes, [work_order.asset_id])
 
 

@@ -1,4 +1,4 @@
-from sqlalchemy import URL, Engine, create_engine, exc, make_url
+from sqlalchemy import URL, Engine, create_engine, event, exc, make_url
 from sqlalchemy.orm import Session, sessionmaker
 
 SessionFactory = sessionmaker[Session]
@@ -11,6 +11,13 @@ TRANSIENT_DATABASE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.Timeo
 
 def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def retain_loaded_objects(session: Session) -> None:
+    """Keep every object in session's weakly referenced identity map, so that a repeated get needs no query."""
+    retained_objects: list[object] = []
+    for event_name in ("loaded_as_persistent", "pending_to_persistent"):
+        event.listen(session, event_name, lambda _session, instance: retained_objects.append(instance))
 
 
 def create_database_engine(database_url: str) -> Engine:

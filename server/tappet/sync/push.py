@@ -11,7 +11,7 @@ from sqlalchemy.orm import Session
 
 from tappet.change_tracking.change_set import track_changes
 from tappet.core.actor import Actor
-from tappet.core.database import SessionFactory
+from tappet.core.database import SessionFactory, retain_loaded_objects
 from tappet.core.error_handlers import convert_validation_errors
 from tappet.core.schemas import ErrorBody
 from tappet.models.sync import StoredMutationResult
@@ -48,7 +48,9 @@ def push_mutations(
             sent_at=request.sent_at,
             received_at=received_at,
         )
-        preload_work_orders(changes, find_work_order_ids(new_mutations))
+        if len(new_mutations) > 1:
+            retain_loaded_objects(session)
+            preload_work_orders(changes, find_work_order_ids(new_mutations))
         MutationRunner(changes, actor, results, received_at).run_mutations(new_mutations)
         session.add_all(results[mutation.id] for mutation in new_mutations)
         changed_ids = merge_changed_ids(results[mutation.id] for mutation in mutations)

@@ -10,12 +10,13 @@ from tappet.models.work_orders import WorkOrder
 
 def preload_work_orders(changes: ChangeSet, work_order_ids: Collection[UUID]) -> None:
     """Load the work orders of a push together, so that its handlers need no query per mutation."""
-    if len(work_order_ids) < 2:
-        return
     query = (
         select(WorkOrder)
         .where(WorkOrder.org_id == changes.org_id, WorkOrder.id.in_(work_order_ids))
-        .options(selectinload(WorkOrder.checklist), selectinload(WorkOrder.time_entries))
+        .options(
+            selectinload(WorkOrder.checklist),
+            selectinload(WorkOrder.time_entries),
+            selectinload(WorkOrder.part_usages),
+        )
     )
-    # The identity map holds weak references, so session.info keeps the objects alive.
-    changes.session.info["preloaded_work_orders"] = changes.session.scalars(query).all()
+    changes.session.scalars(query).all()

@@ -89,9 +89,9 @@ export function ReportsScreen({ navigation }: ScreenPropsOf<'Reports'>): ReactNo
             Compared with the same number of days before. Open a figure for its definition and its records.
           </AppText>
           <ReportCards report={report.value} onOpen={openRecords} />
-          <InsightList siteId={siteIds[0]} />
         </>
       )}
+      {report.errorMessage === null && <InsightList siteId={siteIds[0]} />}
     </Screen>
   );
 }
