@@ -17,12 +17,17 @@ logger = structlog.get_logger()
 MAX_REPORTED_FIELD_COUNT = 20
 
 
+def escape_nul(text: str) -> str:
+    """An error can quote its input, and a rejection is stored as jsonb, which cannot hold U+0000."""
+    return text.replace("\x00", "\\x00")
+
+
 def convert_validation_errors(errors: Sequence[Mapping[str, Any]]) -> InvalidInputError:
     """Convert Pydantic error dictionaries to one error whose fields are keyed by dotted path."""
-    fields = {
-        ".".join(str(part) for part in error["loc"] if part != "body") or "body": error["msg"]
-        for error in errors[:MAX_REPORTED_FIELD_COUNT]
-    }
+    fields = {}
+    for error in errors[:MAX_REPORTED_FIELD_COUNT]:
+        path = ".".join(str(part) for part in error["loc"] if part != "body") or "body"
+        fields[escape_nul(path)] = escape_nul(error["msg"])
     return InvalidInputError("; ".join(f"{path}: {text}" for path, text in fields.items()), fields=fields)
 
 

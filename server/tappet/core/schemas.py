@@ -19,6 +19,7 @@ from pydantic.alias_generators import to_camel
 
 MAX_NAME_LENGTH = 120
 MAX_TEXT_LENGTH = 20_000
+MAX_DECIMAL_EXPONENT = 16
 
 
 class Schema(BaseModel):
@@ -71,6 +72,15 @@ def reject_nul(value: str) -> str:
     return value
 
 
+def reject_extreme_exponent(value: Decimal) -> Decimal:
+    """Pydantic counts 1e-999999999 as 0 when it checks decimal_places, but PostgreSQL cannot parse it."""
+    if abs(int(value.as_tuple().exponent)) > MAX_DECIMAL_EXPONENT:
+        raise ValueError(
+            f"the exponent is outside the range -{MAX_DECIMAL_EXPONENT} to {MAX_DECIMAL_EXPONENT}"
+        )
+    return value
+
+
 def normalise_timestamp(value: datetime) -> datetime:
     if not 1900 <= value.year <= 2200:
         raise ValueError(f"year {value.year} is outside the range 1900 to 2200")
@@ -101,6 +111,7 @@ IdList = Annotated[list[UUID], Field(max_length=2000), AfterValidator(remove_dup
 Quantity = Annotated[
     Decimal,
     Field(max_digits=12, decimal_places=3),
+    AfterValidator(reject_extreme_exponent),
     PlainSerializer(float, when_used="json"),
     WithJsonSchema({"type": "number"}),
 ]
