@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { captureScreen, signInToDemo, test } from './capture';
 import { getButton, getField, getText, signIn } from '../../e2e/support/actions';
 import { MemberApi } from '../../e2e/support/memberApi';
@@ -30,25 +28,4 @@ test('menu and settings', async ({ page }) => {
   await captureScreen(page, 'settings');
   await getButton(page, /Last synced/).click();
   await captureScreen(page, 'changes-empty');
-});
-
-test('conflicts', async ({ page, context, plant: { manager, operator, siteId } }) => {
-  const checklist = [{ id: randomUUID(), text: 'Check belt tracking' }];
-  const id = await manager.createWorkOrder({ siteId, title: 'Re-tension drive belt', checklist });
-  await signIn(page, operator, `/work-orders/${id}`);
-  await getButton(page, 'Start').waitFor();
-  await context.setOffline(true);
-  await getButton(page, 'Start').click();
-  await page.getByRole('checkbox').click();
-  await getButton(page, 'Complete').click();
-  await getField(page, 'What did you do?').fill('Belt was glazed. Fitted a new one and set the tension.');
-  await getButton(page, 'Sign and complete').click();
-  await manager.applyMutations({ type: 'work_order.cancel', payload: { id } });
-  await context.setOffline(false);
-  await getText(page, 'Cancelled').waitFor();
-  await captureScreen(page, 'work-order-conflict');
-  await getButton(page, /not applied yet/).click();
-  await context.setOffline(true);
-  await getButton(page, 'Save as a comment').click();
-  await captureScreen(page, 'changes-conflict');
 });

@@ -4,11 +4,11 @@ import type { ErrorBody } from '../types/api';
 
 export type ConflictDescription = { title: string; advice: string; icon: IconName };
 
-const STATUS_TITLES: Record<string, string> = {
-  done: 'Someone else completed this work order',
-  cancelled: 'This work order was cancelled',
-  on_hold: 'Someone paused this work order',
-  open: 'This work order is not started',
+const STATUS_DESCRIPTIONS: Record<string, { title: string; advice?: string }> = {
+  done: { title: 'Someone else completed this work order' },
+  cancelled: { title: 'This work order was cancelled' },
+  on_hold: { title: 'Someone paused this work order', advice: 'Resume it, then try again.' },
+  open: { title: 'This work order is not started', advice: 'Start it, then try again.' },
 };
 
 /** Payload fields, at any depth, that hold text which the user typed. */
@@ -40,9 +40,10 @@ export function describeConflict(error: ErrorBody): ConflictDescription {
       };
     case 'invalid_transition':
       return {
-        title: STATUS_TITLES[error.fields?.status ?? ''] ?? title,
+        title,
         icon: 'git-compare',
         advice: 'That happened before your change arrived. What you entered is kept here.',
+        ...STATUS_DESCRIPTIONS[error.fields?.status ?? ''],
       };
     case 'mandatory_item_incomplete':
       return {

@@ -32,15 +32,22 @@ def resume_work_order(context: MutationContext, payload: IdPayload) -> None:
 
 
 def pause_work_order(context: MutationContext, payload: ReasonPayload) -> None:
-    """Stop the member's timer, or every timer if they have none. The last timer puts the work on hold.
+    """Stop the member's timer. The last timer puts the work on hold.
 
+    A manager without a timer stops every timer that was running at the time of the pause.
     A pause that was made before another member stopped the timer only moves that timer's end.
     """
     work_order = get_work_order(context, payload.id)
     own_timer = find_timer_running_at(work_order, context.actor.user_id, context.occurred_at)
-    if own_timer is None:
+    if own_timer:
+        stop_timers([own_timer], context.occurred_at)
+    else:
         require_status(work_order, "in_progress")
-    stop_timers([own_timer] if own_timer else list_running_timers(work_order), context.occurred_at)
+        if context.actor.is_manager:
+            earlier_timers = [
+                entry for entry in list_running_timers(work_order) if entry.started_at <= context.occurred_at
+            ]
+            stop_timers(earlier_timers, context.occurred_at)
     is_idle = work_order.status == "in_progress" and not list_running_timers(work_order)
     status = "on_hold" if is_idle else work_order.status
     change_status(context, work_order, status, "paused", ActivityDetails(text=payload.reason))

@@ -1,7 +1,7 @@
 """Each member's timer on a work order, which the status commands start and stop."""
 
 from collections.abc import Iterable
-from datetime import datetime
+from datetime import UTC, datetime
 from uuid import UUID
 
 from tappet.change_tracking.mutation import MutationContext
@@ -23,8 +23,9 @@ def start_timer(context: MutationContext, work_order: WorkOrder) -> None:
 
 
 def stop_timers(entries: Iterable[TimeEntry], stopped_at: datetime) -> None:
+    """A timer that started after stopped_at ran while the command was queued offline, so it ends now."""
     for entry in entries:
-        entry.ended_at = max(entry.started_at, stopped_at)
+        entry.ended_at = stopped_at if stopped_at >= entry.started_at else datetime.now(UTC)
 
 
 def find_timer_running_at(work_order: WorkOrder, user_id: UUID, instant: datetime) -> TimeEntry | None:

@@ -20,6 +20,11 @@ def send_command(client, work_order, command, *, minute):
     )
 
 
+def reassign_work_order(client, work_order, assignee, *, minute):
+    payload = {"id": work_order["id"], "fields": {"assigneeIds": [assignee.user_id]}}
+    client.apply_mutation("work_order.update", payload, occurred_at=SHIFT_START + timedelta(minutes=minute))
+
+
 def read_work_order(client, work_order):
     return client.get_record("workOrders", work_order["id"])
 
@@ -66,6 +71,22 @@ def test_reopened_work_order_keeps_its_earlier_time(admin, operator, work_order)
     assert list_own_minutes(operator, work_order) == [30, None]
 
 
+def test_late_cancellation_keeps_the_time_of_a_later_timer(admin, operator, work_order):
+    send_command(operator, work_order, "start", minute=60)
+
+    send_command(admin.add_device(), work_order, "cancel", minute=30)
+
+    assert list_own_minutes(operator, work_order)[0] >= 7 * 60
+
+
+def test_late_hold_leaves_a_later_timer_running(admin, operator, work_order):
+    send_command(operator, work_order, "start", minute=60)
+
+    send_command(admin.add_device(), work_order, "pause", minute=30)
+
+    assert list_own_minutes(operator, work_order) == [None]
+
+
 class TestTwoTimers:
     @pytest.fixture(autouse=True)
     def start_both_timers(self, operator, second_operator, work_order):
@@ -87,7 +108,7 @@ class TestTwoTimers:
         assert read_work_order(operator, work_order)["status"] == "on_hold"
 
     @pytest.mark.parametrize("command", ["pause", "complete", "cancel"])
-    def test_command_of_a_member_without_a_timer_stops_both(
+    def test_command_of_a_manager_without_a_timer_stops_both(
         self, admin, operator, second_operator, work_order, command
     ):
         send_command(admin, work_order, command, minute=40)
@@ -113,10 +134,17 @@ class TestTwoTimers:
         with pytest.raises(RuntimeError, match="invalid_transition"):
             send_command(operator, work_order, "complete", minute=110)
 
-    def test_unassigning_a_member_stops_their_timer(self, admin, operator, second_operator, work_order):
-        payload = {"id": work_order["id"], "fields": {"assigneeIds": [second_operator.user_id]}}
+    def test_pause_of_an_unassigned_operator_leaves_the_other_member_working(
+        self, admin, operator, second_operator, work_order
+    ):
+        reassign_work_order(admin, work_order, second_operator, minute=20)
 
-        admin.apply_mutation("work_order.update", payload, occurred_at=SHIFT_START + timedelta(minutes=45))
+        send_command(operator, work_order, "pause", minute=30)
+
+        assert list_own_minutes(second_operator, work_order) == [None]
+
+    def test_unassigning_a_member_stops_their_timer(self, admin, operator, second_operator, work_order):
+        reassign_work_order(admin, work_order, second_operator, minute=45)
 
         assert list_own_minutes(operator, work_order) + list_own_minutes(second_operator, work_order) == [
             45,

@@ -3,9 +3,11 @@ import { useState, type ReactNode } from 'react';
 
 import { ConflictActions } from './ConflictActions';
 import { KeptText } from './KeptText';
+import { KeptTime } from './KeptTime';
 import { useSyncClient } from '../../context/services';
 import { describeConflict, listTypedTexts } from '../../domain/conflictDescriptions';
 import { getMutationTarget } from '../../domain/mutations';
+import { isClosed } from '../../domain/workOrders/transitions';
 import { useStockShortfalls } from '../../hooks/inventory/useStockShortfalls';
 import { useRecordLookup } from '../../hooks/records/useRecords';
 import { useAction } from '../../hooks/useAction';
@@ -65,6 +67,9 @@ export function ConflictCard({ group }: { group: ConflictGroup }): ReactNode {
         </AppText>
       </Column>
       {typedText !== '' && <KeptText text={typedText} workOrder={workOrder} />}
+      {workOrder && isClosed(workOrder) && (
+        <KeptTime workOrder={workOrder} mutations={group.map(({ mutation }) => mutation)} />
+      )}
       {group.map(
         ({ mutation }) =>
           mutation.type === 'attachment.add' && (

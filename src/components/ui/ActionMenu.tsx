@@ -12,6 +12,8 @@ export type MenuAction = {
   description?: string;
   icon: IconName;
   tone?: Tone;
+  /** Disables the action and replaces its description. */
+  disabledReason?: string;
   onPress(): void;
 };
 
@@ -33,10 +35,10 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps): Reac
           <ListRow
             key={action.label}
             title={action.label}
-            subtitle={action.description}
+            subtitle={action.disabledReason ?? action.description}
             icon={action.icon}
-            tone={action.tone ?? 'blue'}
-            onPress={() => setChosenAction(action)}
+            tone={action.disabledReason ? 'grey' : (action.tone ?? 'blue')}
+            onPress={action.disabledReason ? undefined : () => setChosenAction(action)}
           />
         ))}
       </DividedList>

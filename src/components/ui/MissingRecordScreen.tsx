@@ -1,13 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import type { ButtonProps } from './Button';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 import { SkeletonCards } from './Skeleton';
 
+const CAUSE = 'It was deleted, or it belongs to a site you cannot see.';
+
+type Props = { title: string; isLoading: boolean; hasConflicts?: boolean };
+
 /** Stands in for a detail screen whose record is loading, deleted or out of reach. */
-export function MissingRecordScreen({ title, isLoading }: { title: string; isLoading: boolean }): ReactNode {
+export function MissingRecordScreen({ title, isLoading, hasConflicts }: Props): ReactNode {
   const navigation = useNavigation();
+  const action: ButtonProps = hasConflicts
+    ? { label: 'See your changes', onPress: () => navigation.navigate('PendingChanges') }
+    : { label: 'Go back', variant: 'secondary', onPress: navigation.goBack };
   return (
     <Screen title={title} isTopLevel>
       {isLoading ? (
@@ -17,8 +25,8 @@ export function MissingRecordScreen({ title, isLoading }: { title: string; isLoa
           icon="help-circle"
           tone="grey"
           title={`${title} not found`}
-          message="It was deleted, or it belongs to a site you cannot see."
-          action={{ label: 'Go back', variant: 'secondary', onPress: navigation.goBack }}
+          message={hasConflicts ? `${CAUSE} Your unsent changes are kept.` : CAUSE}
+          action={action}
         />
       )}
     </Screen>

@@ -5,7 +5,8 @@ import { ChecklistField } from './ChecklistField';
 import { SourceWorkOrderButton } from './SourceWorkOrderButton';
 import { canAccessSite } from '../../domain/permissions';
 import {
-  copyToFormValues,
+  copyJobValues,
+  hasTypedText,
   workOrderSchema,
   type WorkOrderFormValues,
 } from '../../domain/workOrderEditor/formValues';
@@ -13,6 +14,7 @@ import { PRIORITY_APPEARANCES, TYPE_APPEARANCES } from '../../domain/workOrders/
 import { useAccessibleSites, useSiteTimezone } from '../../hooks/organisation/useOrganisation';
 import { useIsCollectionEmpty, useRecordMap, useRecords } from '../../hooks/records/useRecords';
 import { useForm } from '../../hooks/useForm';
+import type { WorkOrder } from '../../types/api';
 import { generateId } from '../../utils/ids';
 import { AssetField } from '../assets/AssetField';
 import { DateTimeField } from '../ui/fields/DateTimeField';
@@ -38,14 +40,20 @@ export function WorkOrderForm({ isNew, initialValues, onSubmit }: Props): ReactN
   const timezone = useSiteTimezone(siteId);
 
   /** Keeps the site, the asset and the assignees consistent with each other. */
-  function changeLocation(nextSiteId: string, nextAssetId: string | null): void {
-    form.setValues({
+  function buildLocation(nextSiteId: string, nextAssetId: string | null): Partial<WorkOrderFormValues> {
+    return {
       siteId: nextSiteId,
       assetId: assets.get(nextAssetId ?? '')?.siteId === nextSiteId ? nextAssetId : null,
       assigneeIds: assigneeIds.filter((id) =>
         members.some((member) => member.id === id && canAccessSite(member, nextSiteId)),
       ),
-    });
+    };
+  }
+
+  function copySource(source: WorkOrder): void {
+    const asset = assetId === null ? assets.get(source.assetId ?? '') : undefined;
+    const location = asset && asset.status !== 'retired' ? buildLocation(asset.siteId, asset.id) : {};
+    form.setValues({ ...copyJobValues(source, generateId), ...location });
   }
 
   return (
@@ -55,7 +63,7 @@ export function WorkOrderForm({ isNew, initialValues, onSubmit }: Props): ReactN
       submitLabel={isNew ? 'Create work order' : 'Save changes'}
     >
       {isNew && !isFirstWorkOrder && (
-        <SourceWorkOrderButton onPick={(source) => form.setValues(copyToFormValues(source, generateId))} />
+        <SourceWorkOrderButton hasUnsavedInput={hasTypedText(form.values)} onPick={copySource} />
       )}
       <TextField
         label="Title"
@@ -68,13 +76,13 @@ export function WorkOrderForm({ isNew, initialValues, onSubmit }: Props): ReactN
       <FieldRow>
         <AssetField
           value={assetId}
-          onChange={(id) => changeLocation(assets.get(id ?? '')?.siteId ?? siteId, id)}
+          onChange={(id) => form.setValues(buildLocation(assets.get(id ?? '')?.siteId ?? siteId, id))}
         />
         <PickerField
           label="Site"
           options={listRecordOptions(sites)}
           {...form.bindField('siteId')}
-          onChange={(id) => changeLocation(id, assetId)}
+          onChange={(id) => form.setValues(buildLocation(id, assetId))}
         />
       </FieldRow>
       <AssigneeField siteId={siteId} {...form.bindField('assigneeIds')} />

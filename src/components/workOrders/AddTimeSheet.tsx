@@ -7,7 +7,7 @@ import { useCurrentMember, useSiteMembers } from '../../hooks/organisation/useOr
 import { useSaveMutations } from '../../hooks/sync/useSaveMutations';
 import { useForm } from '../../hooks/useForm';
 import type { WorkOrder } from '../../types/api';
-import { parseMinutes } from '../../utils/duration';
+import { formatMinutes, parseMinutes } from '../../utils/duration';
 import { generateId } from '../../utils/ids';
 import { SelectField } from '../ui/fields/SelectField';
 import { TextField } from '../ui/fields/TextField';
@@ -17,7 +17,9 @@ type Values = { userId: string | null; duration: string };
 
 const schema = object({ duration: durationSchema.required('Enter the time spent') });
 
-export function AddTimeSheet({ workOrder, onClose }: { workOrder: WorkOrder; onClose(): void }): ReactNode {
+type Props = { workOrder: WorkOrder; suggestedEntry?: { id: string; minutes: number }; onClose(): void };
+
+export function AddTimeSheet({ workOrder, suggestedEntry, onClose }: Props): ReactNode {
   const member = useCurrentMember();
   const memberOptions = useSiteMembers(workOrder.siteId).map(({ id, displayName }) => ({
     value: id,
@@ -25,13 +27,16 @@ export function AddTimeSheet({ workOrder, onClose }: { workOrder: WorkOrder; onC
   }));
   const saveMutations = useSaveMutations();
   const form = useForm<Values>({
-    initialValues: { userId: member.userId, duration: '' },
+    initialValues: {
+      userId: member.userId,
+      duration: suggestedEntry ? formatMinutes(suggestedEntry.minutes) : '',
+    },
     schema,
     async onSubmit({ userId, duration }) {
       await saveMutations({
         type: 'time_entry.add',
         payload: {
-          id: generateId(),
+          id: suggestedEntry?.id ?? generateId(),
           workOrderId: workOrder.id,
           userId: userId ?? member.userId,
           minutes: parseMinutes(duration) ?? 0,
@@ -46,7 +51,7 @@ export function AddTimeSheet({ workOrder, onClose }: { workOrder: WorkOrder; onC
         <SelectField label="Who worked" options={memberOptions} {...form.bindField('userId')} />
       )}
       <TextField
-        autoFocus
+        autoFocus={!suggestedEntry}
         label="Time spent"
         placeholder="For example 1 h 30 min"
         hint="For work that the timer did not record"

@@ -59,7 +59,7 @@ export function WorkOrderMenu({ workOrder, onPause, onCancel }: Props): ReactNod
     },
     {
       label: 'Save as PDF',
-      description: isOnline ? undefined : 'This needs a connection',
+      disabledReason: isOnline ? undefined : 'This needs a connection',
       icon: 'document-text',
       onPress: printing.runAction,
     },

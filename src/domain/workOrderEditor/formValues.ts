@@ -60,15 +60,16 @@ export function convertToFormValues(workOrder: WorkOrder): WorkOrderFormValues {
   };
 }
 
-/** Copies the job itself. Who does it and when are decided anew. */
-export function copyToFormValues(source: WorkOrder, generateId: () => string): WorkOrderFormValues {
-  const values = convertToFormValues(source);
-  return {
-    ...values,
-    assigneeIds: [],
-    dueAt: null,
-    checklist: values.checklist.map((item) => ({ ...item, id: generateId() })),
-  };
+/** Copies the job itself, without its location, assignees and due date. */
+export function copyJobValues(source: WorkOrder, generateId: () => string): Partial<WorkOrderFormValues> {
+  const { siteId, assetId, assigneeIds, dueAt, checklist, ...values } = convertToFormValues(source);
+  return { ...values, checklist: checklist.map((item) => ({ ...item, id: generateId() })) };
+}
+
+export function hasTypedText({ title, description, estimatedTime, checklist }: WorkOrderFormValues): boolean {
+  return [title, description, estimatedTime, ...checklist.map(({ text }) => text)].some(
+    (text) => text.trim() !== '',
+  );
 }
 
 export function removeBlankItems(checklist: ChecklistDraftItem[]): ChecklistDraftItem[] {

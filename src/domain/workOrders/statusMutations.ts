@@ -35,6 +35,10 @@ const START_ACTIVITY_KINDS: Partial<Record<WorkOrderStatus, ActivityEntry['kind'
 
 const STATUS_COMMAND = { getTarget: getWorkOrderTarget, dependencyTypePrefixes: STATUS_MUTATION_TYPES };
 
+function appendReason(description: string, reason: string | null | undefined): string {
+  return reason ? `${description}: ${reason}` : description;
+}
+
 function beginWork(draft: RecordDraft, { id }: { id: string }, context: MutationContext): void {
   applyUnfinishedWorkOrderEffect(draft, id, context, (workOrder) => ({
     kind: START_ACTIVITY_KINDS[workOrder.status] ?? 'started',
@@ -60,7 +64,7 @@ export const statusMutations: MutationDefinitions<`work_order.${StatusCommand}`>
   },
   'work_order.pause': {
     ...STATUS_COMMAND,
-    describeChange: ({ id }, draft) => `Paused ${describeWorkOrder(draft, id)}`,
+    describeChange: ({ id, reason }, draft) => appendReason(`Paused ${describeWorkOrder(draft, id)}`, reason),
     applyEffect(draft, { id, reason }, context) {
       applyUnfinishedWorkOrderEffect(draft, id, context, (workOrder) => {
         const pausedUserIds = findRunningTimer(workOrder, context.userId) ? [context.userId] : undefined;
@@ -100,7 +104,8 @@ export const statusMutations: MutationDefinitions<`work_order.${StatusCommand}`>
   },
   'work_order.cancel': {
     getTarget: getWorkOrderTarget,
-    describeChange: ({ id }, draft) => `Cancelled ${describeWorkOrder(draft, id)}`,
+    describeChange: ({ id, reason }, draft) =>
+      appendReason(`Cancelled ${describeWorkOrder(draft, id)}`, reason),
     applyEffect(draft, { id, reason }, context) {
       applyUnfinishedWorkOrderEffect(draft, id, context, (workOrder) => ({
         fields: { status: 'cancelled', timeEntries: stopTimers(workOrder, context.occurredAt) },

@@ -1,15 +1,17 @@
-import type { Schemas, WorkOrder } from '../../types/api';
+import type { Mutation, Schemas, WorkOrder } from '../../types/api';
 import { compareTimestamps } from '../../utils/dates';
 import { MINUTE_MS } from '../../utils/duration';
 import type { MutationContext } from '../mutationDefinition';
 
 export type TimeEntry = Schemas['TimeEntryRecord'];
 
+type TimedWork = Pick<WorkOrder, 'timeEntries'>;
+
 export function isRunning(entry: TimeEntry): boolean {
   return entry.endedAt === null;
 }
 
-export function findRunningTimer({ timeEntries }: WorkOrder, userId: string): TimeEntry | undefined {
+export function findRunningTimer({ timeEntries }: TimedWork, userId: string): TimeEntry | undefined {
   return timeEntries.find((entry) => entry.userId === userId && isRunning(entry));
 }
 
@@ -26,8 +28,8 @@ export function sumMinutes(entries: TimeEntry[], now: number): number {
 }
 
 export function startTimer(
-  workOrder: WorkOrder,
-  { mutationId, userId, occurredAt }: MutationContext,
+  workOrder: TimedWork,
+  { mutationId, userId, occurredAt }: Omit<MutationContext, 'orgId'>,
 ): TimeEntry[] {
   if (findRunningTimer(workOrder, userId)) return workOrder.timeEntries;
   const entry = { id: mutationId, userId, startedAt: occurredAt, endedAt: null, isManual: false };
@@ -35,12 +37,24 @@ export function startTimer(
 }
 
 /** Stops the timers of `userIds`, or all timers. */
-export function stopTimers({ timeEntries }: WorkOrder, stoppedAt: string, userIds?: string[]): TimeEntry[] {
+export function stopTimers({ timeEntries }: TimedWork, stoppedAt: string, userIds?: string[]): TimeEntry[] {
   return timeEntries.map((entry) =>
     isRunning(entry) && (userIds?.includes(entry.userId) ?? true)
       ? { ...entry, endedAt: stoppedAt > entry.startedAt ? stoppedAt : entry.startedAt }
       : entry,
   );
+}
+
+/** Derives the periods that `userId`'s `mutations` of one work order would have recorded. */
+export function deriveTimeEntries(mutations: Mutation[], userId: string): TimeEntry[] {
+  let timeEntries: TimeEntry[] = [];
+  for (const { id: mutationId, type, occurredAt } of mutations) {
+    if (type === 'work_order.start' || type === 'work_order.resume')
+      timeEntries = startTimer({ timeEntries }, { mutationId, userId, occurredAt });
+    if (type === 'work_order.pause' || type === 'work_order.complete')
+      timeEntries = stopTimers({ timeEntries }, occurredAt);
+  }
+  return timeEntries;
 }
 
 /** Lists the work orders on which `userId`'s timer is running, the latest start first. */

@@ -10,13 +10,6 @@ export type Upload = UploadEntry &
     state: 'waiting' | 'sending' | 'failed' | 'rejected';
   };
 
-type Uploads = {
-  uploads: Upload[];
-  retryUpload(upload: Upload): Promise<void>;
-  /** Also deletes the attachment that was waiting for the file. */
-  discardUpload(upload: Upload): Promise<void>;
-};
-
 function buildUpload(entry: UploadEntry, attempt: UploadAttempt | undefined, isOnline: boolean): Upload {
   const errorMessage = entry.rejectionMessage;
   if (errorMessage !== null) return { ...entry, state: 'rejected', progress: 0, errorMessage };
@@ -33,18 +26,19 @@ export function useUpload(mediaId: string): Upload | undefined {
 }
 
 /** Lists the uploads that no queued mutation stands for. */
-export function useUploads(): Uploads {
-  const client = useSyncClient();
+export function useUploads(): Upload[] {
   const isOnline = useIsOnline();
   const attempts = useUploadQueueState((state) => state.attempts);
-  return {
-    uploads: useStandaloneUploads().map((entry) => buildUpload(entry, attempts[entry.id], isOnline)),
-    retryUpload: ({ id }) => client.retryUpload(id),
-    async discardUpload({ id, recordId: workOrderId = '' }) {
-      const workOrder = findRecord(client.replica.store.getState().view, 'workOrders', workOrderId);
-      if (workOrder?.attachments.some((attachment) => attachment.id === id))
-        await client.saveMutations([{ type: 'attachment.delete', payload: { workOrderId, id } }]);
-      await client.uploads.removeEntries([id]);
-    },
+  return useStandaloneUploads().map((entry) => buildUpload(entry, attempts[entry.id], isOnline));
+}
+
+/** Returns a function that drops an upload and deletes the attachment that was waiting for it. */
+export function useDiscardUpload(): (upload: UploadEntry) => Promise<void> {
+  const client = useSyncClient();
+  return async ({ id, recordId: workOrderId = '' }) => {
+    const workOrder = findRecord(client.replica.store.getState().view, 'workOrders', workOrderId);
+    if (workOrder?.attachments.some((attachment) => attachment.id === id))
+      await client.saveMutations([{ type: 'attachment.delete', payload: { workOrderId, id } }]);
+    await client.uploads.removeEntries([id]);
   };
 }

@@ -4,6 +4,8 @@ import { ADMIN, MANAGER, OPERATOR, SITE } from '../../../dev/factories/organisat
 import { FakeErrorResponse, type FakeServer } from '../../../dev/fakes/FakeServer';
 import { fillField, pressControl, renderApp } from '../../../dev/jest/renderApp';
 
+jest.useFakeTimers();
+
 function failRoute(server: FakeServer, route: string, status: number, code: string) {
   server.handleRoute(route, () => {
     throw new FakeErrorResponse(status, code);

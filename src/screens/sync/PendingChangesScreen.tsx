@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { ExpiredSessionNotice } from '../../components/accounts/ExpiredSessionNotice';
-import { UploadList } from '../../components/media/UploadList';
+import { UploadCard } from '../../components/media/UploadCard';
 import { ConflictActions } from '../../components/sync/ConflictActions';
 import { ConflictCard } from '../../components/sync/ConflictCard';
 import { Button } from '../../components/ui/Button';
@@ -11,6 +11,7 @@ import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { SectionHeading } from '../../components/ui/SectionHeading';
 import { useSyncClient } from '../../context/services';
+import { useUploads } from '../../hooks/media/useUploads';
 import { useOpenDestination } from '../../hooks/navigation/useDestinations';
 import { useReplicaState } from '../../hooks/records/useRecords';
 import { useConflictCount, usePendingCount } from '../../hooks/sync/useQueue';
@@ -20,6 +21,7 @@ import { useAction } from '../../hooks/useAction';
 import { useNow } from '../../hooks/useNow';
 import { groupConflicts } from '../../store/conflictGroups';
 import { isPending } from '../../store/mutationQueue';
+import { isRejectedUpload } from '../../store/uploadQueue';
 import { DEVICE_TIMEZONE, formatDayAndTime } from '../../utils/dates';
 
 const PAGE_SIZE = 30;
@@ -35,6 +37,9 @@ export function PendingChangesScreen(): ReactNode {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const groups = groupConflicts(queue);
   const pendingEntries = queue.filter(isPending);
+  const uploads = useUploads();
+  const rejectedUploads = uploads.filter(isRejectedUpload);
+  const pendingUploads = uploads.filter((upload) => !isRejectedUpload(upload));
 
   return (
     <Screen
@@ -44,12 +49,19 @@ export function PendingChangesScreen(): ReactNode {
       headerActions={
         <Button variant="link" label="Sync now" isLoading={sync.isRunning} onPress={sync.runAction} />
       }
-      footer={groups.length > 1 && <ConflictActions isForAll conflicts={groups.flat()} />}
+      footer={
+        groups.length + rejectedUploads.length > 1 && (
+          <ConflictActions isForAll conflicts={groups.flat()} uploads={rejectedUploads} />
+        )
+      }
     >
       <SyncProblemNotice />
-      {groups.length > 0 && <SectionHeading title="Needs your attention" count={conflictCount} tone="red" />}
+      {conflictCount > 0 && <SectionHeading title="Needs your attention" count={conflictCount} tone="red" />}
       {groups.slice(0, visibleCount).map((group) => (
         <ConflictCard key={group[0].mutation.id} group={group} />
+      ))}
+      {rejectedUploads.map((upload) => (
+        <UploadCard key={upload.id} upload={upload} />
       ))}
       {pendingCount > 0 && <SectionHeading title="Waiting to send" count={pendingCount} />}
       {pendingEntries.length > 0 && (
@@ -67,7 +79,9 @@ export function PendingChangesScreen(): ReactNode {
       {Math.max(groups.length, pendingEntries.length) > visibleCount && (
         <Button variant="link" label="Show more" onPress={() => setVisibleCount(visibleCount * 3)} />
       )}
-      <UploadList />
+      {pendingUploads.map((upload) => (
+        <UploadCard key={upload.id} upload={upload} />
+      ))}
       {pendingCount + conflictCount === 0 && (
         <EmptyState
           icon="cloud-done"

@@ -4,7 +4,7 @@ import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen';
 import { WorkOrderForm } from '../../components/workOrderEditor/WorkOrderForm';
 import {
   buildCreateMutation,
-  copyToFormValues,
+  copyJobValues,
   EMPTY_FORM_VALUES,
   type WorkOrderFormValues,
 } from '../../domain/workOrderEditor/formValues';
@@ -19,8 +19,8 @@ export function NewWorkOrderScreen({ navigation, route }: ScreenPropsOf<'NewWork
   const saveMutations = useSaveMutations();
   const hasLoadedRecords = useHasLoadedRecords();
   const defaultSiteId = useDefaultSiteId();
-  const asset = useRecord('assets', assetId);
   const source = useRecordLookup('workOrders', sourceId);
+  const asset = useRecord('assets', assetId ?? source.record?.assetId);
   if (!hasLoadedRecords || source.isLoading) return <MissingRecordScreen title="New work order" isLoading />;
 
   async function createWorkOrder(values: WorkOrderFormValues): Promise<void> {
@@ -29,8 +29,12 @@ export function NewWorkOrderScreen({ navigation, route }: ScreenPropsOf<'NewWork
     navigation.replace('WorkOrderDetail', { id });
   }
 
-  const initialValues = source.record
-    ? copyToFormValues(source.record, generateId)
-    : { ...EMPTY_FORM_VALUES, title, assetId: asset?.id ?? null, siteId: asset?.siteId ?? defaultSiteId };
+  const initialValues = {
+    ...EMPTY_FORM_VALUES,
+    title,
+    assetId: asset && asset.status !== 'retired' ? asset.id : null,
+    siteId: asset?.siteId ?? source.record?.siteId ?? defaultSiteId,
+    ...(source.record && copyJobValues(source.record, generateId)),
+  };
   return <WorkOrderForm isNew initialValues={initialValues} onSubmit={createWorkOrder} />;
 }

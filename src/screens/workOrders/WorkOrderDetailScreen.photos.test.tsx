@@ -9,6 +9,8 @@ import { createCacheFile, mockMedia } from '../../../dev/jest/mediaMocks';
 import { openWorkOrder } from '../../../dev/jest/openWorkOrder';
 import { pressControl } from '../../../dev/jest/renderApp';
 
+jest.useFakeTimers();
+
 async function openCamera() {
   await pressControl('Photo');
   await pressControl('Take a photo');
@@ -111,6 +113,19 @@ it('attaches the photo of a deleted work order to another one', async () => {
   expect(server.appliedMutations.at(-1)).toMatchObject({
     payload: { id: uploadedIds[0], workOrderId: 'work-order-2' },
   });
+});
+
+it('sends all refused files again from the notice on their work order', async () => {
+  const { server } = await openWorkOrder();
+  server.handleRoute('POST /media', () => Promise.reject(new FakeErrorResponse(413, 'payload_too_large')));
+  stubGalleryPhotos(2);
+  await chooseFromGallery();
+  const uploadedIds = acceptUploads(server);
+
+  await pressControl(/^A file was refused/);
+  await pressControl('Try all again');
+
+  await waitFor(() => expect(uploadedIds).toHaveLength(2));
 });
 
 it('deletes the attachment when its refused file is discarded', async () => {

@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { buildPart, buildPartUsage, buildStockLevel } from '../../../dev/factories/inventory';
 import { CREATED_AT, MANAGER, OPERATOR } from '../../../dev/factories/organisation';
 import {
   buildActivityEntry,
@@ -8,7 +9,9 @@ import {
   buildWorkOrder,
 } from '../../../dev/factories/workOrders';
 import { openWorkOrder } from '../../../dev/jest/openWorkOrder';
-import { fillField, pressControl, renderApp } from '../../../dev/jest/renderApp';
+import { fillField, flushPromises, pressControl, renderApp } from '../../../dev/jest/renderApp';
+
+jest.useFakeTimers();
 
 function buildRunningJob(...userIds: string[]) {
   return {
@@ -120,6 +123,18 @@ describe('completion', () => {
     ]);
   });
 
+  it('names the parts that leave stock', async () => {
+    const workOrder = buildWorkOrder({ status: 'in_progress', partUsages: [buildPartUsage()] });
+    await renderApp({
+      records: { workOrders: [workOrder], parts: [buildPart()], stockLevels: [buildStockLevel()] },
+      path: `work-orders/${workOrder.id}`,
+    });
+
+    await pressControl('Complete');
+
+    expect(screen.getByText('Leaves stock: 2 × Shaft seal')).toBeOnTheScreen();
+  });
+
   it('keeps the typed notes as a comment when another member completes first', async () => {
     const { server } = await openWorkOrder({ status: 'in_progress' });
     await pressControl('Complete');
@@ -207,6 +222,33 @@ it('sends a comment with the member chosen for a mention', async () => {
 
   expect(server.appliedMutations).toMatchObject([
     { payload: { text: 'Please check @Dana Okafor', mentionedIds: [MANAGER.id] } },
+  ]);
+});
+
+it('disables the PDF while offline and says why', async () => {
+  const { server } = await openWorkOrder();
+  await act(async () => server.setOnline(false));
+
+  await pressControl('More actions');
+
+  expect(screen.getByText('This needs a connection')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Save as PDF/ })).toBeNull();
+});
+
+it('ticks each item once when taps arrive before the first is stored', async () => {
+  const { server } = await openWorkOrder({
+    checklist: [buildChecklistItem({ id: 'first' }), buildChecklistItem({ id: 'second', text: 'Drain' })],
+  });
+  const firstItem = await screen.findByRole('checkbox', { name: 'Lock out the motor' });
+
+  fireEvent.press(firstItem);
+  fireEvent.press(firstItem);
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Drain' }));
+  await flushPromises();
+
+  expect(server.appliedMutations).toMatchObject([
+    { payload: { id: 'first', done: true } },
+    { payload: { id: 'second', done: true } },
   ]);
 });
 

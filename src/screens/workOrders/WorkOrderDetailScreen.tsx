@@ -4,11 +4,13 @@ import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen';
 import { WorkOrderDetail } from '../../components/workOrders/WorkOrderDetail';
 import { WorkOrderSheet, type SheetName } from '../../components/workOrders/WorkOrderSheet';
 import { useRecordLookup } from '../../hooks/records/useRecords';
+import { useRecordSyncState } from '../../hooks/sync/useQueue';
 import type { WorkOrder } from '../../types/api';
 import type { ScreenPropsOf } from '../../types/navigation';
 
 export function WorkOrderDetailScreen({ route }: ScreenPropsOf<'WorkOrderDetail'>): ReactNode {
   const { record, isLoading } = useRecordLookup('workOrders', route.params.id);
+  const syncState = useRecordSyncState(route.params.id);
   // A sheet holds its own copy of the work order, so that a deletion by someone else loses no typed text.
   const [sheet, setSheet] = useState<{ name: SheetName; workOrder: WorkOrder } | null>(null);
   const openSheet = (name: SheetName): void => setSheet(record ? { name, workOrder: record } : null);
@@ -17,7 +19,11 @@ export function WorkOrderDetailScreen({ route }: ScreenPropsOf<'WorkOrderDetail'
       {record ? (
         <WorkOrderDetail key={record.id} workOrder={record} onOpenSheet={openSheet} />
       ) : (
-        <MissingRecordScreen title="Work order" isLoading={isLoading} />
+        <MissingRecordScreen
+          title="Work order"
+          isLoading={isLoading}
+          hasConflicts={syncState === 'conflict'}
+        />
       )}
       {sheet?.workOrder.id === route.params.id && (
         <WorkOrderSheet

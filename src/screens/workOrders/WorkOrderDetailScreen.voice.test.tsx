@@ -6,6 +6,8 @@ import { mockMedia } from '../../../dev/jest/mediaMocks';
 import { openWorkOrder } from '../../../dev/jest/openWorkOrder';
 import { flushPromises, pressControl } from '../../../dev/jest/renderApp';
 
+jest.useFakeTimers();
+
 const SAVED_NOTE = { type: 'attachment.add', payload: { kind: 'voice', durationSec: 42 } };
 
 async function waitForRecordedSpeech() {

@@ -1,8 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { buildAsset } from '../../../dev/factories/assets';
 import { OPERATOR } from '../../../dev/factories/organisation';
 import { buildChecklistItem, buildWorkOrder } from '../../../dev/factories/workOrders';
 import { fillField, flushPromises, pressControl, renderApp } from '../../../dev/jest/renderApp';
+
+jest.useFakeTimers();
 
 const workOrder = buildWorkOrder({
   checklist: [
@@ -58,6 +61,29 @@ it('starts from an earlier work order', async () => {
   expect(server.appliedMutations).toMatchObject([
     { payload: { title: workOrder.title, checklist: [{ text: 'Lock out the motor' }, { text: 'Drain' }] } },
   ]);
+});
+
+it('asks before an earlier work order replaces typed text', async () => {
+  await openEditor('new');
+  await fillField('Title', 'Service');
+
+  await pressControl('Start from an earlier one');
+
+  expect(await screen.findByText('Replace what you typed?')).toBeOnTheScreen();
+});
+
+it('keeps the chosen asset when starting from an earlier work order', async () => {
+  const asset = buildAsset();
+  const { server } = await renderApp({
+    records: { workOrders: [workOrder], assets: [asset] },
+    path: `work-orders/new?assetId=${asset.id}`,
+  });
+
+  await pressControl('Start from an earlier one');
+  await pressControl(workOrder.title, 'radio');
+  await pressControl('Create work order');
+
+  expect(server.appliedMutations).toMatchObject([{ payload: { assetId: asset.id } }]);
 });
 
 it('does not overwrite a field that changed while the form was open', async () => {

@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { KeptAttachment } from './KeptAttachment';
 import { UploadBadge } from './UploadBadge';
 import { useConfirmation } from '../../context/confirmation';
+import { useSyncClient } from '../../context/services';
 import { useShareMedia } from '../../hooks/media/useShareMedia';
-import { useUploads, type Upload } from '../../hooks/media/useUploads';
+import { useDiscardUpload, type Upload } from '../../hooks/media/useUploads';
 import { useAction } from '../../hooks/useAction';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -12,27 +13,15 @@ import { Card } from '../ui/Card';
 import { Row } from '../ui/Layout';
 import { ProgressBar } from '../ui/ProgressBar';
 
-/** One card for each file that is waiting, being sent or refused. */
-export function UploadList(): ReactNode {
-  const { uploads, retryUpload, discardUpload } = useUploads();
-  return uploads.map((upload) => (
-    <UploadCard
-      key={upload.id}
-      upload={upload}
-      onRetry={() => retryUpload(upload)}
-      onDiscard={() => discardUpload(upload)}
-    />
-  ));
-}
-
-type CardProps = { upload: Upload; onRetry(): Promise<void>; onDiscard(): Promise<void> };
-
-function UploadCard({ upload, onRetry, onDiscard }: CardProps): ReactNode {
+/** A file that is waiting, being sent or refused. */
+export function UploadCard({ upload }: { upload: Upload }): ReactNode {
   const { id, description, state, progress, errorMessage, attachmentFields } = upload;
+  const client = useSyncClient();
+  const discardUpload = useDiscardUpload();
   const requestConfirmation = useConfirmation();
   const shareMedia = useShareMedia();
   const sharing = useAction(() => shareMedia(id, description));
-  const retry = useAction(onRetry);
+  const retry = useAction(() => client.retryUpload(id));
   const discard = useAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: 'Discard this file?',
@@ -40,7 +29,7 @@ function UploadCard({ upload, onRetry, onDiscard }: CardProps): ReactNode {
       confirmLabel: 'Discard file',
       isDestructive: true,
     });
-    if (isConfirmed) await onDiscard();
+    if (isConfirmed) await discardUpload(upload);
   });
   const keepingActions = attachmentFields ? (
     <KeptAttachment attachment={{ ...attachmentFields, id }} />
