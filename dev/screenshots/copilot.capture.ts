@@ -38,9 +38,25 @@ test('insights', async ({ page }) => {
     .first()
     .click();
   await captureScreen(page, 'insights');
+  await getButton(page, 'Review and follow up').click();
+  await page.waitForURL('**/inspections/records/*');
+  await captureScreen(page, 'insights-inspection');
+  await page.goBack();
   await getButton(page, /^Cooling water pump 2/).click();
   await getButton(page, 'Schedule a regular check').first().scrollIntoViewIfNeeded();
   await captureScreen(page, 'insights-on-asset');
+});
+
+test('insights of one site', async ({ page }) => {
+  await signInToDemo(page, 'marta', '/reports/insights');
+  await getButton(page, 'Check the stock').waitFor();
+  await captureScreen(page, 'insights-site');
+  await getButton(page, 'Check the stock').click();
+  await page.waitForURL('**/inventory/*');
+  await page.goBack();
+  await page.context().setOffline(true);
+  await getText(page, 'Insights need a connection').waitFor();
+  await captureScreen(page, 'insights-offline');
 });
 
 test('no insights', async ({ page, plant }) => {

@@ -2,6 +2,7 @@ from sqlalchemy import select
 
 from dev.seed.assets import seed_asset_details, seed_assets
 from dev.seed.erp import seed_erp_link
+from dev.seed.insights import seed_insights
 from dev.seed.inspections import seed_inspections
 from dev.seed.inventory import seed_part_usage, seed_parts
 from dev.seed.organisation import DEMO, seed_organisation
@@ -27,4 +28,5 @@ def seed_demo_once(runtime: Runtime) -> None:
     seed_asset_details(plant)
     seed_inspections(plant)
     seed_planning(plant)
+    seed_insights(plant)
     seed_team(plant)

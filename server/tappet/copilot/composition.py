@@ -7,10 +7,7 @@ from tappet.copilot.questions import Intent
 from tappet.copilot.retrieval import find_passages
 from tappet.copilot.schemas import CreateCopilotRequest
 from tappet.copilot.sections.condition import write_health, write_last_service, write_next_service
-from tappet.copilot.sections.guidance import (
-    write_passage,
-    write_safety,
-)
+from tappet.copilot.sections.guidance import write_passage, write_safety
 from tappet.copilot.sections.history import write_history, write_recent_work
 from tappet.copilot.sections.parts import write_parts
 from tappet.copilot.suggestions import (
@@ -27,14 +24,18 @@ NO_EVIDENCE_TEXT = (
     "I found nothing about this in the work orders, instructions, inspections or documents that you can see. "
     "Try naming the part and what is wrong with it."
 )
+INEXACT_STEPS_TEXT = (
+    "I found no written steps for exactly this. **The closest match may be for a different job.**"
+)
 
 
 def write_past_work(
     context: CopilotContext, draft: AnswerDraft, query: SearchQuery | None, history: WorkHistory
 ) -> None:
-    if history.matches:
-        write_matches = write_history if query else write_recent_work
-        write_matches(context, draft, history)
+    if history.matches and query:
+        write_history(context, draft, query, history)
+    elif history.matches:
+        write_recent_work(context, draft, history)
     for finding in find_passages(context, query, ["inspection_run"], limit=1) if query else []:
         write_passage(draft, finding)
 
@@ -54,8 +55,8 @@ def write_sections(context: CopilotContext, draft: AnswerDraft, findings: Findin
     intents = findings.question.intents
     if intents & {"last_service", "health"}:
         write_condition(context, draft, intents)
-    if "procedure" in intents and "safety" not in intents and not findings.passages:
-        draft.add_paragraph("I found no written steps for this.")
+    if "procedure" in intents and "safety" not in intents and not findings.exact_passages:
+        draft.add_paragraph(INEXACT_STEPS_TEXT if findings.passages else "I found no written steps for this.")
     if findings.is_history_relevant:
         write_past_work(context, draft, findings.query, findings.history)
     for passage in findings.passages:
@@ -75,15 +76,16 @@ def write_sections(context: CopilotContext, draft: AnswerDraft, findings: Findin
 
 def add_actions(context: CopilotContext, draft: AnswerDraft, findings: Findings) -> None:
     question, history = findings.question, findings.history
-    procedures = findings.passages if "procedure" in question.intents else []
+    procedures = findings.exact_passages if "procedure" in question.intents else []
     concerns_repair = findings.is_history_relevant or bool(procedures)
     if work_order := context.unfinished_work_order:
         if concerns_repair:
-            draft.actions += suggest_checklist_items(work_order, list_steps(findings.passages, history))
+            draft.actions += suggest_checklist_items(work_order, list_steps(findings.exact_passages, history))
         if findings.is_history_relevant or "parts" in question.intents:
             draft.actions += suggest_parts(context, work_order, findings.parts)
     title = choose_work_order_title(question.statement, history, procedures)
-    if concerns_repair and findings.query and title:
+    asks_only_for_date = question.asks_for_date and question.statement is None
+    if concerns_repair and findings.query and title and not asks_only_for_date:
         draft.actions += suggest_new_work(context, history, title)
 
 

@@ -6,19 +6,11 @@ from tappet.copilot.context import CopilotContext
 from tappet.copilot.questions import Intent, Question, parse_question
 from tappet.copilot.retrieval import Passage, find_passages
 from tappet.copilot.schemas import CreateCopilotRequest
-from tappet.copilot.sections.guidance import (
-    find_earlier_checklist,
-    get_instructions,
-)
-from tappet.copilot.sections.parts import (
-    RelevantPart,
-    find_named_parts,
-    find_used_parts,
-    merge_parts,
-)
+from tappet.copilot.sections.guidance import find_earlier_checklist, get_instructions
+from tappet.copilot.sections.parts import RelevantPart, find_named_parts, find_used_parts, merge_parts
 from tappet.copilot.work_history import WorkHistory, find_work_history, list_recent_work
 from tappet.search.analysis import extract_concepts
-from tappet.search.passages import narrow_passage
+from tappet.search.passages import extract_heading, narrow_passage
 from tappet.search.query import SearchQuery, build_query
 
 MAX_PASSAGE_COUNT = 2
@@ -38,14 +30,27 @@ class Findings:
         return self.query is not None and self.query.names_fault
 
     @property
+    def exact_passages(self) -> list[Passage]:
+        return [passage for passage in self.passages if is_exact_passage(passage, self.query)]
+
+    @property
     def is_history_relevant(self) -> bool:
         """True if the question asks for history, only reports a fault, or has no passage to answer it."""
         intents = self.question.intents
         return (
             "history" in intents
-            or (self.names_fault and not intents)
+            or (not intents and (self.names_fault or self.question.statement is not None))
             or (intents <= {"procedure"} and not self.passages)
         )
+
+
+def is_exact_passage(passage: Passage, query: SearchQuery | None) -> bool:
+    """Tell whether passage is about the component that query names, rather than only sharing a word."""
+    if query is None or passage.source.type == "work_order":
+        return True
+    subjects = {clause.token.concept for clause in query.clauses if clause.token.role == "subject"}
+    heading_concepts = extract_concepts(extract_heading(passage.text))
+    return bool(subjects & heading_concepts) or subjects <= extract_concepts(passage.text)
 
 
 def build_subject_query(context: CopilotContext, request: CreateCopilotRequest) -> SearchQuery | None:

@@ -12,7 +12,7 @@ from tappet.models.assets import Asset, AssetDocument
 from tappet.models.inspections import InspectionRun
 from tappet.models.search import EntryType, SearchEntry
 from tappet.search.query import SearchQuery
-from tappet.search.ranking import SearchHit, search_entries
+from tappet.search.ranking import SearchHit, build_same_model_filter, search_entries
 
 MAX_CANDIDATE_COUNT = 50
 MIN_SAME_PROBLEM_COVERAGE = 0.6
@@ -78,6 +78,19 @@ def find_passage_source(context: CopilotContext, entry: SearchEntry) -> Source |
     )
 
 
+def search_other_passages(
+    context: CopilotContext, query: SearchQuery, entry_types: list[EntryType]
+) -> list[SearchHit]:
+    # Another asset's safety text names the wrong isolation points.
+    other_types: list[EntryType] = [entry_type for entry_type in entry_types if entry_type != "safety"]
+    conditions: list[ColumnElement[bool]] = [build_current_asset_filter(context).is_not(True)]
+    # A fault without a component, such as "hot", matches the manuals of unrelated machines.
+    if context.asset and not query.names_subject:
+        conditions.append(build_same_model_filter(context.asset))
+    hits = search_evidence(context, query, other_types, MIN_PASSAGE_COVERAGE, *conditions)
+    return [hit for hit in hits if hit.matches_subject]
+
+
 def find_passages(
     context: CopilotContext, query: SearchQuery, entry_types: list[EntryType], *, limit: int
 ) -> list[Passage]:
@@ -86,9 +99,7 @@ def find_passages(
     asset_hits = search_evidence(
         context, query, entry_types, MIN_CURRENT_ASSET_PASSAGE_COVERAGE, is_current_asset
     )
-    other_hits = search_evidence(
-        context, query, entry_types, MIN_PASSAGE_COVERAGE, is_current_asset.is_not(True)
-    )
+    other_hits = search_other_passages(context, query, entry_types)
     hits = sorted(asset_hits + other_hits, key=lambda hit: hit.score, reverse=True)
     return [
         Passage(hit.entry.excerpt, source, context.is_current_asset(hit.entry.asset_id))

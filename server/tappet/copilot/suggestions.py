@@ -95,7 +95,8 @@ def suggest_new_work(context: CopilotContext, history: WorkHistory, title: str) 
             title=title,
             description=truncate_text(description.strip(), MAX_DESCRIPTION_LENGTH),
         )
-    if asset and earlier_job and history.asset_similarities.count("same") >= MIN_RECURRENCE_COUNT:
+    is_recurring = history.asset_similarities.count("same") >= MIN_RECURRENCE_COUNT
+    if asset and earlier_job and earlier_job.type != "preventive" and is_recurring:
         yield build_schedule_check_action(asset.id, earlier_job.title)
 
 

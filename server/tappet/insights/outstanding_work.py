@@ -4,14 +4,14 @@ from collections.abc import Iterator
 from datetime import timedelta
 from itertools import groupby
 
-from sqlalchemy import exists, select, text
+from sqlalchemy import exists, select
 from sqlalchemy.orm import aliased
 
 from tappet.evidence.actions import build_open_source_action
 from tappet.evidence.formatting import format_date, quote_text
 from tappet.evidence.sources import build_inspection_source, build_work_order_source
 from tappet.insights.schemas import Insight
-from tappet.insights.scope import InsightScope
+from tappet.insights.scope import IS_UNFINISHED_WORK, InsightScope
 from tappet.models.inspections import InspectionRun
 from tappet.models.work_orders import WorkOrder
 
@@ -24,8 +24,7 @@ def find_overdue_preventive_work(scope: InsightScope) -> Iterator[Insight]:
         select(WorkOrder, WorkOrder.asset_id, WorkOrder.due_at)
         .where(
             scope.build_filter(WorkOrder, WorkOrder.asset_id),
-            # Literal values let PostgreSQL use the partial index of active work orders.
-            text("work_orders.status NOT IN ('done', 'cancelled')"),
+            IS_UNFINISHED_WORK,
             WorkOrder.type == "preventive",
             WorkOrder.due_at < scope.now,
         )

@@ -1,9 +1,11 @@
 """Finds a fault or a part that recurs in an asset's latest repairs."""
 
 from collections import defaultdict
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import cache
+from itertools import chain
 from uuid import UUID
 
 from sqlalchemy import func, or_, select
@@ -15,6 +17,7 @@ from tappet.insights.schemas import Insight, InsightKind
 from tappet.insights.scope import InsightScope
 from tappet.models.inventory import Part, PartUsage
 from tappet.models.work_orders import WorkOrder
+from tappet.search.analysis import extract_concepts
 from tappet.search.similarity import FaultDescription, is_same_fault, parse_fault
 
 LOOKBACK = timedelta(days=180)
@@ -39,18 +42,32 @@ class Recurrence:
 
 
 def load_latest_repairs(scope: InsightScope) -> dict[UUID, list[Repair]]:
-    """Load each asset's repairs, newest first."""
+    """Load the repairs, newest first, of each asset that has at least MIN_OCCURRENCE_COUNT."""
     is_repair = or_(WorkOrder.type == "corrective", WorkOrder.is_failure)
     repairs = scope.select_latest_work(is_repair, lookback=LOOKBACK, limit=EXAMINED_REPAIR_COUNT)
     part_ids = select(func.array_agg(PartUsage.part_id.distinct())).where(
         PartUsage.work_order_id == repairs.c.id, PartUsage.qty > 0
     )
-    repairs_by_asset = defaultdict(list)
+    rows_by_asset = defaultdict(list)
     for row in scope.session.execute(
         select(repairs, part_ids.label("part_ids")).order_by(repairs.c.completed_at.desc())
     ):
-        fault = parse_fault(row.title, asset_name=row.asset_name)
-        repairs_by_asset[row.asset_id].append(Repair(row.id, row.title, fault, row.part_ids or []))
+        rows_by_asset[row.asset_id].append(row)
+
+    # Titles repeat across a plant, so each is parsed once per request.
+    parse_title = cache(parse_fault)
+    repairs_by_asset = {}
+    for asset_id, rows in rows_by_asset.items():
+        if len(rows) < MIN_OCCURRENCE_COUNT:
+            continue
+        # The words of the asset's name do not identify a component.
+        name_concepts = extract_concepts(rows[0].asset_name)
+        repairs_by_asset[asset_id] = [
+            Repair(
+                row.id, row.title, parse_title(row.title).exclude_subjects(name_concepts), row.part_ids or []
+            )
+            for row in rows
+        ]
     return repairs_by_asset
 
 
@@ -64,7 +81,13 @@ def find_recurring_fault(repairs: Sequence[Repair]) -> Recurrence | None:
     return Recurrence("recurring_fault", title, evidence, matches)
 
 
-def find_recurring_part(scope: InsightScope, repairs: Sequence[Repair]) -> Recurrence | None:
+def load_part_names(scope: InsightScope, repairs: Iterable[Repair]) -> dict[UUID, str]:
+    part_ids = list({part_id for repair in repairs for part_id in repair.part_ids})
+    rows = scope.session.execute(select(Part.id, Part.name).where(Part.id == func.any(part_ids)))
+    return {row.id: row.name for row in rows}
+
+
+def find_recurring_part(repairs: Sequence[Repair], part_names: dict[UUID, str]) -> Recurrence | None:
     groups = {
         part_id: [other for other in repairs if part_id in other.part_ids]
         for repair in repairs
@@ -73,17 +96,19 @@ def find_recurring_part(scope: InsightScope, repairs: Sequence[Repair]) -> Recur
     part_id = max(groups, key=lambda candidate: len(groups[candidate]), default=None)
     if part_id is None or len(groups[part_id]) < MIN_OCCURRENCE_COUNT:
         return None
-    name = scope.session.get_one(Part, part_id).name
+    name = part_names[part_id]
     evidence = f"{len(groups[part_id])} of the last {len(repairs)} repairs used {quote_text(name)}."
     return Recurrence("recurring_part", name, evidence, groups[part_id])
 
 
 def find_recurrences(scope: InsightScope) -> Iterator[Insight]:
     recurrences: list[tuple[UUID, Recurrence]] = []
-    for asset_id, repairs in load_latest_repairs(scope).items():
+    repairs_by_asset = load_latest_repairs(scope)
+    part_names = load_part_names(scope, chain.from_iterable(repairs_by_asset.values()))
+    for asset_id, repairs in repairs_by_asset.items():
         if fault := find_recurring_fault(repairs):
             recurrences.append((asset_id, fault))
-        part = find_recurring_part(scope, repairs)
+        part = find_recurring_part(repairs, part_names)
         if part and not (fault and all(repair in fault.repairs for repair in part.repairs)):
             recurrences.append((asset_id, part))
 

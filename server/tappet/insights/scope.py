@@ -3,12 +3,15 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Subquery, and_, select, true
+from sqlalchemy import ColumnElement, SQLColumnExpression, Subquery, and_, select, text, true
 from sqlalchemy.orm import Session
 
 from tappet.models.assets import Asset
 from tappet.models.base import SiteRecord
 from tappet.models.work_orders import WorkOrder
+
+# Literal values let PostgreSQL use the partial index of active work orders.
+IS_UNFINISHED_WORK = text("work_orders.status NOT IN ('done', 'cancelled')")
 
 
 @dataclass(frozen=True)

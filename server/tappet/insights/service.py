@@ -7,6 +7,7 @@ from tappet.change_tracking.scope import get_scoped_record
 from tappet.core.actor import Actor
 from tappet.evidence.sites import load_site_timezones
 from tappet.insights.failure_trend import find_failure_trends
+from tappet.insights.follow_ups import link_follow_ups
 from tappet.insights.outstanding_work import find_overdue_preventive_work, find_unresolved_inspections
 from tappet.insights.part_shortage import find_part_shortages
 from tappet.insights.reading_trend import find_reading_trends
@@ -38,4 +39,4 @@ def find_insights(
     else:
         timezones = load_site_timezones(session, actor)
     scope = InsightScope(session, actor.org_id, timezones, asset_id, datetime.now(UTC))
-    return [insight for apply_rule in RULES for insight in apply_rule(scope)]
+    return link_follow_ups(scope, [insight for apply_rule in RULES for insight in apply_rule(scope)])

@@ -32,11 +32,12 @@ def split_passages(text: str) -> Iterator[str]:
 
 
 def narrow_passage(passage: str, concepts: set[str]) -> str:
-    """Keep the sentences from the first to the last that names one of concepts, and the one after them."""
+    """Keep the span of the sentences that name the most of concepts, and the sentence after it."""
     sentences = SENTENCE_BOUNDARY.split(passage)
-    indexes = [index for index, sentence in enumerate(sentences) if extract_concepts(sentence) & concepts]
-    if not indexes or LIST_ITEM_PATTERN.search(passage):
+    if LIST_ITEM_PATTERN.search(passage):
         return passage
+    match_counts = [len(extract_concepts(sentence) & concepts) for sentence in sentences]
+    indexes = [index for index, match_count in enumerate(match_counts) if match_count == max(match_counts)]
     return "".join(sentences[indexes[0] : indexes[-1] + 2]).strip()
 
 

@@ -41,6 +41,10 @@ class SearchQuery:
     def names_fault(self) -> bool:
         return any(clause.token.role == "fault" for clause in self.clauses)
 
+    @property
+    def names_subject(self) -> bool:
+        return any(clause.token.role == "subject" for clause in self.clauses)
+
 
 def compute_idf_weights(session: Session, org_id: UUID, concepts: Collection[str]) -> dict[str, float]:
     """Compute inverse document frequencies, smoothed so that a small index gives even weights."""

@@ -92,13 +92,18 @@ def build_coverage(clauses: Sequence[Clause]) -> ColumnElement[float]:
     return coverage
 
 
+def build_same_model_filter(asset: Asset) -> ColumnElement[bool]:
+    return SearchEntry.asset_id.in_(
+        select(Asset.id).where(
+            Asset.org_id == asset.org_id, Asset.model != "", func.lower(Asset.model) == func.lower(asset.model)
+        )
+    )
+
+
 def build_asset_factor(asset: Asset) -> ColumnElement[Any]:
     factors = [(SearchEntry.asset_id == asset.id, SAME_ASSET_FACTOR)]
     if asset.model:
-        same_model_ids = select(Asset.id).where(
-            Asset.org_id == asset.org_id, func.lower(Asset.model) == func.lower(asset.model)
-        )
-        factors.append((SearchEntry.asset_id.in_(same_model_ids), SAME_MODEL_FACTOR))
+        factors.append((build_same_model_filter(asset), SAME_MODEL_FACTOR))
     return case(*factors, else_=1.0)
 
 

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from tappet.search.analysis import analyse_text, extract_concepts
+from tappet.search.analysis import analyse_text
 
 MIN_SHARED_SUBJECT_RATIO = 0.6
 
@@ -12,13 +12,14 @@ class FaultDescription:
     subjects: set[str]
     failure_modes: set[str]
 
+    def exclude_subjects(self, subjects: set[str]) -> "FaultDescription":
+        return FaultDescription(self.subjects - subjects, self.failure_modes)
 
-def parse_fault(text: str, *, asset_name: str) -> FaultDescription:
-    """Parse text into its components and failure modes. Words of asset_name do not identify a component."""
+
+def parse_fault(text: str) -> FaultDescription:
     tokens = analyse_text(text)
-    subjects = {token.term for token in tokens if token.role == "subject"}
     return FaultDescription(
-        subjects=subjects - extract_concepts(asset_name),
+        subjects={token.term for token in tokens if token.role == "subject"},
         failure_modes={token.failure_mode for token in tokens if token.failure_mode},
     )
 

@@ -1,8 +1,16 @@
 import pytest
 
 from dev.api_client import generate_id
-from tappet.copilot.composition import NO_EVIDENCE_TEXT
-from tests.copilot.factories import ask_copilot, create_job, create_repair, list_action_kinds, list_source_ids
+from tappet.copilot.composition import INEXACT_STEPS_TEXT, NO_EVIDENCE_TEXT
+from tests.copilot.factories import (
+    add_document,
+    ask_copilot,
+    build_pdf,
+    create_job,
+    create_repair,
+    list_action_kinds,
+    list_source_ids,
+)
 from tests.factories import build_checklist_item, complete_work_order, create_asset
 from tests.inventory.factories import adjust_stock, create_part
 
@@ -152,3 +160,60 @@ def test_action_payload_is_an_ordinary_mutation(manager, operator, asset, part, 
     payloads = {action["kind"]: action["payload"] for action in actions}
 
     assert operator.try_mutation(mutation_type, {"id": generate_id(), **payloads[kind]}) is None
+
+
+def test_fault_report_does_not_quote_another_assets_safety_text(manager, site_id, asset):
+    create_asset(manager, site_id, safety="The casing may be hot.")
+
+    assert ask_copilot(manager, asset, "It is hot")["answer"] == NO_EVIDENCE_TEXT
+
+
+def test_report_without_a_known_fault_word_quotes_earlier_work(manager, documented_asset):
+    repair = create_repair(manager, documented_asset, "Seal spitting")
+
+    assert repair["id"] in list_source_ids(ask_copilot(manager, documented_asset, "seal again"))
+
+
+def test_steps_of_a_different_job_are_flagged_and_not_suggested(manager, site_id):
+    compressor = create_asset(manager, site_id, instructions="Oil change\n1. Drain the oil.")
+    job = create_job(manager, compressor, "Replace condensate drain")
+
+    request = ask_copilot(manager, job, "How do I do it?")
+
+    assert request["answer"].startswith(INEXACT_STEPS_TEXT)
+    assert request["actions"] == []
+
+
+def test_document_quotation_omits_unrelated_sentences(manager, asset):
+    add_document(manager, asset, build_pdf("Casing bolts: 45 Nm. Work crosswise. Add oil. Vent the casing."))
+
+    assert "“Casing bolts: 45 Nm. Work crosswise.”" in ask_copilot(manager, asset, "casing bolts?")["answer"]
+
+
+def test_question_about_a_date_suggests_no_work(manager, asset):
+    create_repair(manager, asset, "Grease bearings")
+
+    assert ask_copilot(manager, asset, "when was it last greased")["actions"] == []
+
+
+def test_repeated_preventive_work_suggests_no_schedule(manager, asset):
+    create_repair(manager, asset, "Grease bearings", type="preventive")
+    create_repair(manager, asset, "Grease bearings", type="preventive")
+
+    assert list_action_kinds(ask_copilot(manager, asset, "Bearings need grease")) == ["create_work_order"]
+
+
+@pytest.mark.parametrize(("model", "is_quoted"), [("CW 65", True), ("RL 12", False)])
+def test_fault_without_a_component_quotes_only_the_same_model(manager, site_id, model, is_quoted):
+    create_asset(manager, site_id, model="CW 65", instructions="Stop it if it overheats.")
+
+    request = ask_copilot(manager, create_asset(manager, site_id, model=model), "It is hot")
+
+    assert ("Stop it if it overheats." in request["answer"]) == is_quoted
+
+
+def test_other_assets_job_with_only_the_same_fault_is_not_quoted(manager, site_id, asset):
+    create_repair(manager, asset, "Seal leaking", notes="New seal.")
+    create_repair(manager, create_asset(manager, site_id), "Roof leaking", notes="New tiles.")
+
+    assert "New tiles." not in ask_copilot(manager, asset, "It leaks")["answer"]

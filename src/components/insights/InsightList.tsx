@@ -16,8 +16,10 @@ import { DividedList } from '../ui/Divider';
 import { Column, Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 
+const MAX_ROW_COUNT = 5;
+
 /** A card of the most urgent insights, for a manager. */
-export function InsightList({ siteId, limit = 5 }: { siteId?: string; limit?: number }): ReactNode {
+export function InsightList({ siteId }: { siteId?: string }): ReactNode {
   const navigation = useNavigation();
   const insights = useInsights({ siteId });
   if (!insights.value) return <InsightsPlaceholder {...insights} />;
@@ -26,14 +28,14 @@ export function InsightList({ siteId, limit = 5 }: { siteId?: string; limit?: nu
       variant="link"
       label="See all"
       accessibilityLabel="See all insights"
-      onPress={() => navigation.navigate('Insights')}
+      onPress={() => navigation.navigate('Insights', siteId ? { siteId } : undefined)}
     />
   );
   return (
     <Card title="Assets that need attention" accessory={seeAllButton}>
       {insights.value.length === 0 && <AppText color="textSecondary">No asset shows a warning sign.</AppText>}
       <DividedList>
-        {insights.value.slice(0, limit).map((insight) => (
+        {insights.value.slice(0, MAX_ROW_COUNT).map((insight) => (
           <InsightRow key={getInsightKey(insight)} insight={insight} />
         ))}
       </DividedList>

@@ -11,6 +11,7 @@ export const INSIGHT_APPEARANCES: Record<Insight['kind'], Appearance> = {
   part_shortage: { label: 'Too few parts for the next service', tone: 'violet', icon: 'cube' },
 };
 
-export function getInsightKey({ kind, assetId, sources }: Insight): string {
-  return [kind, assetId, ...sources.map((source) => source.id)].join(' ');
+/** The key changes with the action, which resets the outcome that its button shows. */
+export function getInsightKey({ kind, assetId, action, sources }: Insight): string {
+  return [kind, assetId, action.kind, ...sources.map((source) => source.id)].join(' ');
 }

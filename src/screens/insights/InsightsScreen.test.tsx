@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildAsset } from '../../../dev/factories/assets';
-import { MANAGER, OPERATOR } from '../../../dev/factories/organisation';
-import { FakeErrorResponse } from '../../../dev/fakes/FakeServer';
+import { MANAGER, OPERATOR, SITE } from '../../../dev/factories/organisation';
+import { FakeErrorResponse, type FakeRequest } from '../../../dev/fakes/FakeServer';
 import { pressControl, renderApp } from '../../../dev/jest/renderApp';
 import type { Insight } from '../../types/copilot';
 
@@ -19,12 +19,12 @@ const INSIGHT: Insight = {
   },
 };
 
-function openInsights(listInsights: () => Insight[], { member = MANAGER, path = 'reports/insights' } = {}) {
+function openInsights(listInsights: (request: FakeRequest) => Insight[], { member = MANAGER, path = 'reports/insights' } = {}) {
   return renderApp({
     member,
     path,
     records: { assets: [ASSET] },
-    configureServer: (server) => server.handleRoute('GET /insights', () => ({ insights: listInsights() })),
+    configureServer: (server) => server.handleRoute('GET /insights', (request) => ({ insights: listInsights(request) })),
   });
 }
 
@@ -49,6 +49,15 @@ it('shows an operator the insight without the schedule action', async () => {
 
   expect(await screen.findByText('The same fault keeps coming back')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Schedule a regular check' })).toBeNull();
+});
+
+it('requests only the insights of the siteId parameter', async () => {
+  const listInsights = jest.fn(() => [INSIGHT]);
+  await openInsights(listInsights, { path: `reports/insights?siteId=${SITE.id}` });
+
+  await screen.findByText(`${SITE.name} · 1 asset needs attention`);
+
+  expect(listInsights).toHaveBeenCalledWith(expect.objectContaining({ query: { siteId: SITE.id } }));
 });
 
 it('says when no asset needs attention', async () => {

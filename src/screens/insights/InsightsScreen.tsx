@@ -7,14 +7,18 @@ import { EmptyState, ErrorState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { SkeletonCards } from '../../components/ui/Skeleton';
 import { useInsights } from '../../hooks/insights/useInsights';
+import { useRecord } from '../../hooks/records/useRecords';
 import { spacing } from '../../theme/tokens';
+import type { ScreenPropsOf } from '../../types/navigation';
 import { groupItems } from '../../utils/arrays';
 import { formatCount } from '../../utils/text';
 
-export function InsightsScreen(): ReactNode {
-  const { value: insights, errorMessage, isLoading, reloadValue } = useInsights({});
+export function InsightsScreen({ route }: ScreenPropsOf<'Insights'>): ReactNode {
+  const siteId = route.params?.siteId;
+  const site = useRecord('sites', siteId);
+  const { value: insights, errorMessage, isLoading, reloadValue } = useInsights({ siteId });
   const assetGroups = [...groupItems(insights ?? [], (insight) => insight.assetId)];
-  const subtitle =
+  const summary =
     assetGroups.length > 0 && `${formatCount(assetGroups.length, 'asset needs', 'assets need')} attention`;
 
   function renderEmptyState(): ReactElement {
@@ -40,7 +44,7 @@ export function InsightsScreen(): ReactNode {
   }
 
   return (
-    <Screen title="Insights" subtitle={subtitle} isScrollable={false}>
+    <Screen title="Insights" subtitle={[site?.name, summary].filter(Boolean).join(' · ') || undefined} isScrollable={false}>
       <FlashList
         data={assetGroups}
         keyExtractor={([assetId]) => assetId}

@@ -1,5 +1,5 @@
 export type CopilotRoutes = {
   AssetCopilot: { id: string };
   WorkOrderCopilot: { id: string };
-  Insights: undefined;
+  Insights: { siteId?: string } | undefined;
 };

@@ -2,6 +2,7 @@ from tappet.copilot.context import CopilotContext
 from tappet.copilot.draft import AnswerDraft
 from tappet.copilot.work_history import PastWork, WorkHistory
 from tappet.evidence.formatting import format_count, format_date, quote_text, truncate_text
+from tappet.search.query import SearchQuery
 
 MAX_NOTES_LENGTH = 400
 
@@ -38,7 +39,9 @@ def summarise_matches(context: CopilotContext, history: WorkHistory) -> str:
     return "I found no exact match, only related work."
 
 
-def write_history(context: CopilotContext, draft: AnswerDraft, history: WorkHistory) -> None:
+def write_history(
+    context: CopilotContext, draft: AnswerDraft, query: SearchQuery, history: WorkHistory
+) -> None:
     """List every match as a source, and quote the best two whose notes differ."""
     for match in history.matches:
         draft.cite_source(match.source)
@@ -46,7 +49,9 @@ def write_history(context: CopilotContext, draft: AnswerDraft, history: WorkHist
     # The summary is about the current asset, so that asset's best match follows it.
     first_match = max(similar_matches, key=lambda match: match.is_current_asset, default=history.matches[0])
     draft.add_paragraph(summarise_matches(context, history), describe_past_work(context, draft, first_match))
-    for match in history.matches:
+    # A job on another asset is a second precedent only if both its component and its fault were compared.
+    is_specific = query.names_subject and query.names_fault
+    for match in (match for match in history.matches if match.is_current_asset or is_specific):
         notes = match.work_order.completion_notes
         if match.similarity == "same" and notes and notes != first_match.work_order.completion_notes:
             draft.add_paragraph(describe_past_work(context, draft, match))
