@@ -95,7 +95,9 @@ def build_coverage(clauses: Sequence[Clause]) -> ColumnElement[float]:
 def build_same_model_filter(asset: Asset) -> ColumnElement[bool]:
     return SearchEntry.asset_id.in_(
         select(Asset.id).where(
-            Asset.org_id == asset.org_id, Asset.model != "", func.lower(Asset.model) == func.lower(asset.model)
+            Asset.org_id == asset.org_id,
+            Asset.model != "",
+            func.lower(Asset.model) == func.lower(asset.model),
         )
     )
 
