@@ -1,4 +1,4 @@
-/** Replaces the camera and the PDF viewers. A test sets the permission and feeds barcodes through `mockCamera`. */
+/** Replaces the camera. A test sets the permission and feeds barcodes through `mockCamera`. */
 import { useEffect, useImperativeHandle, type Ref } from 'react';
 
 type CameraProps = {
@@ -39,6 +39,3 @@ jest.mock('expo-camera', () => ({
 beforeEach(() => {
   mockCamera.isPermissionGranted = true;
 });
-
-jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
-jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({})) }));

@@ -14,6 +14,8 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
 }));
 
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({})) }));
+
 jest.mock('expo-linking', () => ({
   createURL: (path: string) => `tappet://${path}`,
   useLinkingURL: jest.fn(() => null),
@@ -25,6 +27,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

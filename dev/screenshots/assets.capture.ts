@@ -60,6 +60,22 @@ test('first asset', async ({ page, plant }) => {
   await page.context().setOffline(true);
   await getButton(page, 'Create asset').click();
   await captureSections(page, 'asset-empty');
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Delete asset').click();
+  await getText(page, 'Delete this asset?').waitFor();
+  await captureScreen(page, 'asset-deletion');
+});
+
+test('missing assets', async ({ page }) => {
+  await signInToDemo(page, 'luis', '/assets/deleted');
+  await getText(page, 'Asset not found').waitFor();
+  await captureScreen(page, 'asset-gone');
+  await page.goto('/assets');
+  await getButton(page, /^Air compressor 1/).waitFor();
+  if (await getButton(page, 'Search').isVisible()) await getButton(page, 'Search').click();
+  await getField(page, 'Search assets').fill('turbine');
+  await getText(page, 'No matches').waitFor();
+  await captureScreen(page, 'asset-list-no-matches');
 });
 
 test('scanner', async ({ page }) => {

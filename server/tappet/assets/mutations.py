@@ -42,10 +42,12 @@ def update_asset(context: MutationContext, payload: UpdateAssetPayload) -> None:
     if "code" in fields:
         require_unused_code(context.changes, fields["code"], asset_id=asset.id)
 
-    previous_values = merge_fields(asset, fields, occurred_at=context.occurred_at).previous_values
-    if "code" in previous_values:
-        other_codes = [code for code in asset.previous_codes if code != asset.code]
-        asset.previous_codes = [*other_codes, previous_values["code"]]
+    merge_result = merge_fields(asset, fields, occurred_at=context.occurred_at)
+    previous_values = merge_result.previous_values
+    # A superseded code can be on a label that its device shared while it was offline.
+    if replaced_code := previous_values.get("code") or merge_result.superseded_values.get("code"):
+        other_codes = [code for code in asset.previous_codes if code not in (asset.code, replaced_code)]
+        asset.previous_codes = [*other_codes, replaced_code]
     if "parent_id" in previous_values:
         validate_parent(context.session, asset)
     elif "site_id" in previous_values:

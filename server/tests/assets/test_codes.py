@@ -1,3 +1,5 @@
+from datetime import UTC, datetime, timedelta
+
 import pytest
 
 from dev.api_client import generate_id
@@ -55,6 +57,18 @@ def test_previous_code_stays_reserved(admin, site_id, asset):
     change_code(admin, asset, "CWP-2")
 
     assert try_create(admin, site_id, "pmp-014") == "duplicate_code"
+
+
+def test_superseded_offline_code_becomes_a_previous_code(admin, manager, asset):
+    change_code(admin, asset, "CWP-2")
+
+    [record] = manager.apply_mutation(
+        "asset.update",
+        {"id": asset["id"], "fields": {"code": "P2"}},
+        occurred_at=datetime.now(UTC) - timedelta(hours=1),
+    )["assets"]
+
+    assert (record["code"], record["previousCodes"]) == ("CWP-2", ["PMP-014", "P2"])
 
 
 def test_released_code_can_be_reused(admin, site_id, asset):

@@ -2,7 +2,9 @@ from io import BytesIO
 
 import pytest
 from pypdf import PdfReader
+from reportlab.lib.units import mm
 
+from tappet.assets.label_sheets import LABEL_SHEETS
 from tests.factories import create_asset
 
 
@@ -42,6 +44,24 @@ def test_page_has_the_size_of_the_sheet_format(manager, asset, sheet_format, exp
     [page] = read_pages(manager, [asset], sheetFormat=sheet_format)
 
     assert (round(page.mediabox.width), round(page.mediabox.height)) == expected_size
+
+
+@pytest.mark.parametrize(
+    ("sheet_format", "expected_left_mm", "expected_top_mm"),
+    [
+        ("a4_21", 139.3, 243.75),
+        ("a4_8", 106.3, 216.2),
+        ("letter_30", 144.5, 241.3),
+        ("letter_10", 110.3, 215.9),
+    ],
+)
+def test_last_label_is_at_its_template_position(sheet_format, expected_left_mm, expected_top_mm):
+    sheet = LABEL_SHEETS[sheet_format]
+
+    left, bottom = sheet.get_label_origin(sheet.label_count - 1)
+
+    top = sheet.page_size[1] - bottom - sheet.label_height
+    assert (left / mm, top / mm) == pytest.approx((expected_left_mm, expected_top_mm), abs=0.1)
 
 
 @pytest.mark.parametrize(("skip_count", "expected_page_count"), [(19, 1), (20, 2)])

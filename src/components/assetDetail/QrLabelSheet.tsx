@@ -1,5 +1,5 @@
 import { useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import Svg, { G, Rect, Text } from 'react-native-svg';
 
@@ -16,7 +16,9 @@ const LABEL_WIDTH = 272;
 const LABEL_HEIGHT = 324;
 const QR_SIZE = 220;
 const QR_MARGIN = (LABEL_WIDTH - QR_SIZE) / 2;
-const EXPORT_SIZE = { width: 4 * LABEL_WIDTH, height: 4 * LABEL_HEIGHT };
+// On iOS, toDataURL takes the size in points and pads the drawing to it instead of scaling the drawing.
+const EXPORT_SCALE = Platform.OS === 'ios' ? 1 : 4;
+const EXPORT_SIZE = { width: EXPORT_SCALE * LABEL_WIDTH, height: EXPORT_SCALE * LABEL_HEIGHT };
 const MAX_LINE_LENGTH = 40;
 // The average width of a character, as a fraction of the font size.
 const CHARACTER_WIDTH_RATIO = 0.62;

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useOpenWorkOrders } from './useOpenWorkOrders';
 import { buildAssetStatusMutation } from '../../domain/assets/assetMutations';
 import { suggestDowntimeMinutes } from '../../domain/assets/downtime';
 import type { Asset, MutationInput, WorkOrder } from '../../types/api';
@@ -24,13 +25,15 @@ export function useAssetCompletion(workOrder: WorkOrder): AssetCompletion {
   const [suggestedMinutes] = useState(() =>
     asset ? suggestDowntimeMinutes(asset, workOrder, activeWorkOrders, Date.now()) : null,
   );
+  const isAwaitingRepair =
+    useOpenWorkOrders(asset?.id).some(({ type }) => type === 'corrective') && workOrder.type !== 'corrective';
   return {
     asset,
     suggestedMinutes,
     initialValues: {
       isFailure: workOrder.type === 'corrective' && Boolean(suggestedMinutes),
       downtime: suggestedMinutes ? formatMinutes(suggestedMinutes) : '',
-      isAssetRunning: true,
+      isAssetRunning: !isAwaitingRepair,
     },
     listMutations: ({ isAssetRunning }) =>
       asset?.status === 'down' && isAssetRunning ? [buildAssetStatusMutation(asset.id, 'running')] : [],

@@ -6,7 +6,7 @@ import type { WorkOrder } from '../../types/api';
 import { useRecords } from '../records/useRecords';
 
 /** Returns the unfinished work orders of one asset, by due date. */
-export function useOpenWorkOrders(assetId: string): WorkOrder[] {
+export function useOpenWorkOrders(assetId: string | undefined): WorkOrder[] {
   const workOrders = useRecords('workOrders');
   return useMemo(
     () =>

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { Platform } from 'react-native';
+import Svg from 'react-native-svg';
 
 import { buildAsset } from '../../../dev/factories/assets';
 import { MANAGER, OPERATOR } from '../../../dev/factories/organisation';
@@ -9,6 +10,7 @@ import { buildWorkOrder } from '../../../dev/factories/workOrders';
 import { acceptUploads } from '../../../dev/jest/mediaHelpers';
 import { createCacheFile } from '../../../dev/jest/mediaMocks';
 import { fillField, pressControl, renderApp } from '../../../dev/jest/renderApp';
+import { Replica } from '../../store/replica';
 import type { Asset, Member } from '../../types/api';
 import { HOUR_MS } from '../../utils/duration';
 
@@ -20,10 +22,16 @@ const OPEN_WORK_ORDER = buildWorkOrder({
   assigneeIds: [OPERATOR.id],
 });
 
-function openAsset(member: Member, fields: Partial<Asset> = {}) {
+const loadHistory = jest.spyOn(Replica.prototype, 'loadHistory');
+
+beforeEach(() => {
+  loadHistory.mockClear();
+});
+
+function openAsset(member: Member, fields: Partial<Asset> = {}, workOrders = [OPEN_WORK_ORDER]) {
   return renderApp({
     member,
-    records: { assets: [buildAsset(fields)], workOrders: [OPEN_WORK_ORDER] },
+    records: { assets: [buildAsset(fields)], workOrders },
     path: 'assets/asset-1',
   });
 }
@@ -45,6 +53,49 @@ it('shows a dash as the MTBF of an asset without failures', async () => {
   await pressControl('Health', 'tab');
 
   expect(screen.getByText('—')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Health', []],
+  ['History', [['workOrders']]],
+])('loads history only as the %s section needs it', async (section, expectedCalls) => {
+  await openAsset(MANAGER);
+
+  await pressControl(section, 'tab');
+
+  expect(loadHistory.mock.calls).toEqual(expectedCalls);
+});
+
+it.each(['open', 'in_progress', 'on_hold'] as const)(
+  'shows the whole safety text on a work order with status %s',
+  async (status) => {
+    const records = {
+      assets: [buildAsset({ safety: 'Isolate at panel MCC-4.' })],
+      workOrders: [{ ...OPEN_WORK_ORDER, status }],
+    };
+
+    await renderApp({ member: OPERATOR, records, path: `work-orders/${OPEN_WORK_ORDER.id}` });
+
+    expect(await screen.findByText(/Isolate at panel MCC-4/)).not.toHaveProp(
+      'numberOfLines',
+      expect.any(Number),
+    );
+  },
+);
+
+it('exports the label at a size that the drawing fills', async () => {
+  await openAsset(OPERATOR);
+  await pressControl('Show QR');
+  const label = screen.getByRole('img', { name: /^QR code/ }).findByType(Svg).instance;
+  const toDataURL = jest.spyOn(label, 'toDataURL').mockImplementation();
+
+  await pressControl('Save or share label');
+
+  const expectedSize = Platform.select({
+    ios: { width: 272, height: 324 },
+    default: { width: 1088, height: 1296 },
+  });
+  expect(toDataURL).toHaveBeenCalledWith(expect.any(Function), expectedSize);
 });
 
 it('hides the manager controls from an operator', async () => {
@@ -128,8 +179,8 @@ describe('reporting a problem', () => {
 });
 
 describe('completing work on an asset that is down', () => {
-  async function openCompletion() {
-    const app = await openAsset(OPERATOR, buildThreeHourOutage());
+  async function openCompletion(workOrders = [OPEN_WORK_ORDER]) {
+    const app = await openAsset(OPERATOR, buildThreeHourOutage(), workOrders);
     await pressControl(/^Replace leaking seal/);
     await pressControl('Complete');
     return app;
@@ -144,6 +195,24 @@ describe('completing work on an asset that is down', () => {
       { type: 'work_order.complete', payload: { isFailure: true, downtimeMinutes: 180 } },
       buildStatusChange('running'),
     ]);
+  });
+
+  it('reads no history', async () => {
+    await openCompletion();
+
+    await pressControl('Sign and complete');
+
+    await screen.findByText('Work order completed');
+    expect(loadHistory).not.toHaveBeenCalled();
+  });
+
+  it('leaves the asset down after preventive work while its repair is open', async () => {
+    const repair = buildWorkOrder({ id: 'repair', title: 'Motor tripped', assetId: 'asset-1' });
+    const { server } = await openCompletion([{ ...OPEN_WORK_ORDER, type: 'preventive' }, repair]);
+
+    await pressControl('Sign and complete');
+
+    expect(server.appliedMutations).toMatchObject([{ type: 'work_order.complete' }]);
   });
 
   it('leaves the asset down when it is not running yet', async () => {

@@ -16,7 +16,7 @@ import { UnderlineTabs, type Tab } from '../../components/ui/Tabs';
 import { useTheme } from '../../context/theme';
 import { isManager } from '../../domain/permissions';
 import { useCurrentMember } from '../../hooks/organisation/useOrganisation';
-import { useRecord, useRecordLookup } from '../../hooks/records/useRecords';
+import { useHasLoadedRecords, useRecord } from '../../hooks/records/useRecords';
 import { spacing } from '../../theme/tokens';
 import type { Asset } from '../../types/api';
 import type { ScreenPropsOf } from '../../types/navigation';
@@ -41,7 +41,8 @@ export function AssetDetailScreen({ navigation, route }: ScreenPropsOf<'AssetDet
   const { colors } = useTheme();
   const areActionsInHeader = useWindowDimensions().width >= MIN_HEADER_ACTIONS_WIDTH;
   const member = useCurrentMember();
-  const { record: asset, isLoading } = useRecordLookup('assets', route.params.id);
+  const isLoading = !useHasLoadedRecords();
+  const asset = useRecord('assets', route.params.id);
   const site = useRecord('sites', asset?.siteId);
   if (!asset) return <MissingRecordScreen title="Asset" isLoading={isLoading} />;
 

@@ -3,11 +3,12 @@ import type { ReactNode } from 'react';
 import { AssetForm } from '../../components/assets/AssetForm';
 import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen';
 import { buildEditMutations } from '../../domain/assets/formValues';
-import { useRecordLookup } from '../../hooks/records/useRecords';
+import { useHasLoadedRecords, useRecord } from '../../hooks/records/useRecords';
 import type { ScreenPropsOf } from '../../types/navigation';
 
 export function AssetEditorScreen({ navigation, route }: ScreenPropsOf<'AssetEditor'>): ReactNode {
-  const { record: asset, isLoading } = useRecordLookup('assets', route.params.id);
+  const isLoading = !useHasLoadedRecords();
+  const asset = useRecord('assets', route.params.id);
   if (!asset) return <MissingRecordScreen title="Asset" isLoading={isLoading} />;
   return (
     <AssetForm

@@ -6,6 +6,7 @@ import { OPERATOR } from '../../../dev/factories/organisation';
 import { mockCamera } from '../../../dev/jest/cameraMocks';
 import { fillField, pressControl, renderApp } from '../../../dev/jest/renderApp';
 import { buildScanLink } from '../../domain/assets/codes';
+import { Replica } from '../../store/replica';
 
 const ASSET = buildAsset({ code: 'Kühl/pump 2' });
 const ASSET_HEADING = { name: ASSET.name };
@@ -14,24 +15,45 @@ function openScanner(path = 'scan') {
   return renderApp({ member: OPERATOR, records: { assets: [ASSET] }, path });
 }
 
-function scanBarcode(data: string) {
-  return act(async () => mockCamera.viewProps?.onBarcodeScanned?.({ data }));
+function scanBarcodes(...texts: string[]) {
+  return act(async () => texts.forEach((data) => mockCamera.viewProps?.onBarcodeScanned?.({ data })));
 }
 
 it('keeps scanning after an unrelated code', async () => {
   await openScanner();
-  await scanBarcode('https://example.com/menu');
+  await scanBarcodes('https://example.com/menu');
   await screen.findByText('Not an asset in your organisation');
 
-  await scanBarcode(buildScanLink(ASSET));
+  await scanBarcodes(buildScanLink(ASSET));
 
   expect(await screen.findByRole('heading', ASSET_HEADING)).toBeOnTheScreen();
+});
+
+it('opens the asset when an unrelated barcode is in the same frame', async () => {
+  await openScanner();
+
+  await scanBarcodes(buildScanLink(ASSET), '4006381333931');
+
+  expect(await screen.findByRole('heading', ASSET_HEADING)).toBeOnTheScreen();
+});
+
+it('reads no history from a scan to a sent problem report', async () => {
+  const loadHistory = jest.spyOn(Replica.prototype, 'loadHistory');
+  await openScanner();
+
+  await scanBarcodes(buildScanLink(ASSET));
+  await pressControl('Report a problem');
+  await fillField('What is wrong?', 'Motor tripped');
+  await pressControl('Send report');
+
+  await screen.findByRole('heading', { name: 'Motor tripped' });
+  expect(loadHistory).not.toHaveBeenCalled();
 });
 
 it('stops the camera once an asset is open', async () => {
   await openScanner();
 
-  await scanBarcode(buildScanLink(ASSET));
+  await scanBarcodes(buildScanLink(ASSET));
 
   await screen.findByRole('heading', ASSET_HEADING);
   expect(mockCamera.viewProps).toBeNull();

@@ -34,7 +34,14 @@ function Scanner({ navigation, route }: ScreenPropsOf<'Scanner'>): ReactNode {
     if (isUnknown) playWarningHaptic();
   }, [isUnknown, code]);
 
+  // One frame can contain several barcodes, such as a label beside a nameplate. The asset's takes precedence.
+  function recordScan(text: string): void {
+    setScannedText((previousText) =>
+      previousText !== null && findScannedAsset(assets, parseScannedText(previousText)) ? previousText : text,
+    );
+  }
+
   if (hasCode && !isUnknown) return <MissingRecordScreen title="Asset" isLoading />;
   if (!isFocused) return null;
-  return <CameraScanner isCodeUnknown={isUnknown} onScan={setScannedText} />;
+  return <CameraScanner isCodeUnknown={isUnknown} onScan={recordScan} />;
 }
