@@ -1,54 +1,82 @@
 import smtplib
+import ssl
 from email.message import EmailMessage
-from socketserver import StreamRequestHandler, TCPServer
-from threading import Thread
+from urllib.parse import quote
 
 import pytest
 
 from tappet.mail.mailer import SmtpMailer
+from tests.mail.smtp_stub import PASSWORD, USERNAME, run_smtp_stub, write_certificate
 
-
-class PlaintextSmtpHandler(StreamRequestHandler):
-    """Accepts every command, offers no STARTTLS and records the received lines."""
-
-    def handle(self):
-        self.wfile.write(b"220 ready\r\n")
-        for line in self.rfile:
-            self.server.received_lines.append(line)
-            if line.upper() == b"DATA\r\n":
-                self.wfile.write(b"354 continue\r\n")
-                self.server.received_lines += iter(self.rfile.readline, b".\r\n")
-            self.wfile.write(b"221 closing\r\n" if line.upper() == b"QUIT\r\n" else b"250 accepted\r\n")
+CREDENTIALS = f"{quote(USERNAME)}:{quote(PASSWORD, safe='')}@"
 
 
 @pytest.fixture
-def smtp_server():
-    with TCPServer(("127.0.0.1", 0), PlaintextSmtpHandler) as server:
-        server.received_lines = []
-        Thread(target=server.handle_request, daemon=True).start()
-        yield server
+def certificate_path(tmp_path, monkeypatch):
+    """A certificate that the default TLS context trusts."""
+    path = tmp_path / "smtp.pem"
+    write_certificate(path)
+    monkeypatch.setenv("SSL_CERT_FILE", str(path))
+    return path
 
 
-@pytest.fixture
-def message():
+def send_message(smtp_url):
     message = EmailMessage()
     message["From"] = "tappet@example.com"
     message["To"] = "luis@example.com"
     message["Subject"] = "Work due soon"
-    return message
+    SmtpMailer(smtp_url).send_message(message)
 
 
-def test_message_reaches_a_relay_without_credentials(smtp_server, message):
-    SmtpMailer(f"smtp://127.0.0.1:{smtp_server.server_address[1]}").send_message(message)
+def test_message_reaches_a_relay_without_credentials(certificate_path):
+    with run_smtp_stub(certificate_path, tls_mode=None) as server:
+        send_message(f"smtp://{server.address}")
 
-    assert b"Subject: Work due soon\r\n" in smtp_server.received_lines
+    assert b"Subject: Work due soon\r\n" in server.message_lines
 
 
-def test_credentials_are_never_sent_without_tls(smtp_server, message):
-    mailer = SmtpMailer(f"smtp://user:secret@127.0.0.1:{smtp_server.server_address[1]}")
+@pytest.mark.parametrize(
+    ("url_prefix", "tls_mode", "expected_handshake"),
+    [
+        (f"smtp://{CREDENTIALS}", "starttls", ["EHLO", "STARTTLS", "EHLO", "AUTH"]),
+        ("smtp://", "starttls", ["EHLO", "STARTTLS", "EHLO"]),
+        (f"smtps://{CREDENTIALS}", "implicit", ["EHLO", "AUTH"]),
+    ],
+    ids=["STARTTLS with login", "STARTTLS without login", "implicit TLS with login"],
+)
+def test_message_is_sent_over_tls(certificate_path, url_prefix, tls_mode, expected_handshake):
+    with run_smtp_stub(certificate_path, tls_mode=tls_mode) as server:
+        send_message(url_prefix + server.address)
 
-    with pytest.raises(smtplib.SMTPNotSupportedError, match="STARTTLS"):
-        mailer.send_message(message)
+    assert server.commands == [*expected_handshake, "MAIL", "RCPT", "DATA", "QUIT"]
+
+
+def test_wrong_password_raises_an_authentication_error(certificate_path):
+    with (
+        run_smtp_stub(certificate_path, tls_mode="starttls") as server,
+        pytest.raises(smtplib.SMTPAuthenticationError),
+    ):
+        send_message(f"smtp://{quote(USERNAME)}:wrong@{server.address}")
+
+
+def test_credentials_are_never_sent_without_tls(certificate_path):
+    with (
+        run_smtp_stub(certificate_path, tls_mode=None) as server,
+        pytest.raises(smtplib.SMTPNotSupportedError, match="STARTTLS"),
+    ):
+        send_message(f"smtp://{CREDENTIALS}{server.address}")
+
+    assert "AUTH" not in server.commands
+
+
+def test_untrusted_certificate_is_rejected(certificate_path, monkeypatch):
+    monkeypatch.delenv("SSL_CERT_FILE")
+
+    with (
+        run_smtp_stub(certificate_path, tls_mode="starttls") as server,
+        pytest.raises(ssl.SSLCertVerificationError),
+    ):
+        send_message(f"smtp://{CREDENTIALS}{server.address}")
 
 
 def test_url_with_another_scheme_is_rejected():
