@@ -29,16 +29,3 @@ export function getCurrentEditCount(counters: EditCounter[], userId: string, now
   );
   return Math.max(0, ...currentCounters.map(({ count }) => count));
 }
-
-/** Returns the ids of the mutations that the limit rejected and of those rejected with them, in order. */
-export function listLimitRejectedIds(
-  queue: readonly { mutation: Mutation; error: { code: string } | null }[],
-): string[] {
-  const rejectedIds = new Set<string>();
-  for (const { mutation, error } of queue) {
-    const isDependent =
-      error?.code === 'dependency_rejected' && mutation.dependsOn?.some((id) => rejectedIds.has(id));
-    if (error?.code === 'edit_limit_reached' || isDependent) rejectedIds.add(mutation.id);
-  }
-  return [...rejectedIds];
-}

@@ -1,5 +1,6 @@
-import { isCountedEdit, listLimitRejectedIds } from '../../domain/editLimits/editAllowance';
+import { isCountedEdit } from '../../domain/editLimits/editAllowance';
 import { isManager } from '../../domain/permissions';
+import { listLimitRejectedIds } from '../../store/editLimitConflicts';
 import { listPendingMutations } from '../../store/pendingChanges';
 import { convertToZonedTime } from '../../utils/dates';
 import { useCurrentMember, useOrganisation, useSiteTimezone } from '../organisation/useOrganisation';

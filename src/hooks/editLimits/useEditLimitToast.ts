@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 
 import { useSyncClient } from '../../context/services';
 import { useToast } from '../../context/toast';
-import { listLimitRejectedIds } from '../../domain/editLimits/editAllowance';
 import { playWarningHaptic } from '../../services/haptics';
+import { isLimitConflict } from '../../store/editLimitConflicts';
 
 /** Shows a toast, on any screen, when the daily edit limit rejects a mutation. Mount it once. */
 export function useEditLimitToast(): void {
@@ -12,7 +12,7 @@ export function useEditLimitToast(): void {
   useEffect(
     () =>
       replica.store.subscribe(({ queue }, { queue: previousQueue }) => {
-        if (listLimitRejectedIds(queue).length <= listLimitRejectedIds(previousQueue).length) return;
+        if (queue.filter(isLimitConflict).length <= previousQueue.filter(isLimitConflict).length) return;
         playWarningHaptic();
         showToast('Daily edit limit reached. Your change is kept.', 'error');
       }),
