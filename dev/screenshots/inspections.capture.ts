@@ -82,4 +82,7 @@ test('no inspections', async ({ page, plant }) => {
   await signIn(page, plant.manager, '/inspections');
   await getText(page, 'No inspections yet').waitFor();
   await captureScreen(page, 'inspections-empty');
+  await page.getByRole('tab', { name: 'Records' }).click();
+  await getText(page, 'No records yet').waitFor();
+  await captureScreen(page, 'inspection-records-empty');
 });

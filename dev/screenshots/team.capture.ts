@@ -93,3 +93,28 @@ test('account', async ({ page }) => {
   await getButton(page, 'Delete my account').waitFor();
   await captureScreen(page, 'account-delete');
 });
+
+test('team of a new organisation', async ({ page, plant }) => {
+  await signIn(page, plant.manager, '/team');
+  await getField(page, 'Search by name or e-mail').fill('zz');
+  await captureScreen(page, 'team-no-matches');
+  await page.getByRole('tab', { name: 'Teams' }).click();
+  await captureScreen(page, 'team-no-teams');
+  await page.getByRole('tab', { name: 'Invites' }).click();
+  await getText(page, 'No open invites').waitFor();
+  await captureScreen(page, 'team-no-invites');
+  await page.getByRole('tab', { name: 'Sites' }).click();
+  await getButton(page, /^Riverside/).click();
+  await captureScreen(page, 'team-site-editor');
+  await page.goto(`/team/members/${plant.operator.member.id}`);
+  await getButton(page, 'Change the limit').click();
+  await captureScreen(page, 'edit-limit-editor');
+  await page.keyboard.press('Escape');
+  await getButton(page, /^Reset password/).click();
+  await getButton(page, 'Create code').click();
+  await getButton(page, 'Copy code').waitFor();
+  await captureScreen(page, 'member-reset-code');
+  await page.goto('/alerts');
+  await getText(page, 'No alerts').waitFor();
+  await captureScreen(page, 'alerts-empty');
+});
