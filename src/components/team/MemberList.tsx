@@ -5,18 +5,16 @@ import { StyleSheet } from 'react-native';
 import { getMemberRowLabel, MemberCard } from './MemberCard';
 import { MEMBER_COLUMNS } from './memberColumns';
 import { canAccessSite } from '../../domain/permissions';
-import { useAccessibleSites } from '../../hooks/organisation/useOrganisation';
 import { useMemberRows, type MemberRow } from '../../hooks/team/useMembers';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { spacing } from '../../theme/tokens';
 import { createSearchMatcher, normaliseSearchText } from '../../utils/text';
+import { SiteFilterChip } from '../organisation/SiteFilterChip';
 import { Chip, ChipBar } from '../ui/Chip';
 import { DataTable } from '../ui/DataTable';
 import { NoMatchesState } from '../ui/EmptyState';
 import { SearchField } from '../ui/fields/SearchField';
-import { FilterChip } from '../ui/FilterChip';
 import { Column } from '../ui/Layout';
-import { listRecordOptions } from '../ui/options';
 import { RecordList } from '../ui/RecordList';
 
 type Filters = { query: string; siteIds: string[]; isActive: boolean };
@@ -36,7 +34,6 @@ function filterMembers(members: MemberRow[], { query, siteIds, isActive }: Filte
 export function MemberList(): ReactNode {
   const navigation = useNavigation();
   const { isPhone, isDesktop } = useBreakpoint();
-  const sites = useAccessibleSites();
   const members = useMemberRows();
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const matches = filterMembers(members, filters);
@@ -53,14 +50,10 @@ export function MemberList(): ReactNode {
           onChange={(query) => setFilters({ ...filters, query })}
         />
         <ChipBar>
-          {sites.length > 1 && (
-            <FilterChip
-              label="Site"
-              options={listRecordOptions(sites)}
-              values={filters.siteIds}
-              onChange={(siteIds) => setFilters({ ...filters, siteIds })}
-            />
-          )}
+          <SiteFilterChip
+            values={filters.siteIds}
+            onChange={(siteIds) => setFilters({ ...filters, siteIds })}
+          />
           {inactiveCount > 0 && (
             <Chip
               role="checkbox"

@@ -5,7 +5,7 @@ import { DueList } from '../../components/inspections/DueList';
 import { NoTemplatesState } from '../../components/inspections/NoTemplatesState';
 import { InspectionRecordList } from '../../components/inspections/records/InspectionRecordList';
 import { RecordFilterChips } from '../../components/inspections/records/RecordFilterChips';
-import { SiteFilterChip } from '../../components/inspections/SiteFilterChip';
+import { SiteFilterChip } from '../../components/organisation/SiteFilterChip';
 import { Chip } from '../../components/ui/Chip';
 import { NoMatchesState } from '../../components/ui/EmptyState';
 import { ListScreen } from '../../components/ui/ListScreen';

@@ -1,14 +1,14 @@
 import { useMemo, type ReactNode } from 'react';
 
+import { DateRangeChip } from './DateRangeChip';
 import { OUTCOME_APPEARANCES } from '../../../domain/inspections/presentation';
 import type { RecordFilters } from '../../../domain/inspections/recordFilters';
 import { useNameLookup } from '../../../hooks/records/useNameLookup';
 import { useRecords } from '../../../hooks/records/useRecords';
 import { compareText } from '../../../utils/text';
+import { SiteFilterChip } from '../../organisation/SiteFilterChip';
 import { FilterChip } from '../../ui/FilterChip';
 import { listEnumOptions, type Option } from '../../ui/options';
-import { SiteFilterChip } from '../SiteFilterChip';
-import { DateRangeChip } from './DateRangeChip';
 
 type Props = { filters: RecordFilters; onChange(filters: RecordFilters): void };
 
