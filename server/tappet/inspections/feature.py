@@ -4,7 +4,7 @@ from tappet.assets.events import AssetDeleting, AssetMoved, AssetStatusChanged
 from tappet.change_tracking.events import WorkOrderDeleting
 from tappet.change_tracking.mutation import MutationType
 from tappet.feature import Feature, Job
-from tappet.inspections import collections, follow_ups, jobs, payloads, runs, targets
+from tappet.inspections import collections, evidence, follow_ups, jobs, payloads, runs, targets
 from tappet.inspections.router import router
 from tappet.organisations.events import SiteTimezoneChanged
 
@@ -26,7 +26,9 @@ INSPECTIONS_FEATURE = Feature(
     subscriptions=[
         (AssetStatusChanged, targets.handle_asset_status_change),
         (AssetMoved, targets.reconcile_asset_targets),
+        (AssetMoved, evidence.save_asset_snapshot),
         (AssetDeleting, targets.delete_asset_targets),
+        (AssetDeleting, evidence.save_asset_snapshot),
         (SiteTimezoneChanged, targets.refresh_site_targets),
         (WorkOrderDeleting, follow_ups.unlink_follow_up),
     ],

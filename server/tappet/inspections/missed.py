@@ -8,8 +8,21 @@ from tappet.change_tracking.change_set import ChangeSet
 from tappet.inspections.evidence import copy_subject_fields
 from tappet.inspections.intervals import get_day_end
 from tappet.models.assets import Asset
-from tappet.models.inspections import InspectionTarget, InspectionTemplate, MissedInspection
+from tappet.models.inspections import InspectionRun, InspectionTarget, InspectionTemplate, MissedInspection
 from tappet.models.organisations import Site
+
+
+def delete_covered_misses(changes: ChangeSet, run: InspectionRun, timezone: ZoneInfo) -> None:
+    """Delete the misses whose interval contains run.at, even if their target was removed or restarted."""
+    run_date = run.at.astimezone(timezone).date()
+    query = select(MissedInspection).where(
+        MissedInspection.template_id == run.template_id,
+        MissedInspection.asset_id == run.asset_id,
+        MissedInspection.start_date <= run_date,
+        MissedInspection.due_date >= run_date,
+    )
+    for miss in changes.session.scalars(query).all():
+        changes.delete_record(miss)
 
 
 def replace_missed_inspections(
@@ -19,10 +32,7 @@ def replace_missed_inspections(
     *,
     since: date,
 ) -> None:
-    """Make each target's stored misses from since onwards equal to its due dates.
-
-    A run that a device sends late removes a miss, and voiding a run can add one.
-    """
+    """Make each target's stored misses from since onwards equal to its due dates."""
     if template.interval_days is None:
         return
     session = changes.session

@@ -49,6 +49,15 @@ class InspectionTemplateContent(RequestSchema):
     items: list[InspectionItemInput] = Field(min_length=1, max_length=MAX_ITEM_COUNT)
     interval_days: int | None = Field(default=None, ge=1, le=MAX_INTERVAL_DAYS)
     asset_ids: IdList = Field(default_factory=list)
+    asset_id: UUID | None = Field(default=None, description="Shorthand for assetIds with one entry")
+
+    @model_validator(mode="after")
+    def expand_asset_id(self) -> Self:
+        if self.asset_id is not None:
+            if self.asset_ids not in ([], [self.asset_id]):
+                raise ValueError(f"assetIds must be empty or hold only assetId {self.asset_id}")
+            self.asset_ids = [self.asset_id]
+        return self
 
     @field_validator("items")
     @classmethod
@@ -59,7 +68,7 @@ class InspectionTemplateContent(RequestSchema):
 
 
 class CreateInspectionTemplateRequest(InspectionTemplateContent):
-    site_id: UUID
+    site_id: UUID | None = Field(default=None, description="Defaults to the site of the assets")
 
 
 class UpdateInspectionTemplateRequest(InspectionTemplateContent):
@@ -83,7 +92,9 @@ class InspectionAnswer(RequestSchema):
 
 class SubmitInspectionRunPayload(IdPayload):
     template_id: UUID
-    template_version: int = Field(ge=1, le=1_000_000)
+    template_version: int | None = Field(
+        default=None, ge=1, le=1_000_000, description="Defaults to the current version"
+    )
     asset_id: UUID | None = None
     results: list[InspectionAnswer] = Field(max_length=MAX_ITEM_COUNT)
 

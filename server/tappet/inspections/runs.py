@@ -9,15 +9,15 @@ from tappet.change_tracking.change_set import ChangeSet
 from tappet.change_tracking.mutation import MutationContext
 from tappet.change_tracking.scope import get_scoped_record
 from tappet.core.errors import InvalidInputError, NotFoundError
-from tappet.inspections.due_state import refresh_targets
+from tappet.inspections.due_state import get_site_timezone, refresh_targets
 from tappet.inspections.errors import RunVoidedError
 from tappet.inspections.evaluation import evaluate_answers
-from tappet.inspections.evidence import copy_subject_fields
+from tappet.inspections.evidence import copy_subject_fields, get_inspected_asset
+from tappet.inspections.missed import delete_covered_misses
 from tappet.inspections.notifications import notify_failed_run
 from tappet.inspections.payloads import SubmitInspectionRunPayload, VoidInspectionRunPayload
 from tappet.inspections.records import InspectionItem
 from tappet.media.links import link_media
-from tappet.models.assets import Asset
 from tappet.models.inspections import (
     InspectionRun,
     InspectionTarget,
@@ -34,14 +34,14 @@ def submit_run(context: MutationContext, payload: SubmitInspectionRunPayload) ->
 def insert_run(
     context: MutationContext, payload: SubmitInspectionRunPayload, *, received_at: datetime
 ) -> None:
-    """An archived template is accepted, because the device may have been offline since before that."""
+    """Accept an archived template and a deleted or moved asset: the run can predate those changes."""
     session, actor, changes = context.session, context.actor, context.changes
     template = get_scoped_record(session, actor, InspectionTemplate, payload.template_id)
     version = get_template_version(session, template, payload.template_version)
-    asset = get_scoped_record(session, actor, Asset, payload.asset_id) if payload.asset_id else None
-    is_covered = payload.asset_id in version.asset_ids if asset else not version.asset_ids
+    is_covered = payload.asset_id in version.asset_ids if payload.asset_id else not version.asset_ids
     if not is_covered:
         raise InvalidInputError(f"Template {template.id} does not cover assetId {payload.asset_id}")
+    asset = get_inspected_asset(session, payload.asset_id, template.site_id) if payload.asset_id else None
     results = evaluate_answers(
         [InspectionItem.model_validate(item) for item in version.items], payload.results
     )
@@ -64,6 +64,7 @@ def insert_run(
     for result in results:
         for photo_id in result.photo_ids:
             link_media(changes, photo_id, run, actor=actor)
+    delete_covered_misses(changes, run, get_site_timezone(session, run.site_id))
     refresh_run_target(changes, run, now=received_at)
     if run.result == "fail":
         notify_failed_run(changes, run)
@@ -86,9 +87,9 @@ def reject_voided_run(run: InspectionRun) -> None:
 
 
 def get_template_version(
-    session: Session, template: InspectionTemplate, version: int
+    session: Session, template: InspectionTemplate, version: int | None
 ) -> InspectionTemplate | InspectionTemplateVersion:
-    if version == template.version:
+    if version in (None, template.version):
         return template
     earlier_version = session.get(InspectionTemplateVersion, (template.id, version))
     if earlier_version is None:

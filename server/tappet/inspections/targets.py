@@ -38,6 +38,14 @@ def reconcile_targets(
     refresh_targets(changes, template, restarted_targets + new_targets, since=now, now=now)
 
 
+def record_pending_misses(changes: ChangeSet, template: InspectionTemplate, *, now: datetime) -> None:
+    """Record the intervals that ended since the worker last ran, before a change discards their targets."""
+    query = select(InspectionTarget).where(
+        InspectionTarget.template_id == template.id, InspectionTarget.interval_ends_at < now
+    )
+    refresh_targets(changes, template, changes.session.scalars(query).all(), since=now, now=now)
+
+
 def list_covered_asset_ids(changes: ChangeSet, template: InspectionTemplate) -> set[UUID | None]:
     if template.is_archived:
         return set()

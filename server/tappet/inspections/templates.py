@@ -8,14 +8,14 @@ from sqlalchemy import select
 from tappet.change_tracking.change_set import ChangeSet
 from tappet.change_tracking.scope import get_scoped_record
 from tappet.core.actor import Actor
-from tappet.core.errors import NotFoundError
+from tappet.core.errors import InvalidInputError, NotFoundError
 from tappet.inspections.errors import TemplateChangedError
 from tappet.inspections.payloads import (
     CreateInspectionTemplateRequest,
     InspectionTemplateContent,
     UpdateInspectionTemplateRequest,
 )
-from tappet.inspections.targets import reconcile_targets
+from tappet.inspections.targets import reconcile_targets, record_pending_misses
 from tappet.models.assets import Asset
 from tappet.models.inspections import InspectionTemplate, InspectionTemplateVersion
 from tappet.models.organisations import Site
@@ -24,14 +24,22 @@ from tappet.models.organisations import Site
 def create_template(
     changes: ChangeSet, actor: Actor, request: CreateInspectionTemplateRequest, *, now: datetime
 ) -> InspectionTemplate:
-    get_scoped_record(changes.session, actor, Site, request.site_id)
-    validate_assets(changes, request.asset_ids, site_id=request.site_id)
+    site_id = resolve_site_id(changes, actor, request)
+    validate_assets(changes, request.asset_ids, site_id=site_id)
     template = InspectionTemplate(
-        site_id=request.site_id, version=1, is_archived=False, **get_content_columns(request)
+        site_id=site_id, version=1, is_archived=False, **get_content_columns(request)
     )
     changes.add_record(template)
     reconcile_targets(changes, template, now=now)
     return template
+
+
+def resolve_site_id(changes: ChangeSet, actor: Actor, request: CreateInspectionTemplateRequest) -> UUID:
+    if request.site_id is not None:
+        return get_scoped_record(changes.session, actor, Site, request.site_id).id
+    if not request.asset_ids:
+        raise InvalidInputError("One of siteId, assetId and assetIds is required")
+    return get_scoped_record(changes.session, actor, Asset, request.asset_ids[0]).site_id
 
 
 def update_template(
@@ -53,6 +61,7 @@ def update_template(
             asset_ids=template.asset_ids,
         )
     )
+    record_pending_misses(changes, template, now=now)
     has_new_interval = request.interval_days != template.interval_days
     for name, value in get_content_columns(request).items():
         setattr(template, name, value)
@@ -64,6 +73,7 @@ def update_template(
 def set_template_archived(
     changes: ChangeSet, template: InspectionTemplate, *, is_archived: bool, now: datetime
 ) -> None:
+    record_pending_misses(changes, template, now=now)
     template.is_archived = is_archived
     changes.mark_changed(template)
     reconcile_targets(changes, template, now=now)

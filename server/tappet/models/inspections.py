@@ -62,6 +62,18 @@ class InspectionTarget(SiteRecord):
     interval_ends_at: Mapped[datetime | None] = mapped_column(index=True)
 
 
+class AssetSnapshot(Base):
+    """An asset's name and code when it was deleted or left site_id, for a run that arrives later."""
+
+    __tablename__ = "asset_snapshots"
+
+    site_id: Mapped[UUID] = mapped_column(ForeignKey("sites.id"), primary_key=True)
+    # The asset's id.
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    name: Mapped[str]
+    code: Mapped[str]
+
+
 class InspectionRun(SiteRecord):
     """Evidence with its own copy of the names and items. Only its follow-up and void fields change."""
 

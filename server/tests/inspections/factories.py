@@ -39,9 +39,8 @@ def build_run_payload(template, value=True, *, asset_id=None, **answer):
 
 def submit_run(client, template, value=True, *, occurred_at=None, **answer):
     payload = build_run_payload(template, value, **answer)
-    return client.apply_mutation("inspection_run.submit", payload, occurred_at=occurred_at)["inspectionRuns"][
-        0
-    ]
+    records = client.apply_mutation("inspection_run.submit", payload, occurred_at=occurred_at)
+    return records["inspectionRuns"][0]
 
 
 def submit_failed_run(client, template, **answer):
@@ -49,9 +48,8 @@ def submit_failed_run(client, template, **answer):
 
 
 def void_run(client, run):
-    return client.apply_mutation("inspection_run.void", {"id": run["id"], "reason": "Wrong truck"})[
-        "inspectionRuns"
-    ][0]
+    records = client.apply_mutation("inspection_run.void", {"id": run["id"], "reason": "Wrong truck"})
+    return records["inspectionRuns"][0]
 
 
 def build_follow_up_payload(run, **fields):
@@ -65,16 +63,11 @@ def build_follow_up_payload(run, **fields):
 
 
 def create_follow_up(client, run, **fields):
-    return client.apply_mutation("inspection_run.create_follow_up", build_follow_up_payload(run, **fields))[
-        "workOrders"
-    ][0]
+    records = client.apply_mutation("inspection_run.create_follow_up", build_follow_up_payload(run, **fields))
+    return records["workOrders"][0]
 
 
 def upload_photo(client):
     photo_id = generate_id()
     upload_file(client, photo_id).raise_for_status()
     return photo_id
-
-
-def list_notifications(client, notification_type):
-    return [record for record in client.list_records("notifications") if record["type"] == notification_type]

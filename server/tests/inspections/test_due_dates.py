@@ -1,19 +1,14 @@
 """The site is in New York, where the clocks go forward on 8 March 2026."""
 
 from datetime import UTC, datetime, timedelta
+from functools import partial
 
 import pytest
 
 from tappet.inspections.jobs import notify_due_inspections, record_missed_inspections
 from tests.factories import create_asset
-from tests.inspections.factories import (
-    create_template,
-    list_notifications,
-    put_template,
-    set_archived,
-    submit_run,
-    void_run,
-)
+from tests.inspections.factories import create_template, put_template, set_archived, submit_run, void_run
+from tests.team_helpers import list_notifications
 
 # 22:00 on 1 March at the site.
 START_TIME = datetime(2026, 3, 2, 3, tzinfo=UTC)
@@ -123,6 +118,39 @@ def test_run_done_offline_in_time_removes_the_miss(runtime, admin, template, clo
     submit_run(admin, template, occurred_at=START_TIME + timedelta(days=6))
 
     assert list_missed_intervals(admin) == []
+
+
+@pytest.mark.parametrize(
+    "change_template",
+    [set_archived, partial(put_template, intervalDays=30)],
+    ids=["archived", "new interval"],
+)
+def test_offline_run_removes_only_its_miss_after_a_template_change(
+    runtime, admin, template, clock, change_template
+):
+    clock.shift(timedelta(days=15))
+    record_missed_inspections(runtime)
+    change_template(admin, template).raise_for_status()
+
+    submit_run(admin, template, occurred_at=START_TIME + timedelta(days=13))
+
+    assert list_missed_intervals(admin) == [("2026-03-01", "2026-03-07")]
+
+
+def test_archiving_records_a_miss_that_the_worker_has_not_processed(admin, template, clock):
+    clock.shift(timedelta(days=8))
+
+    set_archived(admin, template)
+
+    assert list_missed_intervals(admin) == [("2026-03-01", "2026-03-07")]
+
+
+def test_interval_change_records_a_miss_that_the_worker_has_not_processed(admin, template, clock):
+    clock.shift(timedelta(days=8))
+
+    put_template(admin, template, intervalDays=30)
+
+    assert list_missed_intervals(admin) == [("2026-03-01", "2026-03-07")]
 
 
 def test_voiding_the_only_run_of_an_interval_makes_it_missed(admin, template, clock):

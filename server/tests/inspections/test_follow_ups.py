@@ -42,6 +42,12 @@ def test_follow_up_rejects_a_photo_from_outside_the_run(operator, failed_run):
     assert operator.try_mutation(MUTATION_TYPE, payload) == "not_found"
 
 
+def test_follow_up_of_a_deleted_asset_has_no_asset(manager, failed_run, asset):
+    manager.apply_mutation("asset.delete", {"id": asset["id"]})
+
+    assert create_follow_up(manager, failed_run)["assetId"] is None
+
+
 def test_second_follow_up_is_rejected(operator, failed_run):
     create_follow_up(operator, failed_run)
 

@@ -8,13 +8,13 @@ from tests.inspections.factories import (
     build_item,
     build_run_payload,
     create_template,
-    list_notifications,
     put_template,
     set_archived,
     submit_failed_run,
     submit_run,
     void_run,
 )
+from tests.team_helpers import list_notifications
 
 
 @pytest.mark.parametrize(
@@ -103,6 +103,29 @@ def test_offline_run_of_an_archived_template_is_accepted(manager, template):
     set_archived(manager, template)
 
     assert submit_run(manager, template)["result"] == "pass"
+
+
+def test_offline_run_of_a_deleted_asset_keeps_its_name_and_code(manager, operator, template, asset):
+    manager.apply_mutation("asset.delete", {"id": asset["id"]})
+
+    run = submit_run(operator, template)
+
+    assert (run["assetId"], run["assetName"], run["assetCode"]) == (asset["id"], asset["name"], asset["code"])
+
+
+def test_offline_run_of_a_moved_asset_keeps_its_name_at_the_template_site(
+    admin, operator, template, asset, other_site_id
+):
+    admin.apply_mutation("asset.update", {"id": asset["id"], "fields": {"siteId": other_site_id}})
+    admin.apply_mutation("asset.update", {"id": asset["id"], "fields": {"name": "Renamed"}})
+
+    assert submit_run(operator, template)["assetName"] == asset["name"]
+
+
+def test_run_without_a_template_version_uses_the_current_version(manager, template):
+    put_template(manager, template, name="Renamed")
+
+    assert submit_run(manager, {**template, "version": None})["templateVersion"] == 2
 
 
 def test_editing_the_template_does_not_alter_a_run(manager, template):

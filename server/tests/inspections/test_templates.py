@@ -1,5 +1,6 @@
 import pytest
 
+from dev.api_client import generate_id
 from tests.factories import create_asset
 from tests.inspections.factories import build_item, create_template, post_template, put_template, set_archived
 
@@ -16,6 +17,16 @@ def test_template_has_one_target_per_asset(admin, site_id):
     assert list_target_asset_ids(admin) == set(asset_ids)
 
 
+def test_asset_id_alone_sets_the_asset_and_its_site(manager, site_id, asset):
+    template = create_template(manager, None, assetId=asset["id"])
+
+    assert (template["siteId"], template["assetIds"]) == (site_id, [asset["id"]])
+
+
+def test_asset_id_outside_the_scope_is_not_found(other_site_manager, asset):
+    assert post_template(other_site_manager, None, assetId=asset["id"]).status_code == 404
+
+
 def test_template_without_assets_targets_its_site(admin, site_id):
     create_template(admin, site_id)
 
@@ -25,14 +36,15 @@ def test_template_without_assets_targets_its_site(admin, site_id):
 @pytest.mark.parametrize(
     "fields",
     [
-        {"items": []},
-        {"items": [build_item() for _ in range(201)]},
-        {"items": [build_item()] * 2},
-        {"items": [build_item("number", min=5, max=4)]},
-        {"items": [build_item("text", max=4)]},
-        {"intervalDays": 0},
+        pytest.param({"items": []}, id="no items"),
+        pytest.param({"items": [build_item() for _ in range(201)]}, id="too many items"),
+        pytest.param({"items": [build_item()] * 2}, id="repeated id"),
+        pytest.param({"items": [build_item("number", min=5, max=4)]}, id="reversed limits"),
+        pytest.param({"items": [build_item("text", max=4)]}, id="limit on text"),
+        pytest.param({"intervalDays": 0}, id="zero interval"),
+        pytest.param({"siteId": None}, id="no site or asset"),
+        pytest.param({"assetId": generate_id(), "assetIds": [generate_id()]}, id="conflicting asset fields"),
     ],
-    ids=["no items", "too many items", "repeated id", "reversed limits", "limit on text", "zero interval"],
 )
 def test_invalid_template_is_rejected(admin, site_id, fields):
     assert post_template(admin, site_id, **fields).status_code == 422

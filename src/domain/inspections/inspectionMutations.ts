@@ -52,6 +52,7 @@ function applySubmission(
     siteId: template.siteId,
     siteName: draft.getRecord('sites', template.siteId)?.name ?? '',
     templateName: template.name,
+    templateVersion: payload.templateVersion ?? template.version,
     assetId: payload.assetId ?? null,
     assetName: asset?.name ?? null,
     assetCode: asset?.code ?? null,
