@@ -45,6 +45,7 @@ export function buildInspectionTemplate(fields: Partial<InspectionTemplate> = {}
     items: [SEAL_ITEM, TEMPERATURE_ITEM],
     intervalDays: 7,
     assetIds: [],
+    assetId: null,
     version: 1,
     isArchived: false,
     ...fields,

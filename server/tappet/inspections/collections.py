@@ -1,4 +1,4 @@
-from sqlalchemy import true
+from sqlalchemy import case, func, true
 
 from tappet.change_tracking.collection import Collection
 from tappet.change_tracking.scope import build_site_scope
@@ -10,8 +10,14 @@ from tappet.inspections.records import (
 )
 from tappet.models.inspections import InspectionRun, InspectionTarget, InspectionTemplate, MissedInspection
 
+# PostgreSQL array indexes start at 1.
+SINGLE_ASSET_ID = case((func.cardinality(InspectionTemplate.asset_ids) == 1, InspectionTemplate.asset_ids[1]))
+
 INSPECTION_TEMPLATES = Collection(
-    InspectionTemplate, InspectionTemplateRecord, scope=build_site_scope(InspectionTemplate.site_id)
+    InspectionTemplate,
+    InspectionTemplateRecord,
+    scope=build_site_scope(InspectionTemplate.site_id),
+    computed_fields={"asset_id": SINGLE_ASSET_ID},
 )
 
 INSPECTION_TARGETS = Collection(

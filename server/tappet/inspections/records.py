@@ -28,6 +28,8 @@ class InspectionTemplateRecord(RecordSchema):
     items: list[InspectionItem]
     interval_days: int | None
     asset_ids: list[UUID]
+    # Set only if asset_ids has exactly one entry.
+    asset_id: UUID | None
     version: int
     is_archived: bool
 

@@ -23,6 +23,17 @@ def test_asset_id_alone_sets_the_asset_and_its_site(manager, site_id, asset):
     assert (template["siteId"], template["assetIds"]) == (site_id, [asset["id"]])
 
 
+def test_template_of_one_asset_has_its_asset_id(template, asset):
+    assert template["assetId"] == asset["id"]
+
+
+@pytest.mark.parametrize("asset_count", [0, 2])
+def test_template_of_a_site_or_several_assets_has_no_asset_id(admin, site_id, asset_count):
+    asset_ids = [create_asset(admin, site_id)["id"] for _ in range(asset_count)]
+
+    assert create_template(admin, site_id, assetIds=asset_ids)["assetId"] is None
+
+
 def test_asset_id_outside_the_scope_is_not_found(other_site_manager, asset):
     assert post_template(other_site_manager, None, assetId=asset["id"]).status_code == 404
 
