@@ -23,8 +23,8 @@ def seed_parts(plant: DemoPlant) -> None:
         plant.apply_mutation("dana", "part.create", {"id": part_id, **fields}, created_at)
         for site_name, stock in part["stock"].items():
             key = {"partId": part_id, "siteId": plant.site_ids[site_name]}
-            count = {**key, "delta": stock["qty"], "reason": "counted", "note": "Annual stocktake"}
-            plant.apply_mutation("dana", "stock.adjust", count, created_at)
+            count = {**key, "qty": stock["qty"], "note": "Annual stocktake"}
+            plant.apply_mutation("dana", "stock.count", count, created_at)
             plant.apply_mutation(
                 "dana", "stock.set_bin_location", {**key, "binLocation": stock["bin"]}, created_at
             )

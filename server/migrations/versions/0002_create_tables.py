@@ -599,7 +599,10 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_stock_movements_part_id_site_id"), "stock_movements", ["part_id", "site_id"], unique=False
+        op.f("ix_stock_movements_part_id_site_id_occurred_at"),
+        "stock_movements",
+        ["part_id", "site_id", "occurred_at"],
+        unique=False,
     )
     op.create_table(
         "work_order_deletions",
@@ -1004,7 +1007,9 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("work_order_id", "id", name=op.f("pk_part_usages")),
     )
-    op.create_index(op.f("ix_part_usages_part_id"), "part_usages", ["part_id"], unique=False)
+    op.create_index(
+        op.f("ix_part_usages_part_id_created_at"), "part_usages", ["part_id", "created_at"], unique=False
+    )
     op.create_table(
         "schedule_occurrences",
         sa.Column("id", sa.Uuid(), nullable=False),

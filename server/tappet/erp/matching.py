@@ -13,7 +13,7 @@ from tappet.erp.errors import ErpError
 from tappet.erp.fetch import CONNECTORS
 from tappet.erp.quantities import ErpQuantities, read_erp_quantities
 from tappet.erp.schemas import MAX_WAREHOUSE_COUNT, ErpSyncSummary
-from tappet.inventory.deduction import StockKey
+from tappet.inventory.ledger import StockKey
 from tappet.models.erp import ErpLink
 from tappet.models.inventory import Part
 

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 
 from tappet.change_tracking.change_set import ChangeSet, track_changes
 from tappet.core.database import SessionFactory
-from tappet.inventory.deduction import StockKey
+from tappet.inventory.ledger import StockKey
 from tappet.models.erp import ErpLink
 from tappet.models.inventory import StockLevel
 

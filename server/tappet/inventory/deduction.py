@@ -2,23 +2,15 @@
 
 from collections import defaultdict
 from decimal import Decimal
-from typing import NamedTuple
-from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tappet.change_tracking.change_set import ChangeSet
 from tappet.change_tracking.events import WorkOrderStatusChanged
 from tappet.inventory.errors import InsufficientStockError
-from tappet.inventory.ledger import record_movement
-from tappet.models.inventory import Part, StockLevel, StockMovement
+from tappet.inventory.ledger import StockKey, get_on_hand_qty, record_movement
+from tappet.models.inventory import Part, StockMovement
 from tappet.models.work_orders import WorkOrder
-
-
-class StockKey(NamedTuple):
-    part_id: UUID
-    site_id: UUID
 
 
 def deduct_used_parts(changes: ChangeSet, event: WorkOrderStatusChanged) -> None:
@@ -56,8 +48,7 @@ def sum_undeducted_quantities(work_order: WorkOrder) -> dict[StockKey, Decimal]:
 
 
 def compute_shortfall(session: Session, key: StockKey, required_qty: Decimal) -> Decimal:
-    query = select(StockLevel.qty).where(StockLevel.part_id == key.part_id, StockLevel.site_id == key.site_id)
-    return max(required_qty - (session.scalar(query) or 0), Decimal(0))
+    return max(required_qty - get_on_hand_qty(session, key), Decimal(0))
 
 
 def require_sufficient_stock(session: Session, required_quantities: dict[StockKey, Decimal]) -> None:

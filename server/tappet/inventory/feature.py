@@ -11,6 +11,7 @@ INVENTORY_FEATURE = Feature(
         MutationType("part.create", payloads.CreatePartPayload, part_mutations.create_part),
         MutationType("part.update", payloads.UpdatePartPayload, part_mutations.update_part),
         MutationType("stock.adjust", payloads.AdjustStockPayload, stock_mutations.adjust_stock),
+        MutationType("stock.count", payloads.CountStockPayload, stock_mutations.count_stock),
         MutationType("stock.transfer", payloads.TransferStockPayload, stock_mutations.transfer_stock),
         MutationType(
             "stock.record_found", payloads.RecordFoundStockPayload, stock_mutations.record_found_stock

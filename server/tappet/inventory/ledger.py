@@ -1,13 +1,26 @@
 """Changes a balance together with its ledger row."""
 
+from decimal import Decimal
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.orm import Session
 
 from tappet.change_tracking.change_set import ChangeSet
 from tappet.inventory.errors import InsufficientStockError
 from tappet.inventory.notifications import notify_if_low_stock
 from tappet.models.inventory import Part, StockLevel, StockMovement
+
+
+class StockKey(NamedTuple):
+    part_id: UUID
+    site_id: UUID
+
+
+def get_on_hand_qty(session: Session, key: StockKey) -> Decimal:
+    query = select(StockLevel.qty).where(StockLevel.part_id == key.part_id, StockLevel.site_id == key.site_id)
+    return session.scalar(query) or Decimal(0)
 
 
 def get_or_create_stock_level(changes: ChangeSet, *, part_id: UUID, site_id: UUID) -> StockLevel:

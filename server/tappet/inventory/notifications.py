@@ -11,7 +11,7 @@ def notify_if_low_stock(
 ) -> None:
     """Notify on a decrease to below min_qty, and not again until the quantity has reached min_qty."""
     previous_qty = movement.balance - movement.delta
-    if previous_qty >= part.min_qty:
+    if max(previous_qty, movement.balance) >= part.min_qty:
         stock_level.is_low_stock_notified = False
     is_decrease_below_minimum = movement.delta < 0 and movement.balance < part.min_qty
     if not is_decrease_below_minimum or stock_level.is_low_stock_notified or part.is_archived:

@@ -46,14 +46,21 @@ class SetBinLocationPayload(StockPayload):
 
 class AdjustStockPayload(StockPayload):
     delta: Quantity
-    reason: Literal["received", "counted", "damaged", "other"]
+    reason: Literal["received", "damaged", "other"]
     note: LongText | None = None
 
     @model_validator(mode="after")
     def validate_delta(self) -> Self:
-        if self.delta == Decimal(0) and self.reason != "counted":
-            raise ValueError(f"delta must not be 0 when reason is {self.reason}")
+        if self.delta == Decimal(0):
+            raise ValueError("delta must not be 0")
         return self
+
+
+class CountStockPayload(StockPayload):
+    """qty is the quantity on the shelf, without parts taken for unfinished work."""
+
+    qty: NonNegativeQuantity
+    note: LongText | None = None
 
 
 class TransferStockPayload(RequestSchema):

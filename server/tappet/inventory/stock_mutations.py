@@ -5,12 +5,14 @@ from tappet.change_tracking.field_merge import merge_fields
 from tappet.change_tracking.mutation import MutationContext
 from tappet.change_tracking.scope import get_scoped_record
 from tappet.core.errors import NotFoundError
-from tappet.inventory.deduction import StockKey, compute_shortfall, sum_undeducted_quantities
-from tappet.inventory.ledger import get_or_create_stock_level, record_movement
+from tappet.inventory.counts import compute_count_delta, record_shelf_movement
+from tappet.inventory.deduction import compute_shortfall, sum_undeducted_quantities
+from tappet.inventory.ledger import StockKey, get_or_create_stock_level, record_movement
 from tappet.inventory.notifications import notify_found_stock
 from tappet.inventory.part_mutations import get_part
 from tappet.inventory.payloads import (
     AdjustStockPayload,
+    CountStockPayload,
     RecordFoundStockPayload,
     SetBinLocationPayload,
     TransferStockPayload,
@@ -24,7 +26,14 @@ def adjust_stock(context: MutationContext, payload: AdjustStockPayload) -> None:
     key = get_stock_key(context, payload.part_id, payload.site_id)
     context.actor.require_manager()
     movement = build_movement(context, key, payload.delta, payload.reason, note=payload.note)
-    record_movement(context.changes, movement)
+    record_shelf_movement(context, movement)
+
+
+def count_stock(context: MutationContext, payload: CountStockPayload) -> None:
+    key = get_stock_key(context, payload.part_id, payload.site_id)
+    context.actor.require_manager()
+    delta = compute_count_delta(context, key, payload.qty)
+    record_movement(context.changes, build_movement(context, key, delta, "counted", note=payload.note))
 
 
 def transfer_stock(context: MutationContext, payload: TransferStockPayload) -> None:
@@ -38,11 +47,11 @@ def transfer_stock(context: MutationContext, payload: TransferStockPayload) -> N
 
     outgoing = build_movement(context, source, -payload.qty, "transfer", note=payload.note)
     outgoing.transfer_site_id = destination.site_id
-    record_movement(context.changes, outgoing)
+    record_shelf_movement(context, outgoing)
     incoming = build_movement(context, destination, payload.qty, "transfer", note=payload.note)
     incoming.id = uuid4()
     incoming.transfer_site_id = source.site_id
-    record_movement(context.changes, incoming)
+    record_shelf_movement(context, incoming)
 
 
 def record_found_stock(context: MutationContext, payload: RecordFoundStockPayload) -> None:

@@ -1,4 +1,4 @@
-"""Handlers for the parts used on a work order. Stock moves only on completion."""
+"""Handlers for the parts used on a work order. They are deducted only on completion."""
 
 from decimal import Decimal
 from uuid import UUID
@@ -6,7 +6,9 @@ from uuid import UUID
 from tappet.change_tracking.field_merge import merge_fields
 from tappet.change_tracking.mutation import MutationContext
 from tappet.core.errors import InvalidInputError, NotFoundError
+from tappet.inventory.counts import correct_later_count
 from tappet.inventory.formatting import describe_part_quantity
+from tappet.inventory.ledger import StockKey
 from tappet.inventory.part_mutations import get_part
 from tappet.inventory.payloads import AddPartUsagePayload, PartUsagePayload, UpdatePartUsagePayload
 from tappet.inventory.stock_mutations import get_stock_key
@@ -39,6 +41,7 @@ def add_usage(context: MutationContext, payload: AddPartUsagePayload) -> None:
             created_at=context.occurred_at,
         )
     )
+    correct_later_count(context, key, shelf_delta=-payload.qty)
     add_used_on_asset(context, part, work_order.asset_id)
     details = ActivityDetails(text=describe_part_quantity(part, payload.qty))
     log_activity(context, work_order, "part_added", details)
@@ -47,7 +50,9 @@ def add_usage(context: MutationContext, payload: AddPartUsagePayload) -> None:
 def update_usage(context: MutationContext, payload: UpdatePartUsagePayload) -> None:
     work_order = get_unfinished_work_order(context, payload.work_order_id)
     usage = get_usage(context, work_order, payload.id)
+    previous_qty = usage.qty
     merge_result = merge_fields(usage, {"qty": payload.qty}, occurred_at=context.occurred_at)
+    correct_later_count(context, StockKey(usage.part_id, usage.site_id), shelf_delta=previous_qty - usage.qty)
     details = ActivityDetails(
         text=describe_part_quantity(get_part(context, usage.part_id), payload.qty),
         is_superseded=True if merge_result.superseded_values else None,
@@ -59,6 +64,7 @@ def remove_usage(context: MutationContext, payload: PartUsagePayload) -> None:
     work_order = get_unfinished_work_order(context, payload.work_order_id)
     usage = get_usage(context, work_order, payload.id)
     details = ActivityDetails(text=describe_part_quantity(get_part(context, usage.part_id), usage.qty))
+    correct_later_count(context, StockKey(usage.part_id, usage.site_id), shelf_delta=usage.qty)
     if usage.deducted_qty == 0:
         work_order.part_usages.remove(usage)
     else:

@@ -55,7 +55,7 @@ class StockMovement(SiteRecord):
     """A ledger row. It is never changed or deleted."""
 
     __tablename__ = "stock_movements"
-    __table_args__ = (build_sync_index(), Index(None, "part_id", "site_id"))
+    __table_args__ = (build_sync_index(), Index(None, "part_id", "site_id", "occurred_at"))
 
     part_id: Mapped[UUID] = mapped_column(ForeignKey("parts.id"))
     delta: Mapped[Decimal]
@@ -74,12 +74,13 @@ class StockMovement(SiteRecord):
 
 class PartUsage(FieldTimestampsMixin, Base):
     __tablename__ = "part_usages"
+    __table_args__ = (Index(None, "part_id", "created_at"),)
 
     work_order_id: Mapped[UUID] = mapped_column(
         ForeignKey("work_orders.id", ondelete="CASCADE"), primary_key=True
     )
     id: Mapped[UUID] = mapped_column(primary_key=True)
-    part_id: Mapped[UUID] = mapped_column(ForeignKey("parts.id"), index=True)
+    part_id: Mapped[UUID] = mapped_column(ForeignKey("parts.id"))
     site_id: Mapped[UUID] = mapped_column(ForeignKey("sites.id"))
     # 0 if the usage was removed after a reopen; the next completion returns its stock and deletes it.
     qty: Mapped[Decimal]

@@ -1,10 +1,12 @@
 from decimal import Decimal
 
 import httpx
+from pydantic import SecretStr
 
 from dev.api_client import read_json
 from dev.fake_erp.server import FAKE_ERP_SECRET
 from tappet.erp.connectors.connector import ErpRow
+from tappet.erp.fetch import fetch_rows
 
 ENDPOINT = "https://erp.example"
 PUBLIC_ADDRESS = "93.184.216.34"
@@ -34,6 +36,11 @@ def sync_link(admin):
 
 def check_connection(admin, **fields):
     return read_json(admin.send_request("POST", "/erp-link/test", json=build_connection(**fields)))
+
+
+def fetch_endpoint_rows(app, kind="tappet_json"):
+    """Read ENDPOINT without an organisation. Requires the network fixture."""
+    return fetch_rows(app.state.runtime, kind=kind, endpoint=ENDPOINT, secret=SecretStr(FAKE_ERP_SECRET))
 
 
 class FakeNetwork:

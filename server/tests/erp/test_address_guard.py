@@ -3,11 +3,13 @@
 import httpx
 import pytest
 
+from tappet.erp.errors import ErpError
 from tests.erp.factories import (
     ENDPOINT,
     PUBLIC_ADDRESS,
     build_page_response,
     check_connection,
+    fetch_endpoint_rows,
     save_link,
     sync_link,
 )
@@ -40,10 +42,11 @@ CROSS_ORIGIN_URLS = [
 
 
 @pytest.mark.parametrize("address", NON_PUBLIC_ADDRESSES)
-def test_host_with_any_non_public_address_is_refused(admin, network, address):
+def test_host_with_any_non_public_address_is_refused(app, network, address):
     network.addresses = [PUBLIC_ADDRESS, address]
 
-    assert check_connection(admin)["failure"]["code"] == "address_refused"
+    with pytest.raises(ErpError, match="address_refused"):
+        fetch_endpoint_rows(app)
     assert network.requests == []
 
 
@@ -71,10 +74,11 @@ def test_request_goes_to_the_checked_address_under_the_host_name(admin, network)
 
 
 @pytest.mark.parametrize("url", CROSS_ORIGIN_URLS)
-def test_cross_origin_redirect_is_not_followed(admin, network, url):
+def test_cross_origin_redirect_is_not_followed(app, network, url):
     network.responses = [httpx.Response(302, headers={"Location": url})]
 
-    assert check_connection(admin)["failure"]["code"] == "cross_origin_link"
+    with pytest.raises(ErpError, match="cross_origin_link"):
+        fetch_endpoint_rows(app)
     assert len(network.requests) == 1
 
 
@@ -85,10 +89,11 @@ def test_cross_origin_redirect_is_not_followed(admin, network, url):
         ("sap_odata", httpx.Response(200, json={"d": {"results": [], "__next": "https://10.0.0.5/"}})),
     ],
 )
-def test_cross_origin_next_link_is_not_followed(admin, network, kind, response):
+def test_cross_origin_next_link_is_not_followed(app, network, kind, response):
     network.responses = [response]
 
-    assert check_connection(admin, kind=kind)["failure"]["code"] == "cross_origin_link"
+    with pytest.raises(ErpError, match="cross_origin_link"):
+        fetch_endpoint_rows(app, kind)
     assert len(network.requests) == 1
 
 

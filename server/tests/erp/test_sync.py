@@ -6,8 +6,9 @@ import pytest
 import time_machine
 
 from tappet.erp import fetch
+from tappet.erp.errors import ErpError
 from tappet.erp.sync import claim_organisation_link, store_rows, sync_due_links
-from tests.erp.factories import build_page_response, build_row, save_link, sync_link
+from tests.erp.factories import build_page_response, build_row, fetch_endpoint_rows, save_link, sync_link
 from tests.inventory.factories import adjust_stock, create_part, get_stock_level, list_notifications
 
 FAILURES = {
@@ -21,7 +22,6 @@ FAILURES = {
     "oversized qty": ([build_page_response(1e30)], "malformed_response"),
     "invalid next link": ([build_page_response(1, next="https://erp.example:port")], "malformed_response"),
     "repeated page": ([build_page_response(1, next="/") for _ in range(2)], "malformed_response"),
-    "failed second page": ([build_page_response(1, next="?page=2"), httpx.Response(500)], "http_error"),
     "no rows": ([httpx.Response(200, json={"items": []})], "empty_response"),
 }
 
@@ -81,16 +81,21 @@ def test_item_that_left_the_mapped_warehouse_has_erp_qty_0(admin, part, site_id,
 
 
 @pytest.mark.parametrize(("responses", "expected_code"), FAILURES.values(), ids=FAILURES.keys())
-def test_failed_sync_keeps_the_last_values_and_their_time(
-    admin, part, site_id, network, responses, expected_code
-):
+def test_failed_fetch_names_its_cause(app, network, responses, expected_code):
+    network.responses = list(responses)
+
+    with pytest.raises(ErpError, match=expected_code):
+        fetch_endpoint_rows(app)
+
+
+def test_failed_second_page_keeps_the_last_values_and_their_time(admin, part, site_id, network):
     previous_level = get_stock_level(admin, part, site_id)
     previous_link = admin.send_request("GET", "/erp-link").json()
-    network.responses = list(responses)
+    network.responses = [build_page_response(1, next="?page=2"), httpx.Response(500)]
 
     link = sync_link(admin)
 
-    assert link["lastFailure"]["code"] == expected_code
+    assert link["lastFailure"]["code"] == "http_error"
     assert link["lastSyncedAt"] == previous_link["lastSyncedAt"]
     assert get_stock_level(admin, part, site_id) == previous_level
 

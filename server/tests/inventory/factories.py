@@ -21,6 +21,10 @@ def adjust_stock(client, part, site_id, delta, reason="other"):
     return client.apply_mutation("stock.adjust", build_adjustment(part, site_id, delta, reason))
 
 
+def build_count(part, site_id, qty):
+    return {"partId": part["id"], "siteId": site_id, "qty": qty}
+
+
 def build_transfer(part, source_site_id, destination_site_id, qty):
     return {
         "partId": part["id"],

@@ -13,6 +13,7 @@ from tests.inventory.factories import (
     add_usage,
     adjust_stock,
     build_adjustment,
+    build_count,
     build_transfer,
     build_work_order_quantity,
     create_part,
@@ -22,7 +23,9 @@ from tests.inventory.factories import (
 
 OPERATIONS = strategies.lists(
     strategies.tuples(
-        strategies.sampled_from(["receive", "damage", "transfer", "use", "change_usage", "record_found"]),
+        strategies.sampled_from(
+            ["receive", "damage", "count", "transfer", "use", "change_usage", "record_found"]
+        ),
         strategies.integers(1, 9000).map(lambda thousandths: thousandths / 1000),
     ),
     min_size=4,
@@ -93,6 +96,16 @@ def test_low_stock_notifies_once_per_recovery(manager, part, site_id, deltas, ex
     assert len(list_notifications(manager, "low_stock")) == expected_count
 
 
+def test_recovery_still_counts_after_min_qty_is_raised(manager, part, site_id):
+    adjust_stock(manager, part, site_id, -2)
+    adjust_stock(manager, part, site_id, 2)
+    manager.apply_mutation("part.update", {"id": part["id"], "fields": {"minQty": 10}})
+
+    adjust_stock(manager, part, site_id, -1)
+
+    assert len(list_notifications(manager, "low_stock")) == 2
+
+
 def test_low_stock_does_not_notify_another_site(manager, other_site_manager, part, site_id):
     adjust_stock(manager, part, site_id, -2)
 
@@ -111,6 +124,7 @@ def build_operation_mutations(operation, qty, *, part, work_order, usage_id, oth
     inputs = {
         "receive": [("stock.adjust", build_adjustment(part, site_id, qty))],
         "damage": [("stock.adjust", build_adjustment(part, site_id, -qty))],
+        "count": [("stock.count", build_count(part, site_id, qty))],
         "transfer": [("stock.transfer", build_transfer(part, site_id, other_site_id, qty))],
         "use": [("part_usage.add", {"id": generate_id(), **quantity}), *completion],
         "change_usage": [

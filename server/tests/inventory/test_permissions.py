@@ -6,13 +6,14 @@ from tests.inventory.factories import (
     add_usage,
     adjust_stock,
     build_adjustment,
+    build_count,
     build_transfer,
     build_work_order_quantity,
     create_part,
     get_stock_level,
 )
 
-STOCK_MUTATION_TYPES = ["stock.adjust", "stock.transfer", "stock.set_bin_location"]
+STOCK_MUTATION_TYPES = ["stock.adjust", "stock.count", "stock.transfer", "stock.set_bin_location"]
 WORK_ORDER_MUTATION_TYPES = ["part_usage.add", "stock.record_found"]
 
 
@@ -23,6 +24,7 @@ def payloads(part, work_order, site_id, other_site_id):
         "part.create": {"id": generate_id(), "name": "Belt", "sku": "BLT-1", "unit": "each", "minQty": 0},
         "part.update": {"id": part["id"], "fields": {"minQty": 1}},
         "stock.adjust": build_adjustment(part, site_id, 1),
+        "stock.count": build_count(part, site_id, 1),
         "stock.transfer": build_transfer(part, site_id, other_site_id, 1),
         "stock.set_bin_location": {"partId": part["id"], "siteId": site_id, "binLocation": "A-03"},
         "stock.record_found": quantity,

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useToast } from '../../context/toast';
 import {
+  buildAdjustmentMutation,
   computeAdjustmentDelta,
   createAdjustmentSchema,
   type AdjustmentReason,
@@ -68,12 +69,7 @@ export function AdjustStockSheet({
     },
     schema: createAdjustmentSchema((values) => getPosition(values).onHandQty),
     async onSubmit(values) {
-      const { siteId, reason, note } = values;
-      const delta = computeAdjustmentDelta(values, getPosition(values));
-      await saveMutations({
-        type: 'stock.adjust',
-        payload: { partId: part.id, siteId, delta, reason, note: note.trim() || null },
-      });
+      await saveMutations(buildAdjustmentMutation(part.id, values));
       showToast('Stock adjusted');
       onClose();
     },

@@ -8,13 +8,12 @@ import type { PartUsage } from '../../domain/inventory/types';
 import { listCurrentUsages } from '../../domain/inventory/usages';
 import { canAccessSite } from '../../domain/permissions';
 import { isClosed } from '../../domain/workOrders/transitions';
-import { useCostFormatter } from '../../hooks/inventory/useCostFormatter';
 import { useStockShortfalls } from '../../hooks/inventory/useStockShortfalls';
-import { useCurrentMember } from '../../hooks/organisation/useOrganisation';
+import { useCurrency, useCurrentMember } from '../../hooks/organisation/useOrganisation';
 import { useNameLookup } from '../../hooks/records/useNameLookup';
 import { useRecordMap } from '../../hooks/records/useRecords';
 import type { WorkOrder } from '../../types/api';
-import { formatNumber } from '../../utils/numbers';
+import { formatMoney, formatNumber } from '../../utils/numbers';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
@@ -29,7 +28,7 @@ export function PartsUsedCard({ workOrder, onAddPart }: Props): ReactNode {
   const member = useCurrentMember();
   const parts = useRecordMap('parts');
   const getName = useNameLookup();
-  const formatCost = useCostFormatter();
+  const currency = useCurrency();
   const isEditable = !isClosed(workOrder);
   const shortfalls = useStockShortfalls(isEditable ? workOrder : undefined);
   const [editedUsage, setEditedUsage] = useState<PartUsage | null>(null);
@@ -44,7 +43,7 @@ export function PartsUsedCard({ workOrder, onAddPart }: Props): ReactNode {
     const details = [
       formatQuantity(usage.qty, part.unit),
       usage.siteId === workOrder.siteId ? part.sku : `from ${getName(usage.siteId)}`,
-      usage.unitCost !== null && formatCost(usage.qty * usage.unitCost),
+      usage.unitCost !== null && formatMoney(usage.qty * usage.unitCost, currency),
     ];
     const canEdit = isEditable && canAccessSite(member, usage.siteId);
     return (

@@ -7,10 +7,10 @@ import {
   quantitySchema,
   sumQuantities,
 } from './quantities';
-import type { PayloadOf } from '../../types/api';
+import type { MutationInput, PayloadOf } from '../../types/api';
 import { longTextSchema } from '../validation';
 
-export type AdjustmentReason = PayloadOf<'stock.adjust'>['reason'];
+export type AdjustmentReason = PayloadOf<'stock.adjust'>['reason'] | 'counted';
 
 export type AdjustmentValues = {
   siteId: string;
@@ -28,14 +28,27 @@ function isWithdrawal({ reason, direction }: Pick<AdjustmentValues, 'reason' | '
 }
 
 /** A count covers the shelf only, so `takenQty` stays in the balance until its work order is completed. */
-export function computeAdjustmentDelta(
-  values: AdjustmentValues,
-  { onHandQty, takenQty }: StockPosition,
-): number {
-  const qty = parseQuantity(values.qty);
-  if (values.reason === 'counted')
-    return sumQuantities([Math.max(sumQuantities([qty, takenQty]), 0), -onHandQty]);
-  return isWithdrawal(values) ? -qty : qty;
+export function computeCountDelta(countedQty: number, { onHandQty, takenQty }: StockPosition): number {
+  return sumQuantities([Math.max(sumQuantities([countedQty, takenQty]), 0), -onHandQty]);
+}
+
+function parseSignedQuantity(values: AdjustmentValues): number {
+  return parseQuantity(values.qty) * (isWithdrawal(values) ? -1 : 1);
+}
+
+export function computeAdjustmentDelta(values: AdjustmentValues, position: StockPosition): number {
+  const qty = parseSignedQuantity(values);
+  return values.reason === 'counted' ? computeCountDelta(qty, position) : qty;
+}
+
+/** A count sends the counted quantity, because the device's balance can be out of date. */
+export function buildAdjustmentMutation(partId: string, values: AdjustmentValues): MutationInput {
+  const { siteId, reason, note } = values;
+  const qty = parseSignedQuantity(values);
+  const fields = { partId, siteId, note: note.trim() || null };
+  return reason === 'counted'
+    ? { type: 'stock.count', payload: { ...fields, qty } }
+    : { type: 'stock.adjust', payload: { ...fields, delta: qty, reason } };
 }
 
 export function createAdjustmentSchema(getOnHandQty: (values: AdjustmentValues) => number): Schema {

@@ -86,10 +86,7 @@ function buildBinMutation(partId: string, { siteId, binLocation }: PartSiteValue
 }
 
 function buildOpeningCountMutation(partId: string, { siteId, openingQty }: PartSiteValues): MutationInput {
-  return {
-    type: 'stock.adjust',
-    payload: { partId, siteId, delta: parseQuantity(openingQty), reason: 'counted' },
-  };
+  return { type: 'stock.count', payload: { partId, siteId, qty: parseQuantity(openingQty) } };
 }
 
 export function buildCreatePartMutations(id: string, values: PartFormValues): MutationInput[] {

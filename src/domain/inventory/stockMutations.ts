@@ -1,6 +1,7 @@
+import { computeCountDelta } from './adjustments';
 import { applyMovements, describePart, describePartQuantity, getOrBuildStockLevel } from './stockEffects';
-import { hasStockKey } from './stockLevels';
-import { listShortfalls } from './usages';
+import { getOnHandQty, hasStockKey } from './stockLevels';
+import { computeTakenQty, listShortfalls } from './usages';
 import type { MutationDefinitions, RecordReference } from '../mutationDefinition';
 import { getParentWorkOrderTarget } from '../workOrders/workOrderEffects';
 
@@ -14,6 +15,17 @@ export const stockMutations: MutationDefinitions<'stock.'> = {
     describeChange: ({ partId, delta }, draft) =>
       `Adjusted the stock of ${describePart(draft, partId)} by ${delta}`,
     applyEffect: (draft, payload, context) => applyMovements(draft, [payload], context),
+  },
+  'stock.count': {
+    getTarget: getPartTarget,
+    describeChange: ({ partId, qty }, draft) => `Counted ${describePartQuantity(draft, partId, qty)}`,
+    applyEffect(draft, { qty, note = null, ...key }, context) {
+      const delta = computeCountDelta(qty, {
+        onHandQty: getOnHandQty(draft.listActiveRecords('stockLevels'), key),
+        takenQty: computeTakenQty(draft.listActiveRecords('workOrders'), key),
+      });
+      applyMovements(draft, [{ ...key, delta, note, reason: 'counted' }], context);
+    },
   },
   'stock.transfer': {
     getTarget: getPartTarget,

@@ -18,13 +18,13 @@ import { hasLowStock, type InventoryItem } from '../../domain/inventory/inventor
 import { formatQuantity } from '../../domain/inventory/presentation';
 import { sumQuantities } from '../../domain/inventory/quantities';
 import { isManager } from '../../domain/permissions';
-import { useCostFormatter } from '../../hooks/inventory/useCostFormatter';
 import { useErpSyncLabel } from '../../hooks/inventory/useErpSyncLabel';
 import { useInventoryItem } from '../../hooks/inventory/useInventoryItems';
-import { useCurrentMember } from '../../hooks/organisation/useOrganisation';
+import { useCurrency, useCurrentMember } from '../../hooks/organisation/useOrganisation';
 import { useHasLoadedRecords } from '../../hooks/records/useRecords';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import type { ScreenPropsOf } from '../../types/navigation';
+import { formatMoney } from '../../utils/numbers';
 
 export function PartDetailScreen({ route }: ScreenPropsOf<'PartDetail'>): ReactNode {
   const item = useInventoryItem(route.params.id);
@@ -40,7 +40,7 @@ function PartDetail({ item }: { item: InventoryItem }): ReactNode {
   const { part, stock } = item;
   const { isPhone } = useBreakpoint();
   const canManage = isManager(useCurrentMember());
-  const formatCost = useCostFormatter();
+  const currency = useCurrency();
   const erpSyncLabel = useErpSyncLabel();
   const totalQty = sumQuantities(stock.map(({ qty }) => qty));
   const stockActions = canManage && <StockActions item={item} />;
@@ -63,8 +63,10 @@ function PartDetail({ item }: { item: InventoryItem }): ReactNode {
           <LabelledValue label="Minimum per site">{formatQuantity(part.minQty, part.unit)}</LabelledValue>
           {part.unitCost !== null && (
             <>
-              <LabelledValue label="Unit cost">{formatCost(part.unitCost)}</LabelledValue>
-              <LabelledValue label="Stock value">{formatCost(part.unitCost * totalQty)}</LabelledValue>
+              <LabelledValue label="Unit cost">{formatMoney(part.unitCost, currency)}</LabelledValue>
+              <LabelledValue label="Stock value">
+                {formatMoney(part.unitCost * totalQty, currency)}
+              </LabelledValue>
             </>
           )}
           {part.erpId !== null && <LabelledValue label="ERP item code">{part.erpId}</LabelledValue>}
