@@ -1,0 +1,20 @@
+import type { FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+
+/** The props that FlashList and FlatList share. The web ignores `getItemType`. */
+export type VirtualListProps<Item> = Pick<
+  FlashListProps<Item>,
+  | 'data'
+  | 'extraData'
+  | 'keyExtractor'
+  | 'getItemType'
+  | 'ItemSeparatorComponent'
+  | 'ListHeaderComponent'
+  | 'ListFooterComponent'
+  | 'ListEmptyComponent'
+  | 'contentContainerStyle'
+  | 'keyboardShouldPersistTaps'
+  | 'keyboardDismissMode'
+  | 'refreshing'
+  | 'onRefresh'
+> & { renderItem(info: { item: Item; index: number }): ReactElement | null };
