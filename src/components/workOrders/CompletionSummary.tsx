@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { formatQuantity } from '../../domain/inventory/presentation';
 import { listCurrentUsages, listUndeductedQuantities } from '../../domain/inventory/usages';
 import { useRecordMap } from '../../hooks/records/useRecords';
 import { useLoggedMinutes } from '../../hooks/workOrders/useLoggedMinutes';
 import type { WorkOrder } from '../../types/api';
 import { formatMinutes } from '../../utils/duration';
-import { formatNumber } from '../../utils/numbers';
 import { formatCount } from '../../utils/text';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
@@ -17,9 +17,10 @@ export function CompletionSummary({ workOrder }: { workOrder: WorkOrder }): Reac
   const partCount = listCurrentUsages(workOrder).length;
   const minutes = useLoggedMinutes(workOrder.timeEntries);
   const parts = useRecordMap('parts');
-  const deductions = listUndeductedQuantities(workOrder.partUsages)
-    .filter(({ qty }) => qty > 0)
-    .map(({ partId, qty }) => `${formatNumber(qty)} × ${parts.get(partId)?.name ?? 'a part'}`);
+  const deductions = listUndeductedQuantities(workOrder.partUsages).flatMap(({ partId, qty }) => {
+    const part = parts.get(partId);
+    return part && qty > 0 ? `${part.name} (${formatQuantity(qty, part.unit)})` : [];
+  });
   return (
     <Column gap="sm">
       <Row gap="sm" wrap>
@@ -34,7 +35,10 @@ export function CompletionSummary({ workOrder }: { workOrder: WorkOrder }): Reac
         {partCount > 0 && <Badge label={formatCount(partCount, 'part')} tone="grey" icon="cog-outline" />}
       </Row>
       {deductions.length > 0 && (
-        <AppText variant="caption" color="textSecondary">{`Leaves stock: ${deductions.join(', ')}`}</AppText>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+        >{`Taken from stock: ${deductions.join(', ')}`}</AppText>
       )}
     </Column>
   );

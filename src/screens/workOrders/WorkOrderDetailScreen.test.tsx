@@ -132,7 +132,7 @@ describe('completion', () => {
 
     await pressControl('Complete');
 
-    expect(screen.getByText('Leaves stock: 2 × Shaft seal')).toBeOnTheScreen();
+    expect(screen.getByText('Taken from stock: Shaft seal (2 each)')).toBeOnTheScreen();
   });
 
   it('keeps the typed notes as a comment when another member completes first', async () => {
