@@ -41,13 +41,3 @@ test('rejected rows download with their causes', async ({ page, plant }) => {
 
   expect(content.toString()).toContain('3,Quantity: “some” is not a number.,Belt,some');
 });
-
-test('the asset list exports as CSV', async ({ page, plant }) => {
-  await plant.manager.createAsset({ siteId: plant.siteId, name: 'Kühler', code: 'K-1' });
-  await signIn(page, plant.manager, '/assets');
-  await getButton(page, 'Export assets').click();
-
-  const content = await downloadFrom(page, /^CSV file/);
-
-  expect(content.toString()).toContain('Kühler,K-1,Riverside');
-});

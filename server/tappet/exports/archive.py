@@ -4,7 +4,6 @@ from typing import IO
 from uuid import UUID
 from zipfile import ZIP_DEFLATED, ZipFile
 
-import filetype
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
@@ -16,6 +15,9 @@ from tappet.exports.service import FETCH_ROW_COUNT, QUERY_BUILDERS, read_export_
 from tappet.exports.writers import write_csv
 from tappet.media.storage import MediaStorage
 from tappet.models.media import Media
+
+# The extension of any other content type is its subtype.
+EXTENSIONS_BY_CONTENT_TYPE = {"image/jpeg": "jpg", "audio/mp4": "m4a", "audio/mpeg": "mp3"}
 
 
 def write_archive(runtime: Runtime, actor: Actor, output: IO[bytes], *, include_media: bool) -> None:
@@ -44,10 +46,14 @@ def read_storage_paths(session: Session, org_id: UUID) -> dict[str, str]:
         Media.org_id == org_id, Media.purge_at.is_(None)
     )
     return {
-        f"{media_id}.{filetype.get_type(mime=content_type).extension}": storage_path
+        f"{media_id}.{get_extension(content_type)}": storage_path
         for media_id, content_type, storage_path in session.execute(query)
-        if storage_path
+        if content_type and storage_path
     }
+
+
+def get_extension(content_type: str) -> str:
+    return EXTENSIONS_BY_CONTENT_TYPE.get(content_type, content_type.partition("/")[2])
 
 
 def write_media(archive: ZipFile, storage: MediaStorage, storage_paths: dict[str, str]) -> None:

@@ -8,7 +8,8 @@ from fastapi.responses import StreamingResponse
 
 from tappet.core.body_limit import MEGABYTE
 from tappet.exports.schemas import FileFormat
-from tappet.exports.writers import TABLE_WRITERS, ExportTable
+from tappet.exports.table import ExportTable
+from tappet.exports.writers import TABLE_WRITERS
 
 MEDIA_TYPES = {
     "csv": "text/csv; charset=utf-8",

@@ -23,7 +23,7 @@ class ExportFilters(RequestSchema):
     priorities: list[Priority] = Field(default_factory=list)
     assignee_ids: IdList = Field(default_factory=list)
     # For stock movements.
-    part_ids: IdList = Field(default_factory=list)
+    part_ids: list[UUID] = Field(default_factory=list)
 
 
 class ExportRequest(RequestSchema):

@@ -10,8 +10,8 @@ from tappet.exports.assets import select_assets
 from tappet.exports.inspections import select_inspection_runs
 from tappet.exports.inventory import select_parts, select_stock_movements
 from tappet.exports.schemas import ExportFilters, ExportKind
+from tappet.exports.table import ExportTable
 from tappet.exports.work_orders import select_work_orders
-from tappet.exports.writers import ExportTable
 
 FETCH_ROW_COUNT = 2000
 

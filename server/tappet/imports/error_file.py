@@ -1,7 +1,8 @@
 from collections import defaultdict
 from io import BytesIO
 
-from tappet.exports.writers import ExportTable, write_csv
+from tappet.exports.table import ExportTable
+from tappet.exports.writers import write_csv
 from tappet.imports.parsing.text import clean_text
 from tappet.imports.reading.table import Table
 from tappet.imports.report import RowError

@@ -3,7 +3,7 @@ from collections.abc import Iterable, Mapping, Sequence
 from typing import Any, ClassVar
 
 from tappet.change_tracking.change_set import ChangeSet
-from tappet.exports.writers import ExportTable
+from tappet.exports.table import ExportTable
 from tappet.imports.bulk_writer import BulkWriter
 from tappet.imports.context import ImportContext
 from tappet.imports.fields import ImportField

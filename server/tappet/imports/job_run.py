@@ -53,18 +53,20 @@ class JobRun:
                 values["error_csv"] = self._build_error_csv(context, plan)
                 values["message"] = PREVIEW_CHANGED_MESSAGE if is_commit else None
             # The records and the status "done" commit together, so a resumed job never writes twice.
-            self._update_job(session, values)
+            is_job_updated = self._update_job(session, values)
+            if is_commit and not is_job_updated:
+                raise StalePlanError(f"Another runner finished ImportJob {self._job.id}")
 
     def store_values(self, **values: Any) -> None:
         """Update the job in a separate transaction, which clients see at once."""
         with self._session_factory.begin() as session:
             self._update_job(session, values)
 
-    def _update_job(self, session: Session, values: dict[str, Any]) -> None:
+    def _update_job(self, session: Session, values: dict[str, Any]) -> bool:
+        """Return False if the job's revision or status has changed since this run started."""
         is_same_revision = (ImportJob.id == self._job.id) & (ImportJob.revision == self._job.revision)
-        session.execute(
-            update(ImportJob).where(is_same_revision, ImportJob.status == self._job.status).values(values)
-        )
+        statement = update(ImportJob).where(is_same_revision, ImportJob.status == self._job.status)
+        return session.scalar(statement.values(values).returning(ImportJob.id)) is not None
 
     def _load_sheet(self, context: ImportContext) -> Sheet:
         is_this_job = ImportJob.id == self._job.id

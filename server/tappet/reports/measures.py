@@ -72,9 +72,10 @@ def select_downtime(scope: ReportScope) -> Measure:
 
 
 def select_repair_time(scope: ReportScope) -> Measure:
+    """Imported history with one date has completed_at equal to started_at, so its duration is unknown."""
     hours = convert_to_hours(WorkOrder.completed_at - WorkOrder.started_at)
     return select_work_orders(scope, hours, WorkOrder.completed_at).where(
-        WorkOrder.is_failure, WorkOrder.started_at.is_not(None)
+        WorkOrder.is_failure, WorkOrder.completed_at > WorkOrder.started_at
     )
 
 

@@ -2,8 +2,10 @@ import json
 from io import BytesIO
 from zipfile import ZipFile
 
+from dev.sample_media import synthesise_machine_hum
 from tests.factories import build_checklist_item, create_work_order
 from tests.inspections.factories import create_template, submit_run, upload_photo
+from tests.media_factories import build_attachment, upload_file
 
 
 def download_archive(client, **parameters):
@@ -36,6 +38,14 @@ def test_archive_includes_media_unless_it_is_turned_off(admin, site_id):
 
     assert f"media/{photo_id}.jpg" in download_archive(admin).namelist()
     assert f"media/{photo_id}.jpg" not in download_archive(admin, includeMedia=False).namelist()
+
+
+def test_archive_includes_a_voice_note_recorded_in_a_browser(admin, site_id):
+    attachment = build_attachment(create_work_order(admin, site_id), kind="voice")
+    admin.apply_mutation("attachment.add", attachment)
+    upload_file(admin, attachment["id"], synthesise_machine_hum([50], 1)).raise_for_status()
+
+    assert f"media/{attachment['id']}.wav" in download_archive(admin).namelist()
 
 
 def test_manager_cannot_download_the_archive(manager):

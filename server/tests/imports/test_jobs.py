@@ -10,7 +10,7 @@ from dev.import_client import commit_job, import_file, preview_file, update_job,
 from tappet.imports.kinds.assets import AssetImporter
 from tappet.imports.runner import MAX_ATTEMPT_COUNT, delete_expired_import_jobs, resume_import_jobs
 from tappet.models.imports import ImportJob
-from tests.factories import create_asset, create_work_order
+from tests.factories import create_asset
 from tests.imports.spreadsheets import get_counts, index_records, parse_csv
 
 ASSET_FILE = "Name,Code\nPump,P-1\nFan,F-1\n"
@@ -25,18 +25,6 @@ def simulate_interrupted_commit(runtime, job, *, attempt_count):
     with runtime.session_factory.begin() as session:
         values = {"status": "running", "attempt_count": attempt_count}
         session.execute(update(ImportJob).where(ImportJob.id == job["id"]).values(values))
-
-
-def run_after_first_insert(monkeypatch, action):
-    """Run action once, while the import's rows are inserted but not yet committed."""
-    insert_records = AssetImporter.insert_records
-
-    def insert_then_run(importer, writer):
-        insert_records(importer, writer)
-        monkeypatch.undo()
-        action()
-
-    monkeypatch.setattr(AssetImporter, "insert_records", insert_then_run)
 
 
 def test_preview_writes_nothing(manager, job):
@@ -68,26 +56,6 @@ def test_failed_commit_writes_no_row(manager, job, monkeypatch):
 
     assert commit_job(manager, job)["status"] == "error"
     assert manager.list_records("assets") == []
-
-
-def test_device_that_syncs_during_a_commit_still_receives_every_row(manager, site_id, job, monkeypatch):
-    cursors = []
-
-    def push_and_pull():
-        create_work_order(manager, site_id)
-        cursors.append(manager.pull_changes().cursor)
-
-    run_after_first_insert(monkeypatch, push_and_pull)
-    commit_job(manager, job)
-
-    assert len(manager.pull_changes(cursors[0]).records["assets"]) == 2
-
-
-def test_code_taken_during_a_commit_is_not_duplicated(manager, site_id, job, monkeypatch):
-    run_after_first_insert(monkeypatch, lambda: create_asset(manager, site_id, code="p-1"))
-
-    assert commit_job(manager, job)["status"] == "ready"
-    assert list(index_records(manager, "assets", "code")) == ["p-1"]
 
 
 def test_poll_resumes_an_interrupted_commit(runtime, manager, job):

@@ -96,6 +96,11 @@ def test_checklist_is_split_into_items(cell):
     assert [item.text for item in parse_checklist(cell)] == ["Lock out", "Grease"]
 
 
-def test_code_that_a_spreadsheet_rounded_is_rejected():
+@pytest.mark.parametrize("cell", ["4.00638E+12", 1.23456789012346e17])
+def test_code_that_a_spreadsheet_rounded_is_rejected(cell):
     with pytest.raises(InvalidCellError):
-        parse_code("4.00638E+12")
+        parse_code(cell)
+
+
+def test_code_written_as_a_text_formula_keeps_its_leading_zeros():
+    assert parse_code('="00123"') == "00123"

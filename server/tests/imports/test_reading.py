@@ -17,6 +17,10 @@ SAVED_FORMS = {
     "windows-1252": CLEAN_FILE.encode("cp1252"),
     "utf-16 with tabs": CLEAN_FILE.replace(",", "\t").encode("utf-16"),
     "big-endian utf-16": f"\ufeff{CLEAN_FILE}".encode("utf-16-be"),
+    "little-endian utf-16 without a byte-order mark": CLEAN_FILE.replace("Seal", '"Seal"').encode(
+        "utf-16-le"
+    ),
+    "big-endian utf-16 without a byte-order mark": CLEAN_FILE.replace("Seal", '"Seal"').encode("utf-16-be"),
     "semicolons": CLEAN_FILE.replace(",", ";").encode(),
     "separator line": f"sep=;\n{CLEAN_FILE.replace(',', ';')}".encode(),
     "spaces after commas": CLEAN_FILE.replace(",", ", ").encode(),

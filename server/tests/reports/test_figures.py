@@ -91,6 +91,13 @@ def test_mean_time_to_repair_covers_only_failures(get_report, add_work_order):
     assert get_report()["meanRepairHours"]["value"] == 2.5
 
 
+def test_mean_time_to_repair_leaves_out_history_with_one_date(get_report, add_work_order):
+    add_work_order(is_failure=True, started_at=MID_JUNE - timedelta(hours=4), completed_at=MID_JUNE)
+    add_work_order(is_failure=True, started_at=MID_JUNE, completed_at=MID_JUNE)
+
+    assert get_report()["meanRepairHours"]["value"] == 4
+
+
 def test_downtime_is_compared_with_the_period_before(get_report, add_work_order):
     add_work_order(downtime_minutes=90, completed_at=MID_JUNE)
     add_work_order(downtime_minutes=240, completed_at=MID_MAY)

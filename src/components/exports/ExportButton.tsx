@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { FileFormatSheet, type FileFormat } from './FileFormatSheet';
+import { FileFormatSheet } from './FileFormatSheet';
 import { useToast } from '../../context/toast';
 import { buildExportFileName } from '../../domain/exports/fileNames';
 import { useCurrentMember } from '../../hooks/organisation/useOrganisation';
@@ -8,12 +8,14 @@ import { useIsOnline } from '../../hooks/sync/useSyncStatus';
 import { useAction } from '../../hooks/useAction';
 import { useFileDownload } from '../../hooks/useFileDownload';
 import type { Schemas } from '../../types/api';
+import type { MenuAction } from '../ui/ActionMenu';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 
-type ExportKind = Schemas['ExportRequest']['kind'];
+type ExportRequest = Schemas['ExportRequest'];
+type ExportSelection = Omit<ExportRequest, 'format'>;
 
-const SUBJECTS: Record<ExportKind, string> = {
+const SUBJECTS: Record<ExportRequest['kind'], string> = {
   work_orders: 'work orders',
   assets: 'assets',
   parts: 'parts',
@@ -21,34 +23,39 @@ const SUBJECTS: Record<ExportKind, string> = {
   inspection_runs: 'inspection records',
 };
 
-type Props = {
-  kind: ExportKind;
-  filters?: Schemas['ExportFilters'];
-  variant?: 'icon' | 'button';
-  /** The visible text of the "button" variant. */
-  label?: string;
-  isOnFill?: boolean;
-};
+type Props = ExportSelection & { variant?: 'icon' | 'button' };
 
 /** Downloads the records that match `filters`. It renders nothing for an operator. */
-export function ExportButton({ kind, filters, variant = 'icon', label, isOnFill }: Props): ReactNode {
+export function ExportButton({ kind, filters, variant = 'icon' }: Props): ReactNode {
   const member = useCurrentMember();
   const isOnline = useIsOnline();
   const showToast = useToast();
   const downloadFile = useFileDownload();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const title = `Export ${SUBJECTS[kind]}`;
+  const [selection, setSelection] = useState<ExportSelection | null>(null);
+  const label = `Export ${SUBJECTS[kind]}`;
 
-  const { runAction: exportRecords, isRunning } = useAction(async (format: FileFormat) => {
+  const { runAction: exportRecords, isRunning } = useAction(async (data: ExportRequest) => {
     if (variant === 'icon') showToast('Preparing your file…');
-    const request = { method: 'post', url: '/exports', data: { kind, format, filters } };
-    await downloadFile(buildExportFileName(SUBJECTS[kind], format), request);
+    const fileName = buildExportFileName(SUBJECTS[data.kind], data.format);
+    await downloadFile(fileName, { method: 'post', url: '/exports', data });
   });
 
   function openSheet(): void {
-    if (isOnline) setIsSheetOpen(true);
+    if (isOnline) setSelection({ kind, filters });
     else showToast('Export needs a connection', 'error');
   }
+
+  const stockHistoryAction: MenuAction = {
+    label: 'Stock history instead',
+    description: 'Every stock change of these parts',
+    icon: 'time',
+    tone: 'amber',
+    onPress: () =>
+      setSelection({
+        kind: 'stock_movements',
+        filters: { partIds: filters?.ids ?? [], siteIds: filters?.siteIds },
+      }),
+  };
 
   if (member.role !== 'manager') return null;
   return (
@@ -56,24 +63,29 @@ export function ExportButton({ kind, filters, variant = 'icon', label, isOnFill 
       {variant === 'icon' ? (
         <IconButton
           icon="download-outline"
-          label={title}
-          color={isOnFill ? undefined : 'primary'}
-          isOnFill={isOnFill}
+          label={label}
+          color="primary"
           disabled={isRunning}
           onPress={openSheet}
         />
       ) : (
         <Button
-          variant="outline"
+          variant="secondary"
           icon="download-outline"
-          label={label ?? 'Export'}
-          accessibilityLabel={label ?? title}
+          label="Export"
+          accessibilityLabel={label}
           isLoading={isRunning}
           onPress={openSheet}
         />
       )}
-      {isSheetOpen && (
-        <FileFormatSheet title={title} onSelect={exportRecords} onClose={() => setIsSheetOpen(false)} />
+      {selection && (
+        <FileFormatSheet
+          key={selection.kind}
+          title={`Export ${SUBJECTS[selection.kind]}`}
+          extraActions={selection.kind === 'parts' ? [stockHistoryAction] : []}
+          onSelect={(format) => exportRecords({ ...selection, format })}
+          onClose={() => setSelection(null)}
+        />
       )}
     </>
   );

@@ -1,13 +1,18 @@
 import type { ReactNode } from 'react';
 
 import type { Schemas } from '../../types/api';
-import { ActionSheet } from '../ui/ActionMenu';
+import { ActionSheet, type MenuAction } from '../ui/ActionMenu';
 
 export type FileFormat = Schemas['ExportRequest']['format'];
 
-type Props = { title: string; onSelect(format: FileFormat): void; onClose(): void };
+type Props = {
+  title: string;
+  extraActions?: MenuAction[];
+  onSelect(format: FileFormat): void;
+  onClose(): void;
+};
 
-export function FileFormatSheet({ title, onSelect, onClose }: Props): ReactNode {
+export function FileFormatSheet({ title, extraActions = [], onSelect, onClose }: Props): ReactNode {
   return (
     <ActionSheet
       title={title}
@@ -26,6 +31,7 @@ export function FileFormatSheet({ title, onSelect, onClose }: Props): ReactNode 
           icon: 'document-text',
           onPress: () => onSelect('csv'),
         },
+        ...extraActions,
       ]}
     />
   );

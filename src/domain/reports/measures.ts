@@ -17,7 +17,7 @@ export const MEASURE_TEXTS: Record<MeasureName, { title: string; definition: str
   repair_time: {
     title: 'Mean time to repair',
     definition:
-      'The average time from Start to Complete, pauses included, of work completed in the period where the asset had failed.',
+      'The average time from Start to Complete, pauses included, of work completed in the period where the asset had failed. Imported work with only one date is left out.',
   },
   downtime: { title: 'Downtime', definition: 'Downtime recorded on work completed in the period.' },
   created: {

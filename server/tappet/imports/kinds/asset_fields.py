@@ -1,4 +1,4 @@
-from tappet.exports.writers import ExportTable
+from tappet.exports.table import ExportTable
 from tappet.imports.fields import Choice, ImportField
 from tappet.imports.kinds.common_fields import ASSET_ALIASES, ASSET_CODE_ALIASES, BARCODE_ALIASES, SITE_FIELD
 

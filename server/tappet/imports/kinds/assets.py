@@ -1,6 +1,9 @@
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import Uuid, any_, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY
+
 from tappet.assets.service import record_status_change
 from tappet.change_tracking.change_set import ChangeSet
 from tappet.change_tracking.field_merge import merge_fields
@@ -58,9 +61,9 @@ class AssetImporter(Importer):
     def update_records(self, writer: BulkWriter, changes: ChangeSet) -> None:
         writer.update_records(Asset, self._updates)
         now = self.context.now
-        for asset_id, status in self._status_updates.items():
-            asset = changes.session.get_one(Asset, asset_id)
-            previous_status = asset.status
+        query = select(Asset).where(Asset.id == any_(literal(list(self._status_updates), ARRAY(Uuid()))))
+        for asset in changes.session.scalars(query).all():
+            previous_status, status = asset.status, self._status_updates[asset.id]
             if merge_fields(asset, {"status": status}, occurred_at=now).previous_values:
                 record_status_change(changes, asset, previous_status=previous_status, occurred_at=now)
                 changes.mark_changed(asset)

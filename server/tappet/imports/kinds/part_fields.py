@@ -1,6 +1,6 @@
 from decimal import Decimal
 
-from tappet.exports.writers import ExportTable
+from tappet.exports.table import ExportTable
 from tappet.imports.fields import ImportField
 from tappet.imports.kinds.common_fields import BARCODE_ALIASES, BOOLEAN_CHOICES, SITE_FIELD
 

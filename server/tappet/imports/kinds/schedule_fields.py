@@ -1,6 +1,6 @@
 from datetime import date
 
-from tappet.exports.writers import ExportTable
+from tappet.exports.table import ExportTable
 from tappet.imports.fields import ImportField
 from tappet.imports.kinds.common_fields import (
     ASSET_ALIASES,

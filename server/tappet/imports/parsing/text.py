@@ -11,7 +11,9 @@ BLANK_PLACEHOLDERS = frozenset({"", "n/a", "n.a.", "null", "-", "--", "â€“", "â€
 SPREADSHEET_ERROR = re.compile(r"#(N/A|REF!|VALUE!|DIV/0!|NAME\?|NUM!|NULL!|SPILL!|##+)")
 INVISIBLE_CHARACTERS = re.compile(r"\x1b\[[\d;]*m|[\x00-\x08\x0b-\x1f\x7f\u200b\ufeff]|_x000D_")
 NON_ALPHANUMERIC = re.compile(r"[\W_]+")
-ROUNDED_CODE = re.compile(r"\d([.,]\d+)?E\+\d\d")
+ROUNDED_CODE = re.compile(r"\d([.,]\d+)?[Ee]\+\d\d")
+# Some programs write ="00123" so that Excel keeps the leading zeros.
+QUOTED_DIGITS_FORMULA = re.compile(r'="(\d+)"')
 MAX_QUOTED_LENGTH = 40
 
 
@@ -73,4 +75,4 @@ def parse_code(cell: Cell) -> str:
         raise InvalidCellError(
             f"The spreadsheet shortened this code to {quote_value(code)}. Format the column as text."
         )
-    return code
+    return match[1] if (match := QUOTED_DIGITS_FORMULA.fullmatch(code)) else code

@@ -20,6 +20,8 @@ from tappet.imports.reading.sheet import (
 )
 
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+# Without a byte-order mark, UTF-16 shows as the zero byte of its first character.
+ENCODINGS_BY_ZERO_BYTE_INDEX = {0: ["utf_16_be"], 1: ["utf_16_le"]}
 DELIMITERS = ",;\t|"
 MAX_LINE_COUNT = 2_000_000
 MAX_LINE_LENGTH = 120_000
@@ -38,9 +40,10 @@ def check_csv_limits(content: bytes, score_header: HeaderScorer) -> None:
 
 
 def decode_lines(content: bytes) -> list[str]:
+    encodings = ENCODINGS_BY_ZERO_BYTE_INDEX.get(content[:2].find(0), ENCODINGS)
     # Codes and symbols defeat the statistical scoring, so a minimal sample lets validity alone decide.
     match = from_bytes(
-        content, cp_isolation=ENCODINGS, steps=1, chunk_size=1, threshold=10, preemptive_behaviour=False
+        content, cp_isolation=encodings, steps=1, chunk_size=1, threshold=10, preemptive_behaviour=False
     ).best()
     if match is None:
         raise UnreadableFileError("This file could not be read. Save it as CSV UTF-8 or as Excel (.xlsx).")
