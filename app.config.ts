@@ -17,6 +17,8 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: 'app.tappet.mobile', supportsTablet: true },
   android: {
     package: 'app.tappet.mobile',
+    // Expo's template requests this for a development overlay.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
   },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: BRAND_COLOR },

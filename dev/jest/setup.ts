@@ -3,6 +3,7 @@ import { configure } from '@testing-library/react-native';
 
 import './cameraMocks';
 import './mediaMocks';
+import './modalMock';
 
 configure({ asyncUtilTimeout: 10_000 });
 

@@ -1,8 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet } from 'react-native';
 
 import { findScreen } from './screenRegistry';
+import { ScreenContainer } from './ScreenContainer';
 import { EmptyState } from '../components/ui/EmptyState';
 import { ErrorBoundary } from '../components/ui/ErrorBoundary';
 import { Column } from '../components/ui/Layout';
@@ -17,27 +16,20 @@ type Props = { route: { name: string; params?: { id?: string } }; children: Reac
 export function ScreenGuard({ route, children }: Props): ReactNode {
   const member = useCurrentMember();
   const { isPhone } = useBreakpoint();
-  const isFocused = useIsFocused();
   const { access = 'member', component, listPane } = findScreen(route.name) ?? {};
+  const prompt = !isPhone && listPane?.component === component ? listPane?.prompt : undefined;
 
   function renderContent(): ReactNode {
     if (access !== 'signedOut' && !hasAccessLevel(member, access))
       return <ForbiddenScreen requiredLevel={access} />;
-    if (isPhone || !listPane || listPane.component !== component)
-      return <ErrorBoundary key={route.params?.id}>{children}</ErrorBoundary>;
+    if (!prompt) return <ErrorBoundary key={route.params?.id}>{children}</ErrorBoundary>;
     return (
       <Column grow justify="center">
-        <EmptyState tone="grey" {...listPane.prompt} />
+        <EmptyState tone="grey" {...prompt} />
       </Column>
     );
   }
 
-  // On the web an inactive tab only lies behind the active one, where the Tab key would still reach it.
-  return (
-    <Column grow style={Platform.OS === 'web' && !isFocused && styles.hidden}>
-      {renderContent()}
-    </Column>
-  );
+  const focusKey = component && !prompt ? (route.params?.id ?? route.name) : null;
+  return <ScreenContainer focusKey={focusKey}>{renderContent()}</ScreenContainer>;
 }
-
-const styles = StyleSheet.create({ hidden: { display: 'none' } });

@@ -37,15 +37,18 @@ const DESTINATIONS: Destination[] = [
   { routeName: 'Scanner', label: 'Scan', icon: 'scan' },
 ];
 const ITEM_ROUTE_NAMES = [...DESTINATIONS.map(({ routeName }) => routeName), 'PendingChanges', 'Settings'];
+/** Path roots that have no item of their own and are opened from Settings. */
+const SETTINGS_PATH_ROOTS = ['organisation', 'import'];
 
-function getPathRoot(routeName: string): string | undefined {
-  return findScreen(routeName)?.path.split('/')[0];
+function getSectionName(routeName: string): string | undefined {
+  const pathRoot = findScreen(routeName)?.path.split('/')[0];
+  return pathRoot && SETTINGS_PATH_ROOTS.includes(pathRoot) ? 'settings' : pathRoot;
 }
 
 /** A screen belongs to the item whose path starts like its own, or else to the item of the screen beneath it. */
 function findActiveRouteName(openRouteNames: string[]): string | undefined {
   const matches = openRouteNames.flatMap((openName) =>
-    ITEM_ROUTE_NAMES.filter((name) => getPathRoot(name) === getPathRoot(openName)),
+    ITEM_ROUTE_NAMES.filter((name) => getSectionName(name) === getSectionName(openName)),
   );
   return matches.at(-1);
 }

@@ -16,6 +16,7 @@ export function SidebarItem({ label, isActive, badgeCount = 0, onPress, children
   return (
     <Touchable
       label={badgeCount > 0 ? `${label}, ${badgeCount} new` : label}
+      aria-current={isActive ? 'page' : undefined}
       onPress={onPress}
       style={[styles.item, isActive && styles.active]}
     >

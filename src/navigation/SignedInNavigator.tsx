@@ -7,6 +7,7 @@ import { SIGNED_IN_LINKING } from './linking';
 import { NavigationShell } from './NavigationShell';
 import { ScreenGuard } from './ScreenGuard';
 import { SIGNED_IN_SCREENS } from './screenRegistry';
+import { STACK_PRESENTATION } from './ScreenContainer';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 import { useDecoderPreload } from '../hooks/assets/useDecoderPreload';
 import { useHasLoadedRecords, useRecordMap } from '../hooks/records/useRecords';
@@ -31,7 +32,7 @@ export function SignedInNavigator({ entryUrl, onEntryUrlOpened }: Props): ReactN
   return (
     <ThemedNavigationContainer linking={SIGNED_IN_LINKING} entryUrl={entryUrl}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, presentation: STACK_PRESENTATION }}
         layout={({ state, children }) => <NavigationShell state={state}>{children}</NavigationShell>}
         screenLayout={({ route, children }) => <ScreenGuard route={route}>{children}</ScreenGuard>}
       >

@@ -22,5 +22,5 @@ export type ScreenDefinition<Props> = {
 };
 
 export type ScreenDefinitions<Routes> = {
-  [Name in keyof Routes]?: ScreenDefinition<Name extends keyof StackRoutes ? ScreenPropsOf<Name> : object>;
+  [Name in keyof Routes]: ScreenDefinition<Name extends keyof StackRoutes ? ScreenPropsOf<Name> : object>;
 };

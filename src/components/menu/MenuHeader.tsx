@@ -34,7 +34,7 @@ export function MenuHeader(): ReactNode {
         <AppText variant="title" color="onFill">
           {text}
         </AppText>
-        <AppText variant="caption" color="onFill">
+        <AppText variant="caption" color="onFill" maxFontSizeMultiplier={1.3}>
           {label}
         </AppText>
       </Touchable>

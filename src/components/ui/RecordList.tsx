@@ -1,15 +1,16 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { ErrorState } from './EmptyState';
 import { SkeletonCards } from './Skeleton';
+import { VirtualList } from './VirtualList';
+import type { VirtualListProps } from './virtualListProps';
 import { useSyncClient } from '../../context/services';
 import { useHasLoadedRecords } from '../../hooks/records/useRecords';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
 import { spacing } from '../../theme/tokens';
 
-type Props<Item> = Omit<FlashListProps<Item>, 'ListEmptyComponent'> & {
+type Props<Item> = Omit<VirtualListProps<Item>, 'ListEmptyComponent'> & {
   emptyState: ReactElement;
   isLoading?: boolean;
 };
@@ -39,10 +40,11 @@ export function RecordList<Item>({
   }
 
   return (
-    <FlashList
+    <VirtualList
       ItemSeparatorComponent={ItemGap}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
+      // The web blurs the input on every scroll event, including those that filtering causes.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       {...listProps}
       contentContainerStyle={StyleSheet.flatten([styles.content, contentContainerStyle])}
       ListEmptyComponent={renderEmptyState()}

@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, Pressable, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -45,6 +45,7 @@ export function SheetFrame({
   const frame = useSafeAreaFrame();
   const [isCovered, setIsCovered] = useState(false);
   const setIsParentCovered = useContext(ParentSheetContext);
+  const notifyHidden = (): void => onHidden?.();
 
   useEffect(() => {
     setIsParentCovered?.(true);
@@ -54,11 +55,12 @@ export function SheetFrame({
   return (
     <ParentSheetContext value={setIsCovered}>
       <Modal
-        aria-hidden={isCovered}
+        aria-hidden={isCovered && Platform.OS === 'web'}
         isVisible={isVisible}
         aria-label={title}
         onBackButtonPress={onClose}
-        onModalHide={() => onHidden?.()}
+        // On iOS onModalHide precedes the native dismissal, which would close a picker opened by `onHidden`.
+        {...(Platform.OS === 'ios' ? { onDismiss: notifyHidden } : { onModalHide: notifyHidden })}
         customBackdrop={<Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />}
         backdropOpacity={1}
         animationIn={isPhone ? 'slideInUp' : 'fadeIn'}

@@ -1,4 +1,5 @@
 import { useCallback, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -11,10 +12,11 @@ type OpenDialog = Confirmation & { resolve(isConfirmed: boolean): void; isConfir
 /** Owns one confirmation dialog. The caller renders `dialog`. */
 export function useDialog(): { requestConfirmation: RequestConfirmation; dialog: ReactNode } {
   const [openDialog, setOpenDialog] = useState<OpenDialog | null>(null);
-  const requestConfirmation = useCallback<RequestConfirmation>(
-    (confirmation) => new Promise((resolve) => setOpenDialog({ ...confirmation, resolve })),
-    [],
-  );
+  const requestConfirmation = useCallback<RequestConfirmation>((confirmation) => {
+    // An open keyboard would cover the dialog's buttons.
+    Keyboard.dismiss();
+    return new Promise((resolve) => setOpenDialog({ ...confirmation, resolve }));
+  }, []);
   if (!openDialog) return { requestConfirmation, dialog: null };
 
   const {

@@ -11,6 +11,7 @@ export type VirtualListProps<Item> = Pick<
   | 'ItemSeparatorComponent'
   | 'ListHeaderComponent'
   | 'ListFooterComponent'
+  | 'ListFooterComponentStyle'
   | 'ListEmptyComponent'
   | 'contentContainerStyle'
   | 'keyboardShouldPersistTaps'

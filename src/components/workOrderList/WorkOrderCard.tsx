@@ -1,4 +1,5 @@
 import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { getClosedAt } from '../../domain/workOrderList/listRows';
 import {
@@ -91,7 +92,7 @@ export const WorkOrderCard = memo(function WorkOrderCard({
         </AppText>
       ) : null}
       <Row gap="sm" justify="space-between" wrap>
-        <Row gap="xs">
+        <Row gap="xs" wrap style={styles.badges}>
           <Badge {...priority} />
           <Badge {...status} />
         </Row>
@@ -107,3 +108,5 @@ export const WorkOrderCard = memo(function WorkOrderCard({
     </PressableCard>
   );
 });
+
+const styles = StyleSheet.create({ badges: { flexShrink: 1 } });

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,6 +5,7 @@ import { AssetAttentionCard } from '../../components/insights/AssetAttentionCard
 import { EmptyState, ErrorState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { SkeletonCards } from '../../components/ui/Skeleton';
+import { VirtualList } from '../../components/ui/VirtualList';
 import { useInsights } from '../../hooks/insights/useInsights';
 import { useRecord } from '../../hooks/records/useRecords';
 import { spacing } from '../../theme/tokens';
@@ -44,15 +44,18 @@ export function InsightsScreen({ route }: ScreenPropsOf<'Insights'>): ReactNode 
   }
 
   return (
-    <Screen title="Insights" subtitle={[site?.name, summary].filter(Boolean).join(' · ') || undefined} isScrollable={false}>
-      <FlashList
+    <Screen
+      title="Insights"
+      subtitle={[site?.name, summary].filter(Boolean).join(' · ') || undefined}
+      isScrollable={false}
+    >
+      <VirtualList
         data={assetGroups}
         keyExtractor={([assetId]) => assetId}
         renderItem={({ item: [assetId, assetInsights] }) => (
           <AssetAttentionCard assetId={assetId} insights={assetInsights} />
         )}
         ListEmptyComponent={renderEmptyState()}
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshing={isLoading && Boolean(insights)}
         onRefresh={reloadValue}
         contentContainerStyle={styles.content}

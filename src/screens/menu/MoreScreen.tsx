@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { MenuHeader } from '../../components/menu/MenuHeader';
 import { SyncBanner } from '../../components/sync/SyncBanner';
@@ -11,7 +11,10 @@ import { useOpenDestination } from '../../hooks/navigation/useDestinations';
 import { useMenuTiles, type MenuTile } from '../../hooks/navigation/useMenuTiles';
 import { spacing } from '../../theme/tokens';
 
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+
 export function MoreScreen(): ReactNode {
+  const isSingleColumn = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
   const tiles = useMenuTiles();
   const openDestination = useOpenDestination();
 
@@ -21,7 +24,7 @@ export function MoreScreen(): ReactNode {
         key={routeName}
         label={`${label}, ${summary}`}
         onPress={() => openDestination(routeName)}
-        style={styles.tile}
+        style={[styles.tile, isSingleColumn && styles.fullWidthTile]}
       >
         <IconTile icon={icon} tone={tone} isRound />
         <Column>
@@ -50,4 +53,5 @@ export function MoreScreen(): ReactNode {
 const styles = StyleSheet.create({
   content: { gap: spacing.md, padding: spacing.lg, paddingBottom: 2 * spacing.xl },
   tile: { flexGrow: 1, flexBasis: '40%' },
+  fullWidthTile: { flexBasis: '100%' },
 });

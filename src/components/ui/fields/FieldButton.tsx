@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { IconName } from '../../../theme/appearance';
 import { AppText } from '../AppText';
@@ -24,11 +25,18 @@ export function FieldButton({
   ...frameProps
 }: Props): ReactNode {
   const styles = useFieldStyles();
+
+  function openPicker(): void {
+    // A sheet avoids only a keyboard that opens after it, and iOS refocuses the previous input when it closes.
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <FieldFrame {...frameProps}>
       <Touchable
         label={`${frameProps.label}: ${text || placeholder}`}
-        onPress={onPress}
+        onPress={openPicker}
         style={[styles.control, styles.padded, frameProps.error !== undefined && styles.invalid]}
       >
         <AppText grow color={text ? 'text' : 'textSecondary'} numberOfLines={3}>

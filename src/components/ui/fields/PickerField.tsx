@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type TextStyle } from 'react-native';
 
 import { useTheme } from '../../../context/theme';
 import type { FieldBinding } from '../../../hooks/useForm';
@@ -18,8 +18,10 @@ export function PickerField<Value extends string>(props: Props<Value>): ReactNod
   return Platform.OS === 'ios' ? <WheelPickerField {...props} /> : <DropdownPickerField {...props} />;
 }
 
-function renderItems(options: Option[]): ReactNode {
-  return options.map(({ value, label }) => <Picker.Item key={value} value={value} label={label} />);
+function renderItems(options: Option[], style?: TextStyle): ReactNode {
+  return options.map(({ value, label }) => (
+    <Picker.Item key={value} value={value} label={label} style={style} />
+  ));
 }
 
 function WheelPickerField<Value extends string>({
@@ -86,7 +88,8 @@ function DropdownPickerField<Value extends string>({
           dropdownIconColor={colors.textSecondary}
           style={[fieldStyles.input, styles.picker, { backgroundColor: colors.surface }]}
         >
-          {renderItems(options)}
+          {/* Android colours the open list from the activity's theme, which can lag behind the palette. */}
+          {renderItems(options, { color: colors.text, backgroundColor: colors.surface })}
         </Picker>
       </View>
     </FieldFrame>

@@ -1,0 +1,66 @@
+import type { Page } from '@playwright/test';
+
+import { getButton, signIn } from './support/actions';
+import { expect, test } from './support/fixtures';
+
+const ROW_COUNT = 30;
+
+function getRow(page: Page, rowNumber: number) {
+  return getButton(page, new RegExp(`^Job ${rowNumber},`));
+}
+
+test.describe('a long list', () => {
+  test.beforeEach(async ({ page, plant: { manager, operator, siteId } }) => {
+    for (let day = 1; day <= ROW_COUNT; day++) {
+      const dueAt = new Date(Date.UTC(2099, 0, day)).toISOString();
+      await manager.createWorkOrder({
+        siteId,
+        title: `Job ${day}`,
+        dueAt,
+        assigneeIds: [operator.member.id],
+      });
+    }
+    await signIn(page, operator);
+  });
+
+  test('keeps its scroll position after a record is opened and closed', async ({ page }) => {
+    await page.setViewportSize({ width: 390, height: 844 });
+    await getRow(page, 1).hover();
+    await page.mouse.wheel(0, 2000);
+    await getRow(page, 20).click();
+
+    await getButton(page, 'Back').click();
+
+    await expect(getRow(page, 20)).toBeInViewport();
+  });
+
+  test('gives the Tab key every row in order', async ({ page }) => {
+    await getRow(page, 1).focus();
+
+    for (let rowNumber = 2; rowNumber <= ROW_COUNT; rowNumber++) {
+      await getRow(page, rowNumber).waitFor();
+      await page.keyboard.press('Tab');
+      await expect(getRow(page, rowNumber)).toBeFocused();
+    }
+  });
+
+  test('passes keyboard focus to the record that it opens', async ({ page }) => {
+    await page.setViewportSize({ width: 1440, height: 900 });
+    await page.getByRole('navigation').waitFor();
+    await page.keyboard.press('Tab');
+    await getRow(page, 2).press('Enter');
+    await getButton(page, 'Start').waitFor();
+
+    await page.keyboard.press('Tab');
+
+    await expect(getButton(page, 'Start')).toBeFocused();
+  });
+});
+
+test('a link to the import screen highlights the settings item of the sidebar', async ({ page, plant }) => {
+  await page.setViewportSize({ width: 1440, height: 900 });
+
+  await signIn(page, plant.manager, '/import');
+
+  await expect(getButton(page, 'Dana Okafor')).toHaveAttribute('aria-current', 'page');
+});
