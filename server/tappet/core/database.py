@@ -14,7 +14,7 @@ def parse_database_url(database_url: str) -> URL:
 
 
 def retain_loaded_objects(session: Session) -> None:
-    """Keep every object in session's weakly referenced identity map, so that a repeated get needs no query."""
+    """Keep objects in session's weak identity map, so that a repeated get needs no query."""
     retained_objects: list[object] = []
     for event_name in ("loaded_as_persistent", "pending_to_persistent"):
         event.listen(session, event_name, lambda _session, instance: retained_objects.append(instance))

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { BarChart as BarSeries } from 'react-native-gifted-charts';
+import { View } from 'react-native';
 
 import { useTheme } from '../../context/theme';
 import { ChartFrame, SERIES_ONLY_PROPS, type ChartProps } from './ChartFrame';
 import { computeChartScale } from './chartScale';
+import { BarSeries } from './series';
 
 const BAR_SHARE = 0.72;
 const CORNER_RADIUS = 4;
@@ -32,19 +33,21 @@ export function BarChart({ height = 140, comparisonValues, minimumStep, ...props
       { value, frontColor: isWarning ? colors.chartWarning : colors.chart, spacing: gap },
     ]);
     return (
-      <BarSeries
-        {...SERIES_ONLY_PROPS}
-        disablePress
-        data={bars}
-        width={width}
-        height={height}
-        maxValue={scale.step * scale.sectionCount}
-        noOfSections={scale.sectionCount}
-        barWidth={(slotWidth - gap) / (comparisonValues ? 2 : 1)}
-        initialSpacing={gap / 2}
-        barBorderTopLeftRadius={CORNER_RADIUS}
-        barBorderTopRightRadius={CORNER_RADIUS}
-      />
+      <View style={{ marginLeft: gap / 2 }}>
+        <BarSeries
+          {...SERIES_ONLY_PROPS}
+          disablePress
+          data={bars}
+          width={width}
+          height={height}
+          maxValue={scale.step * scale.sectionCount}
+          noOfSections={scale.sectionCount}
+          barWidth={(slotWidth - gap) / (comparisonValues ? 2 : 1)}
+          initialSpacing={0}
+          barBorderTopLeftRadius={CORNER_RADIUS}
+          barBorderTopRightRadius={CORNER_RADIUS}
+        />
+      </View>
     );
   }
 

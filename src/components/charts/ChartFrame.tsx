@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { Suspense, useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { createStylesHook } from '../../context/theme';
@@ -85,7 +85,11 @@ export function ChartFrame({ label, points, formatValue, height, scale, renderSe
             {ticks.map((tick) => (
               <Divider key={tick} />
             ))}
-            {width > 0 && points.length > 0 && <View style={styles.series}>{renderSeries(width)}</View>}
+            {width > 0 && points.length > 0 && (
+              <View style={styles.series}>
+                <Suspense>{renderSeries(width)}</Suspense>
+              </View>
+            )}
             <Row align="stretch" style={styles.targets}>
               {points.map((_, index) => (
                 <Pressable
