@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { findScreen } from './screenRegistry';
 import { ScreenContainer } from './ScreenContainer';
+import { findScreen } from './screenRegistry';
 import { EmptyState } from '../components/ui/EmptyState';
 import { ErrorBoundary } from '../components/ui/ErrorBoundary';
 import { Column } from '../components/ui/Layout';

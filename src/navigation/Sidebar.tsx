@@ -17,10 +17,10 @@ import {
   type Destination,
 } from '../hooks/navigation/useDestinations';
 import { useUnreadAlertCount } from '../hooks/notifications/useUnreadAlertCount';
-import { usePendingRequestCount } from '../hooks/workRequests/usePendingRequestCount';
 import { useCurrentMember } from '../hooks/organisation/useOrganisation';
 import { useSyncSummary } from '../hooks/sync/useSyncSummary';
 import { useBreakpoint } from '../hooks/useBreakpoint';
+import { usePendingRequestCount } from '../hooks/workRequests/usePendingRequestCount';
 import { spacing } from '../theme/tokens';
 
 const DESTINATIONS: Destination[] = [
