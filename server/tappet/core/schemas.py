@@ -82,8 +82,9 @@ def reject_extreme_exponent(value: Decimal) -> Decimal:
 
 
 def normalise_timestamp(value: datetime) -> datetime:
-    if not 1900 <= value.year <= 2200:
-        raise ValueError(f"year {value.year} is outside the range 1900 to 2200")
+    """The range is checked in UTC, so that the result is itself a valid Timestamp."""
+    if not datetime(1900, 1, 1, tzinfo=UTC) <= value < datetime(2201, 1, 1, tzinfo=UTC):
+        raise ValueError(f"{value.isoformat()} is outside the years 1900 to 2200")
     return value.astimezone(UTC)
 
 

@@ -22,7 +22,8 @@ class PartRecord(RecordSchema):
 class StockLevelRecord(RecordSchema):
     part_id: UUID
     site_id: UUID
-    qty: Quantity
+    # A sum of movements can exceed the limit of a Quantity.
+    qty: float
     bin_location: str | None
     is_stocked: bool
     erp_qty: Quantity | None
@@ -33,7 +34,7 @@ class StockMovementRecord(RecordSchema):
     part_id: UUID
     site_id: UUID
     delta: Quantity
-    balance: Quantity
+    balance: float
     reason: MovementReason
     note: str | None
     user_id: UUID

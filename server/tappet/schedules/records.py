@@ -18,7 +18,8 @@ class ScheduleTargetRecord(Schema):
     asset_id: UUID
     meter_id: UUID | None
     next_due_at: datetime | None
-    next_due_reading: Quantity | None
+    # The sum of a reading and an interval can exceed the limit of a Quantity.
+    next_due_reading: float | None
     work_order_id: UUID | None
     has_open_work_order: bool
 

@@ -60,10 +60,13 @@ async def receive_request_form(
 ) -> Response:
     if site is None:
         return render_page("revoked.html.jinja", status_code=404)
-    async with request.form(max_files=1, max_fields=8) as form:
-        return await to_thread.run_sync(
-            process_form, runtime, site, form, client_address, limiter=UPLOAD_THREADS
-        )
+    try:
+        async with request.form(max_files=1, max_fields=8) as form:
+            return await to_thread.run_sync(
+                process_form, runtime, site, form, client_address, limiter=UPLOAD_THREADS
+            )
+    except UnicodeError as error:
+        raise InvalidInputError("The charset in Content-Type cannot decode the form") from error
 
 
 def process_form(runtime: Runtime, site: Site, form: FormData, client_address: str) -> Response:

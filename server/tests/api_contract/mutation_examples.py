@@ -85,6 +85,7 @@ MUTATION_EXAMPLES = {
     "part_usage.update": (SITE_MEMBERS, {**ON_WORK_ORDER, "id": Id.PART_USAGE, "qty": 2}),
     "part_usage.remove": (SITE_MEMBERS, {**ON_WORK_ORDER, "id": Id.PART_USAGE}),
     "stock.adjust": (SITE_MANAGERS, {**STOCK_KEY, "delta": 3, "reason": "received"}),
+    "stock.count": (SITE_MANAGERS, {**STOCK_KEY, "qty": 3}),
     "stock.record_found": (SITE_MEMBERS, {**STOCK_KEY, "workOrderId": Id.SHORTFALL_WORK_ORDER, "qty": 1}),
     "stock.set_bin_location": (SITE_MANAGERS, {**STOCK_KEY, "binLocation": "A-4"}),
     "stock.transfer": (

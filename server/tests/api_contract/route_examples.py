@@ -40,7 +40,14 @@ PHOTO_FILE = {"filename": "photo.jpg", "content": build_image(size=(16, 16))}
 # The last row has no name, so that the job has an error file.
 ASSETS_FILE = {"filename": "assets.csv", "content": b"Name,Code\nMixer,M-1\n,M-2\n"}
 INSPECTION_ITEM = build_item("number", min=1, max=8)
-TEMPLATE = {"name": "Pump round", "items": [INSPECTION_ITEM], "intervalDays": 7, "assetIds": [Id.ASSET]}
+TEMPLATE = {
+    "name": "Pump round",
+    "items": [INSPECTION_ITEM],
+    "intervalDays": 7,
+    "assetIds": [Id.ASSET],
+    # Validation folds this shorthand into assetIds.
+    "assetId": None,
+}
 COPILOT_QUESTION = {"contextType": "asset", "contextId": Id.ASSET, "prompt": "What failed before?"}
 TIMING = {"intervalCount": 1, "intervalUnit": "month", "firstDueAt": (NOW + timedelta(days=9)).isoformat()}
 SCHEDULE = {

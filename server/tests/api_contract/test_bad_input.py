@@ -1,4 +1,4 @@
-"""Seeded property tests. For a long run, set PROPERTY_EXAMPLE_COUNT to 200."""
+"""Seeded property tests. For a long run, set PROPERTY_EXAMPLE_COUNT to 100."""
 
 import logging
 import os
@@ -9,8 +9,8 @@ from hypothesis import HealthCheck, Phase, given, seed, settings
 from structlog.testing import capture_logs
 
 from tappet.app import API_PREFIX
-from tests.api_contract.encoding import encode_request
-from tests.api_contract.example import INVALID, UNAUTHORIZED
+from tests.api_contract.encoding import MULTIPART_CONTENT_TYPE, encode_request
+from tests.api_contract.example import INVALID, OK, UNAUTHORIZED
 from tests.api_contract.locations import replace_value
 from tests.api_contract.operations import OPERATIONS, PAGES, ROUTES, get_operation
 from tests.api_contract.responses import get_outcome
@@ -59,21 +59,27 @@ def test_altered_values_cause_no_server_error(api, assert_handled, operation):
 
 
 @pytest.mark.parametrize(
-    ("operation_name", "location", "value"),
+    ("operation_name", "location", "value", "expected_outcome"),
     [
-        ("work_order.start", (*PAYLOAD_LOCATION, "id"), "\x00"),
-        ("work_order.start", (*PAYLOAD_LOCATION, "\x00"), 1),
-        ("stock.adjust", (*PAYLOAD_LOCATION, "delta"), "1e-999999999"),
-        ("PATCH /organisation", ("json", "hourlyRate"), "1e-999999999"),
+        ("work_order.start", (*PAYLOAD_LOCATION, "id"), "\x00", INVALID),
+        ("work_order.start", (*PAYLOAD_LOCATION, "\x00"), 1, INVALID),
+        ("stock.adjust", (*PAYLOAD_LOCATION, "delta"), "1e-999999999", INVALID),
+        ("PATCH /organisation", ("json", "hourlyRate"), "1e-999999999", INVALID),
+        ("POST /schedules", ("json", "firstDueAt"), "1900-01-01T00:00:00+23:59", INVALID),
+        ("POST /work-requests/{request_id}/approve", ("json", "dueAt"), "2200-12-31T23:59:59-23:59", INVALID),
+        ("POST /schedules", ("json", "meterInterval"), 999_999_999, OK),
+        ("stock.adjust", (*PAYLOAD_LOCATION, "delta"), 999_999_999, OK),
     ],
 )
-def test_rarely_generated_value_is_rejected_as_invalid(api, assert_handled, operation_name, location, value):
+def test_rarely_generated_value_gets_the_expected_outcome(
+    api, assert_handled, operation_name, location, value, expected_outcome
+):
     operation = get_operation(operation_name)
     inputs = api.site.resolve_placeholders(replace_value(operation.example.inputs, location, value))
 
     response = assert_handled(operation, encode_request(operation, inputs))
 
-    assert get_outcome(response) == INVALID
+    assert get_outcome(response) == expected_outcome
 
 
 @pytest.mark.parametrize("operation", ROUTES_WITH_BODY, ids=str)
@@ -87,6 +93,14 @@ def test_corrupt_body_causes_no_server_error(api, assert_handled, operation):
         assert_handled(operation, request)
 
     check_request()
+
+
+def test_request_page_rejects_a_charset_that_cannot_decode_the_form(api):
+    operation = get_operation("POST /request/{token}")
+    request = encode_request(operation, api.site.resolve_placeholders(operation.example.inputs))
+    request["headers"]["Content-Type"] = f"{MULTIPART_CONTENT_TYPE}; charset=undefined"
+
+    assert get_outcome(api.send_request("anonymous", request)) == INVALID
 
 
 @pytest.mark.parametrize(

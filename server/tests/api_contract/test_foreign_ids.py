@@ -18,7 +18,8 @@ EXPECTED_OUTCOMES = {
     ("notification.mark_read", Id.NOTIFICATION): OK,
     ("asset_document.remove", Id.DOCUMENT): OK,
     ("attachment.delete", Id.PHOTO): OK,
-    # The answers do not match the template's items.
+    # The run does not match the template's assets or items.
+    ("inspection_run.submit", Id.ASSET): INVALID,
     ("inspection_run.submit", Id.INSPECTION_ITEM): "inspection_incomplete",
 }
 
