@@ -80,6 +80,12 @@ export function formatDay(instant: Instant, timezone: string, now: number): stri
   return relativeDay?.label ?? formatInstant(time, isNearby ? 'weekday' : 'date', timezone);
 }
 
+/** Like formatDay, with "today" in lower case. */
+export function formatDayInSentence(instant: Instant, timezone: string, now: number): string {
+  const day = formatDay(instant, timezone, now);
+  return RELATIVE_DAYS.some(({ label }) => label === day) ? day.toLowerCase() : day;
+}
+
 /** Formats a time of day, naming `timezone` when the device's clock shows another time. */
 export function formatTime(instant: Instant, timezone: string): string {
   const time = formatInstant(instant, 'time', timezone);

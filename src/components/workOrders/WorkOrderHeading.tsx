@@ -8,7 +8,7 @@ import { useSiteTimezone } from '../../hooks/organisation/useOrganisation';
 import { useNameLookup } from '../../hooks/records/useNameLookup';
 import { useNow } from '../../hooks/useNow';
 import type { WorkOrder } from '../../types/api';
-import { formatDay, formatTime } from '../../utils/dates';
+import { formatDayInSentence, formatTime } from '../../utils/dates';
 import { AppText } from '../ui/AppText';
 import { Column } from '../ui/Layout';
 
@@ -34,8 +34,8 @@ function DueLabel({ workOrder }: { workOrder: WorkOrder }): ReactNode {
   const now = useNow();
   const timezone = useSiteTimezone(workOrder.siteId);
   if (workOrder.dueAt === null || isClosed(workOrder)) return null;
-  const day = formatDay(workOrder.dueAt, timezone, now);
-  const isDueToday = day === formatDay(now, timezone, now);
+  const day = formatDayInSentence(workOrder.dueAt, timezone, now);
+  const isDueToday = day === formatDayInSentence(now, timezone, now);
   return (
     <AppText variant="captionStrong" color={isOverdue(workOrder, now) ? 'danger' : 'textSecondary'}>
       {`Due ${isDueToday ? formatTime(workOrder.dueAt, timezone) : day}`}

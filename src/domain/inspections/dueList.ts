@@ -4,7 +4,7 @@ import type { InspectionTarget, InspectionTemplate } from './types';
 import type { Appearance } from '../../theme/appearance';
 import type { Asset } from '../../types/api';
 import { groupItems } from '../../utils/arrays';
-import { compareTimestamps, formatDay } from '../../utils/dates';
+import { compareTimestamps, formatDayInSentence } from '../../utils/dates';
 import { DAY_MS } from '../../utils/duration';
 import { compareText, createSearchMatcher, formatCount, normaliseSearchText } from '../../utils/text';
 
@@ -100,8 +100,7 @@ function formatDueLabel({ target, template, timezone, draft }: DueEntry, now: nu
   if (target.nextDueAt === null) return undefined;
   const overdueMs = now - Date.parse(target.nextDueAt);
   if (overdueMs > 0) return `${formatCount(Math.ceil(overdueMs / DAY_MS), 'day')} overdue`;
-  const day = formatDay(target.nextDueAt, timezone, now);
-  return `Due ${['Today', 'Tomorrow'].includes(day) ? day.toLowerCase() : day}`;
+  return `Due ${formatDayInSentence(target.nextDueAt, timezone, now)}`;
 }
 
 export function getDueRowAppearance({ section, entry }: DueRow, now: number): Appearance {
