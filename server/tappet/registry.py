@@ -1,6 +1,5 @@
 """Assembles the feature packages."""
 
-import gc
 from collections.abc import Mapping
 
 from sqlalchemy.orm import sessionmaker
@@ -75,8 +74,6 @@ def create_services(settings: Settings, overrides: Mapping[type, object] | None 
 
 
 def create_runtime(settings: Settings, services: Services) -> Runtime:
-    # At the default threshold, full collections take a quarter of a large import's time.
-    gc.set_threshold(50_000)
     engine = create_database_engine(settings.database_url)
     session_factory = sessionmaker(engine, expire_on_commit=False, info={SUBSCRIPTIONS_KEY: SUBSCRIPTIONS})
     return Runtime(settings=settings, services=services, session_factory=session_factory)

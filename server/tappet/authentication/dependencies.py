@@ -13,8 +13,9 @@ BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPB
 
 
 def resolve_actor(runtime: Runtime, token: str) -> Actor:
-    """Authenticate in a separate transaction, so that a waiting request holds no connection."""
+    """Authenticate in a separate session, so that a waiting request holds no connection."""
     with runtime.session_factory.begin() as session:
+        session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
         return authenticate_token(session, runtime.settings, token)
 
 

@@ -6,6 +6,7 @@ MEGABYTE = 1024 * 1024
 MAX_JSON_MEGABYTES = 2
 MAX_FILE_MEGABYTES = 50
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
+UPLOAD_PATH_PREFIXES = ("/api/v1/media", "/api/v1/imports", "/request/")
 
 
 class BodyLimitMiddleware:
@@ -20,7 +21,9 @@ class BodyLimitMiddleware:
             return
 
         headers = Headers(scope=scope)
-        is_multipart = headers.get("content-type", "").startswith("multipart/form-data")
+        is_multipart = scope["path"].startswith(UPLOAD_PATH_PREFIXES) and headers.get(
+            "content-type", ""
+        ).startswith("multipart/form-data")
         max_megabytes = MAX_FILE_MEGABYTES if is_multipart else MAX_JSON_MEGABYTES
         max_bytes = max_megabytes * MEGABYTE + (MULTIPART_OVERHEAD_BYTES if is_multipart else 0)
         declared_bytes = int(headers.get("content-length", 0))

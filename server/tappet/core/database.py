@@ -4,6 +4,8 @@ from sqlalchemy.orm import Session, sessionmaker
 SessionFactory = sessionmaker[Session]
 
 LOCK_TIMEOUT_SECONDS = 20
+# Shorter than the idle timeouts of common firewalls and load balancers.
+CONNECTION_LIFETIME_SECONDS = 230
 
 # A lost connection, a lock timeout or an exhausted pool: the same request can succeed later.
 TRANSIENT_DATABASE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
@@ -25,7 +27,9 @@ def create_database_engine(database_url: str) -> Engine:
         parse_database_url(database_url),
         pool_size=10,
         max_overflow=10,
-        pool_pre_ping=True,
+        # The most recently used connection has the most prepared statements.
+        pool_use_lifo=True,
+        pool_recycle=CONNECTION_LIFETIME_SECONDS,
         hide_parameters=True,
         # JIT compilation takes longer than any query of this server runs.
         connect_args={"options": f"-c timezone=UTC -c jit=off -c lock_timeout={LOCK_TIMEOUT_SECONDS}s"},

@@ -1,5 +1,8 @@
 """Runs import jobs in whichever process gets to them first: the API after a request, or a worker."""
 
+import gc
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import UTC, datetime, timedelta
 from threading import BoundedSemaphore
 from uuid import UUID
@@ -16,6 +19,8 @@ from tappet.models.imports import ACTIVE_STATUSES, ImportJob
 logger = structlog.get_logger()
 
 MAX_ATTEMPT_COUNT = 3
+DEFAULT_GC_THRESHOLDS = gc.get_threshold()
+IMPORT_GC_THRESHOLD = 50_000
 JOB_RETENTION = timedelta(days=7)
 INTERRUPTED_MESSAGE = "The import was interrupted and nothing was saved. Try again."
 
@@ -55,13 +60,24 @@ def claim_next_job(session_factory: SessionFactory, org_id: UUID) -> ImportJob |
         return job
 
 
+@contextmanager
+def defer_garbage_collection() -> Iterator[None]:
+    """At the default threshold, full collections take a quarter of a large import's time."""
+    gc.set_threshold(IMPORT_GC_THRESHOLD)
+    try:
+        yield
+    finally:
+        gc.set_threshold(*DEFAULT_GC_THRESHOLDS)
+
+
 def run_job(session_factory: SessionFactory, job: ImportJob) -> None:
     run = JobRun(session_factory, job)
     if job.attempt_count > MAX_ATTEMPT_COUNT:
         run.store_values(status="error", message=INTERRUPTED_MESSAGE)
         return
     try:
-        run.execute_step()
+        with defer_garbage_collection():
+            run.execute_step()
     except ApiError as error:
         run.store_values(status="error", message=error.body.message)
     except Exception:

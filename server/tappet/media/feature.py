@@ -1,7 +1,5 @@
 from datetime import timedelta
 
-import boto3
-
 from tappet.core.settings import Settings
 from tappet.feature import Feature, Job
 from tappet.media.directory_storage import DirectoryMediaStorage
@@ -13,6 +11,9 @@ from tappet.media.storage import MediaStorage
 
 def create_media_storage(settings: Settings) -> MediaStorage:
     if settings.media_s3_bucket:
+        # Imported here because it adds about 10 MB to every process.
+        import boto3
+
         # boto3 reads AWS_ACCESS_KEY_ID and AWS_SECRET_ACCESS_KEY from the environment.
         client = boto3.client("s3", endpoint_url=settings.media_s3_endpoint_url)
         return S3MediaStorage(client, settings.media_s3_bucket)

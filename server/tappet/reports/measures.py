@@ -7,7 +7,7 @@ from collections.abc import Callable
 from datetime import timedelta
 from typing import Any
 
-from sqlalchemy import Numeric, Select, Text, Uuid, case, cast, extract, func, literal, null, select
+from sqlalchemy import Double, Select, Text, Uuid, case, cast, func, literal, null, select
 
 from tappet.models.inspections import InspectionRun
 from tappet.models.inventory import PartUsage
@@ -24,7 +24,7 @@ NO_GROUP_KEY = "none"
 
 
 def convert_to_hours(interval: Column) -> Column:
-    return extract("epoch", interval) / 3600
+    return func.date_part("epoch", interval, type_=Double) / 3600
 
 
 ENTRY_HOURS = convert_to_hours(TimeEntry.ended_at - TimeEntry.started_at)
@@ -40,7 +40,7 @@ def select_measure_columns(value: Column, occurred_at: Column, **overrides: Colu
         "asset_id": WorkOrder.asset_id,
         "member_id": cast(null(), Uuid),
         "group_key": WorkOrder.asset_id,
-        "cost_kind": cast(null(), Text),
+        "category": cast(null(), Text),
         "value": value,
         "occurred_at": occurred_at,
         **overrides,
@@ -82,7 +82,12 @@ def select_repair_time(scope: ReportScope) -> Measure:
 def select_hours(scope: ReportScope) -> Measure:
     return (
         select_work_orders(
-            scope, ENTRY_HOURS, TimeEntry.started_at, member_id=TimeEntry.user_id, group_key=TimeEntry.user_id
+            scope,
+            ENTRY_HOURS,
+            TimeEntry.started_at,
+            member_id=TimeEntry.user_id,
+            group_key=TimeEntry.user_id,
+            category=WorkOrder.type,
         )
         .join_from(WorkOrder, TimeEntry)
         .where(TimeEntry.ended_at.is_not(None))
@@ -95,15 +100,15 @@ def select_planned_hours(scope: ReportScope) -> Measure:
 
 def select_cost(scope: ReportScope) -> Measure:
     """There is one row per part usage, time entry and imported cost."""
-    labour_cost = ENTRY_HOURS * literal(scope.hourly_rate, Numeric())
+    labour_cost = ENTRY_HOURS * cast(literal(scope.hourly_rate), Double)
     parts = select_work_orders(
-        scope, PartUsage.qty * PartUsage.unit_cost, WorkOrder.completed_at, cost_kind=literal("parts")
+        scope, PartUsage.qty * PartUsage.unit_cost, WorkOrder.completed_at, category=literal("parts")
     )
     labour = select_work_orders(
-        scope, labour_cost, WorkOrder.completed_at, member_id=TimeEntry.user_id, cost_kind=literal("labour")
+        scope, labour_cost, WorkOrder.completed_at, member_id=TimeEntry.user_id, category=literal("labour")
     )
     imported = select_work_orders(
-        scope, WorkOrder.imported_cost, WorkOrder.completed_at, cost_kind=literal("imported")
+        scope, WorkOrder.imported_cost, WorkOrder.completed_at, category=literal("imported")
     )
     costs = (
         parts.join_from(WorkOrder, PartUsage)

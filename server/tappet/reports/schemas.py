@@ -92,7 +92,8 @@ class ReportRecord(Schema):
     title: str
     asset_name: str | None
     member_name: str | None
-    cost_kind: Literal["parts", "labour", "imported"] | None
+    # "parts", "labour" or "imported" for a cost, and the work order type for hours.
+    category: str | None
     site_id: UUID
     occurred_at: datetime
     value: float

@@ -1,4 +1,4 @@
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
 from decimal import Decimal
 from typing import Any
@@ -40,9 +40,9 @@ class ReportScope:
     def site_ids(self) -> list[UUID]:
         return [site_id for site_ids in self.site_ids_by_timezone.values() for site_id in site_ids]
 
-    def get_previous_period(self) -> "ReportScope":
-        length = timedelta(days=self.day_count)
-        return replace(self, start_date=self.start_date - length, end_date=self.end_date - length)
+    @property
+    def previous_start_date(self) -> date:
+        return self.start_date - timedelta(days=self.day_count)
 
     def build_period_condition(self, site_id: Column, timestamp: Column) -> ColumnElement[bool]:
         conditions = [

@@ -112,10 +112,10 @@ def require_status(work_order: WorkOrder, *allowed_statuses: WorkOrderStatus) ->
 
 
 def begin_work(context: MutationContext, work_order: WorkOrder) -> None:
+    start_timer(context, work_order)
     work_order.started_at = work_order.started_at or context.occurred_at
     if context.actor.user_id not in work_order.assignee_ids:
         work_order.assignee_ids = [*work_order.assignee_ids, context.actor.user_id]
-    start_timer(context, work_order)
     change_status(context, work_order, "in_progress", START_ACTIVITY_KINDS[work_order.status])
 
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useTheme } from '../../context/theme';
@@ -19,7 +19,15 @@ export function useForegroundColor({ color = 'text', tone }: ColorProps): string
   return tone ? tones[tone].text : colors[color];
 }
 
-export function AppText({ variant = 'body', color, tone, align, grow, style, ...props }: Props): ReactNode {
+export const AppText = memo(function AppText({
+  variant = 'body',
+  color,
+  tone,
+  align,
+  grow,
+  style,
+  ...props
+}: Props): ReactNode {
   const textColor = useForegroundColor({ color, tone });
   return (
     <Text
@@ -32,7 +40,7 @@ export function AppText({ variant = 'body', color, tone, align, grow, style, ...
       ]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   ...typography,

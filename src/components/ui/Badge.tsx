@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
@@ -11,7 +11,7 @@ import { radius, spacing } from '../../theme/tokens';
 
 type Props = { label: string; tone: Tone; icon?: IconName };
 
-export function Badge({ label, tone, icon }: Props): ReactNode {
+export const Badge = memo(function Badge({ label, tone, icon }: Props): ReactNode {
   const backgroundColor = useTheme().tones[tone].tint;
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor }]}>
@@ -21,7 +21,7 @@ export function Badge({ label, tone, icon }: Props): ReactNode {
       </AppText>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { useForegroundColor, type ColorProps } from './AppText';
 import type { IconName } from '../../theme/appearance';
@@ -7,6 +7,6 @@ import type { IconName } from '../../theme/appearance';
 type Props = ColorProps & { name: IconName; size?: number };
 
 /** A decorative icon. The control or text beside it carries the accessible name. */
-export function Icon({ name, size = 20, color = 'textSecondary', tone }: Props): ReactNode {
+export const Icon = memo(function Icon({ name, size = 20, color = 'textSecondary', tone }: Props): ReactNode {
   return <Ionicons name={name} size={size} color={useForegroundColor({ color, tone })} aria-hidden />;
-}
+});

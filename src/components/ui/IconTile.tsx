@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Icon } from './Icon';
 import { Column } from './Layout';
@@ -9,7 +9,7 @@ import { radius } from '../../theme/tokens';
 
 type Props = { icon: IconName; tone: Tone; size?: number; isRound?: boolean };
 
-export function IconTile({ icon, tone, size = 44, isRound }: Props): ReactNode {
+export const IconTile = memo(function IconTile({ icon, tone, size = 44, isRound }: Props): ReactNode {
   const backgroundColor = useTheme().tones[tone].tint;
   const borderRadius = isRound ? radius.pill : radius.control;
   return (
@@ -21,4 +21,4 @@ export function IconTile({ icon, tone, size = 44, isRound }: Props): ReactNode {
       <Icon name={icon} tone={tone} size={size / 2} />
     </Column>
   );
-}
+});

@@ -5,5 +5,5 @@ import type { VirtualListProps } from './virtualListProps';
 
 /** FlashList recycles rows out of DOM order, so the Tab key would skip some of them. */
 export function VirtualList<Item>({ getItemType, ...props }: VirtualListProps<Item>): ReactNode {
-  return <FlatList windowSize={3} initialNumToRender={8} maxToRenderPerBatch={8} {...props} />;
+  return <FlatList windowSize={2} initialNumToRender={6} maxToRenderPerBatch={8} {...props} />;
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 
 import { ActivityCard } from './ActivityCard';
 import { AttachmentsCard } from './AttachmentsCard';
@@ -26,13 +26,10 @@ type Props = { workOrder: WorkOrder; blockedAttemptCount: number; onOpenSheet(na
 /** The notices and cards of a work order, in the order in which a technician needs them. */
 export function WorkOrderCards({ workOrder, blockedAttemptCount, onOpenSheet }: Props): ReactNode {
   const { isDesktop } = useBreakpoint();
-  const sideCards = (
-    <>
-      <TimeCard workOrder={workOrder} />
-      {!isDesktop && <WorkOrderFieldsCard workOrder={workOrder} />}
-      <ActivityCard workOrder={workOrder} onComment={() => onOpenSheet('comment')} />
-    </>
-  );
+  // The cards below the checklist render after it has been drawn, on opening and on every tick.
+  const deferredWorkOrder = useDeferredValue<WorkOrder | null>(workOrder, null);
+  const openSheet = useDeferredValue(onOpenSheet);
+  const sideCards = deferredWorkOrder && <LogCards workOrder={deferredWorkOrder} onOpenSheet={openSheet} />;
   return (
     <>
       <RecordConflictNotice recordId={workOrder.id} />
@@ -53,9 +50,36 @@ export function WorkOrderCards({ workOrder, blockedAttemptCount, onOpenSheet }: 
         )}
         <FollowUpSourceCard workOrderId={workOrder.id} />
         <ChecklistCard workOrder={workOrder} blockedAttemptCount={blockedAttemptCount} />
-        <AttachmentsCard workOrder={workOrder} hasRecordButton={isDesktop} />
-        <PartsUsedCard workOrder={workOrder} onAddPart={() => onOpenSheet('part')} />
+        {deferredWorkOrder && (
+          <AttachmentAndPartCards workOrder={deferredWorkOrder} onOpenSheet={openSheet} />
+        )}
       </SplitColumns>
     </>
   );
 }
+
+type SecondaryCardProps = Omit<Props, 'blockedAttemptCount'>;
+
+const AttachmentAndPartCards = memo(function AttachmentAndPartCards({
+  workOrder,
+  onOpenSheet,
+}: SecondaryCardProps): ReactNode {
+  const { isDesktop } = useBreakpoint();
+  return (
+    <>
+      <AttachmentsCard workOrder={workOrder} hasRecordButton={isDesktop} />
+      <PartsUsedCard workOrder={workOrder} onAddPart={() => onOpenSheet('part')} />
+    </>
+  );
+});
+
+const LogCards = memo(function LogCards({ workOrder, onOpenSheet }: SecondaryCardProps): ReactNode {
+  const { isDesktop } = useBreakpoint();
+  return (
+    <>
+      <TimeCard workOrder={workOrder} />
+      {!isDesktop && <WorkOrderFieldsCard workOrder={workOrder} />}
+      <ActivityCard workOrder={workOrder} onComment={() => onOpenSheet('comment')} />
+    </>
+  );
+});

@@ -48,7 +48,7 @@ export function ReportRecordsScreen({
   );
 
   function renderRecord(record: ReportRecord, index: number): ReactNode {
-    const { recordId: id, number, title, assetName, memberName, costKind, occurredAt, siteId } = record;
+    const { recordId: id, number, title, assetName, memberName, category, occurredAt, siteId } = record;
     const date = formatInstant(occurredAt, 'date', sites.get(siteId)?.timezone ?? DEVICE_TIMEZONE);
     const contribution = describeContribution(measure, record, currency);
     return (
@@ -58,7 +58,7 @@ export function ReportRecordsScreen({
         subtitle={[
           number && `#${number}`,
           assetName,
-          costKind && COST_KIND_LABELS[costKind],
+          category && COST_KIND_LABELS[category],
           memberName,
           date,
         ]
