@@ -1,7 +1,8 @@
 from collections import defaultdict
 from dataclasses import dataclass, replace
+from typing import NamedTuple
 
-from sqlalchemy import case, false, func, select
+from sqlalchemy import Double, case, cast, false, func, select
 from sqlalchemy.orm import Session
 
 from tappet.reports.measures import MEASURES, format_group_key
@@ -11,8 +12,7 @@ from tappet.reports.scope import ReportScope
 MAX_GROUP_COUNT = 50
 
 
-@dataclass(frozen=True)
-class Subtotal:
+class Subtotal(NamedTuple):
     is_current: bool
     group_key: str
     category: str | None
@@ -80,10 +80,11 @@ def read_totals(
         .group_by("is_current", "current_group_key", rows.c.category)
         .subquery()
     )
-    query = select(groups, format_group_key(groups.c.current_group_key).label("group_key"))
-    return MeasureTotals(
-        [
-            Subtotal(row.is_current, row.group_key, row.category, float(row.total), row.row_count)
-            for row in session.execute(query)
-        ]
+    query = select(
+        groups.c.is_current,
+        format_group_key(groups.c.current_group_key),
+        groups.c.category,
+        cast(groups.c.total, Double),
+        groups.c.row_count,
     )
+    return MeasureTotals([Subtotal._make(row) for row in session.connection().execute(query)])
