@@ -4,6 +4,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { SERVER_DIRECTORY } from './paths';
+import { getTestTimezone } from './testTimezone';
 
 export const VIEWPORTS = {
   smallPhone: { width: 320, height: 640 },
@@ -48,7 +49,7 @@ export function createPlaywrightConfig({ withDemo }: { withDemo: boolean }): Pla
       baseURL,
       viewport: VIEWPORTS.phone,
       locale: 'en-GB',
-      timezoneId: 'Europe/London',
+      timezoneId: getTestTimezone(),
       actionTimeout: 20_000,
       screenshot: 'only-on-failure',
       launchOptions: { executablePath: findChromium(), args: ['--use-fake-device-for-media-stream'] },

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { VIEWPORTS } from '../dev/playwrightConfig';
+import { getTestTimezone } from '../dev/testTimezone';
 import { getButton, getField, getText, signIn } from './support/actions';
 import { decodeBarcodes, renderPdfPage } from './support/barcodes';
 import { expect, test } from './support/fixtures';
+import { parseZonedTime } from '../src/utils/dates';
 
 test('a manager schedules two assets and creates their work now', async ({ page, plant }) => {
   await plant.manager.createAsset({ siteId: plant.siteId, name: 'Pump 1' });
@@ -21,7 +23,8 @@ test('a manager schedules two assets and creates their work now', async ({ page,
   await getButton(page, 'Create now').click();
 
   await expect(getText(page, 'Created 2 work orders')).toBeVisible();
-  const expectedWorkOrder = { title: 'Clean the strainer', dueAt: '2099-01-31T15:00:00.000Z' };
+  const dueAt = parseZonedTime('2099-01-31T15:00', getTestTimezone());
+  const expectedWorkOrder = { title: 'Clean the strainer', dueAt };
   expect(await plant.operator.listRecords('workOrders')).toMatchObject([
     expectedWorkOrder,
     expectedWorkOrder,

@@ -1,5 +1,5 @@
-import type { Unsubscribe } from '../../src/services/appServices';
 import { InAppNotificationGateway, type DeviceRegistration } from '../../src/services/notificationGateway';
+import type { Unsubscribe } from '../../src/types/subscriptions';
 import type { Notification } from '../../src/types/team';
 
 /** Records registrations, and lets a test emit scripted notifications. */

@@ -1,8 +1,9 @@
 import { FakeNotificationGateway } from './FakeNotificationGateway';
 import type { FakeServer } from './FakeServer';
 import { FakeStorage } from './FakeStorage';
-import type { AppServices, Unsubscribe } from '../../src/services/appServices';
+import type { AppServices } from '../../src/services/appServices';
 import { createInstanceCoordinator } from '../../src/services/instanceCoordinator';
+import type { Unsubscribe } from '../../src/types/subscriptions';
 
 export type FakeServices = AppServices & {
   storage: FakeStorage;

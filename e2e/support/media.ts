@@ -4,7 +4,7 @@ import path from 'node:path';
 import { getButton } from './actions';
 import { ROOT_DIRECTORY } from '../../dev/paths';
 
-export const SAMPLE_PHOTO_PATH = path.join(ROOT_DIRECTORY, 'public', 'icon-512.png');
+const SAMPLE_PHOTO_PATH = path.join(ROOT_DIRECTORY, 'public', 'icon-512.png');
 
 export async function addGalleryPhotos(page: Page, filePaths = [SAMPLE_PHOTO_PATH]): Promise<void> {
   await getButton(page, 'Add photo').click();

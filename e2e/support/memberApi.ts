@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { getTestTimezone } from '../../dev/testTimezone';
 import { createApiClient, type ApiClient } from '../../src/services/apiClient';
 import type {
   CollectionName,
@@ -41,7 +42,7 @@ export class MemberApi {
   }
 
   async createSite(name: string): Promise<string> {
-    return (await this.api.sendRequest('post', '/sites', { body: { name, timezone: 'Europe/London' } })).id;
+    return (await this.api.sendRequest('post', '/sites', { body: { name, timezone: getTestTimezone() } })).id;
   }
 
   async addMember(displayName: string, invite: Schemas['CreateInviteRequest']): Promise<MemberApi> {

@@ -3,7 +3,7 @@ from fastapi import FastAPI, Request
 from tappet.work_requests.link_router import get_public_url
 
 
-def point_request_links_at_api(app: FastAPI) -> None:
+def override_request_link_url(app: FastAPI) -> None:
     """In development PUBLIC_URL is Expo's address, and Expo does not serve the request page."""
 
     async def get_api_url(request: Request) -> str:

@@ -1,4 +1,4 @@
-"""Pictures and sounds made in code, for the demo and for tests."""
+"""Generated images and audio, for the demo and for tests."""
 
 import math
 import struct

@@ -12,7 +12,7 @@ import { ApiError, NETWORK_ERROR_CODE } from './apiError';
 import type { Schemas } from '../types/api';
 import type { paths } from '../types/api.generated';
 
-export const API_PREFIX = '/api/v1';
+const API_PREFIX = '/api/v1';
 const REQUEST_TIMEOUT_MS = 30_000;
 
 type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';

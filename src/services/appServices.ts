@@ -2,8 +2,7 @@ import type { AxiosAdapter } from 'axios';
 
 import type { NotificationGateway } from './notificationGateway';
 import type { KeyValueStorage } from './storage/keyValueStorage';
-
-export type Unsubscribe = () => void;
+import type { Unsubscribe } from '../types/subscriptions';
 
 export type TokenStorage = {
   getToken(): Promise<string | null>;

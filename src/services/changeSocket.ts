@@ -1,4 +1,5 @@
-import type { ChangeSocketOptions, Unsubscribe } from './appServices';
+import type { ChangeSocketOptions } from './appServices';
+import type { Unsubscribe } from '../types/subscriptions';
 import { computeRetryDelayMs } from '../utils/retryDelay';
 
 /** Keeps a WebSocket open and calls `onChange` whenever the server signals that a pull is due. */

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from './appServices';
+import type { Unsubscribe } from '../types/subscriptions';
 import type { Notification } from '../types/team';
 
 export type NotificationListener = (notification: Notification) => void;

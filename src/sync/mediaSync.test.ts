@@ -5,7 +5,7 @@ import { MANAGER, OPERATOR } from '../../dev/factories/organisation';
 import { buildAttachment, buildWorkOrder } from '../../dev/factories/workOrders';
 import { FakeErrorResponse, FakeServer } from '../../dev/fakes/FakeServer';
 import { createFakeServices, type FakeServices } from '../../dev/fakes/fakeServices';
-import { acceptUploads } from '../../dev/jest/mediaHelpers';
+import { acceptUploads } from '../../dev/jest/mediaActions';
 import { createCacheFile } from '../../dev/jest/mediaMocks';
 import { createFileStore } from '../services/media/fileStore';
 import { SessionStore } from '../store/sessionStore';

@@ -3,12 +3,13 @@ import { SyncScheduler } from './syncScheduler';
 import { runUploadCycle } from './uploadCycle';
 import { listOfflineMediaIds } from '../domain/workOrders/attachments';
 import type { ApiClient } from '../services/apiClient';
-import type { AppServices, Unsubscribe } from '../services/appServices';
+import type { AppServices } from '../services/appServices';
 import { createFileStore } from '../services/media/fileStore';
 import { createNamespacedStorage, type KeyValueStorage } from '../services/storage/keyValueStorage';
 import { createQueuedIdMatcher } from '../store/queuedIds';
 import type { Replica } from '../store/replica';
 import { UploadQueue, UPLOADS_TOPIC } from '../store/uploadQueue';
+import type { Unsubscribe } from '../types/subscriptions';
 
 const MAX_CACHE_BYTES = 500 * 1024 * 1024;
 

@@ -4,13 +4,14 @@ import { runSyncCycle, SYNC_LOCK } from './syncCycle';
 import { SyncScheduler } from './syncScheduler';
 import type { MemberIdentity } from '../domain/mutations';
 import { createApiClient, type ApiClient } from '../services/apiClient';
-import type { AppServices, Unsubscribe } from '../services/appServices';
+import type { AppServices } from '../services/appServices';
 import type { KeyValueStorage } from '../services/storage/keyValueStorage';
 import { createMemberStorage } from '../store/memberStorage';
 import { Replica, REPLICA_TOPIC } from '../store/replica';
 import type { SessionStore } from '../store/sessionStore';
 import type { NewUpload, UploadQueue } from '../store/uploadQueue';
 import type { MutationInput } from '../types/api';
+import type { Unsubscribe } from '../types/subscriptions';
 import { generateId } from '../utils/ids';
 
 /** Everything that belongs to one signed-in member: their API client, storage, replica and sync. */

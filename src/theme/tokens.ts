@@ -7,7 +7,7 @@ export const radius = { small: 8, control: 12, card: 16, sheet: 24, pill: 999 } 
 
 export const TOUCH_TARGET = 48;
 
-export const fontFamilies = {
+const fontFamilies = {
   regular: 'Inter_400Regular',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',

@@ -27,7 +27,7 @@ export type AppRoutes = AccountRoutes &
   WorkOrderRoutes;
 export type RouteName = keyof AppRoutes;
 
-export const TAB_NAMES = ['WorkOrderList', 'AssetList', 'InspectionList', 'More'] as const;
+const TAB_NAMES = ['WorkOrderList', 'AssetList', 'InspectionList', 'More'] as const;
 export type TabName = (typeof TAB_NAMES)[number];
 export type TabRoutes = Pick<AppRoutes, TabName>;
 export type StackRoutes = Omit<AppRoutes, TabName> & { Tabs: NavigatorScreenParams<TabRoutes> | undefined };

@@ -1,7 +1,6 @@
 import type { Schemas } from './api';
 import type { operations } from './api.generated';
 
-export type ReportQuery = operations['get_report']['parameters']['query'];
 export type MeasureName = operations['list_report_records']['parameters']['query']['measure'];
 export type Report = Schemas['ReportResponse'];
 export type Comparison = Schemas['Comparison'];

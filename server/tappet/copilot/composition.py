@@ -2,7 +2,7 @@
 
 from tappet.copilot.context import CopilotContext
 from tappet.copilot.draft import AnswerDraft
-from tappet.copilot.findings import Findings, gather_findings
+from tappet.copilot.findings import Findings, collect_findings
 from tappet.copilot.questions import Intent
 from tappet.copilot.retrieval import find_passages
 from tappet.copilot.schemas import CreateCopilotRequest
@@ -90,7 +90,7 @@ def add_actions(context: CopilotContext, draft: AnswerDraft, findings: Findings)
 
 
 def compose_answer(context: CopilotContext, request: CreateCopilotRequest) -> AnswerDraft:
-    findings = gather_findings(context, request)
+    findings = collect_findings(context, request)
     draft = AnswerDraft()
     write_sections(context, draft, findings)
     if draft.sources:

@@ -10,7 +10,7 @@ from tappet.copilot.sections.guidance import find_earlier_checklist, get_instruc
 from tappet.copilot.sections.parts import RelevantPart, find_named_parts, find_used_parts, merge_parts
 from tappet.copilot.work_history import WorkHistory, find_work_history, list_recent_work
 from tappet.search.analysis import extract_concepts
-from tappet.search.passages import extract_heading, narrow_passage
+from tappet.search.passages import extract_heading, extract_matching_span
 from tappet.search.query import SearchQuery, build_query
 
 MAX_PASSAGE_COUNT = 2
@@ -76,7 +76,7 @@ def find_guidance(
     if not intents:
         concepts = {clause.token.concept for clause in query.clauses if clause.token.role != "qualifier"}
         return [
-            replace(passage, text=narrow_passage(passage.text, concepts))
+            replace(passage, text=extract_matching_span(passage.text, concepts))
             if passage.source.type == "document"
             else passage
             for passage in find_passages(context, query, ["instructions", "document", "safety"], limit=1)
@@ -87,7 +87,7 @@ def find_guidance(
     return passages or find_earlier_checklist(history.matches)
 
 
-def gather_findings(context: CopilotContext, request: CreateCopilotRequest) -> Findings:
+def collect_findings(context: CopilotContext, request: CreateCopilotRequest) -> Findings:
     question = parse_question(request.prompt)
     query = build_subject_query(context, request)
     if query is None:

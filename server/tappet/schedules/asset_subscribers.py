@@ -26,7 +26,7 @@ def remove_deleted_asset(changes: ChangeSet, event: AssetDeleting) -> None:
             changes.delete_record(schedule)
 
 
-def follow_moved_asset(changes: ChangeSet, event: AssetMoved) -> None:
+def move_asset_schedules(changes: ChangeSet, event: AssetMoved) -> None:
     """Move the asset's schedules to its new site. A schedule that has other assets is copied instead."""
     previous_site = changes.session.get_one(Site, event.previous_site_id)
     for target in list_targets(changes, event.asset):

@@ -9,7 +9,7 @@ from tappet.schedules import asset_subscribers, subscribers
 from tappet.schedules.collections import SCHEDULES
 from tappet.schedules.jobs import generate_scheduled_work
 from tappet.schedules.router import router
-from tappet.schedules.timezones import follow_site_timezone
+from tappet.schedules.timezones import apply_site_timezone
 
 SCHEDULES_FEATURE = Feature(
     routers=[router],
@@ -21,9 +21,9 @@ SCHEDULES_FEATURE = Feature(
         (MeterReadingsChanged, subscribers.generate_meter_work),
         (MeterDeleting, subscribers.reject_deleting_used_meter),
         (AssetDeleting, asset_subscribers.remove_deleted_asset),
-        (AssetMoved, asset_subscribers.follow_moved_asset),
+        (AssetMoved, asset_subscribers.move_asset_schedules),
         (AssetStatusChanged, asset_subscribers.resume_reinstated_asset),
-        (SiteTimezoneChanged, follow_site_timezone),
+        (SiteTimezoneChanged, apply_site_timezone),
     ],
     jobs=[Job(generate_scheduled_work, timedelta(minutes=1))],
 )

@@ -13,7 +13,7 @@ from tappet.organisations.events import SiteTimezoneChanged
 from tappet.schedules.target_scheduler import TargetScheduler
 
 
-def follow_site_timezone(changes: ChangeSet, event: SiteTimezoneChanged) -> None:
+def apply_site_timezone(changes: ChangeSet, event: SiteTimezoneChanged) -> None:
     query = select(Schedule).where(Schedule.org_id == changes.org_id, Schedule.site_id == event.site.id)
     for schedule in changes.session.scalars(query.options(selectinload(Schedule.targets))).all():
         preserve_local_times(changes, schedule, previous_timezone=event.previous_timezone)

@@ -20,18 +20,18 @@ def split_passages(text: str) -> Iterator[str]:
     for paragraph in PARAGRAPH_BOUNDARY.split(text):
         passage = ""
         for sentence in SENTENCE_BOUNDARY.split(paragraph):
-            for piece in textwrap.wrap(
+            for chunk in textwrap.wrap(
                 sentence, MAX_PASSAGE_LENGTH, replace_whitespace=False, drop_whitespace=False
             ):
-                if passage.strip() and len(passage) + len(piece) > MAX_PASSAGE_LENGTH:
+                if passage.strip() and len(passage) + len(chunk) > MAX_PASSAGE_LENGTH:
                     yield passage.strip()
                     passage = ""
-                passage += piece
+                passage += chunk
         if passage.strip():
             yield passage.strip()
 
 
-def narrow_passage(passage: str, concepts: set[str]) -> str:
+def extract_matching_span(passage: str, concepts: set[str]) -> str:
     """Keep the span of the sentences that name the most of concepts, and the sentence after it."""
     sentences = SENTENCE_BOUNDARY.split(passage)
     if LIST_ITEM_PATTERN.search(passage):

@@ -11,7 +11,7 @@ from tappet.accounts.retention import delete_expired_credentials
 from tappet.mail.mailer import Mailer
 from tappet.models.accounts import AuthSession
 from tests.factories import complete_work_order
-from tests.team_helpers import deliver_mail_to, get_error_code, is_signed_in, patch_member
+from tests.support import deliver_mail_to, get_error_code, is_signed_in, patch_member
 
 NEW_PASSWORD = "a different password"
 

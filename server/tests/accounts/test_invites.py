@@ -4,7 +4,7 @@ import pytest
 
 from dev.api_client import PASSWORD, generate_email
 from tappet.accounts.router import MAX_INVITE_FAILURES_PER_ADDRESS
-from tests.team_helpers import deliver_mail_to
+from tests.support import deliver_mail_to, get_error_code
 
 
 def redeem_invite(http_client, code):
@@ -32,13 +32,13 @@ def test_code_ignores_case_spaces_and_hyphens(http_client, invite_code):
 def test_invite_is_single_use(http_client, invite_code):
     redeem_invite(http_client, invite_code)
 
-    assert redeem_invite(http_client, invite_code).json()["error"]["code"] == "invite_used"
+    assert get_error_code(redeem_invite(http_client, invite_code)) == "invite_used"
 
 
 def test_invite_expires(http_client, invite_code, time_machine):
     time_machine.move_to(datetime.now(UTC) + timedelta(days=8))
 
-    assert redeem_invite(http_client, invite_code).json()["error"]["code"] == "invite_expired"
+    assert get_error_code(redeem_invite(http_client, invite_code)) == "invite_expired"
 
 
 def test_invite_guesses_are_rate_limited(http_client, invite_code):
@@ -73,7 +73,7 @@ def test_revoked_invite_cannot_be_redeemed(http_client, admin, site_id):
 
     admin.send_request("DELETE", f"/invites/{invite['id']}")
 
-    assert redeem_invite(http_client, invite["code"]).json()["error"]["code"] == "invite_invalid"
+    assert get_error_code(redeem_invite(http_client, invite["code"])) == "invite_invalid"
 
 
 def test_manager_lists_only_unused_invites_within_their_sites(

@@ -4,6 +4,7 @@ import pytest
 
 from dev.api_client import PASSWORD
 from tappet.accounts.router import MAX_FAILURES_PER_ACCOUNT
+from tests.support import get_error_code
 
 
 def sign_in(http_client, email, password=PASSWORD):
@@ -32,7 +33,7 @@ def test_sign_up_rejects_a_registered_email_in_another_case(http_client, admin):
 
     response = http_client.post("/api/v1/auth/sign-up", json=body)
 
-    assert response.json()["error"]["code"] == "email_taken"
+    assert get_error_code(response) == "email_taken"
 
 
 def test_sign_in_ignores_email_case_and_surrounding_spaces(http_client, admin):
@@ -44,7 +45,7 @@ def test_sign_in_ignores_email_case_and_surrounding_spaces(http_client, admin):
 def test_sign_in_rejects_a_wrong_password(http_client, admin):
     response = sign_in(http_client, admin.email, "wrong password")
 
-    assert (response.status_code, response.json()["error"]["code"]) == (401, "invalid_credentials")
+    assert (get_error_code(response.status_code, response)) == (401, "invalid_credentials")
 
 
 def test_sign_in_answers_an_unknown_email_like_a_wrong_password(http_client, admin):

@@ -6,7 +6,7 @@ import pytest
 from dev.api_client import build_mutation, generate_id
 from tappet.edit_limits.service import delete_expired_counters
 from tests.factories import SIGNATURE, build_checklist_item, create_work_order
-from tests.team_helpers import list_notifications, patch_member, set_edit_limit
+from tests.support import list_notifications, patch_member, set_edit_limit
 
 NOON = datetime(2026, 6, 10, 12, tzinfo=UTC)
 

@@ -13,6 +13,7 @@ from tests.erp.factories import (
     save_link,
     sync_link,
 )
+from tests.support import get_error_code
 
 pytestmark = pytest.mark.usefixtures("network")
 
@@ -54,7 +55,7 @@ def test_host_with_any_non_public_address_is_refused(app, network, address):
     "endpoint", ["https://127.0.0.1", "https://[::1]", "https://169.254.1.5", "http://erp.example"]
 )
 def test_refused_endpoint_cannot_be_saved(admin, endpoint):
-    assert save_link(admin, endpoint=endpoint).json()["error"]["code"] == "erp_endpoint_refused"
+    assert get_error_code(save_link(admin, endpoint=endpoint)) == "erp_endpoint_refused"
 
 
 def test_sync_refuses_a_host_that_became_private_after_saving(admin, network):

@@ -8,6 +8,7 @@ from dev.fake_erp.server import FAKE_ERP_SECRET
 from tappet.erp.encryption import decrypt_secret, encrypt_secret
 from tappet.erp.errors import ErpError
 from tests.erp.factories import build_connection, save_link, sync_link
+from tests.support import get_error_code
 
 pytestmark = pytest.mark.usefixtures("network")
 
@@ -34,7 +35,7 @@ def test_warehouse_cannot_map_to_a_site_of_another_organisation(site_id, other_o
     ["erp.example", "ftp://erp.example", "https://user:password@erp.example", "https://erp.example:99999"],
 )
 def test_malformed_endpoint_is_rejected(admin, endpoint):
-    assert save_link(admin, endpoint=endpoint).json()["error"]["code"] == "validation_error"
+    assert get_error_code(save_link(admin, endpoint=endpoint)) == "validation_error"
 
 
 def test_secret_is_encrypted_at_rest(admin, runtime):
@@ -67,7 +68,7 @@ def test_secret_is_never_returned_or_logged(admin, caplog, capsys):
 def test_saving_a_changed_connection_requires_the_secret(admin, change):
     save_link(admin)
 
-    assert save_link(admin, secret=None, **change).json()["error"]["code"] == "erp_secret_required"
+    assert get_error_code(save_link(admin, secret=None, **change)) == "erp_secret_required"
 
 
 def test_testing_a_changed_endpoint_requires_the_secret(admin):
@@ -77,7 +78,7 @@ def test_testing_a_changed_endpoint_requires_the_secret(admin):
         "POST", "/erp-link/test", json=build_connection(endpoint="https://other.example", secret=None)
     )
 
-    assert response.json()["error"]["code"] == "erp_secret_required"
+    assert get_error_code(response) == "erp_secret_required"
 
 
 def test_unchanged_connection_keeps_the_secret(admin, site_id, network):

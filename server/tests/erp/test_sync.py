@@ -9,7 +9,8 @@ from tappet.erp import fetch
 from tappet.erp.errors import ErpError
 from tappet.erp.sync import claim_organisation_link, store_rows, sync_due_links
 from tests.erp.factories import build_page_response, build_row, fetch_endpoint_rows, save_link, sync_link
-from tests.inventory.factories import adjust_stock, create_part, get_stock_level, list_notifications
+from tests.inventory.factories import adjust_stock, create_part, get_stock_level
+from tests.support import list_notifications
 
 FAILURES = {
     "server error": ([httpx.Response(503)], "http_error"),
@@ -101,12 +102,12 @@ def test_failed_second_page_keeps_the_last_values_and_their_time(admin, part, si
 
 
 def test_response_that_never_ends_times_out(admin, part, network, monkeypatch):
-    async def stream_without_end():
+    async def generate_infinite_stream():
         yield b'{"items": ['
         await asyncio.Event().wait()
 
     monkeypatch.setattr(fetch, "FETCH_TIMEOUT_SECONDS", 0.05)
-    network.responses = [httpx.Response(200, content=stream_without_end())]
+    network.responses = [httpx.Response(200, content=generate_infinite_stream())]
 
     assert sync_link(admin)["lastFailure"]["code"] == "timeout"
 

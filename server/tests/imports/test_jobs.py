@@ -12,6 +12,7 @@ from tappet.imports.runner import MAX_ATTEMPT_COUNT, delete_expired_import_jobs,
 from tappet.models.imports import ImportJob
 from tests.factories import create_asset
 from tests.imports.spreadsheets import get_counts, index_records, parse_csv
+from tests.support import get_error_code
 
 ASSET_FILE = "Name,Code\nPump,P-1\nFan,F-1\n"
 
@@ -140,7 +141,7 @@ def test_job_is_hidden_from_another_organisation(other_organisation_admin, job, 
     "content", [b"", b"%PDF-1.7 manual", b"PK\x03\x04truncated", b"\xd0\xcf\x11\xe0legacy"]
 )
 def test_upload_refuses_a_file_that_is_not_a_spreadsheet(admin, site_id, content):
-    assert upload_file(admin, site_id, "assets", content).json()["error"]["code"] == "unreadable_file"
+    assert get_error_code(upload_file(admin, site_id, "assets", content)) == "unreadable_file"
 
 
 def test_upload_refuses_a_csv_file_past_the_row_limit(admin, site_id):

@@ -8,7 +8,7 @@ import pytest
 from tappet.inspections.jobs import notify_due_inspections, record_missed_inspections
 from tests.factories import create_asset
 from tests.inspections.factories import create_template, put_template, set_archived, submit_run, void_run
-from tests.team_helpers import list_notifications
+from tests.support import list_notifications
 
 # 22:00 on 1 March at the site.
 START_TIME = datetime(2026, 3, 2, 3, tzinfo=UTC)

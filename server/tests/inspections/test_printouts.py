@@ -17,6 +17,7 @@ from tests.inspections.factories import (
     upload_photo,
     void_run,
 )
+from tests.support import get_error_code
 
 RECORDS_PATH = "/inspection-records/pdf"
 
@@ -130,7 +131,7 @@ def test_records_printout_rejects_too_many_records(manager, template, monkeypatc
     submit_run(manager, template)
     submit_run(manager, template)
 
-    assert print_records(manager).json()["error"]["code"] == "printout_too_large"
+    assert get_error_code(print_records(manager)) == "printout_too_large"
 
 
 def test_third_concurrent_records_printout_is_refused(admin):

@@ -14,7 +14,7 @@ from tests.inspections.factories import (
     submit_run,
     void_run,
 )
-from tests.team_helpers import list_notifications
+from tests.support import list_notifications
 
 
 @pytest.mark.parametrize(

@@ -3,6 +3,7 @@ import pytest
 from dev.api_client import generate_id
 from tests.factories import create_asset
 from tests.inspections.factories import build_item, create_template, post_template, put_template, set_archived
+from tests.support import get_error_code
 
 
 def list_target_asset_ids(client):
@@ -79,7 +80,7 @@ def test_update_of_a_superseded_version_is_rejected(manager, template):
 
     response = put_template(manager, template, name="Second edit")
 
-    assert response.json()["error"]["code"] == "inspection_template_changed"
+    assert get_error_code(response) == "inspection_template_changed"
 
 
 def test_archived_template_has_no_targets(manager, template):

@@ -54,7 +54,3 @@ def get_stock_level(client, part, site_id):
 
 def list_movements(client):
     return sorted(client.list_records("stockMovements"), key=lambda movement: movement["changeSequence"])
-
-
-def list_notifications(client, notification_type):
-    return [record for record in client.list_records("notifications") if record["type"] == notification_type]

@@ -10,8 +10,8 @@ from tests.inventory.factories import (
     create_part,
     get_stock_level,
     list_movements,
-    list_notifications,
 )
+from tests.support import list_notifications
 
 
 def start_work_order_using(client, part, site_id, qty):

@@ -18,8 +18,8 @@ from tests.inventory.factories import (
     build_work_order_quantity,
     create_part,
     get_stock_level,
-    list_notifications,
 )
+from tests.support import list_notifications
 
 OPERATIONS = strategies.lists(
     strategies.tuples(

@@ -8,7 +8,7 @@ from dev.api_client import generate_email, read_json
 from tappet.mail.delivery import deliver_outbox
 from tappet.mail.mailer import Mailer
 from tappet.models.mail import OutboxMessage
-from tests.team_helpers import deliver_mail_to
+from tests.support import deliver_mail_to
 
 
 @pytest.fixture(autouse=True)

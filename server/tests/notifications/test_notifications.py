@@ -6,7 +6,7 @@ import pytest
 from tappet.notifications.due_soon import notify_due_work_orders
 from tappet.notifications.retention import delete_expired_notifications
 from tests.factories import create_work_order
-from tests.team_helpers import deliver_mail_to, list_notifications, patch_member
+from tests.support import deliver_mail_to, list_notifications, patch_member
 
 
 def format_due_time(hours):

@@ -6,6 +6,7 @@ from structlog.testing import capture_logs
 from dev.api_client import PASSWORD, generate_email
 from dev.services import create_dev_services
 from tappet.app import create_app
+from tests.support import get_error_code
 
 BUNDLE_PATH = "/_expo/static/js/web/index-0123.js"
 
@@ -53,9 +54,7 @@ def test_index_page_cannot_be_framed(production_client):
 def test_sign_up_can_be_closed(production_client):
     body = {"email": generate_email(), "password": PASSWORD, "displayName": "A", "organisationName": "B"}
 
-    assert (
-        production_client.post("/api/v1/auth/sign-up", json=body).json()["error"]["code"] == "sign_up_closed"
-    )
+    assert get_error_code(production_client.post("/api/v1/auth/sign-up", json=body)) == "sign_up_closed"
 
 
 @pytest.mark.parametrize(("token", "expected_status"), [("scraper", 200), ("guess", 401)])

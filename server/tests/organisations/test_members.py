@@ -2,7 +2,7 @@ import pytest
 
 from dev.api_client import read_json
 from tests.factories import complete_work_order, create_work_order
-from tests.team_helpers import get_error_code, is_signed_in, patch_member
+from tests.support import get_error_code, is_signed_in, patch_member
 
 
 def sync_work_order_ids(client, cursor):

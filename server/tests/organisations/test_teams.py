@@ -1,7 +1,7 @@
 import pytest
 
 from dev.api_client import read_json
-from tests.team_helpers import get_error_code
+from tests.support import get_error_code
 
 
 @pytest.fixture

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.support import get_error_code
+
 
 @pytest.mark.parametrize("basis", ["fixed", "completion"])
 @pytest.mark.parametrize(
@@ -92,7 +94,7 @@ def test_create_now_brings_the_next_work_order_forward(plant):
 def test_create_now_is_refused_while_the_work_is_open(plant):
     response = plant.send_command(plant.create_schedule(leadDays=2), "work-orders")
 
-    assert response.json()["error"]["code"] == "no_work_to_create"
+    assert get_error_code(response) == "no_work_to_create"
 
 
 def test_repeated_create_request_creates_one_schedule(plant):

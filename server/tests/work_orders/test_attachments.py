@@ -7,6 +7,7 @@ from dev.api_client import generate_id
 from tappet.media.service import purge_media
 from tests.factories import create_work_order
 from tests.media_factories import attach_photo, build_attachment, download_file, upload_file
+from tests.support import get_error_code
 
 
 def list_attachments(client, work_order):
@@ -133,7 +134,7 @@ def test_late_upload_for_a_deleted_work_order_is_refused(runtime, manager, opera
     manager.apply_mutation("work_order.delete", {"id": work_order["id"]})
     purge_media(runtime)
 
-    assert upload_file(operator, attachment["id"]).json()["error"]["code"] == "media_deleted"
+    assert get_error_code(upload_file(operator, attachment["id"])) == "media_deleted"
 
 
 @pytest.mark.parametrize(("age_days", "expected_file_count"), [(89, 2), (91, 0)])

@@ -3,6 +3,7 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 
 from tests.factories import create_asset
+from tests.support import get_error_code
 
 
 def approve_request(client, work_request, **fields):
@@ -52,14 +53,14 @@ def test_decline_records_the_reason(manager, work_request):
 def test_declined_request_cannot_be_approved(manager, work_request):
     decline_request(manager, work_request)
 
-    assert approve_request(manager, work_request).json()["error"]["code"] == "request_already_decided"
+    assert get_error_code(approve_request(manager, work_request)) == "request_already_decided"
 
 
 @pytest.mark.parametrize("decide_request", [approve_request, decline_request])
 def test_same_decision_by_a_second_manager_is_rejected(admin, manager, work_request, decide_request):
     decide_request(manager, work_request)
 
-    assert decide_request(admin, work_request).json()["error"]["code"] == "request_already_decided"
+    assert get_error_code(decide_request(admin, work_request)) == "request_already_decided"
 
 
 def test_approval_with_an_asset_of_another_site_leaves_the_request_pending(

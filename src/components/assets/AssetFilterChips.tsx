@@ -2,24 +2,16 @@ import type { ReactNode } from 'react';
 
 import type { AssetFilters } from '../../domain/assets/listRows';
 import { ASSET_STATUS_APPEARANCES, HEALTH_APPEARANCES } from '../../domain/assets/presentation';
-import { useAccessibleSites } from '../../hooks/organisation/useOrganisation';
+import { SiteFilterChip } from '../organisation/SiteFilterChip';
 import { FilterChip } from '../ui/FilterChip';
-import { listEnumOptions, listRecordOptions } from '../ui/options';
+import { listEnumOptions } from '../ui/options';
 
 type Props = { filters: AssetFilters; onChange(filters: AssetFilters): void };
 
 export function AssetFilterChips({ filters, onChange }: Props): ReactNode {
-  const sites = useAccessibleSites();
   return (
     <>
-      {sites.length > 1 && (
-        <FilterChip
-          label="Site"
-          options={listRecordOptions(sites)}
-          values={filters.siteIds}
-          onChange={(siteIds) => onChange({ ...filters, siteIds })}
-        />
-      )}
+      <SiteFilterChip values={filters.siteIds} onChange={(siteIds) => onChange({ ...filters, siteIds })} />
       <FilterChip
         label="Status"
         options={listEnumOptions(ASSET_STATUS_APPEARANCES)}

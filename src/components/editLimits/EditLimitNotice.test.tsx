@@ -7,6 +7,8 @@ import { pressControl, renderApp } from '../../../dev/jest/renderApp';
 import type { EditCounter } from '../../types/team';
 import { DAY_MS } from '../../utils/duration';
 
+jest.useFakeTimers();
+
 function openWorkOrder(counter: EditCounter) {
   const workOrder = buildWorkOrder({
     status: 'in_progress',

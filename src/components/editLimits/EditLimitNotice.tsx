@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { useSyncClient } from '../../context/services';
-import { hasFewEditsLeft } from '../../domain/editLimits/editAllowance';
-import { useEditAllowance } from '../../hooks/editLimits/useEditAllowance';
+import { hasFewEditsLeft } from '../../domain/editLimits/editQuota';
+import { useEditQuota } from '../../hooks/editLimits/useEditQuota';
 import { useAction } from '../../hooks/useAction';
 import { formatCount } from '../../utils/text';
 import { Notice } from '../ui/Notice';
@@ -10,7 +10,7 @@ import { Notice } from '../ui/Notice';
 /** Shows an operator's remaining edits at `siteId` when few are left, and retries the rejected ones. */
 export function EditLimitNotice({ siteId }: { siteId: string }): ReactNode {
   const client = useSyncClient();
-  const { limit, countedEditCount, pendingEditCount, rejectedIds } = useEditAllowance(siteId);
+  const { limit, countedEditCount, pendingEditCount, rejectedIds } = useEditQuota(siteId);
   const retry = useAction(() => client.retryConflicts(rejectedIds));
   const editCount = countedEditCount + pendingEditCount;
 

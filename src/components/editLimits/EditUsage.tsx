@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { hasFewEditsLeft } from '../../domain/editLimits/editAllowance';
+import { hasFewEditsLeft } from '../../domain/editLimits/editQuota';
 import { useOrganisation } from '../../hooks/organisation/useOrganisation';
 import type { ColorName } from '../../theme/palettes';
 import { AppText } from '../ui/AppText';

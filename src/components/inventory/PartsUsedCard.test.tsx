@@ -6,6 +6,8 @@ import { buildWorkOrder } from '../../../dev/factories/workOrders';
 import { fillField, pressControl, renderApp } from '../../../dev/jest/renderApp';
 import type { PartUsage } from '../../domain/inventory/types';
 
+jest.useFakeTimers();
+
 function openWorkOrder(partUsages: PartUsage[], member = OPERATOR) {
   const workOrder = buildWorkOrder({
     id: 'work-order-1',

@@ -4,18 +4,13 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStylesHook } from '../../context/theme';
 import { useMediaFile } from '../../hooks/media/useMediaFile';
-import type { MediaSize } from '../../types/media';
 import { Icon } from '../ui/Icon';
 
 type FrameProps = { label: string; style?: StyleProp<ViewStyle> };
 
-/** An uploaded or queued image, cropped to fill `style`. It stays available offline once it has been shown. */
-export function MediaImage({
-  mediaId,
-  size = 'thumbnail',
-  ...frameProps
-}: FrameProps & { mediaId: string; size?: MediaSize }): ReactNode {
-  const { file, errorMessage } = useMediaFile(mediaId, size);
+/** The thumbnail of an uploaded or queued image, cropped to fill `style`. It is cached for offline use. */
+export function MediaImage({ mediaId, ...frameProps }: FrameProps & { mediaId: string }): ReactNode {
+  const { file, errorMessage } = useMediaFile(mediaId, 'thumbnail');
   return <FramedImage {...frameProps} uri={file?.uri} errorMessage={errorMessage} />;
 }
 

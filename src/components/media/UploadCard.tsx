@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { KeptAttachment } from './KeptAttachment';
+import { RejectedAttachment } from './RejectedAttachment';
 import { UploadBadge } from './UploadBadge';
 import { useConfirmation } from '../../context/confirmation';
 import { useSyncClient } from '../../context/services';
@@ -32,7 +32,7 @@ export function UploadCard({ upload }: { upload: Upload }): ReactNode {
     if (isConfirmed) await discardUpload(upload);
   });
   const keepingActions = attachmentFields ? (
-    <KeptAttachment attachment={{ ...attachmentFields, id }} />
+    <RejectedAttachment attachment={{ ...attachmentFields, id }} />
   ) : (
     <Button variant="link" icon="share-outline" label="Save or share" onPress={sharing.runAction} />
   );

@@ -14,7 +14,7 @@ import { useAction } from '../../hooks/useAction';
 import { listMutationIds, type ConflictGroup } from '../../store/conflictGroups';
 import type { CollectionName, WorkOrder } from '../../types/api';
 import { StockShortfallSheet } from '../inventory/StockShortfallSheet';
-import { KeptAttachment } from '../media/KeptAttachment';
+import { RejectedAttachment } from '../media/RejectedAttachment';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -73,7 +73,7 @@ export function ConflictCard({ group }: { group: ConflictGroup }): ReactNode {
       {group.map(
         ({ mutation }) =>
           mutation.type === 'attachment.add' && (
-            <KeptAttachment
+            <RejectedAttachment
               key={mutation.id}
               attachment={mutation.payload}
               onAttached={() => replica.discardConflicts([mutation.id])}

@@ -7,7 +7,7 @@ import {
   STATUS_APPEARANCES,
   TYPE_APPEARANCES,
 } from '../../domain/workOrders/presentation';
-import { useOpenWorkOrders } from '../../hooks/team/useMembers';
+import { useAssignedWorkOrders } from '../../hooks/team/useMembers';
 import type { Member } from '../../types/api';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -19,7 +19,7 @@ const PAGE_SIZE = 5;
 
 export function OpenWorkCard({ member }: { member: Member }): ReactNode {
   const navigation = useNavigation();
-  const workOrders = useOpenWorkOrders(member.id);
+  const workOrders = useAssignedWorkOrders(member.id);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const [isReassigning, setIsReassigning] = useState(false);
   const hasWork = workOrders.length > 0;

@@ -4,7 +4,7 @@ import { listMemberOptions } from './memberOptions';
 import { canAccessSite } from '../../domain/permissions';
 import { buildReassignments } from '../../domain/team/reassignment';
 import { useSaveMutations } from '../../hooks/sync/useSaveMutations';
-import { useOpenWorkOrders, useScopedMembers } from '../../hooks/team/useMembers';
+import { useAssignedWorkOrders, useScopedMembers } from '../../hooks/team/useMembers';
 import { useUpdateMember } from '../../hooks/team/useUpdateMember';
 import { useForm } from '../../hooks/useForm';
 import type { Member } from '../../types/api';
@@ -18,7 +18,7 @@ type Props = { member: Member; isDeactivating?: boolean; onClose(): void };
 
 /** Moves `member`'s open work to someone else, after deactivating `member` if `isDeactivating`. */
 export function ReassignmentSheet({ member, isDeactivating, onClose }: Props): ReactNode {
-  const workOrders = useOpenWorkOrders(member.id);
+  const workOrders = useAssignedWorkOrders(member.id);
   const updateMember = useUpdateMember(member.id);
   const saveMutations = useSaveMutations();
   const candidates = useScopedMembers().filter(

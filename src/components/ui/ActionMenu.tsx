@@ -47,16 +47,12 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps): Reac
 }
 
 /** A "more" button that opens an ActionSheet. */
-export function ActionMenu({
-  title,
-  actions,
-  label = 'More actions',
-}: Omit<ActionSheetProps, 'onClose'> & { label?: string }): ReactNode {
+export function ActionMenu({ title, actions }: Omit<ActionSheetProps, 'onClose'>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   if (actions.length === 0) return null;
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label={label} onPress={() => setIsOpen(true)} />
+      <IconButton icon="ellipsis-horizontal" label="More actions" onPress={() => setIsOpen(true)} />
       {isOpen && <ActionSheet title={title} actions={actions} onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -14,16 +14,15 @@ type Props = {
   icon: IconName;
   title?: string;
   message: string;
-  numberOfLines?: number;
   onPress?(): void;
 };
 
-export function Notice({ tone, icon, title, message, numberOfLines, onPress }: Props): ReactNode {
+export function Notice({ tone, icon, title, message, onPress }: Props): ReactNode {
   const style = [styles.notice, { backgroundColor: useTheme().tones[tone].tint }];
   const content = (
     <>
       <Icon name={icon} tone={tone} />
-      <AppText grow variant="small" tone={tone} numberOfLines={numberOfLines}>
+      <AppText grow variant="small" tone={tone}>
         {title !== undefined && <AppText variant="label" tone={tone}>{`${title} `}</AppText>}
         {message}
       </AppText>

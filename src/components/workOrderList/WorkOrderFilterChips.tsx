@@ -2,29 +2,21 @@ import type { ReactNode } from 'react';
 
 import { listTabStatuses, type ListTab, type WorkOrderFilters } from '../../domain/workOrderList/listFilters';
 import { PRIORITY_APPEARANCES, STATUS_APPEARANCES } from '../../domain/workOrders/presentation';
-import { useAccessibleSites } from '../../hooks/organisation/useOrganisation';
 import { useRecords } from '../../hooks/records/useRecords';
 import { compareText } from '../../utils/text';
+import { SiteFilterChip } from '../organisation/SiteFilterChip';
 import { FilterChip } from '../ui/FilterChip';
 import { listEnumOptions, listRecordOptions } from '../ui/options';
 
 type Props = { tab: ListTab; filters: WorkOrderFilters; onChange(filters: Partial<WorkOrderFilters>): void };
 
 export function WorkOrderFilterChips({ tab, filters, onChange }: Props): ReactNode {
-  const sites = useAccessibleSites();
   const statusOptions = listEnumOptions(STATUS_APPEARANCES).filter(({ value }) =>
     listTabStatuses(tab).includes(value),
   );
   return (
     <>
-      {sites.length > 1 && (
-        <FilterChip
-          label="Site"
-          options={listRecordOptions(sites)}
-          values={filters.siteIds}
-          onChange={(siteIds) => onChange({ siteIds })}
-        />
-      )}
+      <SiteFilterChip values={filters.siteIds} onChange={(siteIds) => onChange({ siteIds })} />
       <FilterChip
         label="Status"
         options={statusOptions}

@@ -51,7 +51,7 @@ const FIELD_LABELS: Record<string, string> = {
   order: 'Position',
 };
 
-export function formatFieldValue(
+function formatFieldValue(
   field: string,
   value: FieldChange['value'],
   { timezone, getName }: ActivityLookups,
@@ -79,7 +79,7 @@ export function formatFieldValue(
   }
 }
 
-export function getFieldLabel(field: string): string {
+function getFieldLabel(field: string): string {
   return FIELD_LABELS[field] ?? field;
 }
 

@@ -3,9 +3,9 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useServices, useSyncClient } from '../../context/services';
 import { getCollection } from '../../domain/recordMaps';
-import type { Unsubscribe } from '../../services/appServices';
 import type { NotificationListener } from '../../services/notificationGateway';
 import type { Replica } from '../../store/replica';
+import type { Unsubscribe } from '../../types/subscriptions';
 import type { Notification } from '../../types/team';
 
 /** Registers this device with the NotificationGateway while mounted. Mount it once, inside the navigator. */

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { getCurrentEditCount } from '../../domain/editLimits/editAllowance';
+import { getCurrentEditCount } from '../../domain/editLimits/editQuota';
 import { isManager } from '../../domain/permissions';
 import { formatMemberSites, isMemberInScope } from '../../domain/team/members';
 import { isClosed } from '../../domain/workOrders/transitions';
@@ -43,7 +43,7 @@ export function useMemberRows(): MemberRow[] {
   }));
 }
 
-export function useOpenWorkOrders(assigneeId: string): WorkOrder[] {
+export function useAssignedWorkOrders(assigneeId: string): WorkOrder[] {
   const workOrders = useRecords('workOrders');
   return useMemo(
     () =>

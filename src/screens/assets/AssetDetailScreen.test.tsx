@@ -7,12 +7,14 @@ import Svg from 'react-native-svg';
 import { buildAsset } from '../../../dev/factories/assets';
 import { MANAGER, OPERATOR } from '../../../dev/factories/organisation';
 import { buildWorkOrder } from '../../../dev/factories/workOrders';
-import { acceptUploads } from '../../../dev/jest/mediaHelpers';
+import { acceptUploads } from '../../../dev/jest/mediaActions';
 import { createCacheFile } from '../../../dev/jest/mediaMocks';
 import { fillField, pressControl, renderApp } from '../../../dev/jest/renderApp';
 import { Replica } from '../../store/replica';
 import type { Asset, Member } from '../../types/api';
 import { HOUR_MS } from '../../utils/duration';
+
+jest.useFakeTimers();
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 

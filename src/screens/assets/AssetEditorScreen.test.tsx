@@ -3,6 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildAsset } from '../../../dev/factories/assets';
 import { fillField, pressControl, renderApp } from '../../../dev/jest/renderApp';
 
+jest.useFakeTimers();
+
 const ASSETS = [
   buildAsset({ id: 'pump', previousCodes: ['P2'] }),
   buildAsset({ id: 'motor', name: 'Motor', code: 'MTR-1', parentId: 'pump' }),

@@ -8,6 +8,8 @@ import { fillField, pressControl, renderApp } from '../../../dev/jest/renderApp'
 import { buildScanLink } from '../../domain/assets/codes';
 import { Replica } from '../../store/replica';
 
+jest.useFakeTimers();
+
 const ASSET = buildAsset({ code: 'Kühl/pump 2' });
 const ASSET_HEADING = { name: ASSET.name };
 

@@ -5,6 +5,8 @@ import { buildWorkOrder } from '../../../dev/factories/workOrders';
 import { fillField, pressControl, renderApp } from '../../../dev/jest/renderApp';
 import type { CopilotRequest } from '../../types/copilot';
 
+jest.useFakeTimers();
+
 const WORK_ORDER = buildWorkOrder({ status: 'in_progress', assigneeIds: [OPERATOR.id] });
 const EARLIER_REPAIR = buildWorkOrder({
   id: 'repair-1',

@@ -4,6 +4,8 @@ import { ADMIN, CREATED_AT, SITE } from '../../../dev/factories/organisation';
 import { fillField, pressControl, renderApp } from '../../../dev/jest/renderApp';
 import type { ErpLink } from '../../domain/inventory/erpLink';
 
+jest.useFakeTimers();
+
 const LINK: ErpLink = {
   kind: 'erpnext',
   endpoint: 'https://erp.example',

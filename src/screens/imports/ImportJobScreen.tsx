@@ -25,7 +25,7 @@ function getStep({ status }: ImportJob, isPreviewOpen: boolean): ImportStep {
   return status === 'ready' && isPreviewOpen ? 'Preview' : 'Columns';
 }
 
-function ErrorState({
+function ImportErrorState({
   title,
   message,
   onRetry,
@@ -55,7 +55,7 @@ export function ImportJobScreen({ route }: ScreenPropsOf<'ImportJob'>): ReactNod
   if (!job && failure && !failure.isMissing) {
     return (
       <Screen title="Import">
-        <ErrorState title="The import did not load" message={failure.message} onRetry={reloadJob} />
+        <ImportErrorState title="The import did not load" message={failure.message} onRetry={reloadJob} />
       </Screen>
     );
   }
@@ -100,7 +100,7 @@ export function ImportJobScreen({ route }: ScreenPropsOf<'ImportJob'>): ReactNod
         />
       )}
       {step === 'File' && (
-        <ErrorState
+        <ImportErrorState
           title="Nothing was imported"
           message={job.message ?? ''}
           onRetry={() => updateOptions({})}

@@ -6,6 +6,8 @@ import { FakeErrorResponse } from '../../../dev/fakes/FakeServer';
 import { pressControl, renderApp, type RenderedApp } from '../../../dev/jest/renderApp';
 import type { ImportJob } from '../../domain/imports/types';
 
+jest.useFakeTimers();
+
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 const DATE_QUESTION: ImportJob['questions'][number] = {

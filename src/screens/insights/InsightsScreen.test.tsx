@@ -6,6 +6,8 @@ import { FakeErrorResponse, type FakeRequest } from '../../../dev/fakes/FakeServ
 import { pressControl, renderApp } from '../../../dev/jest/renderApp';
 import type { Insight } from '../../types/copilot';
 
+jest.useFakeTimers();
+
 const ASSET = buildAsset();
 const INSIGHT: Insight = {
   kind: 'recurring_fault',
@@ -19,12 +21,16 @@ const INSIGHT: Insight = {
   },
 };
 
-function openInsights(listInsights: (request: FakeRequest) => Insight[], { member = MANAGER, path = 'reports/insights' } = {}) {
+function openInsights(
+  listInsights: (request: FakeRequest) => Insight[],
+  { member = MANAGER, path = 'reports/insights' } = {},
+) {
   return renderApp({
     member,
     path,
     records: { assets: [ASSET] },
-    configureServer: (server) => server.handleRoute('GET /insights', (request) => ({ insights: listInsights(request) })),
+    configureServer: (server) =>
+      server.handleRoute('GET /insights', (request) => ({ insights: listInsights(request) })),
   });
 }
 

@@ -5,6 +5,8 @@ import { MANAGER, OPERATOR } from '../../../dev/factories/organisation';
 import { buildWorkOrder } from '../../../dev/factories/workOrders';
 import { fillField, pressControl, renderApp } from '../../../dev/jest/renderApp';
 
+jest.useFakeTimers();
+
 function openFailedRun(member = MANAGER) {
   return renderApp({
     member,

@@ -10,6 +10,8 @@ import { OPERATOR } from '../../../dev/factories/organisation';
 import { fillField, pressControl, renderApp } from '../../../dev/jest/renderApp';
 import type { InspectionItem } from '../../domain/inspections/types';
 
+jest.useFakeTimers();
+
 async function startRun(...items: InspectionItem[]) {
   const records = {
     inspectionTemplates: [buildInspectionTemplate({ items })],

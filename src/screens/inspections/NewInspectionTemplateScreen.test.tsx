@@ -3,6 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { buildInspectionTemplate } from '../../../dev/factories/inspections';
 import { fillField, pressControl, renderApp } from '../../../dev/jest/renderApp';
 
+jest.useFakeTimers();
+
 async function openTemplates(inspectionTemplates = [buildInspectionTemplate()]) {
   const receiveBody = jest.fn();
   const { server } = await renderApp({ records: { inspectionTemplates }, path: 'inspections/templates' });

@@ -5,6 +5,8 @@ import { OPERATOR } from '../../../dev/factories/organisation';
 import { buildWorkOrder } from '../../../dev/factories/workOrders';
 import { fillField, pressControl, renderApp } from '../../../dev/jest/renderApp';
 
+jest.useFakeTimers();
+
 const records = {
   parts: [buildPart(), buildPart({ id: 'part-2', name: 'Drive belt', sku: 'BLT-1250' })],
   stockLevels: [

@@ -5,6 +5,8 @@ import { buildMeter } from '../../../dev/factories/planning';
 import { fillField, pressControl, renderApp } from '../../../dev/jest/renderApp';
 import type { Member } from '../../types/api';
 
+jest.useFakeTimers();
+
 function openMeter(member?: Member) {
   return renderApp({ member, records: { meters: [buildMeter()] }, path: 'assets/meters/meter-1' });
 }

@@ -6,6 +6,8 @@ import { buildWorkOrder } from '../../../dev/factories/workOrders';
 import { pressControl, renderApp } from '../../../dev/jest/renderApp';
 import type { Notification } from '../../types/team';
 
+jest.useFakeTimers();
+
 function openAlerts(notifications: Notification[]) {
   return renderApp({
     member: OPERATOR,

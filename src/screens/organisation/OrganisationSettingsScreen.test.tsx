@@ -4,6 +4,8 @@ import { ADMIN } from '../../../dev/factories/organisation';
 import { fillField, pressControl, renderApp } from '../../../dev/jest/renderApp';
 import type { Schemas } from '../../types/api';
 
+jest.useFakeTimers();
+
 const HEALTHY_STATUS = {
   isWorkerRunning: true,
   isMailConfigured: true,

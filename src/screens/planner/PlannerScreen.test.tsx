@@ -4,6 +4,8 @@ import { OPERATOR } from '../../../dev/factories/organisation';
 import { buildWorkOrder } from '../../../dev/factories/workOrders';
 import { pressControl, renderApp } from '../../../dev/jest/renderApp';
 
+jest.useFakeTimers();
+
 it.each([
   [390, 'Agenda', /^Sun \d+ · 1 job · 1.5 h$/],
   [820, 'Week', '1 h 30 min'],

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { SiteFilterChip } from '../../components/organisation/SiteFilterChip';
 import { Agenda } from '../../components/planner/Agenda';
 import { BacklogList } from '../../components/planner/BacklogList';
 import { PlanSheet } from '../../components/planner/PlanSheet';
@@ -8,10 +9,8 @@ import { WeekGrid } from '../../components/planner/WeekGrid';
 import { SyncBanner } from '../../components/sync/SyncBanner';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
-import { FilterChip } from '../../components/ui/FilterChip';
 import { IconButton } from '../../components/ui/IconButton';
 import { Column, Row } from '../../components/ui/Layout';
-import { listRecordOptions } from '../../components/ui/options';
 import { Screen } from '../../components/ui/Screen';
 import { UnderlineTabs, type Tab } from '../../components/ui/Tabs';
 import { createStylesHook } from '../../context/theme';
@@ -59,12 +58,7 @@ export function PlannerScreen(): ReactNode {
       headerActions={
         sites.length > 1 && (
           <View style={isPhone && styles.siteFilter}>
-            <FilterChip
-              label="Site"
-              options={listRecordOptions(sites)}
-              values={siteIds}
-              onChange={setSiteIds}
-            />
+            <SiteFilterChip values={siteIds} onChange={setSiteIds} />
           </View>
         )
       }

@@ -4,6 +4,8 @@ import { ADMIN, OPERATOR } from '../../../dev/factories/organisation';
 import { FakeErrorResponse } from '../../../dev/fakes/FakeServer';
 import { fillField, pressControl, renderApp } from '../../../dev/jest/renderApp';
 
+jest.useFakeTimers();
+
 it.each([
   [true, /a code is on its way/],
   [false, /Ask your admin for a reset code/],

@@ -2,14 +2,13 @@ import { useCallback, useState, type ReactNode } from 'react';
 
 import { ExportButton } from '../../components/exports/ExportButton';
 import { InsightList } from '../../components/insights/InsightList';
+import { SiteFilterChip } from '../../components/organisation/SiteFilterChip';
 import { HeadlineFigures } from '../../components/reports/HeadlineFigures';
 import { formatPeriod, getRecentPeriod, PeriodChip, type Period } from '../../components/reports/PeriodChip';
 import { ReportCards } from '../../components/reports/ReportCards';
 import { AppText } from '../../components/ui/AppText';
 import { ChipBar } from '../../components/ui/Chip';
 import { ErrorState } from '../../components/ui/EmptyState';
-import { FilterChip } from '../../components/ui/FilterChip';
-import { listRecordOptions } from '../../components/ui/options';
 import { Screen } from '../../components/ui/Screen';
 import { SkeletonCards } from '../../components/ui/Skeleton';
 import { useSyncClient } from '../../context/services';
@@ -48,15 +47,12 @@ export function ReportsScreen({ navigation }: ScreenPropsOf<'Reports'>): ReactNo
 
   const chips = (
     <>
-      {sites.length > 1 && (
-        <FilterChip
-          isMultiple={false}
-          label="Site"
-          options={listRecordOptions(sites)}
-          values={siteIds}
-          onChange={setSiteIds}
-        />
-      )}
+      <SiteFilterChip
+        isMultiple={false}
+
+        values={siteIds}
+        onChange={setSiteIds}
+      />
       <PeriodChip period={period} now={now} timezone={timezone} onChange={setChosenPeriod} />
     </>
   );

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
+import { SiteFilterChip } from '../../components/organisation/SiteFilterChip';
 import { ScheduleCard } from '../../components/schedules/ScheduleCard';
 import { EmptyState, NoMatchesState } from '../../components/ui/EmptyState';
-import { FilterChip } from '../../components/ui/FilterChip';
-import { listRecordOptions } from '../../components/ui/options';
 import { PaneListScreen } from '../../components/ui/PaneListScreen';
 import { RecordList } from '../../components/ui/RecordList';
 import { isManager } from '../../domain/permissions';
@@ -40,16 +39,7 @@ export function ScheduleListScreen(): ReactNode {
     <PaneListScreen
       title="Schedules"
       search={{ label: 'Search schedules', value: query, onChange: setQuery }}
-      filters={
-        sites.length > 1 && (
-          <FilterChip
-            label="Site"
-            options={listRecordOptions(sites)}
-            values={siteIds}
-            onChange={setSiteIds}
-          />
-        )
-      }
+      filters={sites.length > 1 && <SiteFilterChip values={siteIds} onChange={setSiteIds} />}
       createAction={createAction}
     >
       <RecordList

@@ -5,6 +5,8 @@ import { OPERATOR } from '../../../dev/factories/organisation';
 import { buildMeter, buildSchedule } from '../../../dev/factories/planning';
 import { fillField, pressControl, renderApp, type RenderedApp } from '../../../dev/jest/renderApp';
 
+jest.useFakeTimers();
+
 const records = {
   assets: [buildAsset()],
   schedules: [buildSchedule({ assigneeIds: ['former-member', OPERATOR.id] })],

@@ -6,6 +6,8 @@ import { buildWorkOrder } from '../../../dev/factories/workOrders';
 import { fillField, pressControl, renderApp } from '../../../dev/jest/renderApp';
 import { DAY_MS } from '../../utils/duration';
 
+jest.useFakeTimers();
+
 const OPERATOR_PATH = `team/members/${OPERATOR.id}`;
 
 it('shows only today’s edits against the limit', async () => {

@@ -4,7 +4,7 @@ import { MANAGER } from '../../../dev/factories/organisation';
 import { buildAttachment, buildWorkOrder } from '../../../dev/factories/workOrders';
 import { FakeErrorResponse } from '../../../dev/fakes/FakeServer';
 import { mockCamera } from '../../../dev/jest/cameraMocks';
-import { acceptUploads, chooseFromGallery, stubGalleryPhotos } from '../../../dev/jest/mediaHelpers';
+import { acceptUploads, chooseFromGallery, stubGalleryPhotos } from '../../../dev/jest/mediaActions';
 import { createCacheFile, mockMedia } from '../../../dev/jest/mediaMocks';
 import { openWorkOrder } from '../../../dev/jest/openWorkOrder';
 import { pressControl } from '../../../dev/jest/renderApp';

@@ -4,6 +4,8 @@ import { MANAGER, OPERATOR } from '../../../dev/factories/organisation';
 import { buildWorkOrder } from '../../../dev/factories/workOrders';
 import { fillField, pressControl, renderApp } from '../../../dev/jest/renderApp';
 
+jest.useFakeTimers();
+
 const workOrders = [
   buildWorkOrder({ id: 'unassigned', number: 1, title: 'Fix München dock door' }),
   buildWorkOrder({ id: 'undated', number: 2, title: 'Grease bearings', assigneeIds: [OPERATOR.id] }),

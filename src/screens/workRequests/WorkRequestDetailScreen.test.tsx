@@ -4,6 +4,8 @@ import { buildWorkRequest } from '../../../dev/factories/planning';
 import { FakeErrorResponse } from '../../../dev/fakes/FakeServer';
 import { pressControl, renderApp } from '../../../dev/jest/renderApp';
 
+jest.useFakeTimers();
+
 function openRequest() {
   return renderApp({ records: { workRequests: [buildWorkRequest()] }, path: 'requests/request-1' });
 }

@@ -10,7 +10,7 @@ from tappet.evidence.formatting import MAX_QUOTATION_LENGTH, quote_text
 from tappet.models.assets import Asset
 
 
-def introduce_passage(passage: Passage) -> str:
+def format_passage_introduction(passage: Passage) -> str:
     owner = "" if passage.is_current_asset else " for another asset"
     match passage.source.type:
         case "document":
@@ -26,7 +26,11 @@ def introduce_passage(passage: Passage) -> str:
 
 
 def write_passage(draft: AnswerDraft, passage: Passage) -> None:
-    sentences = [introduce_passage(passage), quote_text(passage.text), draft.cite_source(passage.source)]
+    sentences = [
+        format_passage_introduction(passage),
+        quote_text(passage.text),
+        draft.cite_source(passage.source),
+    ]
     if len(passage.text.strip()) > MAX_QUOTATION_LENGTH:
         sentences.append("**Open the source to read the rest.**")
     draft.add_paragraph(*sentences)

@@ -1,4 +1,4 @@
-import { isCountedEdit } from '../../domain/editLimits/editAllowance';
+import { isCountedEdit } from '../../domain/editLimits/editQuota';
 import { isManager } from '../../domain/permissions';
 import { listLimitRejectedIds } from '../../store/editLimitConflicts';
 import { listPendingMutations } from '../../store/pendingChanges';
@@ -7,7 +7,7 @@ import { useCurrentMember, useOrganisation, useSiteTimezone } from '../organisat
 import { useRecords, useReplicaState } from '../records/useRecords';
 import { useNow } from '../useNow';
 
-export type EditAllowance = {
+export type EditQuota = {
   /** Infinity for a manager. */
   limit: number;
   /** The edits that the server has counted on the site's current date. */
@@ -16,7 +16,7 @@ export type EditAllowance = {
   rejectedIds: string[];
 };
 
-export function useEditAllowance(siteId: string): EditAllowance {
+export function useEditQuota(siteId: string): EditQuota {
   const member = useCurrentMember();
   const organisation = useOrganisation();
   const siteDate = convertToZonedTime(useNow(), useSiteTimezone(siteId)).format('YYYY-MM-DD');

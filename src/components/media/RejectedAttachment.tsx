@@ -22,7 +22,7 @@ import { OptionSheet } from '../ui/OptionSheet';
 type Props = { attachment: AttachmentFields & { id: string }; onAttached?(): unknown };
 
 /** A photo or voice note that its work order did not accept, with the ways to keep it. */
-export function KeptAttachment({ attachment, onAttached }: Props): ReactNode {
+export function RejectedAttachment({ attachment, onAttached }: Props): ReactNode {
   const { id, kind, durationSec, levels } = attachment;
   const { uploads } = useSyncClient();
   const workOrders = useRecords('workOrders').filter((workOrder) => !isClosed(workOrder));
@@ -44,7 +44,7 @@ export function KeptAttachment({ attachment, onAttached }: Props): ReactNode {
   });
   return (
     <Column gap="xs">
-      {kind === 'photo' ? <PhotoStrip photos={[{ id }]} /> : <KeptVoiceNote attachment={attachment} />}
+      {kind === 'photo' ? <PhotoStrip photos={[{ id }]} /> : <RejectedVoiceNote attachment={attachment} />}
       <Row wrap>
         <Button variant="link" icon="share-outline" label="Save or share" onPress={sharing.runAction} />
         <Button
@@ -73,6 +73,6 @@ export function KeptAttachment({ attachment, onAttached }: Props): ReactNode {
   );
 }
 
-function KeptVoiceNote({ attachment }: Props): ReactNode {
+function RejectedVoiceNote({ attachment }: Pick<Props, 'attachment'>): ReactNode {
   return <VoiceNotePlayer note={attachment} name="voice note" playback={useVoicePlayback()} />;
 }
