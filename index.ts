@@ -7,6 +7,7 @@ import type { AppServices } from './src/services/appServices';
 import { openChangeSocket } from './src/services/changeSocket';
 import { connectivity } from './src/services/connectivity';
 import { createInstanceCoordinator } from './src/services/instanceCoordinator';
+import { configureListScheduling } from './src/services/listScheduling';
 import { InAppNotificationGateway } from './src/services/notificationGateway';
 import { getDefaultServerUrl } from './src/services/serverUrl';
 import { deviceStorage } from './src/services/storage/deviceStorage';
@@ -22,5 +23,6 @@ const services: AppServices = {
   openChangeSocket,
 };
 
+configureListScheduling();
 void preventAutoHideAsync();
 registerRootComponent(() => createElement(App, { services }));

@@ -24,9 +24,12 @@ test.describe('a long list', () => {
   });
 
   test('keeps its scroll position after a record is opened and closed', async ({ page }) => {
-    await page.setViewportSize({ width: 390, height: 844 });
     await getRow(page, 1).hover();
-    await page.mouse.wheel(0, 2000);
+    // The scroll range grows as rows are measured, so one wheel event cannot reach the row.
+    await expect(async () => {
+      await page.mouse.wheel(0, 200);
+      expect(await getRow(page, 20).count()).toBe(1);
+    }).toPass({ intervals: [100] });
     await getRow(page, 20).click();
 
     await getButton(page, 'Back').click();

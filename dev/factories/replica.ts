@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import { MANAGER } from './organisation';
 import { createInstanceCoordinator } from '../../src/services/instanceCoordinator';
 import { Replica, type ReplicaOptions } from '../../src/store/replica';
-import { MANAGER } from './organisation';
 
 export async function openReplica(
   options: Partial<ReplicaOptions> & Pick<ReplicaOptions, 'memberStorage'>,

@@ -1,13 +1,13 @@
 import { assert, asyncProperty } from 'fast-check';
 
+import { buildCreation, runStep, stepsArbitrary, type Step } from './scenario';
+import { SimulatedDevice } from './simulatedDevice';
 import { getMutationTarget } from '../../src/domain/mutations';
 import { deriveRetryId, isConflict } from '../../src/store/mutationQueue';
 import type { WorkOrder } from '../../src/types/api';
 import { DAY_MS } from '../../src/utils/duration';
 import { expect, test } from '../support/fixtures';
 import { createPlant } from '../support/memberApi';
-import { buildCreation, runStep, stepsArbitrary, type Step } from './scenario';
-import { SimulatedDevice } from './simulatedDevice';
 
 const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
 const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 10);

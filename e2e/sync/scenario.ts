@@ -1,9 +1,9 @@
 import { array, constantFrom, nat, record, type Arbitrary } from 'fast-check';
 import { randomUUID } from 'node:crypto';
 
+import type { NetworkFault, SimulatedDevice } from './simulatedDevice';
 import { listMutationIds } from '../../src/store/conflictGroups';
 import type { MutationInput, WorkOrder } from '../../src/types/api';
-import type { NetworkFault, SimulatedDevice } from './simulatedDevice';
 
 type EditBuilder = (workOrder: WorkOrder, variant: number) => MutationInput;
 

@@ -1,3 +1,4 @@
+import { runSyncCycle } from './syncCycle';
 import { MANAGER, SITE } from '../../dev/factories/organisation';
 import { openReplica } from '../../dev/factories/replica';
 import { buildWorkOrder } from '../../dev/factories/workOrders';
@@ -7,7 +8,6 @@ import { getCollection } from '../domain/recordMaps';
 import { createApiClient } from '../services/apiClient';
 import type { Replica } from '../store/replica';
 import type { MutationInput, Schemas } from '../types/api';
-import { runSyncCycle } from './syncCycle';
 
 const LAST_PAGE = {
   records: {},

@@ -1,5 +1,5 @@
-import { ApiError, NETWORK_ERROR_CODE } from '../services/apiError';
 import { POLL_INTERVAL_MS, SyncScheduler } from './syncScheduler';
+import { ApiError, NETWORK_ERROR_CODE } from '../services/apiError';
 
 const NETWORK_ERROR = new ApiError({ code: NETWORK_ERROR_CODE, message: '' }, null);
 

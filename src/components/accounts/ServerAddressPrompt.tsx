@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { object, string } from 'yup';
 
+import { AuthPrompt } from './AuthPrompt';
 import { useServices, useSessionStore } from '../../context/services';
 import { formatServerAddress, parseServerAddress } from '../../domain/serverAddress';
 import { useServerUrl } from '../../hooks/accounts/useAuthentication';
@@ -12,7 +13,6 @@ import { Button } from '../ui/Button';
 import { TextField } from '../ui/fields/TextField';
 import { ErrorNotice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
-import { AuthPrompt } from './AuthPrompt';
 
 const schema = object({
   address: string().test(

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useTheme } from '../../context/theme';
 import { ChartFrame, SERIES_ONLY_PROPS, type ChartProps } from './ChartFrame';
 import { computeChartScale } from './chartScale';
 import { BarSeries } from './series';
+import { useTheme } from '../../context/theme';
 
 const BAR_SHARE = 0.72;
 const CORNER_RADIUS = 4;

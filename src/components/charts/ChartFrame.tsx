@@ -1,13 +1,13 @@
 import { Suspense, useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import type { ChartScale } from './chartScale';
 import { createStylesHook } from '../../context/theme';
 import { spacing, typography } from '../../theme/tokens';
 import { formatNumber } from '../../utils/numbers';
 import { AppText } from '../ui/AppText';
 import { Divider } from '../ui/Divider';
 import { Column, Row } from '../ui/Layout';
-import type { ChartScale } from './chartScale';
 
 export type ChartPoint = { label: string; value: number; isWarning?: boolean };
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { useTheme } from '../../context/theme';
 import { ChartFrame, SERIES_ONLY_PROPS, type ChartProps } from './ChartFrame';
 import { computeChartScale } from './chartScale';
 import { LineSeries } from './series';
+import { useTheme } from '../../context/theme';
 
 /** `limits` are drawn as dashed lines. `points` must not be empty. */
 export function LineChart({

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Tone } from '../../theme/palettes';
-import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Card } from './Card';
+import type { Tone } from '../../theme/palettes';
+import { spacing } from '../../theme/tokens';
 
 /** One figure in a wrapping Row of tiles. */
 export function StatTile({ value, label, tone }: { value: string; label: string; tone?: Tone }): ReactNode {

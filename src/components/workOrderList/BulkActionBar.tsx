@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { BulkAssignSheet, BulkRescheduleSheet } from './BulkEditSheets';
 import { useConfirmation } from '../../context/confirmation';
 import { createStylesHook } from '../../context/theme';
 import { useToast } from '../../context/toast';
@@ -12,7 +13,6 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Layout';
-import { BulkAssignSheet, BulkRescheduleSheet } from './BulkEditSheets';
 
 type Props = { workOrders: WorkOrder[]; onSelectAll(): void; onClose(): void };
 

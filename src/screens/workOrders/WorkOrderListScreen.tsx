@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 
 import { ExportButton } from '../../components/exports/ExportButton';
-import { Chip } from '../../components/ui/Chip';
 import { NoMatchesState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
 import { ListScreen } from '../../components/ui/ListScreen';
 import { RecordList } from '../../components/ui/RecordList';
 import { SectionHeading } from '../../components/ui/SectionHeading';
@@ -85,10 +85,10 @@ export function WorkOrderListScreen(): ReactNode {
     <>
       <WorkOrderFilterChips tab={tab} filters={filters} onChange={changeFilters} />
       {isManager(member) && tab !== 'done' && (
-        <Chip
-          label="Select"
-          trailingIcon="checkbox-outline"
-          isSelected={selection.checkedIds !== null}
+        <IconButton
+          icon={selection.checkedIds ? 'checkbox' : 'checkbox-outline'}
+          label={selection.checkedIds ? 'Stop selecting' : 'Select'}
+          color="primary"
           onPress={selection.checkedIds ? selection.stopSelecting : selection.startSelecting}
         />
       )}

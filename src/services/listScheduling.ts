@@ -1,0 +1,2 @@
+/** The phone's lists need no configuration. */
+export function configureListScheduling(): void {}
