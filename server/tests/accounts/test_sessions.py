@@ -45,7 +45,7 @@ def test_sign_in_ignores_email_case_and_surrounding_spaces(http_client, admin):
 def test_sign_in_rejects_a_wrong_password(http_client, admin):
     response = sign_in(http_client, admin.email, "wrong password")
 
-    assert (get_error_code(response.status_code, response)) == (401, "invalid_credentials")
+    assert (response.status_code, get_error_code(response)) == (401, "invalid_credentials")
 
 
 def test_sign_in_answers_an_unknown_email_like_a_wrong_password(http_client, admin):
