@@ -1,12 +1,12 @@
+import { listMutationIds } from './conflictGroups';
+import { MAX_ACTIVE_CHUNK_COUNT } from './recordCache';
+import type { Replica } from './replica';
 import { SITE } from '../../dev/factories/organisation';
 import { openReplica } from '../../dev/factories/replica';
 import { buildWorkOrder } from '../../dev/factories/workOrders';
 import { FakeStorage } from '../../dev/fakes/FakeStorage';
 import { findRecord } from '../domain/recordMaps';
 import type { MutationInput, WorkOrder } from '../types/api';
-import { listMutationIds } from './conflictGroups';
-import { MAX_ACTIVE_CHUNK_COUNT } from './recordCache';
-import type { Replica } from './replica';
 
 const ID = 'work-order-1';
 const PROGRESS = { cursor: 'cursor', hasAllActiveRecords: true, hasMore: false, lastSyncedAt: null };
