@@ -9,6 +9,15 @@ function getRow(page: Page, rowNumber: number) {
   return getButton(page, new RegExp(`^Job ${rowNumber},`));
 }
 
+async function scrollToRow(page: Page, rowNumber: number) {
+  await getRow(page, 1).hover();
+  // The scroll range grows as rows are measured, so one wheel event cannot reach the row.
+  await expect(async () => {
+    await page.mouse.wheel(0, 200);
+    expect(await getRow(page, rowNumber).count()).toBe(1);
+  }).toPass({ intervals: [100] });
+}
+
 test.describe('a long list', () => {
   test.beforeEach(async ({ page, plant: { manager, operator, siteId } }) => {
     for (let day = 1; day <= ROW_COUNT; day++) {
@@ -24,17 +33,21 @@ test.describe('a long list', () => {
   });
 
   test('keeps its scroll position after a record is opened and closed', async ({ page }) => {
-    await getRow(page, 1).hover();
-    // The scroll range grows as rows are measured, so one wheel event cannot reach the row.
-    await expect(async () => {
-      await page.mouse.wheel(0, 200);
-      expect(await getRow(page, 20).count()).toBe(1);
-    }).toPass({ intervals: [100] });
+    await scrollToRow(page, 20);
     await getRow(page, 20).click();
 
     await getButton(page, 'Back').click();
 
     await expect(getRow(page, 20)).toBeInViewport();
+  });
+
+  test('returns to its first row on a search', async ({ page }) => {
+    await scrollToRow(page, 20);
+    await getButton(page, 'Search').click();
+
+    await page.getByRole('searchbox').fill('job');
+
+    await expect(getRow(page, 1)).toBeInViewport();
   });
 
   test('gives the Tab key every row in order', async ({ page }) => {

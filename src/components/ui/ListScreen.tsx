@@ -12,6 +12,7 @@ import { GradientHeader } from './GradientHeader';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { SegmentedTabs, UnderlineTabs, type TabsProps } from './Tabs';
+import { SearchQueryContext } from './useListScrollReset';
 import { useUnreadAlertCount } from '../../hooks/notifications/useUnreadAlertCount';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { spacing, TOUCH_TARGET } from '../../theme/tokens';
@@ -102,7 +103,9 @@ export function ListScreen<TabValue extends string>(props: Props<TabValue>): Rea
         {banner}
         {filters && <ChipBar>{filters}</ChipBar>}
       </Column>
-      <Column grow>{children}</Column>
+      <SearchQueryContext value={search?.value ?? ''}>
+        <Column grow>{children}</Column>
+      </SearchQueryContext>
       {footer}
       {isPhone && createAction && !footer && (
         <FloatingButton label={createAction.label} onPress={createAction.onPress} />
