@@ -8,7 +8,7 @@ from fastapi.testclient import TestClient
 from dev.api_client import sign_up_admin
 from dev.databases import create_temporary_database
 from dev.services import create_dev_services
-from tappet.accounts.passwords import PASSWORD_CONTEXT
+from tappet.accounts.passwords import get_password_context
 from tappet.app import create_app
 from tappet.core.settings import Settings
 from tests.factories import create_asset, create_work_order
@@ -16,7 +16,7 @@ from tests.factories import create_asset, create_work_order
 
 @pytest.fixture(scope="session", autouse=True)
 def reduce_password_hash_cost():
-    PASSWORD_CONTEXT.update(argon2__memory_cost=8, argon2__rounds=1)
+    get_password_context().update(argon2__memory_cost=8, argon2__rounds=1)
 
 
 @pytest.fixture(scope="session")

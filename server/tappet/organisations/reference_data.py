@@ -4,8 +4,6 @@ from functools import cache
 from typing import Annotated
 from zoneinfo import available_timezones
 
-from babel import Locale
-from babel.numbers import get_currency_name, get_territory_currencies
 from pydantic import AfterValidator
 
 from tappet.core.schemas import Name
@@ -16,6 +14,10 @@ get_timezone_names = cache(available_timezones)
 @cache
 def get_currency_names() -> dict[str, str]:
     """Map the ISO 4217 code of each currency in circulation to its English name."""
+    # Imported on first use, because only the organisation settings need Babel.
+    from babel import Locale
+    from babel.numbers import get_currency_name, get_territory_currencies
+
     locale = Locale("en")
     codes = {code for territory in locale.territories for code in get_territory_currencies(str(territory))}
     return {code: get_currency_name(code, locale=locale) for code in sorted(codes)}

@@ -11,7 +11,6 @@ from tappet.core.errors import NotFoundError
 from tappet.models.organisations import Site
 from tappet.models.work_requests import WorkRequestLink
 from tappet.work_requests.links import build_link_url, enable_link
-from tappet.work_requests.poster import render_poster
 from tappet.work_requests.schemas import WorkRequestLinkResponse
 
 router = APIRouter(prefix="/work-request-links", tags=["work requests"])
@@ -53,6 +52,9 @@ def revoke_work_request_link(site_id: UUID, actor: CurrentManager, session: Data
 def download_work_request_poster(
     site_id: UUID, actor: CurrentManager, session: DatabaseSession, public_url: PublicUrl
 ) -> Response:
+    # Imported on first use, so that a process that prints nothing does not hold ReportLab in memory.
+    from tappet.work_requests.poster import render_poster
+
     site = get_scoped_record(session, actor, Site, site_id)
     link = session.get(WorkRequestLink, site_id)
     if link is None:

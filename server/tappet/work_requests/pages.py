@@ -2,17 +2,29 @@
 
 import secrets
 from collections.abc import Mapping
+from functools import cache
 from pathlib import Path
+from typing import TYPE_CHECKING
 from uuid import uuid4
 
 from fastapi.responses import HTMLResponse
-from jinja2 import Environment, FileSystemLoader, StrictUndefined
 
 from tappet.core.schemas import MAX_NAME_LENGTH, MAX_TEXT_LENGTH
 
-TEMPLATES = Environment(
-    loader=FileSystemLoader(Path(__file__).parent / "templates"), autoescape=True, undefined=StrictUndefined
-)
+if TYPE_CHECKING:
+    from jinja2 import Environment
+
+TEMPLATE_DIRECTORY = Path(__file__).parent / "templates"
+
+
+@cache
+def get_template_environment() -> "Environment":
+    # Imported on first use, so that a process that serves no page does not hold Jinja in memory.
+    from jinja2 import Environment, FileSystemLoader, StrictUndefined
+
+    return Environment(
+        loader=FileSystemLoader(TEMPLATE_DIRECTORY), autoescape=True, undefined=StrictUndefined
+    )
 
 
 def render_page(template_name: str, *, status_code: int = 200, **variables: object) -> HTMLResponse:
@@ -26,7 +38,7 @@ def render_page(template_name: str, *, status_code: int = 200, **variables: obje
         "Referrer-Policy": "no-referrer",
         "X-Robots-Tag": "noindex",
     }
-    content = TEMPLATES.get_template(template_name).render(nonce=nonce, **variables)
+    content = get_template_environment().get_template(template_name).render(nonce=nonce, **variables)
     return HTMLResponse(content, status_code=status_code, headers=headers)
 
 
