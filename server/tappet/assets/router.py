@@ -5,7 +5,6 @@ from pydantic import Field
 from sqlalchemy import select
 
 from tappet.assets.collections import ASSETS
-from tappet.assets.label_pdf import render_labels
 from tappet.assets.label_sheets import LABEL_SHEETS, SheetFormat
 from tappet.authentication.dependencies import CurrentManager
 from tappet.change_tracking.scope import get_scope_parameters
@@ -29,6 +28,9 @@ class AssetLabelsRequest(RequestSchema):
 
 @router.post("/assets/labels", response_class=Response, responses={200: {"content": {"application/pdf": {}}}})
 def print_labels(body: AssetLabelsRequest, actor: CurrentManager, runtime: CurrentRuntime) -> Response:
+    # Imported on first use, because ReportLab adds 10 MB to a process.
+    from tappet.assets.label_pdf import render_labels
+
     sheet = LABEL_SHEETS[body.sheet_format]
     if body.skip_count >= sheet.label_count:
         message = f"skipCount is {body.skip_count}; expected less than {sheet.label_count}"

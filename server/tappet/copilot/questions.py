@@ -4,9 +4,8 @@ import re
 from dataclasses import dataclass
 from typing import Literal
 
-from rapidfuzz.distance import OSA
-
 from tappet.search.analysis import extract_concepts
+from tappet.search.edit_distance import compute_edit_distance
 
 Intent = Literal["history", "procedure", "safety", "parts", "last_service", "health"]
 
@@ -66,7 +65,7 @@ class Question:
 def correct_keyword(match: re.Match[str]) -> str:
     word = match.group()
     for keyword in MISSPELT_KEYWORDS:
-        if OSA.distance(word, keyword) == 1 and not keyword.startswith(word):
+        if compute_edit_distance(word, keyword) == 1 and not keyword.startswith(word):
             return keyword
     return word
 

@@ -6,7 +6,6 @@ import time
 from io import BytesIO
 from uuid import UUID
 
-from pypdf import PdfReader
 from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
@@ -46,6 +45,9 @@ def list_pending_document_ids(session: Session, *, asset_id: UUID | None = None)
 
 def extract_pages(document_id: UUID, content: bytes, *, deadline: float) -> list[str]:
     """Extract each page's text, stopping at the time.monotonic value deadline or at malformed data."""
+    # Imported on first use, because pypdf adds 10 MB to a process.
+    from pypdf import PdfReader
+
     pages = []
     try:
         for page in PdfReader(BytesIO(content)).pages[:MAX_PAGE_COUNT]:

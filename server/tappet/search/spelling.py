@@ -3,11 +3,11 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from rapidfuzz.distance import OSA
 from sqlalchemy import func, or_, select
 from sqlalchemy.orm import Session
 
 from tappet.models.search import SearchWord
+from tappet.search.edit_distance import compute_edit_distance
 from tappet.search.vocabulary import TRADE_TERMS, TRADE_WORDS, stem_word
 
 MIN_WORD_LENGTH = 4
@@ -31,7 +31,7 @@ def is_variant_of(variant: str, word: str) -> bool:
     if len(variant) < MIN_WORD_LENGTH or variant[0] != word[0] or is_trade_word(variant):
         return False
     max_distance = 2 if len(word) >= MIN_LENGTH_FOR_TWO_EDITS else 1
-    return word.startswith(variant) or OSA.distance(variant, word) <= max_distance
+    return word.startswith(variant) or compute_edit_distance(variant, word) <= max_distance
 
 
 def is_inflected_variant_of(variant: str, word: str) -> bool:
@@ -71,7 +71,11 @@ def correct_word(word: str, entry_counts: dict[str, int]) -> str:
     ]
     return min(
         corrections,
-        key=lambda candidate: (OSA.distance(word, candidate), -entry_counts.get(candidate, 0), candidate),
+        key=lambda candidate: (
+            compute_edit_distance(word, candidate),
+            -entry_counts.get(candidate, 0),
+            candidate,
+        ),
         default=word,
     )
 
