@@ -9,7 +9,7 @@ from fastapi.responses import StreamingResponse
 from tappet.core.body_limit import MEGABYTE
 from tappet.exports.schemas import FileFormat
 from tappet.exports.table import ExportTable
-from tappet.exports.writers import TABLE_WRITERS
+from tappet.exports.writers import write_table
 
 MEDIA_TYPES = {
     "csv": "text/csv; charset=utf-8",
@@ -40,4 +40,4 @@ def build_file_response(
 
 
 def build_table_response(file_stem: str, file_format: FileFormat, table: ExportTable) -> StreamingResponse:
-    return build_file_response(file_stem, file_format, partial(TABLE_WRITERS[file_format], table))
+    return build_file_response(file_stem, file_format, partial(write_table, table, file_format))

@@ -1,5 +1,4 @@
 import csv
-from collections.abc import Callable
 from datetime import datetime
 from decimal import Decimal
 from io import TextIOWrapper
@@ -8,7 +7,6 @@ from typing import IO
 from tappet.exports.formula_escaping import escape_formula
 from tappet.exports.schemas import FileFormat
 from tappet.exports.table import ExportTable, ExportValue
-from tappet.exports.xlsx_writer import write_xlsx
 
 
 def format_csv_value(value: ExportValue) -> str:
@@ -35,7 +33,11 @@ def write_csv(table: ExportTable, output: IO[bytes]) -> None:
     text_output.detach()
 
 
-TABLE_WRITERS: dict[FileFormat, Callable[[ExportTable, IO[bytes]], None]] = {
-    "csv": write_csv,
-    "xlsx": write_xlsx,
-}
+def write_table(table: ExportTable, file_format: FileFormat, output: IO[bytes]) -> None:
+    if file_format == "csv":
+        write_csv(table, output)
+    else:
+        # Imported on first use, so that an idle process does not hold openpyxl in memory.
+        from tappet.exports.xlsx_writer import write_xlsx
+
+        write_xlsx(table, output)

@@ -1,11 +1,10 @@
 import re
 from contextlib import suppress
-from datetime import UTC, date, datetime, time, tzinfo
+from datetime import UTC, date, datetime, time, timedelta, tzinfo
 from functools import lru_cache
 from typing import Literal
 
 from dateutil import parser
-from openpyxl.utils.datetime import from_excel
 
 from tappet.imports.errors import InvalidCellError
 from tappet.imports.parsing.text import clean_line, quote_value
@@ -24,6 +23,7 @@ DATE_SEPARATOR = re.compile(r"(?:(?<=\d)(?:st|nd|rd|th))?[-/., ]+")
 WEEKDAY_PREFIX = re.compile(r"^(mon|tue|wed|thu|fri|sat|sun)[a-z]* ", re.IGNORECASE)
 COMPACT_DATE = re.compile(r"^(\d{4})(\d\d)(\d\d)$")
 EXCEL_SERIAL = re.compile(r"[2-7]\d{4}([.,]\d+)?")
+EXCEL_EPOCH = datetime.fromisoformat("1899-12-30")
 TIME_SUFFIX = re.compile(
     r"[ T](\d\d?:\d\d(:\d\d(\.\d+)?)?( ?[AP]M)?( ?(Z|UTC|GMT|[-+]\d\d(:?\d\d)?))?)$", re.IGNORECASE
 )
@@ -33,7 +33,8 @@ def split_timestamp(cell: Cell) -> tuple[str, str | None]:
     """Split cell into its date text and its time text."""
     text = clean_line(cell)
     if EXCEL_SERIAL.fullmatch(text):
-        text = from_excel(float(text.replace(",", "."))).isoformat().removesuffix("T00:00:00")
+        seconds = round(timedelta(days=float(text.replace(",", "."))).total_seconds())
+        text = (EXCEL_EPOCH + timedelta(seconds=seconds)).isoformat().removesuffix("T00:00:00")
     match = TIME_SUFFIX.search(text)
     return (text[: match.start()], match[1]) if match else (text, None)
 

@@ -4,8 +4,6 @@ from collections import Counter
 from collections.abc import Iterable, Iterator
 from itertools import islice
 
-from charset_normalizer import from_bytes
-
 from tappet.imports.errors import ImportLimitError, UnreadableFileError
 from tappet.imports.reading.sheet import (
     HEADER_SEARCH_ROW_COUNT,
@@ -40,6 +38,9 @@ def check_csv_limits(content: bytes, score_header: HeaderScorer) -> None:
 
 
 def decode_lines(content: bytes) -> list[str]:
+    # Imported on first use, so that an idle process does not hold its character tables in memory.
+    from charset_normalizer import from_bytes
+
     encodings = ENCODINGS_BY_ZERO_BYTE_INDEX.get(content[:2].find(0), ENCODINGS)
     # Codes and symbols defeat the statistical scoring, so a minimal sample lets validity alone decide.
     match = from_bytes(

@@ -1,5 +1,6 @@
 from collections.abc import Callable, Iterable, Sequence
 from dataclasses import dataclass
+from string import ascii_uppercase
 from typing import NamedTuple
 
 from tappet.imports.errors import ImportLimitError
@@ -7,6 +8,9 @@ from tappet.imports.errors import ImportLimitError
 MAX_ROW_COUNT = 200_000
 MAX_COLUMN_COUNT = 500
 MAX_CELL_COUNT = 10_000_000
+COLUMN_LETTERS = [first + last for first in ("", *ascii_uppercase) for last in ascii_uppercase][
+    :MAX_COLUMN_COUNT
+]
 HEADER_SEARCH_ROW_COUNT = 30
 # The text of a formula cell that was saved without its result.
 UNCALCULATED_FORMULA = "#FORMULA!"

@@ -5,12 +5,17 @@ from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from openpyxl.utils import get_column_letter
-
 from tappet.core.schemas import MAX_NAME_LENGTH
 from tappet.imports.errors import UnreadableFileError
 from tappet.imports.parsing.text import clean_line
-from tappet.imports.reading.sheet import HEADER_SEARCH_ROW_COUNT, Cell, HeaderScorer, Sheet, SheetRow
+from tappet.imports.reading.sheet import (
+    COLUMN_LETTERS,
+    HEADER_SEARCH_ROW_COUNT,
+    Cell,
+    HeaderScorer,
+    Sheet,
+    SheetRow,
+)
 
 WORD_CHARACTER = re.compile(r"[^\W_]")
 TOTAL_LABEL = re.compile(r"(grand |sub-?)?totals?:?|sum:?", re.IGNORECASE)
@@ -57,8 +62,7 @@ def find_header_index(rows: Sequence[SheetRow], score_header: HeaderScorer) -> i
 
 def build_headers(cells: Sequence[Cell], column_count: int) -> list[str]:
     headers: list[str] = []
-    for index in range(column_count):
-        letter = get_column_letter(index + 1)
+    for index, letter in enumerate(COLUMN_LETTERS[:column_count]):
         text = clean_line(cells[index])[:MAX_NAME_LENGTH] if index < len(cells) else ""
         header = text or f"Column {letter}"
         headers.append(f"{header} (column {letter})" if header in headers else header)

@@ -18,7 +18,6 @@ from tappet.imports.reading.sheet import (
     collect_rows,
     compute_header_score,
 )
-from tappet.imports.reading.xlsx_workbook import XlsxWorkbook
 
 MAX_UNPACKED_MEGABYTES = 250
 MALFORMED_WORKBOOK_ERRORS = (
@@ -67,6 +66,8 @@ def check_worksheet_row_limit(worksheet_xml: IO[bytes]) -> None:
 
 def read_xlsx_sheet(content: bytes, sheet_name: str | None, score_header: HeaderScorer) -> Sheet:
     """Read sheet_name, or the visible worksheet with the most known headers if it is None."""
+    # Imported on first use, so that an idle process does not hold openpyxl in memory.
+    from tappet.imports.reading.xlsx_workbook import XlsxWorkbook
 
     def score_worksheet(name: str) -> tuple[int, bool]:
         rows = list(islice(workbook.iterate_rows(name), HEADER_SEARCH_ROW_COUNT))
