@@ -39,6 +39,7 @@ test('import flow', async ({ page, plant }) => {
     void page.route('**/commit', (route) => resolve(() => route.continue()));
   });
   await getButton(page, 'Import 3 rows').click();
+  await captureScreen(page, 'import-confirmation');
   await getButton(page, 'Import now').click();
   const releaseCommit = await heldCommit;
   await captureScreen(page, 'import-running');
@@ -55,7 +56,4 @@ test('import failure', async ({ page, plant }) => {
   await getButton(page, 'Choose another file').click();
   await getButton(page, /^Assets template/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'import-recent');
-  await page.context().setOffline(true);
-  await getText(page, 'Import needs a connection').waitFor();
-  await captureScreen(page, 'import-offline');
 });

@@ -1,4 +1,5 @@
 import { captureScreen, signInToDemo, test } from './capture';
+import { closeDialog } from './navigation';
 import { getButton, getField, getText, signIn } from '../../e2e/support/actions';
 import { createStockedPart, startWorkOrderUsing } from '../../e2e/support/inventory';
 
@@ -8,6 +9,12 @@ test('inventory and part', async ({ page }) => {
     .first()
     .waitFor();
   await captureScreen(page, 'inventory');
+  await getButton(page, 'Export parts').click();
+  await captureScreen(page, 'inventory-export');
+  await closeDialog(page);
+  await getField(page, 'Search by name or SKU').fill('turbine');
+  await captureScreen(page, 'inventory-no-matches');
+  await getButton(page, 'Clear filters').click();
   await page.getByRole('radio', { name: /^Low stock/ }).click();
   await captureScreen(page, 'inventory-low-stock');
   await getButton(page, /^Shaft seal 35 mm, /)
@@ -18,7 +25,12 @@ test('inventory and part', async ({ page }) => {
   await getButton(page, 'Transfer').click();
   await getButton(page, 'Save transfer').click();
   await captureScreen(page, 'part-transfer-invalid');
-  await getButton(page, 'Close').click();
+  await closeDialog(page);
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Archive part').click();
+  await getText(page, 'Archive this part?').waitFor();
+  await captureScreen(page, 'part-archive');
+  await closeDialog(page);
   await getButton(page, 'More actions').click();
   await getButton(page, 'Edit').click();
   await getField(page, 'SKU').waitFor();
@@ -28,6 +40,18 @@ test('inventory and part', async ({ page }) => {
   await page.getByRole('radio', { name: 'Counted' }).click();
   await getField(page, 'Quantity on the shelf').fill('4');
   await captureScreen(page, 'part-count');
+});
+
+test('first part', async ({ page, plant }) => {
+  await signIn(page, plant.manager, '/inventory');
+  await getText(page, 'No parts yet').waitFor();
+  await captureScreen(page, 'inventory-empty');
+  await getButton(page, 'New part').first().click();
+  await getField(page, 'Unit cost').fill('abc');
+  await getButton(page, 'Create part').click();
+  await captureScreen(page, 'part-editor-invalid');
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'part-editor-unsaved');
 });
 
 test('add part', async ({ page }) => {
@@ -44,28 +68,4 @@ test('stock shortfall', async ({ page, plant }) => {
   await signIn(page, plant.operator, `/work-orders/${id}`);
   await getButton(page, 'Complete').click();
   await captureScreen(page, 'work-order-shortfall');
-});
-
-test('ERP link', async ({ page }) => {
-  await signInToDemo(page, 'dana', '/organisation/erp');
-  await getText(page, 'Guide rail strip').waitFor();
-  await captureScreen(page, 'erp-link');
-  await getButton(page, 'Edit link').click();
-  await getButton(page, 'Test connection').click();
-  await getText(page, 'Connected.').waitFor();
-  await captureScreen(page, 'erp-link-editor');
-  await getField(page, 'Secret').fill('wrong');
-  await getButton(page, 'Test connection').click();
-  await getText(page, /^The ERP did not accept the secret/).waitFor();
-  await page.context().setOffline(true);
-  await captureScreen(page, 'erp-link-editor-failed-offline');
-});
-
-test('no parts and no ERP link', async ({ page, plant }) => {
-  await signIn(page, plant.manager, '/inventory');
-  await getText(page, 'No parts yet').waitFor();
-  await captureScreen(page, 'inventory-empty');
-  await page.goto('/organisation/erp');
-  await getText(page, 'No ERP linked').waitFor();
-  await captureScreen(page, 'erp-link-empty');
 });
