@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { convertToMeterFields, convertToMeterFormValues, meterSchema } from '../../domain/meters/meterForm';
 import { METER_KIND_APPEARANCES } from '../../domain/meters/presentation';
@@ -38,12 +38,14 @@ type Props = {
 /** Edits `meter`, or adds a meter to the asset if there is none. */
 export function MeterFormSheet({ assetId, meter, isCounterOnly, onCreate, onClose }: Props): ReactNode {
   const saveMutations = useSaveMutations();
+  // The form compares against the values it opened with, whatever sync delivers meanwhile.
+  const [initialValues] = useState(() => convertToMeterFormValues(meter));
   const form = useForm({
-    initialValues: convertToMeterFormValues(meter),
+    initialValues,
     schema: meterSchema,
     async onSubmit(values) {
       const fields = convertToMeterFields(values);
-      const changedFields = pickChangedFields(meter ?? {}, fields);
+      const changedFields = pickChangedFields(convertToMeterFields(initialValues), fields);
       if (!meter) {
         const id = generateId();
         await saveMutations({ type: 'meter.create', payload: { id, assetId, kind: values.kind, ...fields } });

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { OPERATOR } from '../../../dev/factories/organisation';
 import { buildMeter } from '../../../dev/factories/planning';
@@ -58,4 +58,18 @@ it('offers an operator no correction', async () => {
 
   expect(await screen.findByText('Recent readings')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Correct/ })).toBeNull();
+});
+
+it('does not overwrite a field that changed while the editor was open', async () => {
+  const { server } = await openMeter();
+  await pressControl('More actions');
+  await pressControl('Edit meter');
+  await fillField('Name', 'Motor hours');
+
+  await act(async () => server.setRecords({ meters: [buildMeter({ unit: 'hours' })] }));
+  await pressControl('Save meter');
+
+  expect(server.appliedMutations.map(({ payload }) => payload)).toEqual([
+    { id: 'meter-1', fields: { name: 'Motor hours' } },
+  ]);
 });
