@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -17,19 +17,30 @@ export function SignatureField({
 }: FieldBinding<string> & { signerName: string }): ReactNode {
   const styles = useStyles();
   const [scale, setScale] = useState(1);
-  const [stroke, setStroke] = useState('');
+  const [path, setPath] = useState(value);
+  const [isDrawing, setIsDrawing] = useState(false);
   const formatPoint = ({ x, y }: { x: number; y: number }): string =>
     `${(x * scale).toFixed(1)} ${(y * scale).toFixed(1)}`;
 
+  // A stroke's last points and its end can arrive within one render, so its handler would see an old path.
+  useEffect(() => {
+    if (!isDrawing && path !== value) onChange(path);
+  }, [isDrawing, path, value, onChange]);
+
+  function appendSegment(segment: string): void {
+    setPath((current) => (current.length + segment.length <= MAX_TEXT_LENGTH ? current + segment : current));
+  }
+
   const drawGesture = Gesture.Pan()
+    .withTestId('signature')
     .runOnJS(true)
     .minDistance(0)
-    .onBegin((point) => setStroke(`M${formatPoint(point)}L${formatPoint(point)}`))
-    .onUpdate((point) => setStroke((path) => `${path}L${formatPoint(point)}`))
-    .onFinalize(() => {
-      if (value.length + stroke.length <= MAX_TEXT_LENGTH) onChange(value + stroke);
-      setStroke('');
-    });
+    .onBegin((point) => {
+      setIsDrawing(true);
+      appendSegment(`M${formatPoint(point)}L${formatPoint(point)}`);
+    })
+    .onUpdate((point) => appendSegment(`L${formatPoint(point)}`))
+    .onFinalize(() => setIsDrawing(false));
 
   return (
     <FieldFrame label="Signature" hint={`You sign as ${signerName}. Drawing is optional.`}>
@@ -40,7 +51,7 @@ export function SignatureField({
             collapsable={false}
             onLayout={({ nativeEvent }) => setScale(SIGNATURE_WIDTH / nativeEvent.layout.width)}
           >
-            <SignatureImage svgPath={value + stroke} />
+            <SignatureImage svgPath={path} />
           </View>
         </GestureDetector>
         {value !== '' && (
@@ -49,7 +60,7 @@ export function SignatureField({
               variant="link"
               label="Clear"
               accessibilityLabel="Clear signature"
-              onPress={() => onChange('')}
+              onPress={() => setPath('')}
             />
           </View>
         )}
