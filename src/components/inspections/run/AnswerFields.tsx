@@ -13,10 +13,8 @@ import {
 import type { InspectionItem } from '../../../domain/inspections/types';
 import { MAX_TEXT_LENGTH } from '../../../domain/validation';
 import type { RunEditor } from '../../../hooks/inspections/useRunEditor';
-import { useAction } from '../../../hooks/useAction';
 import type { FieldBinding } from '../../../hooks/useForm';
 import { spacing } from '../../../theme/tokens';
-import type { MediaFile } from '../../../types/media';
 import { PhotoStrip } from '../../media/PhotoStrip';
 import { Card } from '../../ui/Card';
 import { FieldFrame } from '../../ui/fields/FieldFrame';
@@ -45,8 +43,6 @@ export function AnswerFields({
   const finding = getDraftFinding(editor.draft, item);
   const { isFailed } = finding.result;
   const errors = blockedAttemptCount > 0 ? findAnswerErrors(editor.draft, item) : {};
-  const photoAddition = useAction((files: MediaFile[]) => editor.addPhotos(item, files));
-  const photoRemoval = useAction((photoId: string) => editor.removePhoto(item, photoId));
 
   function bindField<Name extends keyof DraftAnswer>(
     name: Name,
@@ -90,8 +86,12 @@ export function AnswerFields({
         <FieldFrame label="Photos" isLabelHidden error={item.type === 'photo' ? errors.value : undefined}>
           <PhotoStrip
             photos={answer.photoIds.map((id) => ({ id }))}
-            onAdd={answer.photoIds.length < MAX_PHOTOS_PER_ITEM ? photoAddition.runAction : undefined}
-            onDelete={photoRemoval.runAction}
+            onAdd={
+              answer.photoIds.length < MAX_PHOTOS_PER_ITEM
+                ? (files) => editor.addPhotos(item, files)
+                : undefined
+            }
+            onDelete={(photoId) => editor.removePhoto(item, photoId)}
           />
         </FieldFrame>
       )}
