@@ -1,11 +1,10 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 
 import { createStylesHook } from '../../context/theme';
-import { useToast } from '../../context/toast';
 import { isClosed } from '../../domain/workOrders/transitions';
 import { useSaveMutations } from '../../hooks/sync/useSaveMutations';
 import { useAction } from '../../hooks/useAction';
+import { useCopyText } from '../../hooks/useCopyText';
 import { radius, spacing } from '../../theme/tokens';
 import type { WorkOrder } from '../../types/api';
 import { AppText } from '../ui/AppText';
@@ -17,11 +16,7 @@ import { Column, Row } from '../ui/Layout';
 export function KeptText({ text, workOrder }: { text: string; workOrder: WorkOrder | undefined }): ReactNode {
   const styles = useStyles();
   const saveMutations = useSaveMutations();
-  const showToast = useToast();
-  const copy = useAction(async () => {
-    await setStringAsync(text);
-    showToast('Copied');
-  });
+  const copyText = useCopyText();
   const comment = useAction((workOrderId: string) =>
     saveMutations({ type: 'comment.add', payload: { workOrderId, text } }),
   );
@@ -34,7 +29,7 @@ export function KeptText({ text, workOrder }: { text: string; workOrder: WorkOrd
         {text}
       </AppText>
       <Row gap="sm" wrap>
-        <Button variant="link" icon="copy-outline" label="Copy" onPress={copy.runAction} />
+        <Button variant="link" icon="copy-outline" label="Copy" onPress={() => copyText(text)} />
         {isCommented && <Badge label="Saved as a comment" tone="green" icon="checkmark" />}
         {workOrder && isClosed(workOrder) && !isCommented && (
           <Button

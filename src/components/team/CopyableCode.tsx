@@ -1,9 +1,6 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 
-import { useToast } from '../../context/toast';
-import { useAction } from '../../hooks/useAction';
-import { UserFacingError } from '../../services/describeError';
+import { useCopyText } from '../../hooks/useCopyText';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Layout';
@@ -12,11 +9,7 @@ type Props = { code: string; caption: string; url?: string };
 
 /** An invite or reset code in groups of four, with buttons that copy it and its link. */
 export function CopyableCode({ code, caption, url }: Props): ReactNode {
-  const showToast = useToast();
-  const copy = useAction(async (text: string) => {
-    if (!(await setStringAsync(text))) throw new UserFacingError('Could not copy. Select the code instead.');
-    showToast('Copied');
-  });
+  const copyText = useCopyText();
   const formattedCode = code.replace(/(.{4})(?=.)/g, '$1-');
   return (
     <Column gap="md">
@@ -34,16 +27,10 @@ export function CopyableCode({ code, caption, url }: Props): ReactNode {
           variant="secondary"
           icon="copy-outline"
           label="Copy code"
-          onPress={() => copy.runAction(formattedCode)}
+          onPress={() => copyText(formattedCode)}
         />
         {url !== undefined && (
-          <Button
-            grow
-            variant="secondary"
-            icon="link"
-            label="Copy link"
-            onPress={() => copy.runAction(url)}
-          />
+          <Button grow variant="secondary" icon="link" label="Copy link" onPress={() => copyText(url)} />
         )}
       </Row>
     </Column>

@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
@@ -6,9 +5,9 @@ import QRCode from 'react-native-qrcode-svg';
 import { useConfirmation } from '../../context/confirmation';
 import { useSyncClient } from '../../context/services';
 import { useTheme } from '../../context/theme';
-import { useToast } from '../../context/toast';
 import { useIsOnline } from '../../hooks/sync/useSyncStatus';
 import { useAction } from '../../hooks/useAction';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useFileDownload } from '../../hooks/useFileDownload';
 import type { Site } from '../../types/api';
 import { AppText } from '../ui/AppText';
@@ -54,16 +53,12 @@ export function RequestLinkCard({ site, initialUrl }: { site: Site; initialUrl?:
 
 function LinkDetails({ site, url }: { site: Site; url: string }): ReactNode {
   const { colors } = useTheme();
-  const showToast = useToast();
+  const copyText = useCopyText();
   const downloadFile = useFileDownload();
   const isOnline = useIsOnline();
   const printing = useAction(() =>
     downloadFile('request-poster.pdf', { url: `/work-request-links/${site.id}/poster` }),
   );
-  const copying = useAction(async () => {
-    await setStringAsync(url);
-    showToast('Link copied');
-  });
 
   return (
     <>
@@ -78,7 +73,13 @@ function LinkDetails({ site, url }: { site: Site; url: string }): ReactNode {
         </Column>
       </Row>
       <Row gap="sm" wrap>
-        <Button grow variant="secondary" icon="copy-outline" label="Copy link" onPress={copying.runAction} />
+        <Button
+          grow
+          variant="secondary"
+          icon="copy-outline"
+          label="Copy link"
+          onPress={() => copyText(url)}
+        />
         <Button
           grow
           icon="print"
