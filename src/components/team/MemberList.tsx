@@ -16,6 +16,7 @@ import { NoMatchesState } from '../ui/EmptyState';
 import { SearchField } from '../ui/fields/SearchField';
 import { Column } from '../ui/Layout';
 import { RecordList } from '../ui/RecordList';
+import { SearchQueryContext } from '../ui/useListScrollReset';
 
 type Filters = { query: string; siteIds: string[]; isActive: boolean };
 
@@ -64,24 +65,26 @@ export function MemberList(): ReactNode {
           )}
         </ChipBar>
       </Column>
-      {isDesktop ? (
-        <Column grow style={styles.table}>
-          <DataTable
-            items={matches}
-            columns={MEMBER_COLUMNS}
-            getRowLabel={getMemberRowLabel}
-            onPressRow={openMember}
+      <SearchQueryContext value={filters.query}>
+        {isDesktop ? (
+          <Column grow style={styles.table}>
+            <DataTable
+              items={matches}
+              columns={MEMBER_COLUMNS}
+              getRowLabel={getMemberRowLabel}
+              onPressRow={openMember}
+              emptyState={emptyState}
+            />
+          </Column>
+        ) : (
+          <RecordList
+            data={matches}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <MemberCard member={item} onPress={() => openMember(item)} />}
             emptyState={emptyState}
           />
-        </Column>
-      ) : (
-        <RecordList
-          data={matches}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <MemberCard member={item} onPress={() => openMember(item)} />}
-          emptyState={emptyState}
-        />
-      )}
+        )}
+      </SearchQueryContext>
     </Column>
   );
 }

@@ -8,6 +8,7 @@ import { Column } from './Layout';
 import { ListScreen } from './ListScreen';
 import { Screen } from './Screen';
 import { UnderlineTabs } from './Tabs';
+import { SearchQueryContext } from './useListScrollReset';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { spacing } from '../../theme/tokens';
 import { SyncBanner } from '../sync/SyncBanner';
@@ -33,7 +34,9 @@ export function PaneListScreen<TabValue extends string>(props: Props<TabValue>):
         <SyncBanner />
         {filters && <ChipBar>{filters}</ChipBar>}
       </Column>
-      <Column grow>{children}</Column>
+      <SearchQueryContext value={search?.value ?? ''}>
+        <Column grow>{children}</Column>
+      </SearchQueryContext>
     </Screen>
   );
 }

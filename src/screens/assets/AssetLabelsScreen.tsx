@@ -14,6 +14,7 @@ import { Column } from '../../components/ui/Layout';
 import { ErrorNotice } from '../../components/ui/Notice';
 import { RecordList } from '../../components/ui/RecordList';
 import { Screen } from '../../components/ui/Screen';
+import { SearchQueryContext } from '../../components/ui/useListScrollReset';
 import { MAX_LABEL_COUNT } from '../../domain/assets/labelSheets';
 import { filterAssets, NO_ASSET_FILTERS, sortAssets } from '../../domain/assets/listRows';
 import { formatAssetCaption } from '../../domain/assets/presentation';
@@ -98,12 +99,14 @@ export function AssetLabelsScreen({ route }: ScreenPropsOf<'AssetLabels'>): Reac
         </>
       }
     >
-      <RecordList
-        data={matches}
-        keyExtractor={({ id }) => id}
-        renderItem={renderRow}
-        emptyState={<NoMatchesState onClear={() => setFilters(NO_ASSET_FILTERS)} />}
-      />
+      <SearchQueryContext value={filters.query}>
+        <RecordList
+          data={matches}
+          keyExtractor={({ id }) => id}
+          renderItem={renderRow}
+          emptyState={<NoMatchesState onClear={() => setFilters(NO_ASSET_FILTERS)} />}
+        />
+      </SearchQueryContext>
       {isPrinting && <LabelOptionsSheet assetIds={assetIds} onClose={() => setIsPrinting(false)} />}
     </Screen>
   );

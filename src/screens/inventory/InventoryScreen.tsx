@@ -14,6 +14,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Column, Row } from '../../components/ui/Layout';
 import { RecordList } from '../../components/ui/RecordList';
 import { Screen } from '../../components/ui/Screen';
+import { SearchQueryContext } from '../../components/ui/useListScrollReset';
 import {
   EMPTY_INVENTORY_FILTERS,
   filterBySites,
@@ -114,12 +115,14 @@ export function InventoryScreen({ navigation }: ScreenPropsOf<'Inventory'>): Rea
             <SyncBanner />
             <ChipBar>{chips}</ChipBar>
           </Column>
-          <RecordList
-            data={items}
-            keyExtractor={({ part }) => part.id}
-            renderItem={({ item }) => <PartCard item={item} hasErpColumn={hasErpColumn} />}
-            emptyState={renderEmptyState()}
-          />
+          <SearchQueryContext value={query}>
+            <RecordList
+              data={items}
+              keyExtractor={({ part }) => part.id}
+              renderItem={({ item }) => <PartCard item={item} hasErpColumn={hasErpColumn} />}
+              emptyState={renderEmptyState()}
+            />
+          </SearchQueryContext>
         </>
       ) : (
         <Column grow gap="md" style={styles.wideContent}>
@@ -128,7 +131,9 @@ export function InventoryScreen({ navigation }: ScreenPropsOf<'Inventory'>): Rea
             {chips}
           </Row>
           <SyncBanner />
-          <InventoryTable items={items} hasErpColumn={hasErpColumn} emptyState={renderEmptyState()} />
+          <SearchQueryContext value={query}>
+            <InventoryTable items={items} hasErpColumn={hasErpColumn} emptyState={renderEmptyState()} />
+          </SearchQueryContext>
         </Column>
       )}
     </Screen>
