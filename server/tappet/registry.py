@@ -76,4 +76,4 @@ def create_services(settings: Settings, overrides: Mapping[type, object] | None 
 def create_runtime(settings: Settings, services: Services) -> Runtime:
     engine = create_database_engine(settings.database_url)
     session_factory = sessionmaker(engine, expire_on_commit=False, info={SUBSCRIPTIONS_KEY: SUBSCRIPTIONS})
-    return Runtime(settings=settings, services=services, session_factory=session_factory)
+    return Runtime(settings=settings, services=services, engine=engine, session_factory=session_factory)

@@ -20,7 +20,9 @@ TIMEZONE = "Europe/London"
 
 
 def create_actor(session: Session, settings: Settings, user_id: UUID) -> Actor:
-    return authenticate_token(session, settings, create_session_token(session, settings, user_id=user_id))
+    return authenticate_token(
+        session.connection(), settings, create_session_token(session, settings, user_id=user_id)
+    )
 
 
 def seed_organisation(runtime: Runtime) -> DemoPlant:

@@ -79,7 +79,7 @@ def verify_credentials(session: Session, *, email: str, password: str) -> Member
 
 def start_session(session: Session, settings: Settings, member: Member) -> SessionResponse:
     token = create_session_token(session, settings, user_id=member.id)
-    actor = authenticate_token(session, settings, token)
+    actor = authenticate_token(session.connection(), settings, token)
     return SessionResponse(token=token, member=MEMBERS.read_record(session, actor, member.id))
 
 

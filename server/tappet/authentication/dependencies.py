@@ -5,6 +5,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from tappet.authentication.sessions import authenticate_token
 from tappet.core.actor import Actor
+from tappet.core.database import connect_with_autocommit
 from tappet.core.dependencies import CurrentRuntime
 from tappet.core.errors import UnauthorizedError
 from tappet.core.runtime import Runtime
@@ -13,10 +14,9 @@ BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPB
 
 
 def resolve_actor(runtime: Runtime, token: str) -> Actor:
-    """Authenticate in a separate session, so that a waiting request holds no connection."""
-    with runtime.session_factory.begin() as session:
-        session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
-        return authenticate_token(session, runtime.settings, token)
+    """Authenticate outside the request's transaction, so that a waiting request holds no connection."""
+    with connect_with_autocommit(runtime.engine) as connection:
+        return authenticate_token(connection, runtime.settings, token)
 
 
 def get_actor(runtime: CurrentRuntime, credentials: BearerCredentials) -> Actor:

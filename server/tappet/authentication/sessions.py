@@ -2,7 +2,7 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy import Connection, bindparam, delete, select, update
 from sqlalchemy.orm import Session
 
 from tappet.core.actor import Actor
@@ -30,15 +30,15 @@ def create_session_token(session: Session, settings: Settings, *, user_id: UUID)
     return jwt.encode({"sid": str(auth_session.id)}, settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
-def authenticate_token(session: Session, settings: Settings, token: str) -> Actor:
+def authenticate_token(connection: Connection, settings: Settings, token: str) -> Actor:
     """Resolve token to its member and extend its expiry. Raises UnauthorizedError."""
     auth_session_id = decode_token(settings, token)
-    row = session.connection().execute(SESSION_MEMBER_QUERY, {"auth_session_id": auth_session_id}).first()
+    row = connection.execute(SESSION_MEMBER_QUERY, {"auth_session_id": auth_session_id}).first()
     now = datetime.now(UTC)
     if row is None or row.expires_at <= now:
         raise UnauthorizedError("The session has expired or was revoked")
     if row.expires_at < now + SESSION_LIFETIME - RENEWAL_INTERVAL:
-        session.execute(
+        connection.execute(
             update(AuthSession)
             .where(AuthSession.id == auth_session_id)
             .values(expires_at=now + SESSION_LIFETIME)

@@ -5,7 +5,19 @@ from typing import Generic, TypeVar
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import ColumnElement, Select, Text, Uuid, any_, bindparam, cast, false, select, true
+from sqlalchemy import (
+    ColumnElement,
+    Connection,
+    Select,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+    cast,
+    false,
+    select,
+    true,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
@@ -32,7 +44,7 @@ class Collection(Generic[SchemaT]):
     history_condition: ColumnElement[bool] | None = None
     computed_fields: ComputedFields = field(default_factory=dict)
 
-    @property
+    @cached_property
     def name(self) -> str:
         return to_camel(self.model.__tablename__)
 
@@ -55,16 +67,18 @@ class Collection(Generic[SchemaT]):
     def _records_by_id_query(self) -> Select[UUID, int, str]:
         return self.record_query.where(self.model.id == any_(bindparam("record_ids", type_=ARRAY(Uuid()))))
 
-    def read_json_by_id(self, session: Session, actor: Actor, record_ids: Iterable[UUID]) -> dict[UUID, str]:
+    def read_json_by_id(
+        self, connection: Connection, actor: Actor, record_ids: Iterable[UUID]
+    ) -> dict[UUID, str]:
         """Read the wire JSON of those record_ids that actor can read."""
-        session.flush()
         parameters = {**get_scope_parameters(actor), "record_ids": list(record_ids)}
-        rows = session.connection().execute(self._records_by_id_query, parameters)
+        rows = connection.execute(self._records_by_id_query, parameters).all()
         return {record_id: record_json for record_id, _, record_json in rows}
 
     def read_record(self, session: Session, actor: Actor, record_id: UUID) -> SchemaT:
         """Read one record as a pull returns it. Raises NotFoundError if actor cannot read it."""
-        record_json = self.read_json_by_id(session, actor, [record_id]).get(record_id)
+        session.flush()
+        record_json = self.read_json_by_id(session.connection(), actor, [record_id]).get(record_id)
         if record_json is None:
             raise NotFoundError(f"{self.model.__name__} {record_id} was not found")
         return self.schema.model_validate_json(record_json)

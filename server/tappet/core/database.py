@@ -1,4 +1,5 @@
-from sqlalchemy import URL, Engine, create_engine, event, exc, make_url
+from psycopg import RawCursor
+from sqlalchemy import URL, Connection, Engine, create_engine, event, exc, make_url
 from sqlalchemy.orm import Session, sessionmaker
 
 SessionFactory = sessionmaker[Session]
@@ -31,6 +32,16 @@ def create_database_engine(database_url: str) -> Engine:
         pool_use_lifo=True,
         pool_recycle=CONNECTION_LIFETIME_SECONDS,
         hide_parameters=True,
-        # JIT compilation takes longer than any query of this server runs.
-        connect_args={"options": f"-c timezone=UTC -c jit=off -c lock_timeout={LOCK_TIMEOUT_SECONDS}s"},
+        # PostgreSQL's own placeholders. psycopg would convert a long statement's again at each execution.
+        paramstyle="numeric_dollar",
+        connect_args={
+            "cursor_factory": RawCursor,
+            # JIT compilation takes longer than any query of this server runs.
+            "options": f"-c timezone=UTC -c jit=off -c lock_timeout={LOCK_TIMEOUT_SECONDS}s",
+        },
     )
+
+
+def connect_with_autocommit(engine: Engine) -> Connection:
+    """Check out a connection that saves the round trips of BEGIN and COMMIT."""
+    return engine.connect().execution_options(isolation_level="AUTOCOMMIT")

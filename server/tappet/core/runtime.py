@@ -2,6 +2,8 @@ from collections.abc import Callable, Mapping
 from dataclasses import dataclass
 from typing import TypeVar, cast
 
+from sqlalchemy import Engine
+
 from tappet.core.database import SessionFactory
 from tappet.core.settings import Settings
 
@@ -24,4 +26,5 @@ class Runtime:
 
     settings: Settings
     services: Services
+    engine: Engine
     session_factory: SessionFactory

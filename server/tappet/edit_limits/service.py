@@ -18,6 +18,9 @@ from tappet.organisations.events import DailyEditLimitChanged
 # Longer than the 26 hours between the first and the last time zone to end a date.
 COUNTER_RETENTION_PERIOD = timedelta(days=2)
 
+# A flush in the middle of an edit would update the work order's row twice.
+WITHOUT_AUTOFLUSH = {"autoflush": False}
+
 
 class EditLimitReachedError(ConflictError):
     code = "edit_limit_reached"
@@ -30,19 +33,23 @@ def count_edit(changes: ChangeSet, event: WorkOrderEdited) -> None:
     """
     if event.actor.is_manager:
         return
-    site = changes.session.get_one(Site, event.work_order.site_id)
+    site = changes.session.get_one(Site, event.work_order.site_id, execution_options=WITHOUT_AUTOFLUSH)
     timezone = ZoneInfo(site.timezone)
     site_date = datetime.now(timezone).date()
     resets_at = datetime.combine(site_date + timedelta(days=1), time.min, timezone).astimezone(UTC)
     counter_id = uuid5(event.actor.user_id, site_date.isoformat())
-    counter = changes.session.get(EditCounter, counter_id) or EditCounter(
-        id=counter_id,
-        org_id=changes.org_id,
-        user_id=event.actor.user_id,
-        date=site_date,
-        count=0,
-        alerted=False,
-    )
+    counter = changes.session.get(EditCounter, counter_id, execution_options=WITHOUT_AUTOFLUSH)
+    if counter is None:
+        counter = EditCounter(
+            id=counter_id,
+            user_id=event.actor.user_id,
+            site_id=site.id,
+            date=site_date,
+            count=0,
+            alerted=False,
+            resets_at=resets_at,
+        )
+        changes.add_record(counter)
     if counter.count >= changes.organisation.daily_edit_limit:
         raise EditLimitReachedError(
             "Daily edit limit reached", fields={"resetsAt": format_timestamp(resets_at)}
@@ -51,7 +58,6 @@ def count_edit(changes: ChangeSet, event: WorkOrderEdited) -> None:
     counter.site_id = site.id
     counter.resets_at = resets_at
     changes.mark_changed(counter)
-    changes.session.add(counter)
     notify_if_limit_reached(changes, counter)
 
 

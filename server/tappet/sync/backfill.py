@@ -4,8 +4,7 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam
-from sqlalchemy.orm import Session
+from sqlalchemy import Connection, Select, bindparam
 
 from tappet.change_tracking.collection import Collection
 from tappet.change_tracking.scope import get_scope_parameters
@@ -60,7 +59,7 @@ def has_all_active_records(position: BackfillPosition | None) -> bool:
 
 
 def read_backfill_page(
-    session: Session, actor: Actor, batch: RecordBatch, position: BackfillPosition, *, row_limit: int
+    connection: Connection, actor: Actor, batch: RecordBatch, position: BackfillPosition, *, row_limit: int
 ) -> BackfillPosition | None:
     """Add up to row_limit records to batch. Returns the next position, or None at the end.
 
@@ -69,7 +68,7 @@ def read_backfill_page(
     max_sequence = position.max_sequence
     for step in STEPS[STEP_INDEXES[position.step_name] :]:
         parameters = {**get_scope_parameters(actor), "max_sequence": max_sequence, "row_limit": row_limit}
-        rows = session.connection().execute(step.query, parameters).all()
+        rows = connection.execute(step.query, parameters).all()
         batch.records[step.collection_name].update(
             {record_id: record_json for record_id, _, record_json in rows}
         )

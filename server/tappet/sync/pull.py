@@ -1,11 +1,19 @@
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, Select, bindparam, literal_column, select, text, union_all
-from sqlalchemy.orm import Session
+from sqlalchemy import (
+    CompoundSelect,
+    Connection,
+    Engine,
+    Select,
+    bindparam,
+    literal_column,
+    select,
+    text,
+    union_all,
+)
 
 from tappet.change_tracking.scope import ACTOR_ORG_ID, build_site_scope, get_scope_parameters
 from tappet.core.actor import Actor
-from tappet.core.database import SessionFactory
 from tappet.models.sync import Tombstone
 from tappet.registry import COLLECTIONS
 from tappet.sync.backfill import has_all_active_records, is_known_position, read_backfill_page, start_backfill
@@ -57,11 +65,13 @@ def build_live_changes_query() -> CompoundSelect[str, UUID, int]:
 LIVE_CHANGES_QUERY = build_live_changes_query()
 
 
-def pull_changes(session_factory: SessionFactory, actor: Actor, encoded_cursor: str | None) -> str:
+def pull_changes(engine: Engine, actor: Actor, encoded_cursor: str | None) -> str:
     """Read one page from one snapshot, as PullResponse JSON. Live changes precede the backfill."""
     batch = RecordBatch()
-    with session_factory.begin() as session:
-        connection = session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    with (
+        engine.connect().execution_options(isolation_level="REPEATABLE READ") as connection,
+        connection.begin(),
+    ):
         sequence, database_identity = connection.execute(SNAPSHOT_QUERY, {"org_id": actor.org_id}).one()
         epoch = compute_epoch(actor, database_identity)
         if encoded_cursor:
@@ -73,9 +83,11 @@ def pull_changes(session_factory: SessionFactory, actor: Actor, encoded_cursor: 
 
         row_limit = PAGE_SIZE
         if cursor.live_sequence < sequence:
-            row_limit -= read_live_changes(session, actor, batch, cursor, sequence=sequence)
+            row_limit -= read_live_changes(connection, actor, batch, cursor, sequence=sequence)
         if cursor.backfill is not None and row_limit > 0:
-            cursor.backfill = read_backfill_page(session, actor, batch, cursor.backfill, row_limit=row_limit)
+            cursor.backfill = read_backfill_page(
+                connection, actor, batch, cursor.backfill, row_limit=row_limit
+            )
 
     summary = PullSummary(
         deletions=batch.deletions,
@@ -88,7 +100,7 @@ def pull_changes(session_factory: SessionFactory, actor: Actor, encoded_cursor: 
 
 
 def read_live_changes(
-    session: Session, actor: Actor, batch: RecordBatch, cursor: Cursor, *, sequence: int
+    connection: Connection, actor: Actor, batch: RecordBatch, cursor: Cursor, *, sequence: int
 ) -> int:
     """Add the changes after cursor.live_sequence to batch, advance cursor, and return their count."""
     parameters = {
@@ -96,10 +108,10 @@ def read_live_changes(
         "live_sequence": cursor.live_sequence,
         "page_size": PAGE_SIZE,
     }
-    rows = session.connection().execute(LIVE_CHANGES_QUERY, parameters).all()
+    rows = connection.execute(LIVE_CHANGES_QUERY, parameters).all()
     ids_by_table_name: dict[str, set[UUID]] = {}
     for table_name, record_id, _ in rows:
         ids_by_table_name.setdefault(table_name, set()).add(record_id)
-    batch.add_current_versions(session, actor, ids_by_table_name, sequence=sequence)
+    batch.add_current_versions(connection, actor, ids_by_table_name, sequence=sequence)
     cursor.live_sequence = rows[-1].change_sequence if len(rows) == PAGE_SIZE else sequence
     return len(rows)

@@ -1,68 +1,99 @@
 from collections.abc import Iterable, Sequence
 from contextlib import suppress
 from datetime import datetime
+from functools import partial
 from typing import Any
 from uuid import UUID
 
 from pydantic import ValidationError
-from sqlalchemy import Uuid, any_, bindparam, select
-from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import Session
 
 from tappet.change_tracking.change_set import track_changes
 from tappet.core.actor import Actor
-from tappet.core.database import SessionFactory, retain_loaded_objects
+from tappet.core.database import (
+    TRANSIENT_DATABASE_ERRORS,
+    SessionFactory,
+    connect_with_autocommit,
+    retain_loaded_objects,
+)
 from tappet.core.error_handlers import convert_validation_errors
+from tappet.core.runtime import Runtime
 from tappet.core.schemas import ErrorBody
-from tappet.models.sync import StoredMutationResult
 from tappet.sync.clock_correction import correct_mutation_times
-from tappet.sync.mutation_runner import MutationRunner
+from tappet.sync.mutation_runner import apply_mutation, apply_or_reject_mutation
+from tappet.sync.outcomes import MutationOutcome, read_outcomes, store_outcomes
 from tappet.sync.record_batch import RecordBatch
 from tappet.sync.schemas import MutationEnvelope, MutationResult, PushRequest, PushSummary
 from tappet.work_orders.preload import preload_work_orders
 
-STORED_RESULTS_QUERY = select(StoredMutationResult).where(
-    StoredMutationResult.user_id == bindparam("user_id"),
-    StoredMutationResult.mutation_id == any_(bindparam("mutation_ids", type_=ARRAY(Uuid()))),
-)
 
-
-def push_mutations(
-    session_factory: SessionFactory, actor: Actor, request: PushRequest, received_at: datetime
-) -> str:
+def push_mutations(runtime: Runtime, actor: Actor, request: PushRequest, received_at: datetime) -> str:
     """Apply request.mutations in one transaction and return PushResponse JSON.
 
     The response holds the current version of every record that the mutations changed, also on a replay.
     """
     parsed_items = [parse_mutation(raw_mutation) for raw_mutation in request.mutations]
     mutations = [item for item in parsed_items if isinstance(item, MutationEnvelope)]
-    batch = RecordBatch()
+    commit = partial(
+        commit_mutations,
+        runtime.session_factory,
+        actor,
+        mutations,
+        sent_at=request.sent_at,
+        received_at=received_at,
+    )
+    # Most pushes have no rejection, so the first attempt saves the round trips of savepoints.
+    try:
+        outcomes, sequence = commit(use_savepoints=False)
+    except TRANSIENT_DATABASE_ERRORS:
+        raise
+    except Exception:
+        outcomes, sequence = commit(use_savepoints=True)
 
+    # The organisation is no longer locked, so a record can already hold a later change.
+    batch = RecordBatch()
+    with connect_with_autocommit(runtime.engine) as connection:
+        changed_ids = merge_changed_ids(outcomes[mutation.id] for mutation in mutations)
+        batch.add_current_versions(connection, actor, changed_ids, sequence=sequence)
+    results = [
+        convert_outcome(outcomes[item.id]) if isinstance(item, MutationEnvelope) else item
+        for item in parsed_items
+    ]
+    return batch.serialise_response(PushSummary(results=results, deletions=batch.deletions))
+
+
+def commit_mutations(
+    session_factory: SessionFactory,
+    actor: Actor,
+    mutations: Sequence[MutationEnvelope],
+    *,
+    sent_at: datetime,
+    received_at: datetime,
+    use_savepoints: bool,
+) -> tuple[dict[UUID, MutationOutcome], int]:
+    """Return the outcomes by mutation id, and the organisation's last change sequence.
+
+    Without use_savepoints, a mutation that fails raises its exception and nothing is committed.
+    """
+    run_mutation = apply_or_reject_mutation if use_savepoints else apply_mutation
     with session_factory.begin() as session, track_changes(session, actor.org_id) as changes:
-        results = load_stored_results(session, actor, mutations)
-        new_mutations = exclude_replays(mutations, known_ids=results.keys())
-        correct_mutation_times(
-            session,
-            new_mutations,
+        connection = session.connection()
+        outcomes = read_outcomes(connection, actor, mutations)
+        new_mutations = correct_mutation_times(
+            connection,
+            exclude_replays(mutations, known_ids=outcomes.keys()),
             auth_session_id=actor.auth_session_id,
-            sent_at=request.sent_at,
+            sent_at=sent_at,
             received_at=received_at,
         )
         if len(new_mutations) > 1:
             retain_loaded_objects(session)
             preload_work_orders(changes, find_work_order_ids(new_mutations))
-        MutationRunner(changes, actor, results, received_at).run_mutations(new_mutations)
-        session.add_all(results[mutation.id] for mutation in new_mutations)
-        changed_ids = merge_changed_ids(results[mutation.id] for mutation in mutations)
-        batch.add_current_versions(
-            session, actor, changed_ids, sequence=changes.organisation.last_change_sequence
+        for mutation in new_mutations:
+            outcomes[mutation.id] = run_mutation(changes, actor, mutation, outcomes)
+        store_outcomes(
+            connection, actor, [outcomes[mutation.id] for mutation in new_mutations], received_at=received_at
         )
-
-    wire_results = [
-        convert_stored_result(results[item.id]) if isinstance(item, MutationEnvelope) else item
-        for item in parsed_items
-    ]
-    return batch.serialise_response(PushSummary(results=wire_results, deletions=batch.deletions))
+        return outcomes, changes.organisation.last_change_sequence
 
 
 def parse_mutation(raw_mutation: Any) -> MutationEnvelope | MutationResult:
@@ -75,18 +106,6 @@ def parse_mutation(raw_mutation: Any) -> MutationEnvelope | MutationResult:
         return MutationResult(
             id=mutation_id, status="rejected", error=convert_validation_errors(error.errors()).body
         )
-
-
-def load_stored_results(
-    session: Session, actor: Actor, mutations: Sequence[MutationEnvelope]
-) -> dict[UUID, StoredMutationResult]:
-    mutation_ids = {
-        mutation_id for mutation in mutations for mutation_id in (mutation.id, *mutation.depends_on)
-    }
-    results = session.scalars(
-        STORED_RESULTS_QUERY, {"user_id": actor.user_id, "mutation_ids": list(mutation_ids)}
-    )
-    return {result.mutation_id: result for result in results}
 
 
 def exclude_replays(
@@ -110,15 +129,15 @@ def find_work_order_ids(mutations: Sequence[MutationEnvelope]) -> set[UUID]:
     return work_order_ids
 
 
-def merge_changed_ids(results: Iterable[StoredMutationResult]) -> dict[str, set[UUID]]:
+def merge_changed_ids(outcomes: Iterable[MutationOutcome]) -> dict[str, set[UUID]]:
     ids_by_table_name: dict[str, set[UUID]] = {}
-    for result in results:
-        for table_name, record_ids in result.changed_ids.items():
+    for outcome in outcomes:
+        for table_name, record_ids in outcome.changed_ids.items():
             ids_by_table_name.setdefault(table_name, set()).update(map(UUID, record_ids))
     return ids_by_table_name
 
 
-def convert_stored_result(result: StoredMutationResult) -> MutationResult:
-    if result.error is None:
-        return MutationResult(id=str(result.mutation_id), status="applied", error=None)
-    return MutationResult(id=str(result.mutation_id), status="rejected", error=ErrorBody(**result.error))
+def convert_outcome(outcome: MutationOutcome) -> MutationResult:
+    if outcome.error is None:
+        return MutationResult(id=str(outcome.mutation_id), status="applied", error=None)
+    return MutationResult(id=str(outcome.mutation_id), status="rejected", error=ErrorBody(**outcome.error))

@@ -1,7 +1,7 @@
 from collections.abc import Iterable, Mapping
 from uuid import UUID
 
-from sqlalchemy.orm import Session
+from sqlalchemy import Connection
 
 from tappet.core.actor import Actor
 from tappet.core.schemas import Schema
@@ -20,7 +20,7 @@ class RecordBatch:
 
     def add_current_versions(
         self,
-        session: Session,
+        connection: Connection,
         actor: Actor,
         ids_by_table_name: Mapping[str, Iterable[UUID]],
         *,
@@ -29,7 +29,7 @@ class RecordBatch:
         """Add each record that actor can read at sequence, and a deletion for every other id."""
         for table_name, record_ids in ids_by_table_name.items():
             collection = COLLECTIONS_BY_TABLE_NAME[table_name]
-            visible_records = collection.read_json_by_id(session, actor, record_ids)
+            visible_records = collection.read_json_by_id(connection, actor, record_ids)
             self.records[collection.name].update(visible_records)
             self.deletions += [
                 Deletion(collection=collection.name, id=record_id, change_sequence=sequence)

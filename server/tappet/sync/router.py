@@ -29,15 +29,13 @@ async def push_mutations(
 ) -> Response:
     limiter: PushLimiter = request.app.state.push_limiter
     async with limiter.acquire_slot(actor.org_id):
-        content = await run_in_threadpool(
-            push.push_mutations, runtime.session_factory, actor, body, received_at
-        )
+        content = await run_in_threadpool(push.push_mutations, runtime, actor, body, received_at)
     return Response(content, media_type="application/json")
 
 
 @router.get("/pull", response_model=PullResponse)
 def pull_changes(actor: CurrentActor, runtime: CurrentRuntime, cursor: str | None = None) -> Response:
-    return Response(pull.pull_changes(runtime.session_factory, actor, cursor), media_type="application/json")
+    return Response(pull.pull_changes(runtime.engine, actor, cursor), media_type="application/json")
 
 
 @router.websocket("/socket")
