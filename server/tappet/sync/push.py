@@ -87,7 +87,7 @@ def commit_mutations(
         )
         if len(new_mutations) > 1:
             retain_loaded_objects(session)
-            preload_work_orders(changes, find_work_order_ids(new_mutations))
+        _preloaded_rows = preload_work_orders(changes, find_work_order_ids(new_mutations))
         for mutation in new_mutations:
             outcomes[mutation.id] = run_mutation(changes, actor, mutation, outcomes)
         store_outcomes(
@@ -121,11 +121,12 @@ def exclude_replays(
 
 
 def find_work_order_ids(mutations: Sequence[MutationEnvelope]) -> set[UUID]:
-    """Collect the ids in the unvalidated payloads that can name a work order."""
+    """Collect the ids in the unvalidated payloads that name an existing work order."""
     work_order_ids = set()
     for mutation in mutations:
+        is_command = mutation.type.startswith("work_order.") and mutation.type != "work_order.create"
         with suppress(ValueError):
-            work_order_ids.add(UUID(str(mutation.payload.get("workOrderId") or mutation.payload.get("id"))))
+            work_order_ids.add(UUID(str(mutation.payload.get("id" if is_command else "workOrderId"))))
     return work_order_ids
 
 

@@ -1,22 +1,32 @@
-from collections.abc import Collection
+"""Loads the work orders of a push together, so that its handlers need few queries of their own."""
+
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.orm import selectinload
+from sqlalchemy import Uuid, any_, bindparam, select
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import joinedload, selectinload
 
 from tappet.change_tracking.change_set import ChangeSet
+from tappet.models.organisations import Site
 from tappet.models.work_orders import WorkOrder
 
-
-def preload_work_orders(changes: ChangeSet, work_order_ids: Collection[UUID]) -> None:
-    """Load the work orders of a push together, so that its handlers need no query per mutation."""
-    query = (
-        select(WorkOrder)
-        .where(WorkOrder.org_id == changes.org_id, WorkOrder.id.in_(work_order_ids))
-        .options(
-            selectinload(WorkOrder.checklist),
-            selectinload(WorkOrder.time_entries),
-            selectinload(WorkOrder.part_usages),
-        )
+SINGLE_QUERY = (
+    select(WorkOrder, Site)
+    .join(Site, Site.id == WorkOrder.site_id)
+    .where(
+        WorkOrder.org_id == bindparam("org_id"),
+        WorkOrder.id == any_(bindparam("work_order_ids", type_=ARRAY(Uuid()))),
     )
-    changes.session.scalars(query).all()
+    .options(joinedload(WorkOrder.time_entries))
+)
+BATCH_QUERY = SINGLE_QUERY.options(selectinload(WorkOrder.checklist), selectinload(WorkOrder.part_usages))
+
+
+def preload_work_orders(changes: ChangeSet, work_order_ids: Collection[UUID]) -> Sequence[object]:
+    """Return the loaded rows. They stay in the session's weak identity map while the caller holds them."""
+    if not work_order_ids:
+        return []
+    query = SINGLE_QUERY if len(work_order_ids) == 1 else BATCH_QUERY
+    parameters = {"org_id": changes.org_id, "work_order_ids": list(work_order_ids)}
+    return changes.session.execute(query, parameters).unique().all()
