@@ -10,11 +10,13 @@ from alembic import command
 from pydantic.alias_generators import to_camel
 from sqlalchemy import MetaData, NullPool, create_engine, select
 
+from dev.api_client import read_json
 from dev.databases import create_alembic_config, create_temporary_database, migrate_database
 from tappet.core.database import parse_database_url
 from tappet.registry import COLLECTIONS
 from tests.api_contract.isolated_app import open_isolated_client
-from tests.api_contract.seed import seed_organisation
+from tests.api_contract.route_examples import PERIOD
+from tests.api_contract.seed import UNIT_COST, seed_organisation
 
 BASELINE_REVISION = "0002"
 
@@ -22,6 +24,8 @@ BASELINE_REVISION = "0002"
 class DatabaseState(NamedTuple):
     # What an admin pulls at head, by collection name.
     records: dict
+    # The admin's report at head.
+    report: dict
     # The rows at BASELINE_REVISION, by table name.
     rows: dict
 
@@ -53,6 +57,11 @@ def select_baseline_fields(records, baseline_rows):
     return selected_records
 
 
+def read_state_and_downgrade(admin, database_url):
+    report = read_json(admin.send_request("GET", "/reports", params=PERIOD))
+    return DatabaseState(admin.pull_changes().records, report, downgrade_to_baseline(database_url))
+
+
 @pytest.fixture(scope="module")
 def states(tmp_path_factory):
     """The DatabaseState before and after an upgrade from BASELINE_REVISION to head."""
@@ -61,9 +70,9 @@ def states(tmp_path_factory):
         open_isolated_client(database_url, tmp_path_factory.mktemp("media")) as http_client,
     ):
         admin = seed_organisation(http_client, ["Riverside"]).admin
-        before = DatabaseState(admin.pull_changes().records, downgrade_to_baseline(database_url))
+        before = read_state_and_downgrade(admin, database_url)
         migrate_database(database_url)
-        return before, DatabaseState(admin.pull_changes().records, downgrade_to_baseline(database_url))
+        return before, read_state_and_downgrade(admin, database_url)
 
 
 def test_migrations_match_the_models(settings):
@@ -84,3 +93,10 @@ def test_existing_session_pulls_the_same_records_after_an_upgrade(states):
 
     assert len(records["workOrders"]) == 3
     assert records == select_baseline_fields(before.records, before.rows)
+
+
+def test_report_is_the_same_after_an_upgrade(states):
+    before, after = states
+
+    assert after.report["costByAsset"][0]["partsCost"] == UNIT_COST
+    assert after.report == before.report

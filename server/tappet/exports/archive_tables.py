@@ -46,6 +46,10 @@ INTERNAL_COLUMN_NAMES = {
     "last_change_sequence",
     "field_timestamps",
     "import_key",
+    "work_order_site_id",
+    "work_order_asset_id",
+    "work_order_type",
+    "work_order_completed_at",
 }
 
 

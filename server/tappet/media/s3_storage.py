@@ -1,14 +1,16 @@
 from collections.abc import Iterator
 from contextlib import closing
-
-from botocore.client import BaseClient
-from botocore.response import StreamingBody
+from typing import TYPE_CHECKING
 
 from tappet.media.storage import CHUNK_BYTES
 
+if TYPE_CHECKING:
+    from botocore.client import BaseClient
+    from botocore.response import StreamingBody
+
 
 class S3MediaStorage:
-    def __init__(self, client: BaseClient, bucket: str) -> None:
+    def __init__(self, client: "BaseClient", bucket: str) -> None:
         self._client = client
         self._bucket = bucket
 
@@ -27,6 +29,6 @@ class S3MediaStorage:
         self._client.delete_object(Bucket=self._bucket, Key=path)
 
 
-def read_chunks(body: StreamingBody) -> Iterator[bytes]:
+def read_chunks(body: "StreamingBody") -> Iterator[bytes]:
     with closing(body):
         yield from body.iter_chunks(CHUNK_BYTES)

@@ -7,6 +7,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, tex
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tappet.models.base import Base, FieldTimestampsMixin, SiteRecord, SyncedRecord, build_sync_index
+from tappet.models.work_order_copy import WorkOrderCopyMixin
 
 MovementReason = Literal["received", "counted", "damaged", "other", "found", "transfer", "used", "returned"]
 
@@ -72,9 +73,17 @@ class StockMovement(SiteRecord):
     transfer_site_id: Mapped[UUID | None] = mapped_column(ForeignKey("sites.id"))
 
 
-class PartUsage(FieldTimestampsMixin, Base):
+class PartUsage(FieldTimestampsMixin, WorkOrderCopyMixin, Base):
     __tablename__ = "part_usages"
-    __table_args__ = (Index(None, "part_id", "created_at"),)
+    __table_args__ = (
+        Index(None, "part_id", "created_at"),
+        Index(
+            None,
+            "work_order_site_id",
+            "work_order_completed_at",
+            postgresql_include=["qty", "unit_cost", "work_order_asset_id"],
+        ),
+    )
 
     work_order_id: Mapped[UUID] = mapped_column(
         ForeignKey("work_orders.id", ondelete="CASCADE"), primary_key=True

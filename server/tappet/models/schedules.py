@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tappet.models.base import Base, SiteRecord, build_sync_index
+from tappet.models.work_order_copy import WorkOrderCopyMixin
 from tappet.models.work_orders import Priority
 
 IntervalUnit = Literal["day", "week", "month", "year"]
@@ -74,7 +75,7 @@ class Schedule(SiteRecord):
     targets: Mapped[list[ScheduleTarget]] = relationship(cascade="all, delete-orphan", passive_deletes=True)
 
 
-class ScheduleOccurrence(Base):
+class ScheduleOccurrence(WorkOrderCopyMixin, Base):
     """One time that a schedule fell due for an asset. It has a work order unless is_missed."""
 
     __tablename__ = "schedule_occurrences"

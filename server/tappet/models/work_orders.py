@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, WriteOnlyMapped, mapped_column, relationship
 
 from tappet.models.base import Base, FieldTimestampsMixin, SiteRecord, build_sync_index
 from tappet.models.inventory import PartUsage
+from tappet.models.work_order_copy import WorkOrderCopyMixin
 
 Priority = Literal["low", "medium", "high", "urgent"]
 WorkOrderStatus = Literal["open", "in_progress", "on_hold", "done", "cancelled"]
@@ -93,11 +94,25 @@ class Attachment(Base):
     created_at: Mapped[datetime]
 
 
-class TimeEntry(Base):
+class TimeEntry(WorkOrderCopyMixin, Base):
     """A period that one member spent on a work order. ended_at is None while the timer runs."""
 
     __tablename__ = "time_entries"
-    __table_args__ = (Index(None, "user_id", "started_at"),)
+    __table_args__ = (
+        Index(None, "user_id", "started_at"),
+        Index(
+            None,
+            "work_order_site_id",
+            "started_at",
+            postgresql_include=["ended_at", "user_id", "work_order_type"],
+        ),
+        Index(
+            None,
+            "work_order_site_id",
+            "work_order_completed_at",
+            postgresql_include=["started_at", "ended_at", "work_order_asset_id"],
+        ),
+    )
 
     work_order_id: Mapped[UUID] = mapped_column(
         ForeignKey("work_orders.id", ondelete="CASCADE"), primary_key=True
@@ -116,8 +131,23 @@ class WorkOrder(FieldTimestampsMixin, SiteRecord):
         build_sync_index(),
         UniqueConstraint("org_id", "number"),
         Index(None, "asset_id", "completed_at"),
-        Index(None, "org_id", "completed_at"),
-        Index(None, "org_id", "created_at"),
+        Index(None, "org_id", "completed_at", postgresql_include=["site_id"]),
+        Index(None, "org_id", "created_at", postgresql_include=["site_id"]),
+        # Reports read downtime, repair time and imported cost from this index alone.
+        Index(
+            "ix_work_orders_with_failure_or_cost",
+            "org_id",
+            "completed_at",
+            postgresql_include=[
+                "site_id",
+                "asset_id",
+                "started_at",
+                "is_failure",
+                "downtime_minutes",
+                "imported_cost",
+            ],
+            postgresql_where=text("is_failure OR downtime_minutes IS NOT NULL OR imported_cost IS NOT NULL"),
+        ),
         Index(None, "org_id", "import_key", unique=True, postgresql_where=text("import_key IS NOT NULL")),
         Index(
             "ix_work_orders_active",

@@ -1,34 +1,51 @@
-from sqlalchemy import func, select
+from sqlalchemy import desc, func, select
 from sqlalchemy.orm import Session
 
 from tappet.models.assets import Asset
 from tappet.models.organisations import Member
-from tappet.reports.measures import MEASURES, format_group_key
+from tappet.models.work_orders import WorkOrder
+from tappet.reports.definitions import MEASURE_DEFINITIONS
+from tappet.reports.measure import format_group_key
 from tappet.reports.schemas import ReportRecord, ReportRecordsQuery, ReportRecordsResponse
-from tappet.reports.scope import ReportScope
+from tappet.reports.scope import Column, ReportScope
 
 PAGE_SIZE = 50
+# These order rows with equal times, so that no row is on two pages.
+TIE_BREAKER_NAMES = ("work_order_id", "inspection_run_id", "asset_id", "member_id", "value")
+COLUMN_NAMES = (*TIE_BREAKER_NAMES, "occurred_at", "site_id", "category", "own_title")
+ROW_ORDER: tuple[Column | str, ...] = (desc("occurred_at"), *TIE_BREAKER_NAMES)
 
 
 def list_report_records(
     session: Session, scope: ReportScope, query: ReportRecordsQuery
 ) -> ReportRecordsResponse:
     """List one page of the rows behind a figure, newest first."""
-    rows = MEASURES[query.measure](scope).subquery()
-    conditions = [format_group_key(rows.c.group_key) == query.group_key] if query.group_key else []
-    page_query = (
-        select(rows, Asset.name.label("asset_name"), Member.display_name.label("member_name"))
-        .outerjoin_from(rows, Asset, Asset.id == rows.c.asset_id)
-        .outerjoin(Member, Member.id == rows.c.member_id)
-        .where(*conditions)
-        .order_by(
-            rows.c.occurred_at.desc(), rows.c.record_id, rows.c.asset_id, rows.c.member_id, rows.c.value
-        )
+    measure = MEASURE_DEFINITIONS[query.measure](scope)
+    if query.group_key:
+        measure = measure.restrict_rows(format_group_key(measure.group_key) == query.group_key)
+    page = (
+        measure.select_rows(scope, *measure.label_columns(*COLUMN_NAMES))
+        .order_by(*ROW_ORDER)
         .offset(query.offset)
         .limit(PAGE_SIZE)
+        .subquery()
+    )
+    page_query = (
+        select(
+            page,
+            func.coalesce(page.c.work_order_id, page.c.inspection_run_id).label("record_id"),
+            WorkOrder.number,
+            func.coalesce(WorkOrder.title, page.c.own_title).label("title"),
+            Asset.name.label("asset_name"),
+            Member.display_name.label("member_name"),
+        )
+        .outerjoin_from(page, WorkOrder, WorkOrder.id == page.c.work_order_id)
+        .outerjoin(Asset, Asset.id == page.c.asset_id)
+        .outerjoin(Member, Member.id == page.c.member_id)
+        .order_by(*ROW_ORDER)
     )
     return ReportRecordsResponse(
         records=[ReportRecord.model_validate(row) for row in session.execute(page_query)],
-        total_count=session.scalars(select(func.count()).select_from(rows).where(*conditions)).one(),
+        total_count=session.scalars(measure.select_rows(scope, func.count())).one(),
         page_size=PAGE_SIZE,
     )

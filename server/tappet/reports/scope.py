@@ -1,4 +1,4 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import UTC, date, datetime, time, timedelta
 from decimal import Decimal
 from typing import Any
@@ -41,8 +41,9 @@ class ReportScope:
         return [site_id for site_ids in self.site_ids_by_timezone.values() for site_id in site_ids]
 
     @property
-    def previous_start_date(self) -> date:
-        return self.start_date - timedelta(days=self.day_count)
+    def previous_period(self) -> "ReportScope":
+        duration = timedelta(days=self.day_count)
+        return replace(self, start_date=self.start_date - duration, end_date=self.end_date - duration)
 
     def build_period_condition(self, site_id: Column, timestamp: Column) -> ColumnElement[bool]:
         conditions = [

@@ -5,8 +5,10 @@ import pytest
 
 from dev.api_client import read_json
 from tappet.change_tracking.change_set import track_changes
+from tappet.models.schedules import ScheduleOccurrence
 from tappet.work_orders.payloads import CreateWorkOrderPayload
 from tappet.work_orders.service import insert_work_order
+from tests.reports.factories import MID_JUNE
 
 JUNE = {"startDate": "2026-06-01", "endDate": "2026-06-30"}
 
@@ -33,3 +35,20 @@ def add_work_order(runtime, admin, site_id):
         return str(payload.id)
 
     return insert_with_values
+
+
+@pytest.fixture
+def add_occurrence(runtime, admin, site_id):
+    def insert_occurrence(work_order_id, interval_days=30):
+        occurrence = ScheduleOccurrence(
+            org_id=admin.org_id,
+            site_id=site_id,
+            due_at=MID_JUNE,
+            interval_days=interval_days,
+            is_missed=work_order_id is None,
+            work_order_id=work_order_id,
+        )
+        with runtime.session_factory.begin() as session:
+            session.add(occurrence)
+
+    return insert_occurrence

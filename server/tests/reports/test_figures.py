@@ -6,37 +6,11 @@ import pytest
 
 from dev.api_client import generate_id
 from tappet.models.inventory import PartUsage
-from tappet.models.schedules import ScheduleOccurrence
-from tappet.models.work_orders import TimeEntry
-
-MID_MAY = datetime(2026, 5, 15, 12, tzinfo=UTC)
-MID_JUNE = datetime(2026, 6, 15, 12, tzinfo=UTC)
-
-
-def build_time_entry(client, hours):
-    ended_at = None if hours is None else MID_JUNE + timedelta(hours=hours)
-    return TimeEntry(id=uuid4(), user_id=client.user_id, started_at=MID_JUNE, ended_at=ended_at)
+from tests.reports.factories import MID_JUNE, MID_MAY, build_time_entry
 
 
 def list_totals(groups):
     return [(group["name"], group["value"]) for group in groups]
-
-
-@pytest.fixture
-def add_occurrence(runtime, admin, site_id):
-    def insert_occurrence(work_order_id, interval_days=30):
-        occurrence = ScheduleOccurrence(
-            org_id=admin.org_id,
-            site_id=site_id,
-            due_at=MID_JUNE,
-            interval_days=interval_days,
-            is_missed=work_order_id is None,
-            work_order_id=work_order_id,
-        )
-        with runtime.session_factory.begin() as session:
-            session.add(occurrence)
-
-    return insert_occurrence
 
 
 @pytest.mark.parametrize(
@@ -170,3 +144,69 @@ def test_hours_by_member_leave_out_running_timers(get_report, add_work_order, ma
     add_work_order(time_entries=[build_time_entry(operator, 0.5), build_time_entry(manager, None)])
 
     assert list_totals(get_report()["hoursByMember"]) == [("Luis Moreno", 2.5), ("Dana Okafor", 1)]
+
+
+def test_worked_hours_count_in_the_period_in_which_they_started(get_report, add_work_order, operator):
+    entries = [build_time_entry(operator, 2), build_time_entry(operator, 5, started_at=MID_MAY)]
+    add_work_order(time_entries=entries)
+
+    assert get_report()["workedHours"] == {"value": 2, "previousValue": 5}
+
+
+def test_planned_share_is_compared_with_the_period_before(get_report, add_work_order, operator):
+    add_work_order(type="preventive", time_entries=[build_time_entry(operator, 1, started_at=MID_MAY)])
+    add_work_order(type="other", time_entries=[build_time_entry(operator, 4, started_at=MID_MAY)])
+    add_work_order(type="corrective", time_entries=[build_time_entry(operator, 2)])
+
+    assert get_report()["plannedPercent"] == {"value": 0, "previousValue": 20}
+
+
+def test_created_count_includes_cancelled_work(get_report, add_work_order):
+    add_work_order(created_at=MID_JUNE)
+    add_work_order(created_at=MID_JUNE, status="cancelled")
+    add_work_order(created_at=MID_MAY, completed_at=MID_JUNE)
+
+    assert get_report()["createdCount"] == {"value": 2, "previousValue": 1}
+
+
+def test_completed_count_is_compared_with_the_period_before(get_report, add_work_order):
+    add_work_order(completed_at=MID_JUNE)
+    add_work_order(completed_at=MID_MAY)
+    add_work_order(completed_at=MID_MAY)
+
+    assert get_report()["completedCount"] == {"value": 1, "previousValue": 2}
+
+
+def test_cost_counts_in_the_period_of_the_completion(get_report, add_work_order, admin, operator):
+    admin.send_request("PATCH", "/organisation", json={"hourlyRate": 40})
+    add_work_order(completed_at=MID_JUNE, time_entries=[build_time_entry(operator, 2, started_at=MID_MAY)])
+    add_work_order(completed_at=MID_MAY, imported_cost=Decimal("310.5"))
+
+    assert get_report()["cost"] == {"value": 80, "previousValue": 310.5}
+
+
+def test_cost_without_an_hourly_rate_has_no_labour(get_report, add_work_order, operator):
+    add_work_order(completed_at=MID_JUNE, imported_cost=12, time_entries=[build_time_entry(operator, 2)])
+
+    (group,) = get_report()["costByAsset"]
+
+    assert (group["labourCost"], group["importedCost"], group["value"]) == (None, 12, 12)
+
+
+def test_total_includes_the_groups_past_the_largest(get_report, add_work_order, asset, monkeypatch):
+    monkeypatch.setattr("tappet.reports.breakdown.MAX_GROUP_COUNT", 1)
+    add_work_order(asset_id=asset["id"], downtime_minutes=120, completed_at=MID_JUNE)
+    add_work_order(downtime_minutes=30, completed_at=MID_JUNE)
+
+    report = get_report()
+
+    assert list_totals(report["downtimeByAsset"]) == [(asset["name"], 2)]
+    assert report["downtimeHours"]["value"] == 2.5
+
+
+def test_recorded_downtime_of_zero_is_zero_with_no_group(get_report, add_work_order):
+    add_work_order(downtime_minutes=0, completed_at=MID_JUNE)
+
+    report = get_report()
+
+    assert (report["downtimeHours"]["value"], report["downtimeByAsset"]) == (0, [])

@@ -1,11 +1,7 @@
-from datetime import UTC, datetime
-
 import pytest
 
 from tests.inspections.factories import create_template, submit_failed_run, submit_run, void_run
-
-MID_MAY = datetime(2026, 5, 15, 12, tzinfo=UTC)
-MID_JUNE = datetime(2026, 6, 15, 12, tzinfo=UTC)
+from tests.reports.factories import MID_JUNE, MID_MAY
 
 
 @pytest.fixture

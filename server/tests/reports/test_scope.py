@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
-MID_JUNE = datetime(2026, 6, 15, 12, tzinfo=UTC)
+from tests.reports.factories import MID_JUNE
 
 
 @pytest.mark.parametrize(("timezone", "expected_count"), [("Asia/Tokyo", 1), ("America/Chicago", None)])
@@ -34,12 +34,3 @@ def test_reversed_period_is_rejected(manager):
     )
 
     assert response.status_code == 422
-
-
-def test_records_are_those_behind_one_group(get_report, add_work_order, asset):
-    work_order_id = add_work_order(asset_id=asset["id"], downtime_minutes=90, completed_at=MID_JUNE)
-    add_work_order(downtime_minutes=30, completed_at=MID_JUNE)
-
-    records = get_report("/records", measure="downtime", groupKey=asset["id"])["records"]
-
-    assert [(record["recordId"], record["value"]) for record in records] == [(work_order_id, 1.5)]
