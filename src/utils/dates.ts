@@ -10,12 +10,17 @@ extend(timezonePlugin);
 /** An ISO 8601 timestamp, or milliseconds since the epoch. */
 export type Instant = string | number;
 
+// A 24-hour clock keeps its leading zero, because "0:30" reads as a duration.
+const HOUR_FORMAT = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12
+  ? 'numeric'
+  : '2-digit';
+
 const FORMAT_OPTIONS = {
-  time: { hour: 'numeric', minute: '2-digit' },
+  time: { hour: HOUR_FORMAT, minute: '2-digit' },
   dayMonth: { day: 'numeric', month: 'short' },
   weekday: { weekday: 'short', day: 'numeric', month: 'short' },
   date: { day: 'numeric', month: 'short', year: 'numeric' },
-  dateTime: { day: 'numeric', month: 'short', year: 'numeric', hour: 'numeric', minute: '2-digit' },
+  dateTime: { day: 'numeric', month: 'short', year: 'numeric', hour: HOUR_FORMAT, minute: '2-digit' },
   month: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
@@ -25,6 +30,16 @@ const RELATIVE_DAYS = [
   { label: 'Yesterday', offsetDays: -1 },
 ];
 const MAX_DAYS_WITHOUT_YEAR = 180;
+
+const YEAR_MS = 365.25 * DAY_MS;
+/** Largest first. Months and years start at two, so that "45 d" is not rounded down to one month. */
+const ELAPSED_UNITS = [
+  { label: 'years', unitMs: YEAR_MS, minCount: 2 },
+  { label: 'months', unitMs: YEAR_MS / 12, minCount: 2 },
+  { label: 'd', unitMs: DAY_MS, minCount: 1 },
+  { label: 'h', unitMs: HOUR_MS, minCount: 1 },
+  { label: 'min', unitMs: MINUTE_MS, minCount: 1 },
+];
 
 export const DEVICE_TIMEZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
@@ -98,12 +113,10 @@ export function formatDayAndTime(instant: Instant, timezone: string, now: number
   return `${formatDay(instant, timezone, now)} ${formatTime(instant, timezone)}`;
 }
 
-/** Formats a duration in its largest unit: "6 min", "2 h" or "3 d". */
+/** Formats a duration in its largest unit: "6 min", "2 h", "3 d", "4 months" or "2 years". */
 export function formatElapsed(durationMs: number): string {
-  if (durationMs < HOUR_MS) return `${Math.max(1, Math.floor(durationMs / MINUTE_MS))} min`;
-  return durationMs < DAY_MS
-    ? `${Math.floor(durationMs / HOUR_MS)} h`
-    : `${Math.floor(durationMs / DAY_MS)} d`;
+  const unit = ELAPSED_UNITS.find(({ unitMs, minCount }) => durationMs >= minCount * unitMs);
+  return unit ? `${Math.floor(durationMs / unit.unitMs)} ${unit.label}` : '1 min';
 }
 
 export function formatTimeAgo(instant: Instant, now: number): string {

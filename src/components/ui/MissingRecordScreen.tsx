@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 
 import type { ButtonProps } from './Button';
 import { EmptyState } from './EmptyState';
+import { FirstSyncState } from './FirstSyncState';
 import { Screen } from './Screen';
-import { SkeletonCards } from './Skeleton';
+import { useHasLoadedRecords } from '../../hooks/records/useRecords';
 
 const CAUSE = 'It was deleted, or it belongs to a site you cannot see.';
 
@@ -13,13 +14,14 @@ type Props = { title: string; isLoading: boolean; hasConflicts?: boolean };
 /** Stands in for a detail screen whose record is loading, deleted or out of reach. */
 export function MissingRecordScreen({ title, isLoading, hasConflicts }: Props): ReactNode {
   const navigation = useNavigation();
+  const hasLoadedRecords = useHasLoadedRecords();
   const action: ButtonProps = hasConflicts
     ? { label: 'See your changes', onPress: () => navigation.navigate('PendingChanges') }
     : { label: 'Go back', variant: 'secondary', onPress: navigation.goBack };
   return (
     <Screen title={title} isTopLevel>
-      {isLoading ? (
-        <SkeletonCards count={3} />
+      {isLoading || !hasLoadedRecords ? (
+        <FirstSyncState />
       ) : (
         <EmptyState
           icon="help-circle"

@@ -1,13 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { ErrorState } from './EmptyState';
-import { SkeletonCards } from './Skeleton';
+import { FirstSyncState } from './FirstSyncState';
 import { VirtualList } from './VirtualList';
 import type { VirtualListProps } from './virtualListProps';
 import { useSyncClient } from '../../context/services';
 import { useHasLoadedRecords } from '../../hooks/records/useRecords';
-import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
+
 import { spacing } from '../../theme/tokens';
 
 type Props<Item> = Omit<VirtualListProps<Item>, 'ListEmptyComponent'> & {
@@ -24,19 +23,12 @@ export function RecordList<Item>({
 }: Props<Item>): ReactNode {
   const { scheduler } = useSyncClient();
   const hasLoadedRecords = useHasLoadedRecords();
-  const syncErrorMessage = useSyncStatus((status) => status.errorMessage);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshRecords(): Promise<void> {
     setIsRefreshing(true);
     await scheduler.requestSync();
     setIsRefreshing(false);
-  }
-
-  function renderEmptyState(): ReactElement {
-    if (!hasLoadedRecords && syncErrorMessage)
-      return <ErrorState message={syncErrorMessage} onRetry={refreshRecords} />;
-    return isLoading || !hasLoadedRecords ? <SkeletonCards /> : emptyState;
   }
 
   return (
@@ -47,7 +39,7 @@ export function RecordList<Item>({
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       {...listProps}
       contentContainerStyle={StyleSheet.flatten([styles.content, contentContainerStyle])}
-      ListEmptyComponent={renderEmptyState()}
+      ListEmptyComponent={isLoading || !hasLoadedRecords ? <FirstSyncState /> : emptyState}
       refreshing={isRefreshing}
       onRefresh={refreshRecords}
     />

@@ -22,7 +22,7 @@ export function InspectionTemplateEditorScreen({
   return template ? (
     <TemplateEditor template={template} />
   ) : (
-    <MissingRecordScreen title="Edit template" isLoading={!hasLoadedRecords} />
+    <MissingRecordScreen title="Template" isLoading={!hasLoadedRecords} />
   );
 }
 
