@@ -35,4 +35,4 @@ class DemoPlant:
             id=uuid4(), type=mutation_type, payload=payload, occurred_at=occurred_at or self.now
         )
         with self.runtime.session_factory.begin() as session, track_changes(session, self.org_id) as changes:
-            apply_mutation(changes, self.actors[actor_key], mutation)
+            apply_mutation(changes, self.actors[actor_key], mutation, {})

@@ -3,7 +3,7 @@ from contextlib import contextmanager
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from tappet.core.errors import InvalidInputError
@@ -11,6 +11,7 @@ from tappet.models.base import SiteRecord, SyncedRecord
 from tappet.models.organisations import Organisation
 from tappet.models.sync import Tombstone
 
+# The trigger signal_change notifies this channel when an organisation's last_change_sequence is updated.
 CHANGE_CHANNEL = "tappet_changes"
 SUBSCRIPTIONS_KEY = "subscriptions"
 
@@ -23,7 +24,6 @@ LOCK_ORGANISATION = (
     .with_for_update(key_share=True)
     .execution_options(populate_existing=True)
 )
-NOTIFY_LISTENERS = select(func.pg_notify(CHANGE_CHANNEL, bindparam("payload")))
 
 
 class ChangeSet:
@@ -98,8 +98,5 @@ def track_changes(session: Session, org_id: UUID) -> Iterator[ChangeSet]:
     The lock makes change sequence order equal commit order. Do no slow work while holding it.
     """
     organisation = session.scalars(LOCK_ORGANISATION, {"org_id": org_id}).one()
-    initial_sequence = organisation.last_change_sequence
     yield ChangeSet(session, organisation)
     session.flush()
-    if organisation.last_change_sequence != initial_sequence:
-        session.execute(NOTIFY_LISTENERS, {"payload": str(org_id)})

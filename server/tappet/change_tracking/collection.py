@@ -1,4 +1,3 @@
-from collections.abc import Iterable
 from dataclasses import dataclass, field
 from functools import cached_property
 from typing import Generic, TypeVar
@@ -7,18 +6,13 @@ from uuid import UUID
 from pydantic.alias_generators import to_camel
 from sqlalchemy import (
     ColumnElement,
-    Connection,
     Select,
     Text,
-    Uuid,
-    any_,
-    bindparam,
     cast,
     false,
     select,
     true,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
 from tappet.change_tracking.record_json import ComputedFields, build_json_object
@@ -63,22 +57,12 @@ class Collection(Generic[SchemaT]):
             self.visibility_condition
         )
 
-    @cached_property
-    def _records_by_id_query(self) -> Select[UUID, int, str]:
-        return self.record_query.where(self.model.id == any_(bindparam("record_ids", type_=ARRAY(Uuid()))))
-
-    def read_json_by_id(
-        self, connection: Connection, actor: Actor, record_ids: Iterable[UUID]
-    ) -> dict[UUID, str]:
-        """Read the wire JSON of those record_ids that actor can read."""
-        parameters = {**get_scope_parameters(actor), "record_ids": list(record_ids)}
-        rows = connection.execute(self._records_by_id_query, parameters).all()
-        return {record_id: record_json for record_id, _, record_json in rows}
-
     def read_record(self, session: Session, actor: Actor, record_id: UUID) -> SchemaT:
         """Read one record as a pull returns it. Raises NotFoundError if actor cannot read it."""
         session.flush()
-        record_json = self.read_json_by_id(session.connection(), actor, [record_id]).get(record_id)
-        if record_json is None:
+        query = self.record_query.where(self.model.id == record_id)
+        row = session.connection().execute(query, get_scope_parameters(actor)).first()
+        if row is None:
             raise NotFoundError(f"{self.model.__name__} {record_id} was not found")
+        _, _, record_json = row
         return self.schema.model_validate_json(record_json)

@@ -1,14 +1,31 @@
-from collections.abc import Iterable, Mapping
+from collections.abc import Mapping, Set
+from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import Connection
+from sqlalchemy import CompoundSelect, Connection, Uuid, any_, bindparam, literal_column, union_all
+from sqlalchemy.dialects.postgresql import ARRAY
 
+from tappet.change_tracking.scope import get_scope_parameters
 from tappet.core.actor import Actor
 from tappet.core.schemas import Schema
 from tappet.registry import COLLECTIONS
 from tappet.sync.schemas import Deletion
 
 COLLECTIONS_BY_TABLE_NAME = {collection.model.__tablename__: collection for collection in COLLECTIONS}
+
+
+@lru_cache(maxsize=64)
+def build_records_query(table_names: frozenset[str]) -> CompoundSelect[UUID, int, str, str]:
+    """Build one query for the records of several tables. A parameter named after each table holds its ids."""
+    return union_all(
+        *(
+            collection.record_query.add_columns(literal_column(f"'{table_name}'")).where(
+                collection.model.id == any_(bindparam(table_name, type_=ARRAY(Uuid())))
+            )
+            for table_name, collection in COLLECTIONS_BY_TABLE_NAME.items()
+            if table_name in table_names
+        )
+    )
 
 
 class RecordBatch:
@@ -22,19 +39,25 @@ class RecordBatch:
         self,
         connection: Connection,
         actor: Actor,
-        ids_by_table_name: Mapping[str, Iterable[UUID]],
+        ids_by_table_name: Mapping[str, Set[UUID]],
         *,
         sequence: int,
     ) -> None:
-        """Add each record that actor can read at sequence, and a deletion for every other id."""
+        """Add each record that actor can read, and a deletion at sequence for every other id."""
+        if not ids_by_table_name:
+            return
+        id_parameters = {table_name: list(record_ids) for table_name, record_ids in ids_by_table_name.items()}
+        rows = connection.execute(
+            build_records_query(frozenset(ids_by_table_name)),
+            {**get_scope_parameters(actor), **id_parameters},
+        ).all()
+        for record_id, _, record_json, table_name in rows:
+            self.records[COLLECTIONS_BY_TABLE_NAME[table_name].name][record_id] = record_json
         for table_name, record_ids in ids_by_table_name.items():
-            collection = COLLECTIONS_BY_TABLE_NAME[table_name]
-            visible_records = collection.read_json_by_id(connection, actor, record_ids)
-            self.records[collection.name].update(visible_records)
+            name = COLLECTIONS_BY_TABLE_NAME[table_name].name
             self.deletions += [
-                Deletion(collection=collection.name, id=record_id, change_sequence=sequence)
-                for record_id in record_ids
-                if record_id not in visible_records
+                Deletion(collection=name, id=record_id, change_sequence=sequence)
+                for record_id in record_ids - self.records[name].keys()
             ]
 
     def serialise_response(self, summary: Schema) -> str:
