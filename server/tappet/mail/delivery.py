@@ -40,7 +40,8 @@ def deliver_next_message(runtime: Runtime) -> bool:
             return False
         try:
             runtime.services.get(Mailer).send_message(build_email(runtime.settings, message))
-        except (OSError, ValueError) as error:
+        # Any uncounted failure would keep this message first in the queue and block all others.
+        except Exception as error:
             message.attempt_count += 1
             message.next_attempt_at = now + min(RETRY_DELAY_STEP * message.attempt_count, MAX_RETRY_DELAY)
             message.last_error = f"{type(error).__name__}: {error}"
@@ -55,8 +56,7 @@ def build_email(settings: Settings, message: OutboxMessage) -> EmailMessage:
     email = EmailMessage()
     email["From"] = settings.mail_from
     email["To"] = message.recipient
-    # The subject contains users' text, and a header must be one line.
-    email["Subject"] = " ".join(message.subject.split())
+    email["Subject"] = sanitise_header_text(message.subject)
     email["Date"] = datetime.now(UTC)
     # Constant across attempts, so that a mailbox can drop a message that is resent after a crash.
     email["Message-ID"] = f"<{message.id}@{sender_domain}>"
@@ -65,6 +65,11 @@ def build_email(settings: Settings, message: OutboxMessage) -> EmailMessage:
         f"{message.body}\n\n{build_app_url(settings, message.link_path)}\n", cte="quoted-printable"
     )
     return email
+
+
+def sanitise_header_text(text: str) -> str:
+    """Join lines, and break RFC 2047 encoded words, which EmailMessage would decode to any character."""
+    return " ".join(text.split()).replace("=?", "= ?")
 
 
 def delete_expired_mail(runtime: Runtime) -> None:

@@ -1,5 +1,8 @@
 from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime, timedelta
+from email import message_from_bytes
+from email.errors import HeaderParseError
+from unittest.mock import patch
 
 import pytest
 from sqlalchemy import delete
@@ -69,3 +72,21 @@ def test_line_break_in_a_name_stays_in_the_subject(runtime, admin, site_id):
     (message,) = deliver_mail_to(runtime, queue_invite_mail(admin, site_id))
 
     assert (message["Subject"], message["Bcc"]) == ("Join Plant Bcc: other@example.com on Tappet", None)
+
+
+def test_encoded_word_in_a_name_adds_no_header(runtime, admin, site_id):
+    admin.send_request("PATCH", "/organisation", json={"name": "=?utf-8?q?Plant=0D=0ABcc:_other?="})
+
+    (message,) = deliver_mail_to(runtime, queue_invite_mail(admin, site_id))
+
+    assert message_from_bytes(message.as_bytes())["Bcc"] is None
+
+
+def test_unexpected_error_of_one_message_does_not_block_the_next(runtime, admin, site_id):
+    queue_invite_mail(admin, site_id)
+    next_recipient = queue_invite_mail(admin, site_id)
+
+    with patch.object(runtime.services.get(Mailer), "send_message", side_effect=HeaderParseError):
+        deliver_outbox(runtime)
+
+    assert len(deliver_mail_to(runtime, next_recipient)) == 1
