@@ -1,4 +1,5 @@
 from datetime import UTC, datetime
+from hashlib import sha256
 from uuid import uuid4, uuid5
 
 from tappet.authentication.rate_limits import RateLimit, count_attempt
@@ -27,7 +28,7 @@ def submit_request(runtime: Runtime, site: Site, submission: WorkRequestSubmissi
     """Store a request and notify the managers of site. Posting the same form again changes nothing."""
     request = WorkRequest(
         **submission.model_dump(by_alias=False, exclude={"form_id"}),
-        id=uuid5(site.id, submission.model_dump_json()),
+        id=uuid5(site.id, submission.model_dump_json() + sha256(photo).hexdigest()),
         site_id=site.id,
         photo_id=uuid4() if photo else None,
         created_at=datetime.now(UTC),

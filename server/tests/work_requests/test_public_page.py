@@ -1,6 +1,7 @@
 import pytest
 
 from tappet.work_requests.submissions import MAX_SUBMISSIONS_PER_ADDRESS
+from tests.media_factories import build_image
 
 
 def test_submission_becomes_a_pending_request(manager, post_form):
@@ -27,6 +28,13 @@ def test_one_form_is_stored_once_per_distinct_content(manager, post_form, second
     post_form(formId="form-1", description=second_description)
 
     assert len(manager.list_records("workRequests")) == expected_count
+
+
+def test_form_sent_again_with_a_photo_stores_the_photo(manager, post_form):
+    post_form(formId="form-1")
+    post_form(formId="form-1", photo=build_image())
+
+    assert any(request["photoId"] for request in manager.list_records("workRequests"))
 
 
 def test_missing_field_shows_its_error_and_keeps_the_input(post_form):
