@@ -6,6 +6,7 @@ from typing import Any
 from tappet.change_tracking.change_set import ChangeSet
 from tappet.change_tracking.scope import get_scoped_record
 from tappet.core.actor import Actor
+from tappet.core.database import retain_loaded_objects
 from tappet.models.organisations import Site
 from tappet.models.schedules import Schedule
 from tappet.schedules.due_dates import build_recurrence
@@ -21,6 +22,7 @@ def create_schedule(
 ) -> Schedule:
     if changes.session.get(Schedule, request.id):
         return get_scoped_record(changes.session, actor, Schedule, request.id)
+    retain_loaded_objects(changes.session)
     schedule = Schedule(
         **convert_to_columns(request),
         site_id=validate_references(changes, actor, request),
@@ -38,6 +40,7 @@ def update_schedule(
     changes: ChangeSet, actor: Actor, schedule: Schedule, request: ScheduleRequest, *, now: datetime
 ) -> None:
     """Replace the template and the rule. Only a restart changes a work order that already exists."""
+    retain_loaded_objects(changes.session)
     site_id = validate_references(changes, actor, request)
     previous_site = changes.session.get_one(Site, schedule.site_id)
     previous_recurrence = build_recurrence(schedule, previous_site)
@@ -68,6 +71,7 @@ def resume_schedule(changes: ChangeSet, schedule: Schedule, *, now: datetime) ->
     if not schedule.is_paused:
         return
     schedule.is_paused = False
+    retain_loaded_objects(changes.session)
     for target in schedule.targets:
         TargetScheduler(changes, target, now=now).skip_past_dates()
 

@@ -1,9 +1,11 @@
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from datetime import datetime
 from decimal import Decimal
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
 
 from tappet.models.schedules import Schedule, ScheduleOccurrence, ScheduleTarget
@@ -11,15 +13,22 @@ from tappet.models.work_orders import CLOSED_STATUSES, WorkOrder
 from tappet.schedules.schemas import ScheduleTargetRequest
 
 
+class LastOccurrence(NamedTuple):
+    due_at: datetime
+    work_order: WorkOrder
+
+
 def replace_targets(
     session: Session, schedule: Schedule, requested_targets: Sequence[ScheduleTargetRequest], *, now: datetime
 ) -> None:
     """Set the targets of schedule. An asset that stays keeps its position in the recurrence."""
     existing_targets = {target.asset_id: target for target in schedule.targets}
+    added_asset_ids = {requested.asset_id for requested in requested_targets} - existing_targets.keys()
+    last_occurrences = find_last_occurrences(session, schedule, added_asset_ids)
     targets = []
     for requested in requested_targets:
         target = existing_targets.get(requested.asset_id) or build_target(
-            session, schedule, requested.asset_id, now=now
+            requested.asset_id, last_occurrences.get(requested.asset_id), now=now
         )
         if target.meter_id != requested.meter_id:
             target.meter_id = requested.meter_id
@@ -30,18 +39,28 @@ def replace_targets(
     session.flush()
 
 
-def build_target(session: Session, schedule: Schedule, asset_id: UUID, *, now: datetime) -> ScheduleTarget:
-    """Build a target. An asset that was on schedule before continues from its last work order."""
-    target = ScheduleTarget(asset_id=asset_id, usage_counted_from=now)
-    last_work = session.execute(
-        select(ScheduleOccurrence.due_at, WorkOrder)
+def find_last_occurrences(
+    session: Session, schedule: Schedule, asset_ids: Collection[UUID]
+) -> dict[UUID | None, LastOccurrence]:
+    """Find, by asset id, the latest occurrence of schedule that has a work order."""
+    query = (
+        select(ScheduleOccurrence.asset_id, ScheduleOccurrence.due_at, WorkOrder)
         .join(WorkOrder, WorkOrder.id == ScheduleOccurrence.work_order_id)
-        .where(ScheduleOccurrence.schedule_id == schedule.id, ScheduleOccurrence.asset_id == asset_id)
-        .order_by(ScheduleOccurrence.due_at.desc())
-        .limit(1)
-    ).first()
-    if last_work:
-        target.last_due_at, work_order = last_work
+        .where(ScheduleOccurrence.schedule_id == schedule.id, ScheduleOccurrence.asset_id.in_(asset_ids))
+        .ext(distinct_on(ScheduleOccurrence.asset_id))
+        .order_by(ScheduleOccurrence.asset_id, ScheduleOccurrence.due_at.desc())
+    )
+    return {
+        asset_id: LastOccurrence(due_at, work_order)
+        for asset_id, due_at, work_order in session.execute(query)
+    }
+
+
+def build_target(asset_id: UUID, last_occurrence: LastOccurrence | None, *, now: datetime) -> ScheduleTarget:
+    """Build a target. An asset that was on the schedule before continues from last_occurrence."""
+    target = ScheduleTarget(asset_id=asset_id, usage_counted_from=now)
+    if last_occurrence:
+        target.last_due_at, work_order = last_occurrence
         target.work_order_id = work_order.id
         target.has_open_work_order = work_order.status not in CLOSED_STATUSES
         if not target.has_open_work_order:
