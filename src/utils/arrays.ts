@@ -25,3 +25,8 @@ export function moveItem<Item>(items: readonly Item[], fromIndex: number, toInde
 export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
   return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 }
+
+/** An empty selection accepts every value. */
+export function matchesSelection<Value>(selectedValues: readonly Value[], value: Value): boolean {
+  return selectedValues.length === 0 || selectedValues.includes(value);
+}

@@ -1,6 +1,6 @@
 import { parseDecimal } from './numbers';
 
-test.each([
+it.each([
   ['17.5', 17.5],
   ['−17,5', -17.5],
   ['0,125', 0.125],
@@ -11,7 +11,7 @@ test.each([
   expect(parseDecimal(text)).toBe(expected);
 });
 
-test.each([
+it.each([
   ['en-US', '1,250', 1250],
   ['en-US', '12,500.75', 12500.75],
   ['de-DE', '1,250', 1.25],

@@ -1,9 +1,8 @@
 import { useMemo, type ReactNode } from 'react';
 
-import { formatAssetCaption } from '../../domain/assets/presentation';
+import { listAssetOptions } from './assetOptions';
 import { useRecords } from '../../hooks/records/useRecords';
 import type { FieldBinding } from '../../hooks/useForm';
-import { compareText } from '../../utils/text';
 import { SelectField } from '../ui/fields/SelectField';
 
 type Props = FieldBinding<string | null> & {
@@ -21,11 +20,11 @@ export function AssetField({ siteId, excludedIds, ...props }: Props): ReactNode 
   const assets = useRecords('assets');
   const options = useMemo(
     () =>
-      assets
-        .filter((asset) => asset.status !== 'retired' || asset.id === props.value)
-        .filter((asset) => (!siteId || asset.siteId === siteId) && !excludedIds?.has(asset.id))
-        .sort((left, right) => compareText(left.name, right.name))
-        .map((asset) => ({ value: asset.id, label: asset.name, description: formatAssetCaption(asset) })),
+      listAssetOptions(
+        assets
+          .filter((asset) => asset.status !== 'retired' || asset.id === props.value)
+          .filter((asset) => (!siteId || asset.siteId === siteId) && !excludedIds?.has(asset.id)),
+      ),
     [assets, siteId, excludedIds, props.value],
   );
   return (

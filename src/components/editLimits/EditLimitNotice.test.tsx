@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { OPERATOR, ORGANISATION } from '../../../dev/factories/organisation';
 import { buildEditCounter } from '../../../dev/factories/team';
 import { buildChecklistItem, buildWorkOrder } from '../../../dev/factories/workOrders';
+import type { FakeServer } from '../../../dev/fakes/FakeServer';
 import { pressControl, renderApp } from '../../../dev/jest/renderApp';
 import type { EditCounter } from '../../types/team';
 import { DAY_MS } from '../../utils/duration';
@@ -42,27 +43,36 @@ it.each([
   expect(screen.queryByText(/left today/)).toBeNull();
 });
 
-it('retries a rejected edit and its dependent completion with their original times', async () => {
-  const { server } = await openWorkOrder(buildEditCounter(50));
-  await screen.findByText('No edits left today.');
-  await act(async () => server.setOnline(false));
-  await pressControl('Lock out the motor', 'checkbox');
-  await pressControl('Complete');
-  await pressControl('Sign and complete');
-  const latestEditTime = new Date().toISOString();
-  server.getRejection = () => ({ code: 'edit_limit_reached' });
-  await act(async () => server.setOnline(true));
-  await screen.findByText('Daily edit limit reached. Your change is kept.');
-  server.getRejection = () => null;
-  await act(async () => server.setRecords({ organisations: [{ ...ORGANISATION, dailyEditLimit: 80 }] }));
+describe('retrying a rejected edit and its dependent completion', () => {
+  let server: FakeServer;
+  let latestEditTime: string;
 
-  await pressControl(/Send 2 refused changes now/);
+  beforeEach(async () => {
+    ({ server } = await openWorkOrder(buildEditCounter(50)));
+    await screen.findByText('No edits left today.');
+    await act(async () => server.setOnline(false));
+    await pressControl('Lock out the motor', 'checkbox');
+    await pressControl('Complete');
+    await pressControl('Sign and complete');
+    latestEditTime = new Date().toISOString();
+    server.getRejection = () => ({ code: 'edit_limit_reached' });
+    await act(async () => server.setOnline(true));
+    await screen.findByText('Daily edit limit reached. Your change is kept.');
+    server.getRejection = () => null;
+    await act(async () => server.setRecords({ organisations: [{ ...ORGANISATION, dailyEditLimit: 80 }] }));
 
-  await waitFor(() =>
+    await pressControl(/Send 2 refused changes now/);
+    await waitFor(() => expect(server.appliedMutations).toHaveLength(2));
+  });
+
+  it('sends both in order', () => {
     expect(server.appliedMutations).toMatchObject([
       { type: 'checklist_item.set_done' },
       { type: 'work_order.complete' },
-    ]),
-  );
-  expect(server.appliedMutations.filter(({ occurredAt }) => occurredAt > latestEditTime)).toEqual([]);
+    ]);
+  });
+
+  it('keeps their original times', () => {
+    expect(server.appliedMutations.filter(({ occurredAt }) => occurredAt > latestEditTime)).toEqual([]);
+  });
 });

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { FileFormatSheet } from './FileFormatSheet';
 import { useToast } from '../../context/toast';
 import { buildExportFileName } from '../../domain/exports/fileNames';
+import { isManager } from '../../domain/permissions';
 import { useCurrentMember } from '../../hooks/organisation/useOrganisation';
 import { useIsOnline } from '../../hooks/sync/useSyncStatus';
 import { useAction } from '../../hooks/useAction';
@@ -57,7 +58,7 @@ export function ExportButton({ kind, filters, variant = 'icon' }: Props): ReactN
       }),
   };
 
-  if (member.role !== 'manager') return null;
+  if (!isManager(member)) return null;
   return (
     <>
       {variant === 'icon' ? (

@@ -1,11 +1,12 @@
-import { CameraView, useCameraPermissions } from 'expo-camera';
+import { CameraView } from 'expo-camera';
 import { useRef, useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
 import { FullScreenModal } from './FullScreenModal';
 import { PermissionNotice } from './PermissionNotice';
+import { TorchButton } from './TorchButton';
 import { createStylesHook } from '../../context/theme';
-import { useAppStateListener } from '../../hooks/media/useAppStateListener';
+import { useCameraPermission } from '../../hooks/media/useCameraPermission';
 import { useAction } from '../../hooks/useAction';
 import { playSelectionHaptic } from '../../services/haptics';
 import { takePhoto } from '../../services/media/photos';
@@ -13,7 +14,6 @@ import { radius, spacing } from '../../theme/tokens';
 import type { LocalFile } from '../../types/media';
 import { formatCount } from '../../utils/text';
 import { Button } from '../ui/Button';
-import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Layout';
 import { ErrorNotice } from '../ui/Notice';
 import { Touchable } from '../ui/Touchable';
@@ -25,10 +25,9 @@ type Props = { isMultiple: boolean; onCapture(photo: LocalFile): Promise<void>; 
 /** Hands over each shot at once, so that closing the camera or the app loses none. */
 export function CameraModal({ isMultiple, onCapture, onClose }: Props): ReactNode {
   const styles = useStyles();
-  const [permission, requestPermission, readPermission] = useCameraPermissions({ request: true });
+  const permission = useCameraPermission();
   const [hasFailed, setHasFailed] = useState(false);
   const [shotCount, setShotCount] = useState(0);
-  useAppStateListener('active', readPermission);
 
   async function handleCapture(photo: LocalFile): Promise<void> {
     await onCapture(photo);
@@ -42,18 +41,18 @@ export function CameraModal({ isMultiple, onCapture, onClose }: Props): ReactNod
       subtitle={shotCount > 0 ? `${formatCount(shotCount, 'photo')} added` : undefined}
       onClose={onClose}
     >
-      {permission?.granted && !hasFailed ? (
+      {permission.status === 'granted' && !hasFailed ? (
         <Viewfinder onCapture={handleCapture} onClose={onClose} onError={() => setHasFailed(true)} />
       ) : (
         <Column grow justify="center" style={styles.message}>
           {hasFailed && (
             <ErrorNotice message="The camera could not start. You can choose from the gallery instead." />
           )}
-          {permission?.granted === false && (
+          {permission.status === 'denied' && (
             <PermissionNotice
               icon="camera"
               message="Tappet needs the camera to take photos. You can still choose from the gallery."
-              onRequest={permission.canAskAgain ? requestPermission : undefined}
+              onRequest={permission.canAskAgain ? permission.requestPermission : undefined}
             />
           )}
         </Column>
@@ -88,14 +87,7 @@ function Viewfinder({
       />
       <Row gap="md" style={styles.controls}>
         <Column grow align="center">
-          {Platform.OS !== 'web' && (
-            <IconButton
-              isOnFill
-              icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
-              label={isTorchOn ? 'Turn the torch off' : 'Turn the torch on'}
-              onPress={() => setIsTorchOn(!isTorchOn)}
-            />
-          )}
+          {Platform.OS !== 'web' && <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}
         </Column>
         <Touchable label="Take photo" disabled={isBusy} onPress={capture.runAction} style={styles.shutter}>
           <View style={[styles.shutterCore, isBusy && styles.busy]} />

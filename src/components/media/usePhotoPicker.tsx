@@ -15,7 +15,7 @@ export type PhotoPickerOptions = {
   isMultiple?: boolean;
 };
 
-type PhotoPicker = { chooseSource(): void; openCamera(): void; isPreparing: boolean; picker: ReactNode };
+type PhotoPicker = { chooseSource(): void; isPreparing: boolean; picker: ReactNode };
 
 /** Gets photos from the camera or the gallery, ready to upload. The caller renders `picker`. */
 export function usePhotoPicker({ onPick, isMultiple = true }: PhotoPickerOptions): PhotoPicker {
@@ -59,5 +59,5 @@ export function usePhotoPicker({ onPick, isMultiple = true }: PhotoPickerOptions
       )}
     </>
   );
-  return { chooseSource: () => setStep('source'), openCamera, isPreparing: galleryPick.isRunning, picker };
+  return { chooseSource: () => setStep('source'), isPreparing: galleryPick.isRunning, picker };
 }

@@ -6,7 +6,7 @@ import { isManager } from '../../domain/permissions';
 import { useCurrentMember } from '../../hooks/organisation/useOrganisation';
 import { useRecords } from '../../hooks/records/useRecords';
 import { useNow } from '../../hooks/useNow';
-import { compareText } from '../../utils/text';
+import { sortByName } from '../../utils/sorting';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -16,9 +16,7 @@ export function AssetMetersCard({ assetId }: { assetId: string }): ReactNode {
   const canAdd = isManager(useCurrentMember());
   const now = useNow();
   const [isAdding, setIsAdding] = useState(false);
-  const meters = useRecords('meters')
-    .filter((meter) => meter.assetId === assetId)
-    .sort((left, right) => compareText(left.name, right.name));
+  const meters = sortByName(useRecords('meters').filter((meter) => meter.assetId === assetId));
   if (meters.length === 0 && !canAdd) return null;
 
   return (

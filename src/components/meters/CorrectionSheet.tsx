@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { object } from 'yup';
 
+import { formatMeasurement } from '../../domain/measurements';
 import { createReadingSchema } from '../../domain/meters/meterForm';
-import { formatMeterValue } from '../../domain/meters/presentation';
 import type { Meter, MeterReading } from '../../domain/meters/types';
 import { useSaveMutations } from '../../hooks/sync/useSaveMutations';
 import { useAction } from '../../hooks/useAction';
@@ -31,7 +31,7 @@ export function CorrectionSheet({ meter, reading, onClose }: Props): ReactNode {
   });
   const removal = useAction(async () => {
     const isConfirmed = await requestConfirmation({
-      title: `Delete the reading of ${formatMeterValue(reading.value, meter.unit)}?`,
+      title: `Delete the reading of ${formatMeasurement(reading.value, meter.unit)}?`,
       message: 'It leaves the chart and no longer counts towards schedules.',
       confirmLabel: 'Delete',
       isDestructive: true,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { isOutsideLimits } from '../../domain/meters/readingChecks';
+import { isOutsideMeterLimits } from '../../domain/meters/readingChecks';
 import type { Meter } from '../../domain/meters/types';
 import { useSiteTimezone } from '../../hooks/organisation/useOrganisation';
 import { formatInstant } from '../../utils/dates';
@@ -17,7 +17,7 @@ export function MeterChart({ meter }: { meter: Meter }): ReactNode {
     .map(({ value, readAt }) => ({
       value,
       label: formatInstant(readAt, 'dayMonth', timezone),
-      isWarning: isOutsideLimits(meter, value),
+      isWarning: isOutsideMeterLimits(meter, value),
     }));
   return (
     <LineChart

@@ -2,12 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
 import { ReadingSheet } from './ReadingSheet';
-import {
-  formatMeterValue,
-  METER_KIND_APPEARANCES,
-  OUTSIDE_LIMITS_APPEARANCE,
-} from '../../domain/meters/presentation';
-import { isOutsideLimits } from '../../domain/meters/readingChecks';
+import { formatMeasurement } from '../../domain/measurements';
+import { METER_KIND_APPEARANCES, OUTSIDE_LIMITS_APPEARANCE } from '../../domain/meters/presentation';
+import { isOutsideMeterLimits } from '../../domain/meters/readingChecks';
 import type { Meter } from '../../domain/meters/types';
 import { formatTimeAgo } from '../../utils/dates';
 import { SyncBadge } from '../sync/SyncBadge';
@@ -19,7 +16,7 @@ export function MeterRow({ meter, now }: { meter: Meter; now: number }): ReactNo
   const navigation = useNavigation();
   const [isReading, setIsReading] = useState(false);
   const [latest] = meter.readings;
-  const isOutside = latest && isOutsideLimits(meter, latest.value);
+  const isOutside = latest && isOutsideMeterLimits(meter, latest.value);
   const { icon, tone, label } = isOutside ? OUTSIDE_LIMITS_APPEARANCE : METER_KIND_APPEARANCES[meter.kind];
   return (
     <Row gap="sm">
@@ -27,7 +24,7 @@ export function MeterRow({ meter, now }: { meter: Meter; now: number }): ReactNo
         <ListRow
           icon={icon}
           tone={tone}
-          title={latest ? formatMeterValue(latest.value, meter.unit) : 'No reading yet'}
+          title={latest ? formatMeasurement(latest.value, meter.unit) : 'No reading yet'}
           subtitle={[meter.name, isOutside && label, latest && formatTimeAgo(latest.readAt, now)]
             .filter(Boolean)
             .join(' · ')}

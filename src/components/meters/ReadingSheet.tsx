@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { object } from 'yup';
 
 import { useToast } from '../../context/toast';
+import { formatMeasurement } from '../../domain/measurements';
 import { createReadingSchema } from '../../domain/meters/meterForm';
-import { formatMeterValue } from '../../domain/meters/presentation';
 import { findReadingWarning } from '../../domain/meters/readingChecks';
 import type { Meter } from '../../domain/meters/types';
 import { useSaveMutations } from '../../hooks/sync/useSaveMutations';
@@ -49,7 +49,7 @@ export function ReadingSheet({ meter, onClose }: { meter: Meter; onClose(): void
         trailing={meter.unit}
         hint={
           latest &&
-          `Last: ${formatMeterValue(latest.value, meter.unit)}, ${formatTimeAgo(latest.readAt, now)}`
+          `Last: ${formatMeasurement(latest.value, meter.unit)}, ${formatTimeAgo(latest.readAt, now)}`
         }
         onSubmitEditing={form.submitOnDesktop}
         {...form.bindField('value')}

@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 
 import { CorrectionSheet } from './CorrectionSheet';
-import { formatMeterValue, OUTSIDE_LIMITS_APPEARANCE } from '../../domain/meters/presentation';
-import { isOutsideLimits } from '../../domain/meters/readingChecks';
+import { formatMeasurement } from '../../domain/measurements';
+import { OUTSIDE_LIMITS_APPEARANCE } from '../../domain/meters/presentation';
+import { isOutsideMeterLimits } from '../../domain/meters/readingChecks';
 import type { Meter, MeterReading } from '../../domain/meters/types';
 import { isManager } from '../../domain/permissions';
 import { useCurrentMember, useSiteTimezone } from '../../hooks/organisation/useOrganisation';
@@ -27,10 +28,10 @@ export function ReadingsCard({ meter, now }: { meter: Meter; now: number }): Rea
 
   function renderReading(reading: MeterReading): ReactNode {
     const { value, originalValue, correctedBy } = reading;
-    const title = formatMeterValue(value, meter.unit);
+    const title = formatMeasurement(value, meter.unit);
     const correction =
       originalValue !== null && correctedBy !== null
-        ? `\nCorrected from ${formatMeterValue(originalValue, meter.unit)} by ${getName(correctedBy)}`
+        ? `\nCorrected from ${formatMeasurement(originalValue, meter.unit)} by ${getName(correctedBy)}`
         : '';
     return (
       <ListRow
@@ -39,7 +40,7 @@ export function ReadingsCard({ meter, now }: { meter: Meter; now: number }): Rea
         subtitle={`${formatDayAndTime(reading.readAt, timezone, now)} · ${getName(reading.userId)}${correction}`}
         trailing={
           <Row>
-            {isOutsideLimits(meter, value) && <Badge {...OUTSIDE_LIMITS_APPEARANCE} label="Outside" />}
+            {isOutsideMeterLimits(meter, value) && <Badge {...OUTSIDE_LIMITS_APPEARANCE} label="Outside" />}
             {canCorrect && (
               <IconButton
                 icon="create-outline"

@@ -3,12 +3,7 @@ import type { ReactNode } from 'react';
 import { object } from 'yup';
 
 import { buildPlanMutations } from '../../domain/planner/planChanges';
-import {
-  getLocalDate,
-  listPlannableDays,
-  moveDueTime,
-  type PlannerDay,
-} from '../../domain/planner/plannerDates';
+import { listPlannableDays, moveDueTime, type PlannerDay } from '../../domain/planner/plannerDates';
 import { listAvailableAssignees } from '../../domain/planner/weekPlan';
 import { durationSchema } from '../../domain/validation';
 import { convertToFormValues } from '../../domain/workOrderEditor/formValues';
@@ -17,6 +12,7 @@ import { useRecordMap } from '../../hooks/records/useRecords';
 import { useSaveMutations } from '../../hooks/sync/useSaveMutations';
 import { useForm } from '../../hooks/useForm';
 import type { WorkOrder } from '../../types/api';
+import { getLocalDate } from '../../utils/calendarDates';
 import { parseMinutes } from '../../utils/duration';
 import { Button } from '../ui/Button';
 import { DateTimeField } from '../ui/fields/DateTimeField';

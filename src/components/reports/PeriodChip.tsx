@@ -1,20 +1,17 @@
 import { useState, type ReactNode } from 'react';
 import { object, string } from 'yup';
 
+import { formatPeriod, getRecentPeriod, PRESET_DAY_COUNTS, type Period } from '../../domain/periods';
 import { useForm } from '../../hooks/useForm';
-import { convertToZonedTime, formatInstant, getDayStart, parseZonedTime } from '../../utils/dates';
+import { getLocalDate } from '../../utils/calendarDates';
+import { parseZonedTime } from '../../utils/dates';
 import { Chip } from '../ui/Chip';
 import { DateTimeField } from '../ui/fields/DateTimeField';
 import { FieldRow } from '../ui/fields/FieldRow';
 import { FormSheet } from '../ui/FormSheet';
 import { Row } from '../ui/Layout';
 
-/** An inclusive range of YYYY-MM-DD dates. */
-export type Period = { startDate: string; endDate: string };
-
 type Props = { period: Period; now: number; timezone: string; onChange(period: Period): void };
-
-const PRESET_DAY_COUNTS = [7, 30, 90, 365];
 
 const schema = object({
   startAt: string().required('Choose the first day'),
@@ -22,21 +19,6 @@ const schema = object({
     .required('Choose the last day')
     .test('order', 'The last day is before the first', (endAt, { parent }) => !(endAt < parent.startAt)),
 });
-
-function formatDate(instant: string | number, timezone: string): string {
-  return convertToZonedTime(instant, timezone).format('YYYY-MM-DD');
-}
-
-export function getRecentPeriod(dayCount: number, now: number, timezone: string): Period {
-  return {
-    startDate: formatDate(getDayStart(now, timezone, 1 - dayCount), timezone),
-    endDate: formatDate(now, timezone),
-  };
-}
-
-export function formatPeriod({ startDate, endDate }: Period): string {
-  return `${formatInstant(startDate, 'date', 'UTC')} – ${formatInstant(endDate, 'date', 'UTC')}`;
-}
 
 function findPresetDayCount({ period, now, timezone }: Props): number | undefined {
   return PRESET_DAY_COUNTS.find(
@@ -77,7 +59,7 @@ function PeriodSheet({ onClose, ...props }: Props & { onClose(): void }): ReactN
     schema,
     async onSubmit({ startAt, endAt }) {
       if (startAt && endAt)
-        choosePeriod({ startDate: formatDate(startAt, timezone), endDate: formatDate(endAt, timezone) });
+        choosePeriod({ startDate: getLocalDate(startAt, timezone), endDate: getLocalDate(endAt, timezone) });
     },
   });
   const selectedDayCount = findPresetDayCount(props);

@@ -5,13 +5,13 @@ import { CameraDeniedCard } from './CameraDeniedCard';
 import { ScannerFrame } from './ScannerFrame';
 import { UnknownCodeNotice } from './UnknownCodeNotice';
 import { Viewfinder } from './Viewfinder';
-import { useCameraPermission } from '../../hooks/assets/useCameraPermission';
+import { useCameraPermission } from '../../hooks/media/useCameraPermission';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { loadBarcodeDecoder } from '../../services/barcodeDecoder';
+import { TorchButton } from '../media/TorchButton';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { IconButton } from '../ui/IconButton';
 
 type Props = { isCodeUnknown: boolean; onScan(text: string): void };
 
@@ -45,14 +45,7 @@ export function CameraScanner({ isCodeUnknown, onScan }: Props): ReactNode {
   const camera = (
     <BarcodeCamera isTorchOn={isTorchOn} onScan={onScan} onError={() => setHasCameraFailed(true)} />
   );
-  const torchButton = (
-    <IconButton
-      isOnFill
-      icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
-      label={isTorchOn ? 'Turn the torch off' : 'Turn the torch on'}
-      onPress={() => setIsTorchOn(!isTorchOn)}
-    />
-  );
+  const torchButton = <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />;
   return (
     <ScannerFrame
       background={isScanning && camera}

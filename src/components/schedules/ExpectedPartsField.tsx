@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ExpectedPartDraft } from '../../domain/schedules/formValues';
 import { useRecordMap } from '../../hooks/records/useRecords';
 import type { FieldBinding } from '../../hooks/useForm';
-import { compareText } from '../../utils/text';
+import { sortByName } from '../../utils/sorting';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -23,10 +23,11 @@ export function ExpectedPartsField({
   const [isChoosing, setIsChoosing] = useState(false);
   const options = useMemo(
     () =>
-      [...parts.values()]
-        .filter((part) => !part.isArchived)
-        .sort((left, right) => compareText(left.name, right.name))
-        .map((part) => ({ value: part.id, label: part.name, description: part.sku })),
+      sortByName([...parts.values()].filter((part) => !part.isArchived)).map((part) => ({
+        value: part.id,
+        label: part.name,
+        description: part.sku,
+      })),
     [parts],
   );
 

@@ -2,7 +2,6 @@ import { useMemo, type ReactNode } from 'react';
 
 import { ExpectedPartsField } from './ExpectedPartsField';
 import { RepeatCard } from './RepeatCard';
-import { formatAssetCaption } from '../../domain/assets/presentation';
 import { convertToScheduleRequest, type ScheduleFormValues } from '../../domain/schedules/formValues';
 import { scheduleSchema } from '../../domain/schedules/validation';
 import { PRIORITY_APPEARANCES } from '../../domain/workOrders/presentation';
@@ -11,7 +10,7 @@ import { useRecords } from '../../hooks/records/useRecords';
 import { useCounterLookup } from '../../hooks/schedules/useCounterLookup';
 import { useForm } from '../../hooks/useForm';
 import type { Schemas } from '../../types/api';
-import { compareText } from '../../utils/text';
+import { listAssetOptions } from '../assets/assetOptions';
 import { FieldRow } from '../ui/fields/FieldRow';
 import { PickerField } from '../ui/fields/PickerField';
 import { MultiSelectField } from '../ui/fields/SelectField';
@@ -41,12 +40,11 @@ export function ScheduleForm({ title, submitLabel, initialValues, onSubmit }: Pr
   const assetIds = useMemo(() => targets.map(({ assetId }) => assetId), [targets]);
   const assetOptions = useMemo(
     () =>
-      assets
-        .filter(
+      listAssetOptions(
+        assets.filter(
           (asset) => asset.siteId === siteId && (asset.status !== 'retired' || assetIds.includes(asset.id)),
-        )
-        .sort((left, right) => compareText(left.name, right.name))
-        .map((asset) => ({ value: asset.id, label: asset.name, description: formatAssetCaption(asset) })),
+        ),
+      ),
     [assets, siteId, assetIds],
   );
 

@@ -4,6 +4,7 @@ import { TeamSheet } from './TeamSheet';
 import { useHasLoadedRecords, useRecords } from '../../hooks/records/useRecords';
 import { useScopedMembers } from '../../hooks/team/useMembers';
 import type { Team } from '../../types/team';
+import { sortByName } from '../../utils/sorting';
 import { compareText } from '../../utils/text';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -12,7 +13,7 @@ import { SkeletonCards } from '../ui/Skeleton';
 
 export function TeamList(): ReactNode {
   const hasLoadedRecords = useHasLoadedRecords();
-  const teams = [...useRecords('teams')].sort((left, right) => compareText(left.name, right.name));
+  const teams = sortByName(useRecords('teams'));
   const members = useRecords('members');
   const scopedIds = new Set(useScopedMembers().map(({ id }) => id));
   const [editor, setEditor] = useState<{ team?: Team } | null>(null);

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useSiteMembers } from '../../hooks/organisation/useOrganisation';
 import { useRecords } from '../../hooks/records/useRecords';
 import type { FieldBinding } from '../../hooks/useForm';
-import { compareText } from '../../utils/text';
+import { sortByName } from '../../utils/sorting';
 import { listMemberOptions } from '../team/memberOptions';
 import { Chip, ChipBar } from '../ui/Chip';
 import { MultiSelectField } from '../ui/fields/SelectField';
@@ -19,10 +19,11 @@ export function AssigneeField({
   const formerMembers = useRecords('members').filter(
     ({ id }) => assigneeIds.includes(id) && !siteMemberIds.has(id),
   );
-  const siteTeams = useRecords('teams')
-    .map((team) => ({ ...team, memberIds: team.memberIds.filter((id) => siteMemberIds.has(id)) }))
-    .filter(({ memberIds }) => memberIds.length > 0)
-    .sort((left, right) => compareText(left.name, right.name));
+  const siteTeams = sortByName(
+    useRecords('teams')
+      .map((team) => ({ ...team, memberIds: team.memberIds.filter((id) => siteMemberIds.has(id)) }))
+      .filter(({ memberIds }) => memberIds.length > 0),
+  );
 
   const teamChips = siteTeams.map(({ id, name, memberIds }) => {
     const isSelected = memberIds.every((memberId) => assigneeIds.includes(memberId));

@@ -1,6 +1,5 @@
 import type { Asset } from '../../types/api';
-import { convertToZonedTime } from '../../utils/dates';
-import { DAY_MS } from '../../utils/duration';
+import { getLocalDate, getWeekStart } from '../../utils/calendarDates';
 
 type WeeklyDowntime = Asset['health']['weeklyDowntime'];
 
@@ -13,11 +12,9 @@ export function fillDowntimeWeeks(
   timezone: string,
   now: number,
 ): WeeklyDowntime {
-  const today = new Date(convertToZonedTime(now, timezone).format('YYYY-MM-DD'));
-  const daysSinceMonday = (today.getUTCDay() + 6) % 7;
+  const today = getLocalDate(now, timezone);
   return Array.from({ length: WEEK_COUNT }, (_, index) => {
-    const daysAgo = daysSinceMonday + 7 * (WEEK_COUNT - 1 - index);
-    const weekStart = new Date(today.getTime() - daysAgo * DAY_MS).toISOString().slice(0, 10);
+    const weekStart = getWeekStart(today, index + 1 - WEEK_COUNT);
     return weeklyDowntime.find((week) => week.weekStart === weekStart) ?? { weekStart, minutes: 0 };
   });
 }

@@ -1,5 +1,5 @@
 import type { Asset } from '../../types/api';
-import { groupItems } from '../../utils/arrays';
+import { groupItems, matchesSelection } from '../../utils/arrays';
 import { compareText, createSearchMatcher, normaliseSearchText } from '../../utils/text';
 
 export type AssetFilters = {
@@ -32,19 +32,15 @@ function getSearchText({ name, code, previousCodes, location, model, serial }: A
   return normaliseSearchText([name, code, ...previousCodes, location, model, serial].join(' '));
 }
 
-function isSelected<Value>(selectedValues: Value[], value: Value): boolean {
-  return selectedValues.length === 0 || selectedValues.includes(value);
-}
-
 /** Retired assets match only a search or the status filter. */
 export function filterAssets(assets: Asset[], { query, siteIds, statuses, badges }: AssetFilters): Asset[] {
   const matchesQuery = createSearchMatcher(query);
   const isSearching = query.trim() !== '';
   return assets.filter(
     (asset) =>
-      isSelected(siteIds, asset.siteId) &&
-      isSelected(statuses, asset.status) &&
-      isSelected(badges, asset.health.badge) &&
+      matchesSelection(siteIds, asset.siteId) &&
+      matchesSelection(statuses, asset.status) &&
+      matchesSelection(badges, asset.health.badge) &&
       (isSearching ? matchesQuery(getSearchText(asset)) : asset.status !== 'retired' || statuses.length > 0),
   );
 }

@@ -1,9 +1,5 @@
 import type { Finding, InspectionAnswer, InspectionItem, InspectionRun, ItemResult } from './types';
-
-/** The limits themselves pass. */
-function isOutsideLimits({ min, max }: InspectionItem, value: number): boolean {
-  return (min !== null && value < min) || (max !== null && value > max);
-}
+import { isOutsideLimits } from '../measurements';
 
 export function evaluateAnswer(item: InspectionItem, answer: InspectionAnswer | undefined): ItemResult {
   const value = answer?.value ?? null;

@@ -1,7 +1,7 @@
 import type { Finding, InspectionItem, Outcome } from './types';
 import type { Appearance } from '../../theme/appearance';
-import { formatNumber } from '../../utils/numbers';
 import { formatCount } from '../../utils/text';
+import { formatLimits, formatMeasurement } from '../measurements';
 
 export const OUTCOME_APPEARANCES: Record<Outcome, Appearance> = {
   pass: { label: 'Passed', tone: 'green', icon: 'checkmark-circle' },
@@ -21,15 +21,6 @@ export function formatInterval(intervalDays: number | null): string {
   if (intervalDays === null) return 'When needed';
   if (intervalDays === 1) return 'Every day';
   return intervalDays === 7 ? 'Every week' : `Every ${intervalDays} days`;
-}
-
-function formatMeasurement(value: number, unit: string): string {
-  return `${formatNumber(value)} ${unit}`.trim();
-}
-
-export function formatLimits({ min, max, unit }: InspectionItem): string | null {
-  if (max === null) return min === null ? null : `at least ${formatMeasurement(min, unit)}`;
-  return `${min === null ? 'at most' : `${formatNumber(min)} to`} ${formatMeasurement(max, unit)}`;
 }
 
 export function formatAnswer({ item, result: { value, photoIds } }: Finding): string {

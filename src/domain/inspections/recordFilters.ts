@@ -1,5 +1,7 @@
 import type { InspectionRecord, InspectionRun, Outcome } from './types';
 import type { Site } from '../../types/api';
+import { matchesSelection } from '../../utils/arrays';
+import { getDateEnd } from '../../utils/calendarDates';
 import { compareTimestamps, formatInstant, parseZonedTime } from '../../utils/dates';
 
 /** The dates are inclusive YYYY-MM-DD days in the timezone of each record's site. */
@@ -45,13 +47,9 @@ export function hasRecordFilters(filters: RecordFilters): boolean {
   return Object.values(filters).some((value) => value !== null && value.length > 0);
 }
 
-function matchesSelection(selectedValues: string[], value: string | null): boolean {
-  return selectedValues.length === 0 || (value !== null && selectedValues.includes(value));
-}
-
 function createDateMatcher({ startDate, endDate }: DateRange, timezone: string): (time: string) => boolean {
   const startTime = startDate && parseZonedTime(startDate, timezone);
-  const endTime = endDate && parseZonedTime(`${endDate}T23:59:59.999`, timezone);
+  const endTime = endDate && getDateEnd(endDate, timezone);
   return (time) => (!startTime || time >= startTime) && (!endTime || time <= endTime);
 }
 

@@ -1,11 +1,11 @@
 import { inspectionErrorMessages } from './errorMessages';
 import { evaluateAnswer, listFailures } from './evaluation';
 import { buildFollowUpMutation } from './followUp';
-import { findMeasurementError } from './measurement';
 import type { Finding, InspectionItem, InspectionTemplate } from './types';
 import type { MutationInput } from '../../types/api';
 import { generateId } from '../../utils/ids';
 import { parseDecimal } from '../../utils/numbers';
+import { findMeasurementError } from '../measurements';
 
 export const MAX_PHOTOS_PER_ITEM = 10;
 

@@ -4,13 +4,12 @@ import type { Asset, Schemas } from '../../types/api';
 import { generateId } from '../../utils/ids';
 import { parseDecimal } from '../../utils/numbers';
 import { createNameSchema, MAX_CHECKLIST_ITEM_COUNT } from '../validation';
-import { findMeasurementError } from './measurement';
 import { formatInterval } from './presentation';
 import type { TemplateSource } from './starterTemplates';
 import type { InspectionItem } from './types';
+import { findMeasurementError } from '../measurements';
 
 export const MAX_LABEL_LENGTH = 500;
-export const MAX_UNIT_LENGTH = 20;
 export const CUSTOM_INTERVAL = 'custom';
 const NO_INTERVAL = 'none';
 const MAX_INTERVAL_DAYS = 3660;

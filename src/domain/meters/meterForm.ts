@@ -3,19 +3,17 @@ import { object, string, type StringSchema } from 'yup';
 import type { Meter } from './types';
 import type { Schemas } from '../../types/api';
 import { parseDecimal } from '../../utils/numbers';
+import { findMeasurementError, MAX_UNIT_LENGTH } from '../measurements';
 import { createNameSchema } from '../validation';
-
-const MAX_UNIT_LENGTH = 20;
-const VALUE_DIGITS_PATTERN = /^\d{1,9}(\.\d{1,3})?$/;
 
 export type MeterFormValues = Pick<Meter, 'name' | 'unit' | 'kind'> & { minValue: string; maxValue: string };
 
 const meterValueSchema = string()
   .trim()
-  .test('number', 'Enter a number', (text) => !text || parseDecimal(text) !== null)
-  .test('digits', 'Use at most 9 digits and 3 decimals', (text = '') =>
-    VALUE_DIGITS_PATTERN.test(String(Math.abs(parseDecimal(text) ?? 0))),
-  );
+  .test('measurement', (text, { createError }) => {
+    const message = text ? findMeasurementError(text) : undefined;
+    return !message || createError({ message });
+  });
 
 export const meterSchema = object({
   name: createNameSchema('Enter a name'),

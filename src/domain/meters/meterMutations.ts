@@ -1,6 +1,6 @@
-import { formatMeterValue } from './presentation';
 import type { MeterReading } from './types';
 import { compareTimestamps } from '../../utils/dates';
+import { formatMeasurement } from '../measurements';
 import {
   UNSYNCED_RECORD_FIELDS,
   type MutationDefinitions,
@@ -18,7 +18,7 @@ function describeMeter(draft: RecordDraft, meterId: string): string {
 }
 
 function describeValue(draft: RecordDraft, meterId: string, value: number): string {
-  return formatMeterValue(value, draft.getRecord('meters', meterId)?.unit ?? '');
+  return formatMeasurement(value, draft.getRecord('meters', meterId)?.unit ?? '');
 }
 
 function updateReadings(

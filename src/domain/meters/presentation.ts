@@ -1,6 +1,6 @@
 import type { Meter } from './types';
 import type { Appearance } from '../../theme/appearance';
-import { formatNumber } from '../../utils/numbers';
+import { formatLimits } from '../measurements';
 
 export const METER_KIND_APPEARANCES: Record<Meter['kind'], Appearance> = {
   cumulative: { label: 'Counter', tone: 'blue', icon: 'timer' },
@@ -13,12 +13,7 @@ export const OUTSIDE_LIMITS_APPEARANCE: Appearance = {
   icon: 'warning',
 };
 
-export function formatMeterValue(value: number, unit: string): string {
-  return `${formatNumber(value)} ${unit}`;
-}
-
-export function describeLimits({ minValue, maxValue, unit }: Meter): string {
-  if (maxValue === null) return minValue === null ? 'None' : `At least ${formatMeterValue(minValue, unit)}`;
-  const maximum = formatMeterValue(maxValue, unit);
-  return minValue === null ? `At most ${maximum}` : `${formatNumber(minValue)} to ${maximum}`;
+export function describeLimits({ minValue: min, maxValue: max, unit }: Meter): string {
+  const text = formatLimits({ min, max, unit }) ?? 'none';
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }

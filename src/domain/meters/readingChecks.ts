@@ -1,7 +1,8 @@
-import { describeLimits, formatMeterValue } from './presentation';
+import { describeLimits } from './presentation';
 import type { Meter, MeterReading } from './types';
 import { formatElapsed } from '../../utils/dates';
 import { HOUR_MS } from '../../utils/duration';
+import { formatMeasurement, isOutsideLimits } from '../measurements';
 
 export type ReadingWarning = { title: string; message: string };
 
@@ -9,8 +10,8 @@ const HOUR_UNIT_PATTERN = /^(h|hrs?|hours?)$/i;
 const HOUR_ROUNDING_TOLERANCE = 1;
 const IMPLAUSIBLE_FACTOR = 5;
 
-export function isOutsideLimits({ minValue, maxValue }: Meter, value: number): boolean {
-  return value < (minValue ?? -Infinity) || value > (maxValue ?? Infinity);
+export function isOutsideMeterLimits({ minValue: min, maxValue: max }: Meter, value: number): boolean {
+  return isOutsideLimits({ min, max }, value);
 }
 
 function computeMaxPlausibleIncrease(
@@ -31,8 +32,8 @@ function computeMaxPlausibleIncrease(
 
 /** Returns why `value`, read at `now`, needs the user's confirmation, or null if it is plausible. */
 export function findReadingWarning(meter: Meter, value: number, now: number): ReadingWarning | null {
-  const formatValue = (number: number): string => formatMeterValue(number, meter.unit);
-  if (isOutsideLimits(meter, value))
+  const formatValue = (number: number): string => formatMeasurement(number, meter.unit);
+  if (isOutsideMeterLimits(meter, value))
     return {
       title: `${formatValue(value)} is outside the limits`,
       message: `${describeLimits(meter)} is normal. Saving opens a work order, unless one is already open.`,

@@ -1,5 +1,5 @@
-import { convertToZonedTime, parseZonedTime, type Instant } from '../../utils/dates';
-import { DAY_MS } from '../../utils/duration';
+import { addDays, getLocalDate, getWeekdayIndex, getWeekStart } from '../../utils/calendarDates';
+import { convertToZonedTime, parseZonedTime } from '../../utils/dates';
 import { WEEKDAY_LABELS } from '../schedules/presentation';
 
 /** `date` is "YYYY-MM-DD". It has no time zone, so that each site's work falls on that site's own day. */
@@ -7,18 +7,6 @@ export type PlannerDay = { date: string; label: string; isToday: boolean };
 
 const DEFAULT_DUE_TIME = '17:00';
 const LAST_DUE_TIME = '23:59';
-
-export function getLocalDate(instant: Instant, timezone: string): string {
-  return convertToZonedTime(instant, timezone).format('YYYY-MM-DD');
-}
-
-export function addDays(date: string, dayCount: number): string {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
-}
-
-function getWeekdayIndex(date: string): number {
-  return (new Date(date).getUTCDay() + 6) % 7;
-}
 
 function listSevenDays(firstDate: string, today: string): PlannerDay[] {
   return Array.from({ length: 7 }, (_, index) => {
@@ -30,7 +18,7 @@ function listSevenDays(firstDate: string, today: string): PlannerDay[] {
 
 /** Lists Monday to Sunday of the week that is `weekOffset` weeks after the week of `today`. */
 export function listWeekDays(today: string, weekOffset: number): PlannerDay[] {
-  return listSevenDays(addDays(today, 7 * weekOffset - getWeekdayIndex(today)), today);
+  return listSevenDays(getWeekStart(today, weekOffset), today);
 }
 
 /** Lists the days to which work can move: `weekDays`, or seven days from `today` if that week has begun. */

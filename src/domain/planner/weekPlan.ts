@@ -1,5 +1,6 @@
-import { addDays, type PlannerDay } from './plannerDates';
+import { type PlannerDay } from './plannerDates';
 import type { Member, Site, WorkOrder } from '../../types/api';
+import { addDays } from '../../utils/calendarDates';
 import { compareTimestamps, parseZonedTime } from '../../utils/dates';
 import { formatNumber } from '../../utils/numbers';
 import { compareText, formatCount } from '../../utils/text';

@@ -2,7 +2,7 @@ import type { ScheduleOccurrence, ScheduleTarget, ScheduleTiming } from './types
 import type { Appearance } from '../../theme/appearance';
 import { formatDayAndTime } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
-import { formatMeterValue } from '../meters/presentation';
+import { formatMeasurement } from '../measurements';
 import { STATUS_APPEARANCES } from '../workOrders/presentation';
 
 /** Indexed like a schedule's weekdays. */
@@ -20,7 +20,7 @@ export const OUTCOME_APPEARANCES: Record<ScheduleOccurrence['outcome'], Appearan
 /** Describes a rule, such as "Every 2 weeks on Mon, Thu". */
 export function describeTiming(timing: ScheduleTiming, meterUnit: string): string {
   const { intervalCount, intervalUnit, meterInterval, weekdays } = timing;
-  const usage = meterInterval === null ? null : formatMeterValue(meterInterval, meterUnit);
+  const usage = meterInterval === null ? null : formatMeasurement(meterInterval, meterUnit);
   if (intervalCount === null) return `Every ${usage}`;
   const period = intervalCount === 1 ? intervalUnit : formatCount(intervalCount, intervalUnit);
   if (usage) return `Every ${period} or ${usage}, whichever comes first`;
@@ -36,7 +36,7 @@ export function describeNextDue(
 ): string {
   const conditions = [
     nextDueAt !== null && formatDayAndTime(nextDueAt, timezone, now),
-    nextDueReading !== null && `at ${formatMeterValue(nextDueReading, meterUnit)}`,
+    nextDueReading !== null && `at ${formatMeasurement(nextDueReading, meterUnit)}`,
   ].filter(Boolean);
   if (conditions.length > 0) return `Next: ${conditions.join(' or ')}`;
   return hasOpenWorkOrder

@@ -2,7 +2,7 @@ import { isCountedEdit } from '../../domain/editLimits/editQuota';
 import { isManager } from '../../domain/permissions';
 import { listLimitRejectedIds } from '../../store/editLimitConflicts';
 import { listPendingMutations } from '../../store/pendingChanges';
-import { convertToZonedTime } from '../../utils/dates';
+import { getLocalDate } from '../../utils/calendarDates';
 import { useCurrentMember, useOrganisation, useSiteTimezone } from '../organisation/useOrganisation';
 import { useRecords, useReplicaState } from '../records/useRecords';
 import { useNow } from '../useNow';
@@ -19,7 +19,7 @@ export type EditQuota = {
 export function useEditQuota(siteId: string): EditQuota {
   const member = useCurrentMember();
   const organisation = useOrganisation();
-  const siteDate = convertToZonedTime(useNow(), useSiteTimezone(siteId)).format('YYYY-MM-DD');
+  const siteDate = getLocalDate(useNow(), useSiteTimezone(siteId));
   const counter = useRecords('editCounters').find(
     ({ userId, date }) => userId === member.id && date === siteDate,
   );

@@ -5,7 +5,7 @@ import {
   buildInventoryItems,
   type InventoryItem,
 } from '../../domain/inventory/inventoryItems';
-import { compareText } from '../../utils/text';
+import { sortByName } from '../../utils/sorting';
 import { useRecord, useRecordMap, useRecords } from '../records/useRecords';
 
 /** Returns every part with its stock, ordered by name. */
@@ -13,10 +13,7 @@ export function useInventoryItems(): InventoryItem[] {
   const parts = useRecords('parts');
   const levels = useRecords('stockLevels');
   const sites = useRecordMap('sites');
-  const sortedParts = useMemo(
-    () => [...parts].sort((left, right) => compareText(left.name, right.name)),
-    [parts],
-  );
+  const sortedParts = useMemo(() => sortByName(parts), [parts]);
   return useMemo(() => buildInventoryItems(sortedParts, levels, sites), [sortedParts, levels, sites]);
 }
 

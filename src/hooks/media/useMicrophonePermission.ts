@@ -1,9 +1,9 @@
 import { requestRecordingPermissionsAsync } from 'expo-audio';
 import { useEffect, useState } from 'react';
 
-import { useAppStateListener } from './useAppStateListener';
 import { readMicrophoneDenial } from '../../services/media/microphonePermission';
 import type { PermissionDenial } from '../../types/media';
+import { useAppStateListener } from '../useAppStateListener';
 
 export type MicrophonePermission = { denial: PermissionDenial | null; requestPermission(): Promise<boolean> };
 

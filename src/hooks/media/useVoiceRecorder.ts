@@ -2,7 +2,6 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 
 import type { MicrophoneCapture } from './microphoneTypes';
-import { useAppStateListener } from './useAppStateListener';
 import { useMicrophone } from './useMicrophone';
 import { useMicrophonePermission, type MicrophonePermission } from './useMicrophonePermission';
 import { useToast } from '../../context/toast';
@@ -16,6 +15,7 @@ import { UserFacingError } from '../../services/describeError';
 import { playSelectionHaptic } from '../../services/haptics';
 import { generateId } from '../../utils/ids';
 import { useAction } from '../useAction';
+import { useAppStateListener } from '../useAppStateListener';
 
 const SAMPLE_INTERVAL_MS = 100;
 const MIN_DURATION_SECONDS = 0.5;

@@ -4,6 +4,7 @@ import { useSignedInMember } from '../../context/services';
 import { canAccessSite } from '../../domain/permissions';
 import type { Member, Organisation, Site } from '../../types/api';
 import { DEVICE_TIMEZONE } from '../../utils/dates';
+import { sortByName } from '../../utils/sorting';
 import { compareText } from '../../utils/text';
 import { useRecord, useRecords } from '../records/useRecords';
 
@@ -24,13 +25,7 @@ export function useCurrency(): string {
 export function useAccessibleSites(): Site[] {
   const member = useCurrentMember();
   const sites = useRecords('sites');
-  return useMemo(
-    () =>
-      sites
-        .filter((site) => canAccessSite(member, site.id))
-        .sort((left, right) => compareText(left.name, right.name)),
-    [sites, member],
-  );
+  return useMemo(() => sortByName(sites.filter((site) => canAccessSite(member, site.id))), [sites, member]);
 }
 
 /** Returns the site that a new record starts with: the first one that the member was given. */

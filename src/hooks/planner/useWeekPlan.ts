@@ -1,7 +1,9 @@
 import { useMemo } from 'react';
 
-import { getLocalDate, listWeekDays } from '../../domain/planner/plannerDates';
+import { listWeekDays } from '../../domain/planner/plannerDates';
 import { buildWeekPlan, type WeekPlan } from '../../domain/planner/weekPlan';
+import { matchesSelection } from '../../utils/arrays';
+import { getLocalDate } from '../../utils/calendarDates';
 import { DEVICE_TIMEZONE } from '../../utils/dates';
 import { useAccessibleSites } from '../organisation/useOrganisation';
 import { useRecordMap, useRecords } from '../records/useRecords';
@@ -12,7 +14,7 @@ export function useWeekPlan(weekOffset: number, siteIds: string[], now: number):
   const members = useRecordMap('members');
   const accessibleSites = useAccessibleSites();
   return useMemo(() => {
-    const sites = accessibleSites.filter(({ id }) => siteIds.length === 0 || siteIds.includes(id));
+    const sites = accessibleSites.filter(({ id }) => matchesSelection(siteIds, id));
     const weekDays = listWeekDays(getLocalDate(now, sites[0]?.timezone ?? DEVICE_TIMEZONE), weekOffset);
     return buildWeekPlan({ workOrders, members, sites, weekDays, now });
   }, [workOrders, members, accessibleSites, siteIds, weekOffset, now]);

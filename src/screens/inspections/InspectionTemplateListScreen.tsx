@@ -13,15 +13,15 @@ import { Screen } from '../../components/ui/Screen';
 import { useRecords } from '../../hooks/records/useRecords';
 import { spacing } from '../../theme/tokens';
 import type { ScreenPropsOf } from '../../types/navigation';
-import { compareText } from '../../utils/text';
+import { sortByName } from '../../utils/sorting';
 
 export function InspectionTemplateListScreen({
   navigation,
 }: ScreenPropsOf<'InspectionTemplateList'>): ReactNode {
   const [tab, setTab] = useState<'active' | 'archived'>('active');
-  const templates = useRecords('inspectionTemplates')
-    .filter(({ isArchived }) => isArchived === (tab === 'archived'))
-    .sort((left, right) => compareText(left.name, right.name));
+  const templates = sortByName(
+    useRecords('inspectionTemplates').filter(({ isArchived }) => isArchived === (tab === 'archived')),
+  );
   return (
     <Screen
       title="Inspection templates"

@@ -15,8 +15,9 @@ import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen';
 import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { StatTile } from '../../components/ui/StatTile';
-import { describeLimits, formatMeterValue, METER_KIND_APPEARANCES } from '../../domain/meters/presentation';
-import { isOutsideLimits } from '../../domain/meters/readingChecks';
+import { formatMeasurement } from '../../domain/measurements';
+import { describeLimits, METER_KIND_APPEARANCES } from '../../domain/meters/presentation';
+import { isOutsideMeterLimits } from '../../domain/meters/readingChecks';
 import type { Meter } from '../../domain/meters/types';
 import { isManager } from '../../domain/permissions';
 import { formatWorkOrderNumber } from '../../domain/workOrders/presentation';
@@ -72,9 +73,9 @@ function MeterDetail({ meter }: { meter: Meter }): ReactNode {
         <>
           <Row gap="sm" align="stretch" wrap>
             <StatTile
-              value={formatMeterValue(latest.value, meter.unit)}
+              value={formatMeasurement(latest.value, meter.unit)}
               label={`Read ${formatTimeAgo(latest.readAt, now)}`}
-              tone={isOutsideLimits(meter, latest.value) ? 'red' : undefined}
+              tone={isOutsideMeterLimits(meter, latest.value) ? 'red' : undefined}
             />
             {meter.kind === 'gauge' && <StatTile value={describeLimits(meter)} label="Limits" />}
           </Row>

@@ -1,6 +1,5 @@
 import { useCallback, useState, type ReactNode } from 'react';
 
-import { formatPeriod } from '../../components/reports/PeriodChip';
 import { AppText } from '../../components/ui/AppText';
 import { Badge } from '../../components/ui/Badge';
 import { EmptyState, ErrorState } from '../../components/ui/EmptyState';
@@ -11,6 +10,7 @@ import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { SkeletonCards } from '../../components/ui/Skeleton';
 import { useSyncClient } from '../../context/services';
+import { formatPeriod } from '../../domain/periods';
 import { describeContribution } from '../../domain/reports/formatting';
 import { BACKLOG_AGE_LABELS, MEASURE_TEXTS } from '../../domain/reports/measures';
 import { useCurrency } from '../../hooks/organisation/useOrganisation';

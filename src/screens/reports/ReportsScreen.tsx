@@ -4,7 +4,7 @@ import { ExportButton } from '../../components/exports/ExportButton';
 import { InsightList } from '../../components/insights/InsightList';
 import { SiteFilterChip } from '../../components/organisation/SiteFilterChip';
 import { HeadlineFigures } from '../../components/reports/HeadlineFigures';
-import { formatPeriod, getRecentPeriod, PeriodChip, type Period } from '../../components/reports/PeriodChip';
+import { PeriodChip } from '../../components/reports/PeriodChip';
 import { ReportCards } from '../../components/reports/ReportCards';
 import { AppText } from '../../components/ui/AppText';
 import { ChipBar } from '../../components/ui/Chip';
@@ -12,12 +12,14 @@ import { ErrorState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { SkeletonCards } from '../../components/ui/Skeleton';
 import { useSyncClient } from '../../context/services';
+import { formatPeriod, getRecentPeriod, type Period } from '../../domain/periods';
 import { useAccessibleSites, useSiteTimezone } from '../../hooks/organisation/useOrganisation';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { useNow } from '../../hooks/useNow';
 import type { ScreenPropsOf } from '../../types/navigation';
 import type { OpenReportRecords } from '../../types/reports';
+import { getDateEnd } from '../../utils/calendarDates';
 import { parseZonedTime } from '../../utils/dates';
 
 export function ReportsScreen({ navigation }: ScreenPropsOf<'Reports'>): ReactNode {
@@ -59,7 +61,7 @@ export function ReportsScreen({ navigation }: ScreenPropsOf<'Reports'>): ReactNo
   const exportFilters = {
     siteIds,
     startAt: parseZonedTime(startDate, timezone),
-    endAt: parseZonedTime(`${endDate}T23:59:59.999`, timezone),
+    endAt: getDateEnd(endDate, timezone),
   };
   return (
     <Screen

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { ScheduleForm } from '../../components/schedules/ScheduleForm';
 import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen';
-import { getLocalDate, moveDueTime } from '../../domain/planner/plannerDates';
+import { moveDueTime } from '../../domain/planner/plannerDates';
 import { EMPTY_SCHEDULE_VALUES } from '../../domain/schedules/formValues';
 import { useDefaultSiteId, useSiteTimezone } from '../../hooks/organisation/useOrganisation';
 import { useHasLoadedRecords, useRecord } from '../../hooks/records/useRecords';
@@ -11,6 +11,7 @@ import { useOnlineWrite } from '../../hooks/sync/useOnlineWrite';
 import { useNow } from '../../hooks/useNow';
 import type { Schemas } from '../../types/api';
 import type { ScreenPropsOf } from '../../types/navigation';
+import { getLocalDate } from '../../utils/calendarDates';
 import { DAY_MS } from '../../utils/duration';
 import { generateId } from '../../utils/ids';
 

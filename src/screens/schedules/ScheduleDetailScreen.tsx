@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { OccurrencesCard } from '../../components/schedules/OccurrencesCard';
-import { ScheduleButtons, ScheduleMenu } from '../../components/schedules/ScheduleActions';
+import { ScheduleButtons } from '../../components/schedules/ScheduleButtons';
 import { ScheduleFieldsCard } from '../../components/schedules/ScheduleFieldsCard';
+import { ScheduleMenu } from '../../components/schedules/ScheduleMenu';
 import { TargetsCard } from '../../components/schedules/TargetsCard';
 import { TemplateCards } from '../../components/schedules/TemplateCards';
 import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen';

@@ -10,6 +10,7 @@ import { isManager } from '../../domain/permissions';
 import { useAccessibleSites, useCurrentMember } from '../../hooks/organisation/useOrganisation';
 import { useScheduleEntries } from '../../hooks/schedules/useScheduleEntries';
 import { useNow } from '../../hooks/useNow';
+import { matchesSelection } from '../../utils/arrays';
 import { createSearchMatcher, normaliseSearchText } from '../../utils/text';
 
 export function ScheduleListScreen(): ReactNode {
@@ -26,7 +27,7 @@ export function ScheduleListScreen(): ReactNode {
   const matchesQuery = createSearchMatcher(query);
   const matches = entries.filter(
     ({ schedule, assetNames }) =>
-      (siteIds.length === 0 || siteIds.includes(schedule.siteId)) &&
+      matchesSelection(siteIds, schedule.siteId) &&
       matchesQuery(normaliseSearchText([schedule.title, ...assetNames].join(' '))),
   );
 

@@ -1,18 +1,16 @@
-import dayjs from 'dayjs';
 import { useState, type ReactNode } from 'react';
 import { object, string } from 'yup';
 
 import { formatDateRange, NO_DATE_RANGE, type DateRange } from '../../../domain/inspections/recordFilters';
+import { getRecentPeriod, PRESET_DAY_COUNTS } from '../../../domain/periods';
 import { useForm, type FieldBinding } from '../../../hooks/useForm';
-import { convertToZonedTime, parseZonedTime } from '../../../utils/dates';
+import { getLocalDate } from '../../../utils/calendarDates';
+import { DEVICE_TIMEZONE, parseZonedTime } from '../../../utils/dates';
 import { Chip } from '../../ui/Chip';
 import { DateTimeField } from '../../ui/fields/DateTimeField';
 import { FieldRow } from '../../ui/fields/FieldRow';
 import { FormSheet } from '../../ui/FormSheet';
 import { Row } from '../../ui/Layout';
-
-const DATE_FORMAT = 'YYYY-MM-DD';
-const PRESET_DAY_COUNTS = [7, 30, 90, 365];
 
 const schema = object({
   endDate: string()
@@ -50,12 +48,7 @@ export function DateRangeChip({ range, onChange }: Props): ReactNode {
 }
 
 function getRecentRange(dayCount: number): DateRange {
-  return {
-    startDate: dayjs()
-      .subtract(dayCount - 1, 'day')
-      .format(DATE_FORMAT),
-    endDate: null,
-  };
+  return { ...getRecentPeriod(dayCount, Date.now(), DEVICE_TIMEZONE), endDate: null };
 }
 
 function DateRangeSheet({
@@ -74,7 +67,7 @@ function DateRangeSheet({
     return {
       ...binding,
       value: binding.value && parseZonedTime(binding.value, 'UTC'),
-      onChange: (time) => binding.onChange(time && convertToZonedTime(time, 'UTC').format(DATE_FORMAT)),
+      onChange: (time) => binding.onChange(time && getLocalDate(time, 'UTC')),
     };
   }
 

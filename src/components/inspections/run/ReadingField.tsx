@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { formatLimits } from '../../../domain/inspections/presentation';
 import type { Finding } from '../../../domain/inspections/types';
+import { formatLimits } from '../../../domain/measurements';
 import type { FieldBinding } from '../../../hooks/useForm';
 import { typography } from '../../../theme/tokens';
 import { NumberField } from '../../ui/fields/NumberField';

@@ -1,10 +1,10 @@
 import { useMemo, type ReactNode } from 'react';
 
-import { formatAssetCaption } from '../../../domain/assets/presentation';
 import { isInService } from '../../../domain/inspections/templateForm';
 import { useRecords } from '../../../hooks/records/useRecords';
 import type { FieldBinding } from '../../../hooks/useForm';
-import { compareText, formatCount } from '../../../utils/text';
+import { formatCount } from '../../../utils/text';
+import { listAssetOptions } from '../../assets/assetOptions';
 import { MultiSelectField } from '../../ui/fields/SelectField';
 
 export function TemplateAssetsField({
@@ -14,10 +14,9 @@ export function TemplateAssetsField({
   const assets = useRecords('assets');
   const options = useMemo(
     () =>
-      assets
-        .filter((asset) => isInService(asset, siteId) || binding.value.includes(asset.id))
-        .sort((left, right) => compareText(left.name, right.name))
-        .map((asset) => ({ value: asset.id, label: asset.name, description: formatAssetCaption(asset) })),
+      listAssetOptions(
+        assets.filter((asset) => isInService(asset, siteId) || binding.value.includes(asset.id)),
+      ),
     [assets, siteId, binding.value],
   );
   const assetCount = binding.value.length;

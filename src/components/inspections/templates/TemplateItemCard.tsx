@@ -5,9 +5,9 @@ import { ITEM_TYPE_APPEARANCES } from '../../../domain/inspections/presentation'
 import {
   findItemErrors,
   MAX_LABEL_LENGTH,
-  MAX_UNIT_LENGTH,
   type ItemFormValues,
 } from '../../../domain/inspections/templateForm';
+import { MAX_UNIT_LENGTH } from '../../../domain/measurements';
 import type { FieldBinding } from '../../../hooks/useForm';
 import { TOUCH_TARGET } from '../../../theme/tokens';
 import { Card } from '../../ui/Card';

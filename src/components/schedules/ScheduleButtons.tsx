@@ -1,11 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { Schedule } from '../../domain/schedules/types';
 import { useScheduleActions } from '../../hooks/schedules/useScheduleActions';
 import { useIsOnline } from '../../hooks/sync/useSyncStatus';
 import { useAction } from '../../hooks/useAction';
-import { ActionMenu } from '../ui/ActionMenu';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Layout';
 
@@ -33,20 +31,5 @@ export function ScheduleButtons({ schedule }: { schedule: Schedule }): ReactNode
         onPress={creation.runAction}
       />
     </Row>
-  );
-}
-
-export function ScheduleMenu({ schedule }: { schedule: Schedule }): ReactNode {
-  const navigation = useNavigation();
-  const deletion = useAction(useScheduleActions(schedule).deleteSchedule);
-  const openEditor = (): void => navigation.navigate('ScheduleEditor', { id: schedule.id });
-  return (
-    <ActionMenu
-      title={schedule.title}
-      actions={[
-        { label: 'Edit schedule', icon: 'create', onPress: openEditor },
-        { label: 'Delete schedule', icon: 'trash', tone: 'red', onPress: deletion.runAction },
-      ]}
-    />
   );
 }
