@@ -1,40 +1,37 @@
+import { HistoryCache } from './historyCache';
 import { mergeChanges, type RecordChanges } from './recordChanges';
 import { buildCompactedChunks, partitionChanges } from './recordChunks';
 import {
   EMPTY_MANIFEST,
   getRange,
+  listChunkIndexes,
   truncateLogs,
   type Chunk,
   type LogName,
+  type Manifest,
   type PullProgress,
   type RecordLog,
 } from './recordLog';
 import type { RecordMaps } from '../domain/recordMaps';
-import type { CollectionName, Deletion } from '../types/api';
 
 export const MAX_ACTIVE_CHUNK_COUNT = 500;
-const HISTORY_CHUNKS_PER_READ = 10;
 
 /** The device's copy of server records, in memory and in a RecordLog. Callers must not overlap its methods. */
 export class RecordCache {
   active: RecordMaps = {};
-  history: RecordMaps = {};
+  readonly history: HistoryCache;
   private manifest = EMPTY_MANIFEST;
-  private activeDeletions: Deletion[] = [];
-  /** The index of the first unread chunk of each history log that is being read. */
-  private historyPositions = new Map<CollectionName, number>();
 
-  constructor(private readonly log: RecordLog) {}
+  constructor(private readonly log: RecordLog) {
+    this.history = new HistoryCache(log);
+  }
 
   get progress(): PullProgress {
     return this.manifest.progress;
   }
 
-  get storedHistory(): CollectionName[] {
-    const historyLogs = Object.entries(this.manifest.ranges).filter(
-      ([logName, { start, end }]) => logName !== 'active' && start < end,
-    );
-    return historyLogs.map(([logName]) => logName as CollectionName);
+  get chunkRanges(): Manifest['ranges'] {
+    return this.manifest.ranges;
   }
 
   /** Reads the active chunks that this instance has not seen, which is all of them at launch. */
@@ -43,27 +40,16 @@ export class RecordCache {
     const knownRange = getRange(this.manifest, 'active');
     const { start, end } = getRange(manifest, 'active');
     const wasRewritten = start !== knownRange.start || end < knownRange.end;
-    const chunks = await this.log.readChunks('active', { start: wasRewritten ? start : knownRange.end, end });
+    const unreadRange = { start: wasRewritten ? start : knownRange.end, end };
+    const chunks = await this.log.readChunks('active', listChunkIndexes(unreadRange));
+    // History first: a record that leaves the active log must not reveal an older version.
+    await this.history.applyManifest(manifest);
     if (wasRewritten) {
       this.active = {};
-      this.history = {};
-      this.activeDeletions = [];
-      this.historyPositions.clear();
+      this.history.activeDeletions = [];
     }
     this.mergeActiveChunks(chunks);
     this.manifest = manifest;
-  }
-
-  hasUnreadHistory(collection: CollectionName): boolean {
-    return this.getHistoryPosition(collection) < getRange(this.manifest, collection).end;
-  }
-
-  async readHistoryBatch(collection: CollectionName): Promise<void> {
-    const start = this.getHistoryPosition(collection);
-    const end = Math.min(start + HISTORY_CHUNKS_PER_READ, getRange(this.manifest, collection).end);
-    const chunks = await this.log.readChunks(collection, { start, end });
-    this.history = mergeChanges(this.history, [...chunks, { records: {}, deletions: this.activeDeletions }]);
-    this.historyPositions.set(collection, end);
   }
 
   storePulledChanges(changes: RecordChanges, progress: PullProgress): Promise<void> {
@@ -80,10 +66,12 @@ export class RecordCache {
     this.mergeActiveChunks(
       chunks.filter(({ logName }) => logName === 'active').map((chunk) => chunk.changes),
     );
+    await this.history.applyManifest(this.manifest);
 
     const { start, end } = getRange(this.manifest, 'active');
     if (end - start > MAX_ACTIVE_CHUNK_COUNT) {
-      await this.rewriteLogs(['active'], buildCompactedChunks(this.active, this.activeDeletions), progress);
+      const compactedChunks = buildCompactedChunks(this.active, this.history.activeDeletions);
+      await this.rewriteLogs(['active'], compactedChunks, progress);
     }
   }
 
@@ -105,13 +93,7 @@ export class RecordCache {
   }
 
   private mergeActiveChunks(chunks: RecordChanges[]): void {
-    const deletions = chunks.flatMap((chunk) => chunk.deletions);
     this.active = mergeChanges(this.active, chunks);
-    this.history = mergeChanges(this.history, [{ records: {}, deletions }]);
-    this.activeDeletions = this.activeDeletions.concat(deletions);
-  }
-
-  private getHistoryPosition(collection: CollectionName): number {
-    return this.historyPositions.get(collection) ?? getRange(this.manifest, collection).start;
+    this.history.addActiveDeletions(chunks.flatMap((chunk) => chunk.deletions));
   }
 }

@@ -1,7 +1,10 @@
+import { buildChunkIndex, type ChunkIndex } from './chunkIndex';
 import type { RecordChanges } from './recordChanges';
+import { HISTORY_INDEX_VERSION } from '../domain/historyIndexes';
 import {
   readJson,
   readJsonItems,
+  StorageWriteError,
   writeJson,
   type KeyValueStorage,
   type StorageEntry,
@@ -24,6 +27,8 @@ export type PullProgress = {
 export type Manifest = { progress: PullProgress; ranges: Partial<Record<LogName, ChunkRange>> };
 
 const MANIFEST_KEY = 'manifest';
+const INDEX_PARTS = ['header', 'summaries'] as const;
+const NO_CHANGES: RecordChanges = { records: {}, deletions: [] };
 
 export const EMPTY_MANIFEST: Manifest = {
   progress: { cursor: null, hasAllActiveRecords: false, hasMore: true, lastSyncedAt: null },
@@ -44,8 +49,20 @@ export function truncateLogs(manifest: Manifest, logNames: LogName[]): Manifest 
   return { ...manifest, ranges };
 }
 
-function listChunkKeys(logName: string, { start, end }: ChunkRange): string[] {
-  return Array.from({ length: end - start }, (_, offset) => `${logName}/${start + offset}`);
+export function listChunkIndexes({ start, end }: ChunkRange): number[] {
+  return Array.from({ length: end - start }, (_, offset) => start + offset);
+}
+
+function getChunkKey(logName: string, chunkIndex: number): string {
+  return `${logName}/${chunkIndex}`;
+}
+
+function getIndexKey(chunkKey: string, part: keyof ChunkIndex): string {
+  return `index-${HISTORY_INDEX_VERSION}/${chunkKey}/${part}`;
+}
+
+function listIndexEntries(chunkKey: string, index: ChunkIndex): StorageEntry[] {
+  return INDEX_PARTS.map((part) => [getIndexKey(chunkKey, part), JSON.stringify(index[part])]);
 }
 
 /**
@@ -59,8 +76,28 @@ export class RecordLog {
     return (await readJson<Manifest>(this.storage, MANIFEST_KEY)) ?? EMPTY_MANIFEST;
   }
 
-  readChunks(logName: LogName, range: ChunkRange): Promise<RecordChanges[]> {
-    return readJsonItems(this.storage, listChunkKeys(logName, range));
+  readChunks(logName: LogName, chunkIndexes: number[]): Promise<RecordChanges[]> {
+    return readJsonItems(
+      this.storage,
+      chunkIndexes.map((chunkIndex) => getChunkKey(logName, chunkIndex)),
+    );
+  }
+
+  /** Reads `part` of the index of each history chunk, and builds the index of a chunk that has none. */
+  async readIndexParts<Part extends keyof ChunkIndex>(
+    collection: CollectionName,
+    part: Part,
+    chunkIndexes: number[],
+  ): Promise<ChunkIndex[Part][]> {
+    if (chunkIndexes.length === 0) return [];
+    const chunkKeys = chunkIndexes.map((chunkIndex) => getChunkKey(collection, chunkIndex));
+    const values = await this.storage.getItems(chunkKeys.map((chunkKey) => getIndexKey(chunkKey, part)));
+    const parts: ChunkIndex[Part][] = [];
+    for (const [offset, chunkKey] of chunkKeys.entries()) {
+      const value = values[offset];
+      parts.push(value ? JSON.parse(value) : (await this.indexChunk(collection, chunkKey))[part]);
+    }
+    return parts;
   }
 
   async appendChunks(manifest: Manifest, chunks: Chunk[]): Promise<Manifest> {
@@ -68,7 +105,10 @@ export class RecordLog {
     const entries: StorageEntry[] = [];
     for (const { logName, changes } of chunks) {
       const { start, end } = getRange(nextManifest, logName);
-      entries.push([`${logName}/${end}`, JSON.stringify(changes)]);
+      const chunkKey = getChunkKey(logName, end);
+      entries.push([chunkKey, JSON.stringify(changes)]);
+      if (logName !== 'active')
+        entries.push(...listIndexEntries(chunkKey, buildChunkIndex(logName, changes)));
       nextManifest.ranges[logName] = { start, end: end + 1 };
     }
     if (entries.length > 0) await this.storage.setItems(entries);
@@ -78,10 +118,23 @@ export class RecordLog {
 
   async removeUnreferencedChunks(manifest: Manifest): Promise<void> {
     const chunkKeys = Object.entries(manifest.ranges).flatMap(([logName, range]) =>
-      listChunkKeys(logName, range),
+      listChunkIndexes(range).map((chunkIndex) => getChunkKey(logName, chunkIndex)),
     );
-    const referencedKeys = new Set([MANIFEST_KEY, ...chunkKeys]);
+    const indexKeys = chunkKeys.flatMap((chunkKey) => INDEX_PARTS.map((part) => getIndexKey(chunkKey, part)));
+    const referencedKeys = new Set([MANIFEST_KEY, ...chunkKeys, ...indexKeys]);
     const storedKeys = await this.storage.listKeys('');
     await this.storage.removeItems(storedKeys.filter((key) => !referencedKeys.has(key)));
+  }
+
+  private async indexChunk(collection: CollectionName, chunkKey: string): Promise<ChunkIndex> {
+    const changes = await readJson<RecordChanges>(this.storage, chunkKey);
+    const index = buildChunkIndex(collection, changes ?? NO_CHANGES);
+    try {
+      if (changes) await this.storage.setItems(listIndexEntries(chunkKey, index));
+    } catch (error) {
+      // History stays readable on a full device, which builds the index again at each read.
+      if (!(error instanceof StorageWriteError)) throw error;
+    }
+    return index;
   }
 }

@@ -1,11 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { HistoryScan } from './historyScan';
 import { checkStorageVersion } from './memberStorage';
 import { MutationQueue, type QueueEntry } from './mutationQueue';
 import { buildQueueEntries, listPendingMutations, overlayPendingMutations } from './pendingChanges';
 import { RecordCache } from './recordCache';
 import type { RecordChanges } from './recordChanges';
-import { EMPTY_MANIFEST, RecordLog, type PullProgress } from './recordLog';
+import { EMPTY_MANIFEST, RecordLog, type Manifest, type PullProgress } from './recordLog';
+import type { IndexedCollection } from '../domain/historyIndexes';
 import { getMutationTarget, type MemberIdentity } from '../domain/mutations';
 import { findRecord, NO_IDS, type RecordView } from '../domain/recordMaps';
 import type { InstanceCoordinator } from '../services/appServices';
@@ -21,9 +23,9 @@ export type ReplicaState = {
   view: RecordView;
   queue: readonly QueueEntry[];
   progress: PullProgress;
-  /** The collections that have history in storage. */
-  storedHistory: readonly CollectionName[];
-  /** The collections whose stored history is in memory. */
+  /** The chunks that each log has in storage. */
+  chunkRanges: Manifest['ranges'];
+  /** The collections whose whole stored history is in memory. */
   loadedHistory: readonly CollectionName[];
 };
 
@@ -44,7 +46,7 @@ export class Replica {
     view: EMPTY_VIEW,
     queue: [],
     progress: EMPTY_MANIFEST.progress,
-    storedHistory: [],
+    chunkRanges: EMPTY_MANIFEST.ranges,
     loadedHistory: [],
   }));
   private readonly cache: RecordCache;
@@ -66,19 +68,29 @@ export class Replica {
     // Queue first: an entry leaves it only after its records are stored, so no change is missed.
     await this.runLocked('queue', () => this.queue.readEntries());
     await this.runLocked('records', () => this.cache.readNewChunks());
-    this.publishState();
-    const { view, queue } = this.store.getState();
-    for (const { collection, id } of listPendingMutations(queue).map(getMutationTarget)) {
-      if (!view.deletedIds.has(id) && !findRecord(view, collection, id))
-        this.requestedHistory.add(collection);
-    }
-    await this.readRequestedHistory();
+    await this.readRequiredHistory();
   }
 
-  /** Reads the stored history of `collection` into memory and keeps it current from then on. */
+  /** Reads the whole stored history of `collection` into memory and keeps it current from then on. */
   async loadHistory(collection: CollectionName): Promise<void> {
     this.requestedHistory.add(collection);
-    await this.readRequestedHistory();
+    await this.readRequiredHistory();
+  }
+
+  /** Reads one record from stored history, if it is there, and keeps it current from then on. */
+  loadHistoryRecord(collection: CollectionName, id: string): Promise<void> {
+    return this.readHistory(() => this.cache.history.readRecords(collection, [{ id, changeSequence: 0 }]));
+  }
+
+  /** Publishes the records that `scan` finds, batch by batch, until it ends or `signal` aborts. */
+  async runHistoryScan<Name extends IndexedCollection>(
+    scan: HistoryScan<Name>,
+    signal?: AbortSignal,
+  ): Promise<void> {
+    let hasMore = true;
+    while (hasMore && !signal?.aborted) {
+      hasMore = await this.readHistory(() => scan.readBatch(this.cache.history, this.store.getState().view));
+    }
   }
 
   saveMutations(inputs: MutationInput[]): Promise<void> {
@@ -136,24 +148,36 @@ export class Replica {
   private async changeRecords(task: () => Promise<void>): Promise<void> {
     await this.runLocked('records', task);
     this.options.coordinator.notifyPeers(REPLICA_TOPIC);
-    await this.readRequestedHistory();
+    await this.readRequiredHistory();
   }
 
-  private async readRequestedHistory(): Promise<void> {
+  private async readHistory<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = await this.runLocked('records', task);
+    this.publishState();
+    return result;
+  }
+
+  /** Publishes the state, then reads the targets of pending mutations and the collections that loadHistory named. */
+  private async readRequiredHistory(): Promise<void> {
+    this.publishState();
+    for (const { collection, id } of listPendingMutations(this.queue.entries).map(getMutationTarget)) {
+      const { view } = this.store.getState();
+      if (!view.deletedIds.has(id) && !findRecord(view, collection, id))
+        await this.loadHistoryRecord(collection, id);
+    }
     for (const collection of this.requestedHistory) {
-      while (this.cache.hasUnreadHistory(collection)) {
-        await this.runLocked('records', () => this.cache.readHistoryBatch(collection));
-        this.publishState();
+      while (this.cache.history.hasUnreadChunks(collection)) {
+        await this.readHistory(() => this.cache.history.readChunkBatch(collection));
       }
     }
-    this.publishState();
   }
 
   private publishState(): void {
-    const { active, history, progress, storedHistory } = this.cache;
+    const { active, progress, chunkRanges } = this.cache;
+    const history = this.cache.history.records;
     const queue = this.queue.entries;
     const loadedHistory = [...this.requestedHistory].filter(
-      (collection) => !this.cache.hasUnreadHistory(collection),
+      (collection) => !this.cache.history.hasUnreadChunks(collection),
     );
     const previous = this.store.getState();
     if (
@@ -161,11 +185,11 @@ export class Replica {
       previous.serverView.history === history &&
       previous.queue === queue
     ) {
-      this.store.setState({ progress, storedHistory, loadedHistory });
+      this.store.setState({ progress, chunkRanges, loadedHistory });
       return;
     }
     const serverView = { active, history, deletedIds: NO_IDS };
     const view = overlayPendingMutations(serverView, queue, this.options.identity);
-    this.store.setState({ serverView, view, queue, progress, storedHistory, loadedHistory });
+    this.store.setState({ serverView, view, queue, progress, chunkRanges, loadedHistory });
   }
 }

@@ -4,6 +4,12 @@ export function compareText(left: string, right: string): number {
   return collator.compare(left, right);
 }
 
+/** Orders machine-readable keys by code unit, whatever the locale. */
+export function compareKeys(left: string, right: string): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}
+
 /** Removes case and accents, so that "München" matches "munchen". */
 export function normaliseSearchText(text: string): string {
   return text

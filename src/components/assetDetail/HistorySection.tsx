@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { compareByClosedDate } from '../../domain/workOrderList/listRows';
 import { isClosed } from '../../domain/workOrders/transitions';
-import { useRecordsWithHistory } from '../../hooks/records/useRecords';
+import { useHistoryList } from '../../hooks/records/useHistoryList';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme/tokens';
 import type { Asset } from '../../types/api';
@@ -15,23 +14,24 @@ import { WorkOrderCard } from '../workOrderList/WorkOrderCard';
 export function HistorySection({ asset }: { asset: Asset }): ReactNode {
   const navigation = useNavigation();
   const now = useNow();
-  const { records, isLoading } = useRecordsWithHistory('workOrders');
-  const closedWork = useMemo(
-    () =>
-      records
-        .filter((workOrder) => workOrder.assetId === asset.id && isClosed(workOrder))
-        .sort(compareByClosedDate),
-    [records, asset.id],
+  const query = useMemo(
+    () => ({ collection: 'workOrders' as const, parentId: asset.id, isMatch: isClosed }),
+    [asset.id],
   );
-  const openWorkOrder = (id: string): void => navigation.navigate('WorkOrderDetail', { id });
+  const { records, isLoading, loadMore } = useHistoryList(query);
+  const openWorkOrder = useCallback(
+    (id: string) => navigation.navigate('WorkOrderDetail', { id }),
+    [navigation],
+  );
   return (
     <RecordList
-      data={closedWork}
+      data={records}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <WorkOrderCard isAssetImplied workOrder={item} now={now} onPress={openWorkOrder} />
       )}
       isLoading={isLoading}
+      onEndReached={loadMore}
       contentContainerStyle={styles.content}
       emptyState={
         <EmptyState

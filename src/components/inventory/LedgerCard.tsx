@@ -1,16 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 
-import {
-  compareMovements,
-  describeMovement,
-  formatDelta,
-  MOVEMENT_APPEARANCES,
-} from '../../domain/inventory/presentation';
+import { describeMovement, formatDelta, MOVEMENT_APPEARANCES } from '../../domain/inventory/presentation';
 import type { StockMovement } from '../../domain/inventory/types';
 import { useSiteTimezone } from '../../hooks/organisation/useOrganisation';
+import { useHistoryList } from '../../hooks/records/useHistoryList';
 import { useNameLookup } from '../../hooks/records/useNameLookup';
-import { useRecordsWithHistory } from '../../hooks/records/useRecords';
 import { useNow } from '../../hooks/useNow';
 import { formatDayAndTime } from '../../utils/dates';
 import { formatNumber } from '../../utils/numbers';
@@ -23,23 +18,17 @@ import { Column } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { SkeletonBlock } from '../ui/Skeleton';
 
-const PAGE_SIZE = 20;
-
 export function LedgerCard({ partId }: { partId: string }): ReactNode {
-  const { records, isLoading } = useRecordsWithHistory('stockMovements');
+  const query = useMemo(() => ({ collection: 'stockMovements' as const, parentId: partId }), [partId]);
+  const { records: movements, isLoading, hasMore, loadMore } = useHistoryList(query);
   const now = useNow();
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const movements = useMemo(
-    () => records.filter((movement) => movement.partId === partId).sort(compareMovements),
-    [records, partId],
-  );
   return (
     <Card
       title="Stock history"
       accessory={<ExportButton kind="stock_movements" filters={{ partIds: [partId] }} />}
     >
       <DividedList>
-        {movements.slice(0, visibleCount).map((movement) => (
+        {movements.map((movement) => (
           <LedgerRow key={movement.id} movement={movement} now={now} />
         ))}
       </DividedList>
@@ -49,9 +38,7 @@ export function LedgerCard({ partId }: { partId: string }): ReactNode {
           No stock has moved at your sites yet.
         </AppText>
       )}
-      {movements.length > visibleCount && (
-        <Button variant="link" label="Show older" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
-      )}
+      {hasMore && <Button variant="link" label="Show older" onPress={loadMore} />}
     </Card>
   );
 }

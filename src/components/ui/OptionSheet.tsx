@@ -28,22 +28,45 @@ type Props<Value extends string> = {
   /** Shown above the options, for shortcuts. */
   header?: ReactNode;
   emptyMessage?: string;
+  /** For a list too long to hold in memory: the caller filters `options` by `query` and extends them on request. */
+  paging?: { query: string; onChangeQuery(query: string): void; isLoading: boolean; loadMore(): void };
 };
 
-export function OptionSheet<Value extends string>(props: Props<Value>): ReactNode {
-  const { title, options, selectedValues, onChange, onClose, isMultiple, isClearable, header, emptyMessage } =
-    props;
-  const [query, setQuery] = useState('');
-  const isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT;
+function filterOptions<Value extends string>(options: Option<Value>[], query: string): Option<Value>[] {
+  if (query === '') return options;
   const matchesQuery = createSearchMatcher(query);
-  const matches = options.filter(
-    ({ label, description = '' }) => !query || matchesQuery(normaliseSearchText(`${label} ${description}`)),
+  return options.filter(({ label, description = '' }) =>
+    matchesQuery(normaliseSearchText(`${label} ${description}`)),
   );
+}
+
+export function OptionSheet<Value extends string>(props: Props<Value>): ReactNode {
+  const {
+    title,
+    options,
+    selectedValues,
+    onChange,
+    onClose,
+    isMultiple,
+    isClearable,
+    header,
+    emptyMessage,
+    paging,
+  } = props;
+  const [localQuery, setLocalQuery] = useState('');
+  const query = paging?.query ?? localQuery;
+  const isSearchable = paging !== undefined || options.length >= MIN_SEARCHABLE_OPTION_COUNT;
+  const matches = paging ? options : filterOptions(options, query);
   const canClear = isClearable && selectedValues.length > 0;
 
   function commitValues(values: Value[]): void {
     onChange(values);
     onClose();
+  }
+
+  function describeEmptyList(): string {
+    if (paging?.isLoading) return 'Loading…';
+    return query ? 'No matches' : (emptyMessage ?? 'Nothing to choose from yet');
   }
 
   function renderOption({ item: { value, label, description } }: { item: Option<Value> }) {
@@ -81,7 +104,9 @@ export function OptionSheet<Value extends string>(props: Props<Value>): ReactNod
   );
   return (
     <Sheet title={title} onClose={onClose} isScrollable={false} footer={footer}>
-      {isSearchable && <SearchField label="Search" value={query} onChange={setQuery} />}
+      {isSearchable && (
+        <SearchField label="Search" value={query} onChange={paging?.onChangeQuery ?? setLocalQuery} />
+      )}
       {header}
       {isMultiple && query !== '' && matches.length > 1 && (
         <Button
@@ -96,11 +121,8 @@ export function OptionSheet<Value extends string>(props: Props<Value>): ReactNod
         keyExtractor={(option) => option.value}
         renderItem={renderOption}
         ItemSeparatorComponent={Divider}
-        ListEmptyComponent={
-          <AppText color="textSecondary">
-            {query ? 'No matches' : (emptyMessage ?? 'Nothing to choose from yet')}
-          </AppText>
-        }
+        ListEmptyComponent={<AppText color="textSecondary">{describeEmptyList()}</AppText>}
+        onEndReached={paging?.loadMore}
         keyboardShouldPersistTaps="handled"
         style={[styles.list, isSearchable && styles.fixedHeight]}
       />

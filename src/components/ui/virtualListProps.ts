@@ -18,4 +18,5 @@ export type VirtualListProps<Item> = Pick<
   | 'keyboardDismissMode'
   | 'refreshing'
   | 'onRefresh'
+  | 'onEndReached'
 > & { renderItem(info: { item: Item; index: number }): ReactElement | null };

@@ -1,8 +1,11 @@
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { useConfirmation, type Confirmation } from '../../context/confirmation';
+import { createWorkOrderMatcher, NO_FILTERS } from '../../domain/workOrderList/listFilters';
 import { formatWorkOrderNumber } from '../../domain/workOrders/presentation';
-import { useRecordMap, useRecordsWithHistory } from '../../hooks/records/useRecords';
+import { isClosed } from '../../domain/workOrders/transitions';
+import { useRecordMap, useRecords } from '../../hooks/records/useRecords';
+import { useClosedWorkOrders } from '../../hooks/workOrderList/useClosedWorkOrders';
 import type { WorkOrder } from '../../types/api';
 import { Button } from '../ui/Button';
 import { OptionSheet } from '../ui/OptionSheet';
@@ -40,19 +43,30 @@ function SourceSheet({
   onPick(workOrder: WorkOrder): void;
   onClose(): void;
 }): ReactNode {
-  const { records, isLoading } = useRecordsWithHistory('workOrders');
+  const [filters, setFilters] = useState(NO_FILTERS);
   const assets = useRecordMap('assets');
+  const activeRecords = useRecords('workOrders');
+  const { records: closedWork, isLoading, loadMore } = useClosedWorkOrders(filters);
+  const openWork = useMemo(
+    () =>
+      activeRecords
+        .filter((workOrder) => !isClosed(workOrder))
+        .sort((left, right) => right.number - left.number),
+    [activeRecords],
+  );
+  const records = useMemo(
+    () => [...openWork.filter(createWorkOrderMatcher(filters, assets)), ...closedWork],
+    [openWork, filters, assets, closedWork],
+  );
   const options = useMemo(
     () =>
-      [...records]
-        .sort((left, right) => right.number - left.number)
-        .map((workOrder) => ({
-          value: workOrder.id,
-          label: workOrder.title,
-          description: [formatWorkOrderNumber(workOrder), assets.get(workOrder.assetId ?? '')?.name]
-            .filter(Boolean)
-            .join(' · '),
-        })),
+      records.map((workOrder) => ({
+        value: workOrder.id,
+        label: workOrder.title,
+        description: [formatWorkOrderNumber(workOrder), assets.get(workOrder.assetId ?? '')?.name]
+          .filter(Boolean)
+          .join(' · '),
+      })),
     [records, assets],
   );
   return (
@@ -60,7 +74,13 @@ function SourceSheet({
       title="Start from"
       options={options}
       selectedValues={[]}
-      emptyMessage={isLoading ? 'Loading…' : 'There are no earlier work orders'}
+      emptyMessage="There are no earlier work orders"
+      paging={{
+        query: filters.query,
+        onChangeQuery: (query) => setFilters({ ...NO_FILTERS, query }),
+        isLoading,
+        loadMore,
+      }}
       onChange={(ids) => records.filter(({ id }) => ids.includes(id)).forEach(onPick)}
       onClose={onClose}
     />

@@ -1,6 +1,5 @@
 import type { StockMovement } from './types';
 import type { Appearance } from '../../theme/appearance';
-import { compareTimestamps } from '../../utils/dates';
 import { formatNumber } from '../../utils/numbers';
 
 export const MOVEMENT_APPEARANCES: Record<StockMovement['reason'], Appearance> = {
@@ -29,11 +28,4 @@ export function describeMovement(movement: StockMovement, getName: (id: string) 
   if (transferSiteId) return `${label} ${delta < 0 ? 'to' : 'from'} ${getName(transferSiteId)}`;
   if (workOrderNumber) return `${label} ${reason === 'returned' ? 'from' : 'for'} #${workOrderNumber}`;
   return reason === 'other' ? 'Adjusted' : label;
-}
-
-/** Orders movements as the server applied them, newest first, with unsynced ones on top. */
-export function compareMovements(left: StockMovement, right: StockMovement): number {
-  const getSequence = ({ changeSequence }: StockMovement): number =>
-    changeSequence || Number.MAX_SAFE_INTEGER;
-  return getSequence(right) - getSequence(left) || compareTimestamps(right.occurredAt, left.occurredAt);
 }

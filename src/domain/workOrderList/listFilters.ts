@@ -1,5 +1,8 @@
-import type { Asset, Priority, WorkOrder, WorkOrderStatus } from '../../types/api';
+import type { Asset, Priority, WorkOrderStatus } from '../../types/api';
 import { createSearchMatcher, normaliseSearchText } from '../../utils/text';
+import type { SummaryOf } from '../historyIndexes';
+
+type WorkOrderSummary = SummaryOf<'workOrders'>;
 
 export type ListTab = 'mine' | 'team' | 'done';
 
@@ -21,9 +24,9 @@ export const NO_FILTERS: WorkOrderFilters = {
 };
 
 // Records are immutable, so a search text stays valid for as long as its record and asset do.
-const searchTexts = new WeakMap<WorkOrder, { asset: Asset | undefined; text: string }>();
+const searchTexts = new WeakMap<WorkOrderSummary, { asset: Asset | undefined; text: string }>();
 
-function getSearchText(workOrder: WorkOrder, asset: Asset | undefined): string {
+function getSearchText(workOrder: WorkOrderSummary, asset: Asset | undefined): string {
   const cached = searchTexts.get(workOrder);
   if (cached && cached.asset === asset) return cached.text;
   const { number, title, description, completionNotes } = workOrder;
@@ -46,19 +49,16 @@ export function hasActiveFilters(filters: WorkOrderFilters): boolean {
   return Object.values(filters).some((value) => value.length > 0);
 }
 
-export function filterWorkOrders(
-  workOrders: WorkOrder[],
+export function createWorkOrderMatcher(
   filters: WorkOrderFilters,
   assets: ReadonlyMap<string, Asset>,
-): WorkOrder[] {
+): (workOrder: WorkOrderSummary) => boolean {
   const matchesQuery = createSearchMatcher(filters.query);
-  return workOrders.filter(
-    (workOrder) =>
-      isAccepted(filters.siteIds, workOrder.siteId) &&
-      isAccepted(filters.statuses, workOrder.status) &&
-      isAccepted(filters.priorities, workOrder.priority) &&
-      (filters.assigneeIds.length === 0 ||
-        workOrder.assigneeIds.some((id) => filters.assigneeIds.includes(id))) &&
-      (filters.query === '' || matchesQuery(getSearchText(workOrder, assets.get(workOrder.assetId ?? '')))),
-  );
+  return (workOrder) =>
+    isAccepted(filters.siteIds, workOrder.siteId) &&
+    isAccepted(filters.statuses, workOrder.status) &&
+    isAccepted(filters.priorities, workOrder.priority) &&
+    (filters.assigneeIds.length === 0 ||
+      workOrder.assigneeIds.some((id) => filters.assigneeIds.includes(id))) &&
+    (filters.query === '' || matchesQuery(getSearchText(workOrder, assets.get(workOrder.assetId ?? ''))));
 }

@@ -3,7 +3,13 @@ import type { Priority, WorkOrder } from '../../types/api';
 import { groupItems } from '../../utils/arrays';
 import { compareTimestamps, getDayStart } from '../../utils/dates';
 
-export type ListSection = { title: string; tone?: Tone; workOrders: WorkOrder[] };
+export type ListSection = {
+  title: string;
+  tone?: Tone;
+  workOrders: WorkOrder[];
+  /** More of the section's work orders can follow, so their count is unknown. */
+  isPartial?: boolean;
+};
 export type ListRow = ListSection | WorkOrder;
 export type SiteClock = { now: number; getTimezone(siteId: string): string };
 
@@ -29,12 +35,8 @@ export function compareByDueDate(left: WorkOrder, right: WorkOrder): number {
   );
 }
 
-export function getClosedAt(workOrder: WorkOrder): string {
+export function getClosedAt(workOrder: Pick<WorkOrder, 'completedAt' | 'updatedAt'>): string {
   return workOrder.completedAt ?? workOrder.updatedAt;
-}
-
-export function compareByClosedDate(left: WorkOrder, right: WorkOrder): number {
-  return compareTimestamps(getClosedAt(right), getClosedAt(left)) || right.number - left.number;
 }
 
 /** Creates a per-site lookup of the timestamps at which the days `offsetsInDays` from today start. */
@@ -79,11 +81,21 @@ export function groupByDueDate(workOrders: WorkOrder[], clock: SiteClock): ListS
   );
 }
 
-export function groupByClosedDate(workOrders: WorkOrder[], clock: SiteClock): ListSection[] {
+/** `workOrders` are the most recently closed ones, and `hasMore` tells whether earlier ones can follow. */
+export function groupByClosedDate(
+  workOrders: WorkOrder[],
+  clock: SiteClock,
+  hasMore: boolean,
+): ListSection[] {
   const titles = ['Today', 'Last 7 days', 'Last 30 days'];
   const getDayStarts = createDayStartLookup(clock, [0, -6, -29]);
-  return buildSections(workOrders, [...titles, 'Earlier'], (workOrder) => {
+  const sections = buildSections(workOrders, [...titles, 'Earlier'], (workOrder) => {
     const closedAt = getClosedAt(workOrder);
     return titles[getDayStarts(workOrder.siteId).findIndex((dayStart) => closedAt >= dayStart)] ?? 'Earlier';
   });
+  const lastWorkOrder = workOrders.at(-1);
+  return sections.map((section) => ({
+    ...section,
+    isPartial: hasMore && section.workOrders.at(-1) === lastWorkOrder,
+  }));
 }

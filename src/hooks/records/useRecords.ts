@@ -1,11 +1,11 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useContext, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 
 import { useSyncClient } from '../../context/services';
 import { findRecord, getCollection } from '../../domain/recordMaps';
 import type { ReplicaState } from '../../store/replica';
 import type { CollectionName, RecordOf } from '../../types/api';
-import { useIsOnline } from '../sync/useSyncStatus';
+import { useSyncStatus } from '../sync/useSyncStatus';
 
 /** A covered screen catches up when it is shown again, so a save never waits for the list beneath it to render. */
 export function useReplicaState<Selection>(selectState: (state: ReplicaState) => Selection): Selection {
@@ -34,10 +34,10 @@ export function useHasLoadedRecords(): boolean {
 
 /** Tells whether the device has neither active records nor stored history of `collection`. */
 export function useIsCollectionEmpty(collection: CollectionName): boolean {
-  return useReplicaState(
-    ({ view, storedHistory }) =>
-      getCollection(view.active, collection).size === 0 && !storedHistory.includes(collection),
-  );
+  return useReplicaState(({ view, chunkRanges }) => {
+    const range = chunkRanges[collection];
+    return getCollection(view.active, collection).size === 0 && range?.start === range?.end;
+  });
 }
 
 /** Returns the active records of `collection` by id. Recently closed records can be among them. */
@@ -67,37 +67,59 @@ export function useRecordLookup<Name extends CollectionName>(
 ): { record: RecordOf<Name> | undefined; isLoading: boolean } {
   const record = useRecord(collection, id);
   const isDeleted = useReplicaState((state) => state.view.deletedIds.has(id ?? ''));
-  const isLoading = useHistoryLoading(collection, Boolean(id) && !record && !isDeleted);
-  return { record, isLoading };
+  const isMissing = Boolean(id) && !record && !isDeleted;
+  const { replica } = useSyncClient();
+  const lookupKey = `${id} ${useHistoryVersion(collection, isMissing)}`;
+  const [finishedLookupKey, setFinishedLookupKey] = useState<string>();
+  useEffect(() => {
+    if (id && isMissing)
+      void replica.loadHistoryRecord(collection, id).then(() => setFinishedLookupKey(lookupKey));
+  }, [replica, collection, id, isMissing, lookupKey]);
+  const isDownloading = useIsDownloadingHistory(isMissing);
+  return { record, isLoading: isMissing && (finishedLookupKey !== lookupKey || isDownloading) };
 }
 
-/** Returns active records and history. History is read from storage while `isEnabled`, and arrives in batches. */
+/** Returns active records and the whole history, which arrives in batches. A long history needs useHistoryList. */
 export function useRecordsWithHistory<Name extends CollectionName>(
   collection: Name,
   isEnabled = true,
 ): { records: RecordOf<Name>[]; isLoading: boolean } {
-  const isLoading = useHistoryLoading(collection, isEnabled);
+  const { replica } = useSyncClient();
+  useEffect(() => {
+    if (isEnabled) void replica.loadHistory(collection);
+  }, [replica, collection, isEnabled]);
+  const isReading = useReplicaState(({ loadedHistory }) => isEnabled && !loadedHistory.includes(collection));
+  const isDownloading = useIsDownloadingHistory(isEnabled);
+  return { records: useLoadedRecords(collection, isEnabled), isLoading: isReading || isDownloading };
+}
+
+/** Returns active records and, if `includesHistory`, the history records that are in memory. */
+export function useLoadedRecords<Name extends CollectionName>(
+  collection: Name,
+  includesHistory: boolean,
+): RecordOf<Name>[] {
   const active = useRecordMap(collection);
-  const history = useReplicaState((state) => getCollection(isEnabled ? state.view.history : {}, collection));
+  const history = useReplicaState(({ view }) =>
+    getCollection(includesHistory ? view.history : {}, collection),
+  );
   const deletedIds = useReplicaState((state) => state.view.deletedIds);
-  const records = useMemo(
+  return useMemo(
     () => [
       ...active.values(),
       ...[...history.values()].filter(({ id }) => !active.has(id) && !deletedIds.has(id)),
     ],
     [active, history, deletedIds],
   );
-  return { records, isLoading };
 }
 
-function useHistoryLoading(collection: CollectionName, isEnabled: boolean): boolean {
-  const { replica } = useSyncClient();
-  const isOnline = useIsOnline();
-  useEffect(() => {
-    if (isEnabled) void replica.loadHistory(collection);
-  }, [replica, collection, isEnabled]);
-  return useReplicaState(
-    ({ loadedHistory, progress }) =>
-      isEnabled && (!loadedHistory.includes(collection) || (progress.hasMore && isOnline)),
+/** Returns a value that changes, while `isEnabled`, whenever the stored history of `collection` does. */
+export function useHistoryVersion(collection: CollectionName, isEnabled: boolean): string {
+  return useReplicaState(({ chunkRanges }) =>
+    isEnabled ? `${chunkRanges[collection]?.start}-${chunkRanges[collection]?.end}` : '',
   );
+}
+
+export function useIsDownloadingHistory(isEnabled: boolean): boolean {
+  const isOnline = useSyncStatus((status) => isEnabled && status.isOnline);
+  return useReplicaState(({ progress }) => isOnline && progress.hasMore);
 }

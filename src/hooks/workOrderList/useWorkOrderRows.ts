@@ -1,12 +1,12 @@
 import { useDeferredValue, useMemo } from 'react';
 
+import { useClosedWorkOrders } from './useClosedWorkOrders';
 import {
-  filterWorkOrders,
+  createWorkOrderMatcher,
   type ListTab,
   type WorkOrderFilters,
 } from '../../domain/workOrderList/listFilters';
 import {
-  compareByClosedDate,
   compareByDueDate,
   flattenSections,
   groupByClosedDate,
@@ -16,7 +16,7 @@ import {
 import { isClosed } from '../../domain/workOrders/transitions';
 import { DEVICE_TIMEZONE } from '../../utils/dates';
 import { useCurrentMember } from '../organisation/useOrganisation';
-import { useRecordMap, useRecords, useRecordsWithHistory } from '../records/useRecords';
+import { useRecordMap, useRecords } from '../records/useRecords';
 import { useNow } from '../useNow';
 
 type WorkOrderRows = {
@@ -24,6 +24,7 @@ type WorkOrderRows = {
   mineCount: number;
   teamCount: number;
   isLoading: boolean;
+  loadMore(): void;
   now: number;
 };
 
@@ -35,14 +36,16 @@ export function useWorkOrderRows(tab: ListTab, currentFilters: WorkOrderFilters)
   const sites = useRecordMap('sites');
   const assets = useRecordMap('assets');
   const activeRecords = useRecords('workOrders');
-  const { records: allRecords, isLoading } = useRecordsWithHistory('workOrders', tab === 'done');
+  const { records: closedWork, isLoading, hasMore, loadMore } = useClosedWorkOrders(filters, tab === 'done');
 
   const openWork = useMemo(
     () => activeRecords.filter((workOrder) => !isClosed(workOrder)).sort(compareByDueDate),
     [activeRecords],
   );
-  const closedWork = useMemo(() => allRecords.filter(isClosed).sort(compareByClosedDate), [allRecords]);
-  const teamWork = useMemo(() => filterWorkOrders(openWork, filters, assets), [openWork, filters, assets]);
+  const teamWork = useMemo(
+    () => openWork.filter(createWorkOrderMatcher(filters, assets)),
+    [openWork, filters, assets],
+  );
   const ownWork = useMemo(
     () => teamWork.filter(({ assigneeIds }) => assigneeIds.includes(userId)),
     [teamWork, userId],
@@ -50,15 +53,14 @@ export function useWorkOrderRows(tab: ListTab, currentFilters: WorkOrderFilters)
 
   const rows = useMemo(() => {
     const clock = { now, getTimezone: (siteId: string) => sites.get(siteId)?.timezone ?? DEVICE_TIMEZONE };
-    if (tab === 'done')
-      return flattenSections(groupByClosedDate(filterWorkOrders(closedWork, filters, assets), clock));
+    if (tab === 'done') return flattenSections(groupByClosedDate(closedWork, clock, hasMore));
     if (tab === 'team') return flattenSections(groupByDueDate(teamWork, clock));
     const unassignedWork = teamWork.filter(({ assigneeIds }) => assigneeIds.length === 0);
     return flattenSections([
       ...groupByDueDate(ownWork, clock),
       { title: 'Unassigned', workOrders: unassignedWork },
     ]);
-  }, [tab, now, sites, closedWork, filters, assets, teamWork, ownWork]);
+  }, [tab, now, sites, closedWork, hasMore, teamWork, ownWork]);
 
-  return { rows, mineCount: ownWork.length, teamCount: teamWork.length, isLoading, now };
+  return { rows, mineCount: ownWork.length, teamCount: teamWork.length, isLoading, loadMore, now };
 }

@@ -40,7 +40,7 @@ it('opens the asset when an unrelated barcode is in the same frame', async () =>
 });
 
 it('reads no history from a scan to a sent problem report', async () => {
-  const loadHistory = jest.spyOn(Replica.prototype, 'loadHistory');
+  const runHistoryScan = jest.spyOn(Replica.prototype, 'runHistoryScan');
   await openScanner();
 
   await scanBarcodes(buildScanLink(ASSET));
@@ -49,7 +49,7 @@ it('reads no history from a scan to a sent problem report', async () => {
   await pressControl('Send report');
 
   await screen.findByRole('heading', { name: 'Motor tripped' });
-  expect(loadHistory).not.toHaveBeenCalled();
+  expect(runHistoryScan).not.toHaveBeenCalled();
 });
 
 it('stops the camera once an asset is open', async () => {

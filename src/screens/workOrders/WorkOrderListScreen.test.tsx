@@ -1,8 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { MANAGER, OPERATOR } from '../../../dev/factories/organisation';
 import { buildWorkOrder } from '../../../dev/factories/workOrders';
-import { fillField, pressControl, renderApp } from '../../../dev/jest/renderApp';
+import { fillField, flushPromises, pressControl, renderApp } from '../../../dev/jest/renderApp';
+import { FIRST_PAGE_SIZE } from '../../hooks/records/useHistoryList';
 
 jest.useFakeTimers();
 
@@ -45,6 +46,41 @@ it('lists closed history under Done', async () => {
   await pressControl('Done', 'tab');
 
   expect(listTitles()).toEqual(['Change oil']);
+});
+
+describe('with more history than one page', () => {
+  const history = Array.from({ length: FIRST_PAGE_SIZE + 2 }, (_, index) =>
+    buildWorkOrder({
+      id: `closed-${index}`,
+      number: index + 1,
+      title: `Job ${index + 1}`,
+      status: 'done',
+      completedAt: '2025-01-06T08:00:00.000Z',
+    }),
+  );
+
+  it('lists the rest and counts it once the user scrolls to the end', async () => {
+    await renderApp({ records: { workOrders: history } });
+    await pressControl('Done', 'tab');
+
+    fireEvent(screen.getByRole('button', { name: /^Job 3,/ }), 'endReached');
+    await flushPromises();
+
+    expect(screen.getByRole('heading', { name: `Earlier · ${history.length}` })).toBeOnTheScreen();
+  });
+
+  it('finds the earliest work order offline', async () => {
+    const { server } = await renderApp({
+      records: { workOrders: [{ ...history[0]!, description: 'Burst hose' }, ...history.slice(1)] },
+    });
+    act(() => server.setOnline(false));
+    await pressControl('Search');
+    await fillField('Search work orders', 'burst');
+
+    await pressControl('Done', 'tab');
+
+    expect(listTitles()).toEqual(['Job 1']);
+  });
 });
 
 it('searches without case or accents', async () => {

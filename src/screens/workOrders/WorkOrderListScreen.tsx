@@ -41,7 +41,7 @@ export function WorkOrderListScreen(): ReactNode {
   const selectedId = useSelectedRecordId();
   const [tab, setTab] = useState<ListTab>('mine');
   const [filters, setFilters] = useState(NO_FILTERS);
-  const { rows, mineCount, teamCount, isLoading, now } = useWorkOrderRows(tab, filters);
+  const { rows, mineCount, teamCount, isLoading, loadMore, now } = useWorkOrderRows(tab, filters);
   const selection = useWorkOrderSelection(rows);
   const isFirstRun = useIsCollectionEmpty('workOrders');
 
@@ -59,7 +59,13 @@ export function WorkOrderListScreen(): ReactNode {
 
   function renderRow({ item }: { item: ListRow }): ReactElement {
     if (isSection(item)) {
-      return <SectionHeading title={item.title} count={item.workOrders.length} tone={item.tone} />;
+      return (
+        <SectionHeading
+          title={item.title}
+          count={item.isPartial ? undefined : item.workOrders.length}
+          tone={item.tone}
+        />
+      );
     }
     return (
       <WorkOrderCard
@@ -133,6 +139,7 @@ export function WorkOrderListScreen(): ReactNode {
         keyExtractor={(row) => (isSection(row) ? row.title : row.id)}
         getItemType={(row) => (isSection(row) ? 'section' : 'workOrder')}
         isLoading={isLoading}
+        onEndReached={loadMore}
         emptyState={
           hasActiveFilters(filters) ? (
             <NoMatchesState onClear={() => setFilters(NO_FILTERS)} />
