@@ -4,6 +4,7 @@ from uuid import uuid4
 
 import pytest
 from fastapi.testclient import TestClient
+from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 
 from dev.api_client import sign_up_admin
 from dev.databases import create_temporary_database
@@ -39,17 +40,18 @@ def runtime(app):
     return app.state.runtime
 
 
+@pytest.fixture(scope="session")
+def shared_client(app):
+    """Runs the lifespan once, and serves all requests on one event loop."""
+    with TestClient(ProxyHeadersMiddleware(app, trusted_hosts="*")) as client:
+        yield client
+
+
 @pytest.fixture
-def http_client(app):
+def http_client(shared_client):
     """A client with its own address, so that tests share no rate limit."""
-    return TestClient(app, client=(uuid4().hex, 50000))
-
-
-@pytest.fixture
-def running_app(http_client):
-    """Run the lifespan and serve all requests on one event loop, for sockets and concurrent requests."""
-    with http_client:
-        yield
+    shared_client.headers["X-Forwarded-For"] = uuid4().hex
+    return shared_client
 
 
 @pytest.fixture

@@ -141,7 +141,6 @@ def test_one_counter_spans_a_daylight_saving_day(
     assert (counter["count"], counter["resetsAt"]) == (2, expected_reset)
 
 
-@pytest.mark.usefixtures("running_app")
 def test_one_of_two_racing_devices_gets_the_last_edit(admin, manager, operator, work_order):
     set_edit_limit(admin, 1)
     devices = [operator, operator.add_device()]

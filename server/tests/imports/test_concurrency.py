@@ -87,7 +87,6 @@ def test_runner_that_lost_its_advisory_lock_does_not_import_twice(runtime, manag
     assert len(manager.list_records("schedules")) == 1
 
 
-@pytest.mark.usefixtures("running_app")
 def test_parallel_imports_and_pushes_reach_a_polling_device(runtime, manager, site_id):
     contents = ["Title\n" + "".join(f"{name} {index}\n" for index in range(300)) for name in ("Seal", "Belt")]
     jobs = [preview_file(manager, site_id, "work_orders", content) for content in contents]

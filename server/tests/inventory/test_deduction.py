@@ -45,7 +45,6 @@ def test_completion_sent_three_times_deducts_once(manager, part, site_id):
     assert get_stock_level(manager, part, site_id)["qty"] == 3
 
 
-@pytest.mark.usefixtures("running_app")
 def test_concurrent_completions_for_the_last_units_give_one_success(manager, operator, part, site_id):
     completions = [start_work_order_using(manager, part, site_id, 5) for _ in range(2)]
 

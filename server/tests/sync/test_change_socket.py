@@ -6,7 +6,6 @@ from tests.factories import create_work_order
 SOCKET_PATH = "/api/v1/sync/socket"
 
 
-@pytest.mark.usefixtures("running_app")
 def test_socket_signals_a_committed_change(http_client, manager, site_id):
     with http_client.websocket_connect(SOCKET_PATH) as socket:
         socket.send_json({"token": manager.token})

@@ -96,7 +96,6 @@ def test_another_member_cannot_replay_a_stored_result(manager, other_organisatio
     assert list_error_codes(other_organisation_admin.push_mutations([mutation])) == ["not_found"]
 
 
-@pytest.mark.usefixtures("running_app")
 def test_concurrent_creates_get_consecutive_numbers(manager, site_id):
     with ThreadPoolExecutor(8) as executor:
         work_orders = list(executor.map(lambda _: create_work_order(manager, site_id), range(16)))

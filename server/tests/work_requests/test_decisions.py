@@ -26,7 +26,6 @@ def test_approval_creates_a_work_order_with_the_text_and_photo(manager, work_req
     assert [attachment["id"] for attachment in work_order["attachments"]] == [work_request["photoId"]]
 
 
-@pytest.mark.usefixtures("running_app")
 def test_two_simultaneous_approvals_create_one_work_order(manager, work_request):
     with ThreadPoolExecutor() as executor:
         responses = list(executor.map(approve_request, [manager] * 2, [work_request] * 2))
