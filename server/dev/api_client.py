@@ -71,9 +71,8 @@ class MemberClient:
 
     def try_mutation(self, mutation_type: str, payload: Json, **options: Any) -> str | None:
         """Push one mutation and return its rejection code, or None if it was applied."""
-        error = self.push_mutations([build_mutation(mutation_type, payload, **options)])["results"][0][
-            "error"
-        ]
+        response = self.push_mutations([build_mutation(mutation_type, payload, **options)])
+        error = response["results"][0]["error"]
         return str(error["code"]) if error else None
 
     def apply_mutation(self, mutation_type: str, payload: Json, **options: Any) -> dict[str, list[Json]]:

@@ -19,13 +19,12 @@ def upload_file(client: MemberClient, site_id: str, kind: str, content: str | by
 
 def wait_for_job(client: MemberClient, job: Json) -> Json:
     deadline = time.monotonic() + TIMEOUT_SECONDS
-    while (job := read_json(client.send_request("GET", f"/imports/{job['id']}")))[
-        "status"
-    ] in ACTIVE_STATUSES:
-        if time.monotonic() > deadline:
-            raise TimeoutError(f"ImportJob {job['id']} still has status {job['status']}")
+    while time.monotonic() < deadline:
+        job = read_json(client.send_request("GET", f"/imports/{job['id']}"))
+        if job["status"] not in ACTIVE_STATUSES:
+            return job
         time.sleep(POLL_INTERVAL_SECONDS)
-    return job
+    raise TimeoutError(f"ImportJob {job['id']} has status {job['status']} after {TIMEOUT_SECONDS} s")
 
 
 def preview_file(client: MemberClient, site_id: str, kind: str, content: str | bytes) -> Json:

@@ -3,8 +3,8 @@
 import os
 from decimal import Decimal
 
+from dev.demo_data import read_demo_json
 from dev.fake_erp.server import FakeErpServer
-from dev.seed.inventory import PARTS
 from tappet.erp.connectors.connector import ErpRow
 
 WAREHOUSES_BY_SITE_NAME = {"Riverside": "Riverside stores", "North depot": "North depot stores"}
@@ -12,7 +12,7 @@ WAREHOUSES_BY_SITE_NAME = {"Riverside": "Riverside stores", "North depot": "Nort
 DEMO_ERP_ROWS = [
     *(
         ErpRow(part["sku"], WAREHOUSES_BY_SITE_NAME[site_name], Decimal(str(stock["erpQty"])))
-        for part in PARTS
+        for part in read_demo_json("parts.json")
         for site_name, stock in part["stock"].items()
         if "erpQty" in stock
     ),

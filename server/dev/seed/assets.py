@@ -1,17 +1,15 @@
-import json
 from datetime import timedelta
 from io import BytesIO
-from pathlib import Path
 from uuid import uuid4
 
 from reportlab.lib.styles import getSampleStyleSheet
 from reportlab.platypus import Paragraph, SimpleDocTemplate
 
+from dev.demo_data import DATA_DIRECTORY, read_demo_json
 from dev.seed.plant import DemoPlant
 from tappet.media.service import store_media
 
-DATA_DIRECTORY = Path(__file__).parent / "data"
-ASSETS = json.loads((DATA_DIRECTORY / "assets.json").read_text(encoding="utf-8"))
+ASSETS = read_demo_json("assets.json")
 SITE_NAMES_BY_ASSET_CODE: dict[str, str] = {asset["code"]: asset["site"] for asset in ASSETS}
 
 

@@ -11,7 +11,7 @@ HUM_SECONDS = 12
 
 
 def seed_field_notes(plant: DemoPlant, actor_key: str, work_order_id: UUID, started_at: datetime) -> None:
-    """Add two photos, a voice note and a comment to a job that is in progress."""
+    """Add two photos, a voice note and a comment to a work order that is in progress."""
     attachments: list[tuple[bytes, dict[str, Any]]] = [
         (draw_seal_photo(), {"kind": "photo"}),
         (draw_gauge_photo(), {"kind": "photo"}),

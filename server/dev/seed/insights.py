@@ -6,8 +6,7 @@ from uuid import uuid4
 from dev.seed.inspections import seed_template
 from dev.seed.meters import seed_meter
 from dev.seed.plant import DemoPlant
-from dev.seed.schedules import build_request
-from tappet.change_tracking.change_set import track_changes
+from dev.seed.schedules import build_schedule_request
 from tappet.schedules.service import create_schedule
 
 CHAIN_STRETCH = {"name": "Lift chain stretch", "unit": "mm", "kind": "gauge", "maxValue": 20}
@@ -37,8 +36,10 @@ BELT_SERVICE = {
 def seed_insights(plant: DemoPlant) -> None:
     seed_meter(plant, "FLT-001", CHAIN_STRETCH, CHAIN_STRETCH_VALUES)
     seed_unresolved_inspection(plant)
-    with plant.runtime.session_factory.begin() as session, track_changes(session, plant.org_id) as changes:
-        create_schedule(changes, plant.actors["marta"], build_request(plant, BELT_SERVICE, {}), now=plant.now)
+    with plant.open_change_set() as changes:
+        create_schedule(
+            changes, plant.actors["marta"], build_schedule_request(plant, BELT_SERVICE, {}), now=plant.now
+        )
 
 
 def seed_unresolved_inspection(plant: DemoPlant) -> None:

@@ -1,12 +1,10 @@
-import json
 from datetime import timedelta
-from pathlib import Path
 from typing import Any
 from uuid import UUID, uuid4
 
+from dev.demo_data import read_demo_json
 from dev.sample_media import draw_gauge_photo
 from dev.seed.plant import DemoPlant
-from tappet.change_tracking.change_set import track_changes
 from tappet.change_tracking.mutation import MutationContext
 from tappet.inspections.jobs import record_missed_inspections
 from tappet.inspections.payloads import (
@@ -20,7 +18,7 @@ from tappet.inspections.templates import create_template
 from tappet.media.service import store_media
 from tappet.models.inspections import InspectionTemplate
 
-INSPECTIONS = json.loads((Path(__file__).parent / "data" / "inspections.json").read_text(encoding="utf-8"))
+INSPECTIONS = read_demo_json("inspections.json")
 
 
 def seed_inspections(plant: DemoPlant) -> None:
@@ -48,7 +46,7 @@ def seed_template(plant: DemoPlant, definition: dict[str, Any]) -> InspectionTem
         ],
     )
     created_at = plant.now - timedelta(days=definition["ageDays"])
-    with plant.runtime.session_factory.begin() as session, track_changes(session, plant.org_id) as changes:
+    with plant.open_change_set() as changes:
         return create_template(changes, plant.actors["dana"], request, now=created_at)
 
 
@@ -77,7 +75,7 @@ def seed_run(
         asset_id=plant.asset_ids.get(asset_code),
         results=answers,
     )
-    with plant.runtime.session_factory.begin() as session, track_changes(session, plant.org_id) as changes:
+    with plant.open_change_set() as changes:
         insert_run(MutationContext(changes, actor, uuid4(), occurred_at), payload, received_at=occurred_at)
     if failure:
         follow_up = {

@@ -1,18 +1,14 @@
-import json
 from datetime import datetime, timedelta
-from pathlib import Path
-from typing import Any
 from uuid import uuid4
 
 from sqlalchemy import select
 
-from dev.seed.plant import DemoPlant
+from dev.demo_data import read_demo_json
+from dev.seed.plant import DemoPlant, Json
 from tappet.models.work_orders import WorkOrder
 
-Json = dict[str, Any]
-
-# Each part's "usage" maps a work order title to the quantity that such a job uses.
-PARTS: list[Json] = json.loads((Path(__file__).parent / "data" / "parts.json").read_text(encoding="utf-8"))
+# Each part's "usage" maps a work order title to the quantity that such a work order uses.
+PARTS: list[Json] = read_demo_json("parts.json")
 
 
 def seed_parts(plant: DemoPlant) -> None:
@@ -30,8 +26,8 @@ def seed_parts(plant: DemoPlant) -> None:
             )
 
 
-def add_job_parts(plant: DemoPlant, actor_key: str, work_order: Json, started_at: datetime) -> None:
-    """Add the parts of a job that is about to be completed, each after a delivery of the same quantity."""
+def add_used_parts(plant: DemoPlant, actor_key: str, work_order: Json, started_at: datetime) -> None:
+    """Add the parts of work_order, each after a delivery of the same quantity."""
     for usage in build_usages(plant, work_order):
         delivery = {
             "partId": usage["partId"],

@@ -6,8 +6,8 @@ from sqlalchemy.orm import Session
 
 from dev.seed.plant import DemoPlant
 from tappet.accounts.invites import create_invite
+from tappet.accounts.registration import redeem_invite, sign_up
 from tappet.accounts.schemas import CreateInviteRequest, RedeemInviteRequest, SignUpRequest
-from tappet.accounts.service import redeem_invite, sign_up
 from tappet.authentication.sessions import authenticate_token, create_session_token
 from tappet.core.actor import Actor
 from tappet.core.runtime import Runtime

@@ -1,39 +1,37 @@
-import json
 from datetime import timedelta
-from pathlib import Path
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
-from dev.seed.plant import DemoPlant
-from dev.seed.work_orders import JOBS, Json
-from tappet.change_tracking.change_set import ChangeSet, track_changes
+from dev.demo_data import read_demo_json
+from dev.seed.plant import DemoPlant, Json
+from dev.seed.work_orders import WORK_ORDER_DEFINITIONS
+from tappet.change_tracking.change_set import ChangeSet
 from tappet.models.schedules import Schedule, ScheduleOccurrence
 from tappet.models.work_orders import WorkOrder
 from tappet.schedules.generation import generate_due_work
 from tappet.schedules.schemas import CreateScheduleRequest
 from tappet.schedules.service import create_schedule
 
-SCHEDULES = json.loads((Path(__file__).parent / "data" / "schedules.json").read_bytes())
-SERVICES_BY_TITLE = {service["title"]: service for service in JOBS["services"]}
+SCHEDULES = read_demo_json("schedules.json")
+SERVICES_BY_TITLE = {service["title"]: service for service in WORK_ORDER_DEFINITIONS["services"]}
 SCHEDULE_AGE = timedelta(days=9)
 
 
 def seed_schedules(plant: DemoPlant, *, counter_ids: dict[str, UUID]) -> None:
     created_at = plant.now - SCHEDULE_AGE
     for entry in SCHEDULES:
-        request = build_request(plant, entry, counter_ids)
-        with (
-            plant.runtime.session_factory.begin() as session,
-            track_changes(session, plant.org_id) as changes,
-        ):
+        request = build_schedule_request(plant, entry, counter_ids)
+        with plant.open_change_set() as changes:
             schedule = create_schedule(changes, plant.actors["dana"], request, now=created_at)
             add_past_occurrences(changes, schedule)
         generate_due_work(plant.runtime, schedule, now=created_at)
         generate_due_work(plant.runtime, schedule, now=plant.now)
 
 
-def build_request(plant: DemoPlant, entry: Json, counter_ids: dict[str, UUID]) -> CreateScheduleRequest:
+def build_schedule_request(
+    plant: DemoPlant, entry: Json, counter_ids: dict[str, UUID]
+) -> CreateScheduleRequest:
     service = SERVICES_BY_TITLE.get(entry["fields"]["title"], {})
     return CreateScheduleRequest.model_validate(
         {

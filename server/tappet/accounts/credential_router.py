@@ -5,7 +5,7 @@ from uuid import UUID
 from fastapi import APIRouter
 from sqlalchemy.orm import Session
 
-from tappet.accounts import password_resets, service
+from tappet.accounts import credentials, deletion, password_resets
 from tappet.accounts.schemas import (
     ChangePasswordRequest,
     DeleteAccountRequest,
@@ -53,7 +53,7 @@ def reset_password(
     address_limit = RateLimit(f"reset-password:{address}", MAX_RESET_ATTEMPTS_PER_ADDRESS)
     with limit_failures(runtime.session_factory, session, address_limit):
         member = password_resets.reset_password(session, body)
-    return service.start_session(session, runtime.settings, member)
+    return credentials.start_session(session, runtime.settings, member)
 
 
 @router.post("/members/{user_id}/reset-code")
@@ -66,7 +66,9 @@ def change_password(
     body: ChangePasswordRequest, actor: CurrentActor, runtime: CurrentRuntime, session: DatabaseSession
 ) -> None:
     confirm_password(runtime, session, actor, body.current_password)
-    service.set_password(session, actor.user_id, body.new_password, except_session_id=actor.auth_session_id)
+    credentials.set_password(
+        session, actor.user_id, body.new_password, except_session_id=actor.auth_session_id
+    )
 
 
 @router.post("/auth/delete-account", status_code=204)
@@ -74,10 +76,10 @@ def delete_account(
     body: DeleteAccountRequest, actor: CurrentActor, runtime: CurrentRuntime, session: DatabaseSession
 ) -> None:
     confirm_password(runtime, session, actor, body.password)
-    service.delete_account(session, actor)
+    deletion.delete_account(session, actor)
 
 
 def confirm_password(runtime: Runtime, session: Session, actor: Actor, password: str) -> None:
     account_limit = RateLimit(f"confirm-password:{actor.user_id}", MAX_PASSWORD_FAILURES_PER_ACCOUNT)
     with limit_failures(runtime.session_factory, session, account_limit):
-        service.require_password(session, actor.user_id, password)
+        credentials.require_password(session, actor.user_id, password)

@@ -6,8 +6,8 @@ import sys
 from sqlalchemy.orm import Session
 
 from tappet.accounts.codes import format_code
+from tappet.accounts.credentials import find_active_account
 from tappet.accounts.password_resets import issue_reset_code
-from tappet.accounts.service import find_active_account
 from tappet.core.database import create_database_engine
 from tappet.core.settings import DatabaseSettings
 

@@ -7,9 +7,9 @@ from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from tappet.accounts.codes import format_code, generate_code, normalise_code
+from tappet.accounts.credentials import find_active_account, set_password
 from tappet.accounts.errors import InvalidResetCodeError
 from tappet.accounts.schemas import ResetCodeResponse, ResetPasswordRequest
-from tappet.accounts.service import find_active_account, set_password
 from tappet.change_tracking.scope import get_scoped_record
 from tappet.core.actor import Actor
 from tappet.core.errors import ForbiddenError, InvalidInputError

@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from tappet.accounts import service
+from tappet.accounts import credentials, registration
 from tappet.accounts.errors import SignUpClosedError
 from tappet.accounts.schemas import (
     RedeemInviteRequest,
@@ -25,7 +25,7 @@ MAX_INVITE_FAILURES_PER_ADDRESS = 20
 def sign_up(body: SignUpRequest, runtime: CurrentRuntime, session: DatabaseSession) -> SessionResponse:
     if not runtime.settings.allow_sign_up:
         raise SignUpClosedError("This server accepts new members only by invite")
-    return service.start_session(session, runtime.settings, service.sign_up(session, body))
+    return credentials.start_session(session, runtime.settings, registration.sign_up(session, body))
 
 
 @router.post("/auth/redeem-invite")
@@ -34,8 +34,8 @@ def redeem_invite(
 ) -> SessionResponse:
     address_limit = RateLimit(f"invite:{address}", MAX_INVITE_FAILURES_PER_ADDRESS)
     with limit_failures(runtime.session_factory, session, address_limit):
-        member = service.redeem_invite(session, body)
-    return service.start_session(session, runtime.settings, member)
+        member = registration.redeem_invite(session, body)
+    return credentials.start_session(session, runtime.settings, member)
 
 
 @router.post("/auth/sign-in")
@@ -45,8 +45,8 @@ def sign_in(
     account_limit = RateLimit(f"sign-in-account:{body.email}", MAX_FAILURES_PER_ACCOUNT)
     address_limit = RateLimit(f"sign-in-address:{address}", MAX_FAILURES_PER_ADDRESS)
     with limit_failures(runtime.session_factory, session, account_limit, address_limit):
-        member = service.verify_credentials(session, email=body.email, password=body.password)
-    return service.start_session(session, runtime.settings, member)
+        member = credentials.verify_credentials(session, email=body.email, password=body.password)
+    return credentials.start_session(session, runtime.settings, member)
 
 
 @router.post("/auth/sign-out", status_code=204)

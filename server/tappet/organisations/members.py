@@ -3,17 +3,18 @@ from typing import Any
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import ColumnElement, delete, exists, select, update
+from sqlalchemy import ColumnElement, exists, select
 from sqlalchemy.orm import Session
 
 from tappet.change_tracking.change_set import ChangeSet, track_changes
 from tappet.change_tracking.scope import get_scoped_record
 from tappet.core.actor import Actor
 from tappet.core.errors import ForbiddenError, InvalidInputError, NotFoundError
-from tappet.models.accounts import Account, AuthSession, Invite, PasswordResetCode
+from tappet.models.accounts import Account
 from tappet.models.organisations import Member, Site
 from tappet.organisations.errors import LastAdminError
 from tappet.organisations.events import MemberChanged
+from tappet.organisations.revocation import is_active_manager, revoke_lost_access
 from tappet.organisations.schemas import UpdateMemberRequest
 
 
@@ -61,10 +62,6 @@ def validate_manager(session: Session, actor: Actor, manager_id: UUID) -> None:
         raise InvalidInputError(f"managerId {manager_id} is not an active manager")
 
 
-def is_active_manager(member: Member) -> bool:
-    return member.is_active and member.role == "manager"
-
-
 def validate_member(session: Session, member: Member) -> None:
     if member.is_admin and member.role != "manager":
         raise InvalidInputError(f"isAdmin requires role manager; member {member.id} has role {member.role}")
@@ -87,34 +84,5 @@ def require_active_admin(changes: ChangeSet) -> None:
 def save_member(changes: ChangeSet, member: Member) -> None:
     """Mark member as changed, and remove what its new role, sites or status no longer permit."""
     changes.mark_changed(member)
-    revoke_unauthorised_invites(changes.session, member)
-    if not is_active_manager(member):
-        clear_manager_references(changes, member.id)
-    if not member.is_active:
-        revoke_credentials(changes.session, member.id)
+    revoke_lost_access(changes, member)
     changes.publish_event(MemberChanged(member))
-
-
-def revoke_unauthorised_invites(session: Session, creator: Member) -> None:
-    """Delete the unused invites that creator could no longer create, so that none restores their access."""
-    statement = delete(Invite).where(Invite.created_by == creator.id, Invite.used_by.is_(None))
-    if not is_active_manager(creator):
-        session.execute(statement)
-    elif not creator.is_admin:
-        session.execute(statement.where(~Invite.site_ids.contained_by(creator.site_ids)))
-
-
-def clear_manager_references(changes: ChangeSet, manager_id: UUID) -> None:
-    changes.session.execute(update(Invite).where(Invite.manager_id == manager_id).values(manager_id=None))
-    query = select(Member).where(Member.org_id == changes.org_id, Member.manager_id == manager_id)
-    for member in changes.session.scalars(query).all():
-        member.manager_id = None
-        changes.mark_changed(member)
-
-
-def revoke_credentials(session: Session, user_id: UUID, *, except_session_id: UUID | None = None) -> None:
-    """Delete the sessions and the password reset codes of user_id."""
-    session.execute(
-        delete(AuthSession).where(AuthSession.user_id == user_id, AuthSession.id != except_session_id)
-    )
-    session.execute(delete(PasswordResetCode).where(PasswordResetCode.user_id == user_id))

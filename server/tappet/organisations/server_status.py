@@ -25,8 +25,12 @@ def record_heartbeat(runtime: Runtime) -> None:
         session.execute(statement.on_conflict_do_update(index_elements=[WorkerHeartbeat.id], set_=values))
 
 
-def get_server_status(session: Session, mailer: Mailer, *, org_id: UUID) -> ServerStatus:
+def is_worker_running(session: Session) -> bool:
     heartbeat = session.get(WorkerHeartbeat, HEARTBEAT_ID)
+    return heartbeat is not None and datetime.now(UTC) - heartbeat.recorded_at < HEARTBEAT_TIMEOUT
+
+
+def get_server_status(session: Session, mailer: Mailer, *, org_id: UUID) -> ServerStatus:
     latest_failure_query = (
         select(OutboxMessage.last_error, func.count().over())
         .where(OutboxMessage.org_id == org_id, OutboxMessage.attempt_count > 0)
@@ -35,8 +39,7 @@ def get_server_status(session: Session, mailer: Mailer, *, org_id: UUID) -> Serv
     )
     last_mail_error, failed_mail_count = session.execute(latest_failure_query).first() or (None, 0)
     return ServerStatus(
-        is_worker_running=heartbeat is not None
-        and datetime.now(UTC) - heartbeat.recorded_at < HEARTBEAT_TIMEOUT,
+        is_worker_running=is_worker_running(session),
         is_mail_configured=mailer.is_configured,
         failed_mail_count=failed_mail_count,
         last_mail_error=last_mail_error,

@@ -1,4 +1,4 @@
-"""Keeps schedules in step with their assets."""
+"""Keeps schedules consistent with their assets."""
 
 from collections.abc import Sequence
 from datetime import UTC, datetime

@@ -44,7 +44,7 @@ def compute_due_time_from_completion(recurrence: Recurrence, target: ScheduleTar
 
 
 def skip_cancelled_date(recurrence: Recurrence, target: ScheduleTarget, *, cancelled_at: datetime) -> None:
-    """Start the next interval at the cancelled work's date, unless the calendar calls for a later one."""
+    """Start the next interval at the cancelled work's date, unless the calendar gives a later one."""
     skipped_at = max(cancelled_at, target.last_due_at or cancelled_at)
     if compute_due_time_from_completion(recurrence, target) <= recurrence.get_day_end(skipped_at):
         target.last_closed_at = skipped_at

@@ -23,7 +23,7 @@ def generate_scheduled_work(runtime: Runtime) -> None:
                 runtime, TargetScheduler.generate_due_work, org_id=org_id, target_id=target_id, now=now
             )
         except Exception:
-            # The next run retries this target; it must not hold back the others.
+            # The next run retries this target; its failure must not block the others.
             logger.exception("schedule_target_failed", target_id=str(target_id))
 
 

@@ -36,7 +36,7 @@ class Recurrence:
         elapsed_days = (after - self.first_due_at).days
         first_index = max(0, elapsed_days // (self.interval_count * MAX_DAYS[self.interval_unit]) - 1)
         due_times = (
-            self._set_due_time(day)
+            self._build_due_time(day)
             for index in count(first_index)
             for day in self._list_interval_dates(index)
         )
@@ -48,7 +48,7 @@ class Recurrence:
 
     def add_interval(self, instant: datetime) -> datetime:
         """Return the due time one interval after the local date of instant."""
-        return self._set_due_time(self._shift_date(self._get_local_date(instant), 1))
+        return self._build_due_time(self._shift_date(self._get_local_date(instant), 1))
 
     def list_due_times(self, *, now: datetime, limit: int) -> list[datetime]:
         """List the next due times, assuming that each work order is completed when it is due."""
@@ -84,6 +84,6 @@ class Recurrence:
     def _get_local_date(self, instant: datetime) -> date:
         return instant.astimezone(self.timezone).date()
 
-    def _set_due_time(self, day: date) -> datetime:
+    def _build_due_time(self, day: date) -> datetime:
         time_of_day = self.first_due_at.astimezone(self.timezone).time()
         return datetime.combine(day, time_of_day, self.timezone).astimezone(UTC)

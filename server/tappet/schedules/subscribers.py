@@ -1,4 +1,4 @@
-"""Keeps schedules in step with their work orders and meters."""
+"""Keeps schedules consistent with their work orders and meters."""
 
 from datetime import UTC, datetime
 

@@ -79,7 +79,7 @@ class TargetScheduler:
         target = self._target
         if self._fixed_recurrence and not (self._is_retired or self._schedule.is_paused):
             self._record_missed_dates(self._fixed_recurrence, until=closed_at)
-        # Cancelling work that the meter does not call for, as after a corrected reading, keeps the count.
+        # Cancelling work that the meter does not require, as after a corrected reading, keeps the count.
         if is_completed or self._compute_usage() >= (self._schedule.meter_interval or 0):
             target.usage_counted_from = closed_at
         target.consumed_usage = Decimal(0)
@@ -127,7 +127,7 @@ class TargetScheduler:
             self._create_work_order(min(due_at, self._target.next_due_at or due_at))
 
     def _compute_meter_due_time(self) -> datetime:
-        """A reading gives no warning, so the lead time follows it instead."""
+        """A reading cannot be predicted, so the work is due lead_days (at least 1) after it."""
         return self._now + timedelta(days=max(1, self._schedule.lead_days))
 
     def _compute_usage(self) -> Decimal:

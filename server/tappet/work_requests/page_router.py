@@ -16,7 +16,7 @@ from tappet.media.errors import MediaTooLargeError, UnsupportedFileError
 from tappet.media.router import UPLOAD_THREADS
 from tappet.models.organisations import Site
 from tappet.work_requests.links import PAGE_PREFIX, find_link_site
-from tappet.work_requests.pages import render_form, render_page
+from tappet.work_requests.pages import render_form, render_page, render_revoked_page
 from tappet.work_requests.schemas import WorkRequestSubmission
 from tappet.work_requests.submissions import count_submission, submit_request
 
@@ -48,7 +48,7 @@ LinkSite = Annotated[Site | None, Depends(get_link_site)]
 @router.get("/{token}")
 def show_request_page(site: LinkSite, sent: str | None = None) -> Response:
     if site is None:
-        return render_page("revoked.html.jinja", status_code=404)
+        return render_revoked_page()
     if sent:
         return render_page("sent.html.jinja", site_name=site.name)
     return render_form(site.name, values={}, errors={})
@@ -59,7 +59,7 @@ async def receive_request_form(
     request: Request, site: LinkSite, runtime: CurrentRuntime, client_address: ClientAddress
 ) -> Response:
     if site is None:
-        return render_page("revoked.html.jinja", status_code=404)
+        return render_revoked_page()
     try:
         async with request.form(max_files=1, max_fields=8) as form:
             return await to_thread.run_sync(

@@ -42,6 +42,10 @@ def render_page(template_name: str, *, status_code: int = 200, **variables: obje
     return HTMLResponse(content, status_code=status_code, headers=headers)
 
 
+def render_revoked_page() -> HTMLResponse:
+    return render_page("revoked.html.jinja", status_code=404)
+
+
 def render_form(
     site_name: str, *, values: Mapping[str, str], errors: Mapping[str, str], status_code: int = 200
 ) -> HTMLResponse:
