@@ -9,6 +9,7 @@ from apscheduler.schedulers.blocking import BlockingScheduler
 from tappet.core.runtime import Services
 from tappet.core.settings import Settings
 from tappet.operations.logs import configure_logging
+from tappet.operations.process import configure_process
 from tappet.registry import JOBS, create_runtime, create_services
 
 
@@ -35,5 +36,6 @@ def run_worker(settings: Settings, services: Services) -> None:
 
 if __name__ == "__main__":
     configure_logging()
+    configure_process()
     production_settings = Settings()
     run_worker(production_settings, create_services(production_settings))

@@ -8,6 +8,15 @@ LOCK_TIMEOUT_SECONDS = 20
 # Shorter than the idle timeouts of common firewalls and load balancers.
 CONNECTION_LIFETIME_SECONDS = 230
 
+CONNECTION_SETTINGS = {
+    "timezone": "UTC",
+    "lock_timeout": f"{LOCK_TIMEOUT_SECONDS}s",
+    # JIT compilation takes longer than any query of this server runs.
+    "jit": "off",
+    # The default assumes a spinning disk, and reads a record's few child rows with slower bitmap scans.
+    "random_page_cost": "1.1",
+}
+
 # A lost connection, a lock timeout or an exhausted pool: the same request can succeed later.
 TRANSIENT_DATABASE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
 
@@ -24,6 +33,7 @@ def retain_loaded_objects(session: Session) -> None:
 
 
 def create_database_engine(database_url: str) -> Engine:
+    options = " ".join(f"-c {name}={value}" for name, value in CONNECTION_SETTINGS.items())
     return create_engine(
         parse_database_url(database_url),
         pool_size=10,
@@ -34,11 +44,7 @@ def create_database_engine(database_url: str) -> Engine:
         hide_parameters=True,
         # PostgreSQL's own placeholders. psycopg would convert a long statement's again at each execution.
         paramstyle="numeric_dollar",
-        connect_args={
-            "cursor_factory": RawCursor,
-            # JIT compilation takes longer than any query of this server runs.
-            "options": f"-c timezone=UTC -c jit=off -c lock_timeout={LOCK_TIMEOUT_SECONDS}s",
-        },
+        connect_args={"cursor_factory": RawCursor, "options": options},
     )
 
 
