@@ -1,4 +1,4 @@
-from psycopg import RawCursor
+import psycopg
 from sqlalchemy import URL, Connection, Engine, create_engine, event, exc, make_url
 from sqlalchemy.orm import Session, sessionmaker
 
@@ -34,7 +34,7 @@ def retain_loaded_objects(session: Session) -> None:
 
 def create_database_engine(database_url: str) -> Engine:
     options = " ".join(f"-c {name}={value}" for name, value in CONNECTION_SETTINGS.items())
-    return create_engine(
+    engine = create_engine(
         parse_database_url(database_url),
         pool_size=10,
         max_overflow=10,
@@ -44,8 +44,15 @@ def create_database_engine(database_url: str) -> Engine:
         hide_parameters=True,
         # PostgreSQL's own placeholders. psycopg would convert a long statement's again at each execution.
         paramstyle="numeric_dollar",
-        connect_args={"cursor_factory": RawCursor, "options": options},
+        connect_args={"options": options},
     )
+    event.listen(engine, "connect", use_raw_cursors, insert=True)
+    return engine
+
+
+def use_raw_cursors(connection: psycopg.Connection, _pool_entry: object) -> None:
+    connection.cursor_factory = psycopg.RawCursor
+    connection.server_cursor_factory = psycopg.RawServerCursor
 
 
 def connect_with_autocommit(engine: Engine) -> Connection:
