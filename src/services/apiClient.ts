@@ -8,7 +8,7 @@ import {
   type AxiosResponse,
 } from 'axios';
 
-import { ApiError, NETWORK_ERROR_CODE } from './apiError';
+import { ApiError, DEACTIVATED_ERROR_CODE, NETWORK_ERROR_CODE } from './apiError';
 import type { Schemas } from '../types/api';
 import type { paths } from '../types/api.generated';
 
@@ -50,6 +50,7 @@ type ApiClientOptions = {
   serverUrl: string;
   getToken?: () => string | null;
   onUnauthorized?: () => void;
+  onDeactivated?: () => void;
   adapter?: AxiosAdapter;
 };
 
@@ -57,6 +58,7 @@ export function createApiClient({
   serverUrl,
   getToken = () => null,
   onUnauthorized,
+  onDeactivated,
   adapter,
 }: ApiClientOptions): ApiClient {
   const baseUrl = serverUrl + API_PREFIX;
@@ -77,6 +79,7 @@ export function createApiClient({
     const apiError = convertAxiosError(error);
     const usedCurrentToken = error.config?.headers.Authorization === `Bearer ${getToken()}`;
     if (apiError.body.code === 'unauthorized' && usedCurrentToken) onUnauthorized?.();
+    if (apiError.body.code === DEACTIVATED_ERROR_CODE && usedCurrentToken) onDeactivated?.();
     throw apiError;
   });
 

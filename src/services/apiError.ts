@@ -1,6 +1,7 @@
 import type { ErrorBody } from '../types/api';
 
 export const NETWORK_ERROR_CODE = 'network_error';
+export const DEACTIVATED_ERROR_CODE = 'member_deactivated';
 
 /** A failed request. `status` is null when no response arrived. */
 export class ApiError extends Error {

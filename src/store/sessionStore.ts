@@ -17,11 +17,18 @@ export type SessionState = {
   session: Session | null;
   /** The server refused the token. Local work continues, and sync waits for a new sign-in. */
   isExpired: boolean;
+  /** The last session ended because an admin deactivated its member. */
+  wasDeactivated: boolean;
 };
 
 /** Who is signed in on this device, and to which server. */
 export class SessionStore {
-  readonly store = createStore<SessionState>(() => ({ serverUrl: '', session: null, isExpired: false }));
+  readonly store = createStore<SessionState>(() => ({
+    serverUrl: '',
+    session: null,
+    isExpired: false,
+    wasDeactivated: false,
+  }));
 
   constructor(private readonly services: AppServices) {}
 
@@ -39,6 +46,7 @@ export class SessionStore {
   async saveSession({ token, ...account }: Session): Promise<void> {
     await this.services.tokenStorage.setToken(token);
     await writeJson(this.services.storage, ACCOUNT_KEY, account);
+    this.store.setState({ wasDeactivated: false });
     await this.publishChange();
   }
 
@@ -58,6 +66,10 @@ export class SessionStore {
 
   markExpired(): void {
     this.store.setState({ isExpired: true });
+  }
+
+  markDeactivated(): void {
+    this.store.setState({ wasDeactivated: true });
   }
 
   private async publishChange(): Promise<void> {

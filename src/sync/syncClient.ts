@@ -35,6 +35,7 @@ export class SyncClient {
       adapter: services.httpAdapter,
       getToken: () => this.getToken(),
       onUnauthorized: () => sessionStore.markExpired(),
+      onDeactivated: () => void this.endDeactivatedSession(),
     });
     this.memberStorage = createMemberStorage(services.storage, identity.userId);
     this.replica = new Replica({
@@ -115,6 +116,13 @@ export class SyncClient {
     this.stopSyncing();
     await this.replica.runLocked(SYNC_LOCK, () => this.replica.replaceRecords([]));
     await this.mediaSync.clearCache();
+  }
+
+  /** Removes the records before the token, so that the next launch repeats an interrupted removal. */
+  private async endDeactivatedSession(): Promise<void> {
+    await this.clearRecords();
+    await this.sessionStore.clearSession();
+    this.sessionStore.markDeactivated();
   }
 
   /** Never returns another member's token, which another tab can store at any time. */

@@ -22,20 +22,29 @@ SESSION_MEMBER_QUERY = (
 )
 
 
+class DeactivatedMemberError(UnauthorizedError):
+    """Tells the device to sign out and remove its copy of the records."""
+
+    code = "member_deactivated"
+
+
 def create_session_token(session: Session, settings: Settings, *, user_id: UUID) -> str:
     now = datetime.now(UTC)
     auth_session = AuthSession(id=uuid4(), user_id=user_id, created_at=now, expires_at=now + SESSION_LIFETIME)
     session.add(auth_session)
     session.flush()
-    return jwt.encode({"sid": str(auth_session.id)}, settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+    claims = {"sid": str(auth_session.id), "sub": str(user_id)}
+    return jwt.encode(claims, settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
 def authenticate_token(connection: Connection, settings: Settings, token: str) -> Actor:
     """Resolve token to its member and extend its expiry. Raises UnauthorizedError."""
-    auth_session_id = decode_token(settings, token)
+    auth_session_id, user_id = decode_token(settings, token)
     row = connection.execute(SESSION_MEMBER_QUERY, {"auth_session_id": auth_session_id}).first()
     now = datetime.now(UTC)
     if row is None or row.expires_at <= now:
+        if connection.scalar(select(Member.is_active).where(Member.id == user_id)) is False:
+            raise DeactivatedMemberError(f"Member {user_id} is deactivated")
         raise UnauthorizedError("The session has expired or was revoked")
     if row.expires_at < now + SESSION_LIFETIME - RENEWAL_INTERVAL:
         connection.execute(
@@ -53,14 +62,15 @@ def authenticate_token(connection: Connection, settings: Settings, token: str) -
     )
 
 
-def decode_token(settings: Settings, token: str) -> UUID:
+def decode_token(settings: Settings, token: str) -> tuple[UUID, UUID | None]:
+    """Return the session id and the user id, which a token issued by release 0.1.0 lacks."""
     try:
         claims = jwt.decode(
             token, settings.secret_key.get_secret_value(), [TOKEN_ALGORITHM], options={"require": ["sid"]}
         )
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("The bearer token is invalid") from error
-    return UUID(claims["sid"])
+    return UUID(claims["sid"]), UUID(claims["sub"]) if "sub" in claims else None
 
 
 def revoke_session(session: Session, *, auth_session_id: UUID) -> None:

@@ -96,6 +96,14 @@ def test_deactivation_ends_sessions_permanently(admin, operator):
     assert (is_signed_in(operator), is_signed_in(operator.add_device())) == (False, True)
 
 
+def test_deactivated_member_is_told_to_sign_out(admin, operator):
+    patch_member(admin, operator, isActive=False)
+
+    response = operator.send_request("GET", "/sync/pull")
+
+    assert (response.status_code, response.json()["error"]["code"]) == (401, "member_deactivated")
+
+
 def test_deactivated_member_cannot_sign_in(admin, operator):
     patch_member(admin, operator, isActive=False)
 

@@ -1,5 +1,6 @@
 export const accountErrorMessages = {
   invalid_credentials: 'Wrong e-mail or password',
+  member_deactivated: 'Your account is no longer active. If this is a mistake, ask your admin.',
   email_taken: 'An account with this e-mail already exists',
   sign_up_closed: 'This server takes new members by invite only',
   invite_invalid: 'We do not recognise this invite code',

@@ -4,6 +4,7 @@ import { object } from 'yup';
 
 import { AuthLayout } from '../../components/accounts/AuthLayout';
 import { AuthPrompt } from '../../components/accounts/AuthPrompt';
+import { DeactivationNotice } from '../../components/accounts/DeactivationNotice';
 import { ServerAddressPrompt } from '../../components/accounts/ServerAddressPrompt';
 import { UnsentChangesNotice } from '../../components/accounts/UnsentChangesNotice';
 import { Button } from '../../components/ui/Button';
@@ -28,6 +29,7 @@ export function SignInScreen({ navigation }: ScreenPropsOf<'SignIn'>): ReactNode
   });
   return (
     <AuthLayout title="Sign in">
+      <DeactivationNotice />
       <UnsentChangesNotice />
       <EmailField
         label="E-mail"
