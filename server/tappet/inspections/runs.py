@@ -1,6 +1,7 @@
 """Handlers that submit and void a run. Nothing edits or deletes one."""
 
 from datetime import UTC, datetime
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -34,12 +35,11 @@ def submit_run(context: MutationContext, payload: SubmitInspectionRunPayload) ->
 def insert_run(
     context: MutationContext, payload: SubmitInspectionRunPayload, *, received_at: datetime
 ) -> None:
-    """Accept an archived template and a deleted or moved asset: the run can predate those changes."""
+    """Accept an archived template and an asset that it no longer covers: the run can predate the change."""
     session, actor, changes = context.session, context.actor, context.changes
     template = get_scoped_record(session, actor, InspectionTemplate, payload.template_id)
     version = get_template_version(session, template, payload.template_version)
-    is_covered = payload.asset_id in version.asset_ids if payload.asset_id else not version.asset_ids
-    if not is_covered:
+    if not (covers_subject(version, payload.asset_id) or was_covered(session, template, payload.asset_id)):
         raise InvalidInputError(f"Template {template.id} does not cover assetId {payload.asset_id}")
     asset = get_inspected_asset(session, payload.asset_id, template.site_id) if payload.asset_id else None
     results = evaluate_answers(
@@ -95,6 +95,16 @@ def get_template_version(
     if earlier_version is None:
         raise NotFoundError(f"Version {version} of InspectionTemplate {template.id} was not found")
     return earlier_version
+
+
+def covers_subject(version: InspectionTemplate | InspectionTemplateVersion, asset_id: UUID | None) -> bool:
+    """An asset_id of None stands for the whole site."""
+    return asset_id in version.asset_ids if asset_id else not version.asset_ids
+
+
+def was_covered(session: Session, template: InspectionTemplate, asset_id: UUID | None) -> bool:
+    query = select(InspectionTemplateVersion).where(InspectionTemplateVersion.template_id == template.id)
+    return any(covers_subject(version, asset_id) for version in session.scalars(query))
 
 
 def refresh_run_target(changes: ChangeSet, run: InspectionRun, *, now: datetime) -> None:

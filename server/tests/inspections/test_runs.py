@@ -191,3 +191,11 @@ def test_void_reason_cannot_be_replaced(manager, template):
         manager.try_mutation("inspection_run.void", {"id": run["id"], "reason": "Other"})
         == "inspection_run_voided"
     )
+
+
+def test_run_of_an_asset_that_the_template_no_longer_covers_is_accepted(manager, template, asset):
+    edited_template = put_template(manager, template, assetIds=[]).json()
+
+    run = submit_run(manager, edited_template, asset_id=asset["id"])
+
+    assert run["assetName"] == asset["name"]

@@ -29,7 +29,12 @@ export function DueCard({ row, now }: { row: DueRow; now: number }): ReactNode {
     <InspectionCard
       {...cardProps}
       caption={formatCount(template.items.length, 'item')}
-      onPress={() => navigation.navigate('InspectionRun', { templateId: template.id, assetId: asset?.id })}
+      onPress={() =>
+        navigation.navigate('InspectionRun', {
+          templateId: template.id,
+          assetId: target.assetId ?? undefined,
+        })
+      }
     />
   );
 }

@@ -1,5 +1,5 @@
 import { OUTCOME_APPEARANCES } from './presentation';
-import { countCompleteAnswers, type RunDraft } from './runDraft';
+import { countCompleteAnswers, parseDraftKey, type RunDraft } from './runDraft';
 import type { InspectionTarget, InspectionTemplate } from './types';
 import type { Appearance } from '../../theme/appearance';
 import type { Asset } from '../../types/api';
@@ -10,9 +10,11 @@ import { compareText, createSearchMatcher, formatCount, normaliseSearchText } fr
 
 const RECENT_RUN_COUNT = 5;
 
+export type DueTarget = Omit<InspectionTarget, 'changeSequence' | 'isHistory' | 'siteId'>;
+
 /** A target with the records that describe it. `draft` is this device's unfinished run of it. */
 export type DueEntry = {
-  target: InspectionTarget;
+  target: DueTarget;
   template: InspectionTemplate;
   asset: Asset | undefined;
   subjectName: string;
@@ -35,6 +37,12 @@ export type DueRow = { section: DueSection; entry: DueEntry };
 export type DueHeading = { section: DueSection; entryCount: number };
 
 const SECTIONS = Object.keys(SECTION_APPEARANCES) as DueSection[];
+
+/** Builds the target of a draft whose own target was deleted, for example with its asset. */
+export function buildDraftTarget(draftKey: string): DueTarget {
+  const lastRun = { lastRunId: null, lastRunAt: null, lastResult: null };
+  return { ...parseDraftKey(draftKey), ...lastRun, id: draftKey, dueSoonAt: null, nextDueAt: null };
+}
 
 export function getDueSection({ target, draft }: DueEntry, now: number): DueSection {
   if (draft) return 'in_progress';

@@ -24,6 +24,8 @@ export type RunDraft = {
   runId: string;
   /** The template's version when the run started. */
   templateVersion: number;
+  /** The name of the asset or site, which outlives a deleted asset. Drafts of release 0.1.0 lack it. */
+  subjectName?: string;
   stepIndex: number;
   answersByItemId: Record<string, DraftAnswer>;
 };
@@ -42,8 +44,17 @@ export function getDraftKey(templateId: string, assetId: string | null): string 
   return `${templateId}/${assetId ?? 'site'}`;
 }
 
-export function createRunDraft(template: InspectionTemplate): RunDraft {
-  return { runId: generateId(), templateVersion: template.version, stepIndex: 0, answersByItemId: {} };
+export function parseDraftKey(draftKey: string): { templateId: string; assetId: string | null } {
+  const [templateId = '', subjectId = 'site'] = draftKey.split('/');
+  return { templateId, assetId: subjectId === 'site' ? null : subjectId };
+}
+
+export function createRunDraft({ version }: InspectionTemplate, subjectName: string): RunDraft {
+  return { runId: generateId(), templateVersion: version, subjectName, stepIndex: 0, answersByItemId: {} };
+}
+
+export function getDraftSubjectName(draft: RunDraft | undefined): string {
+  return draft?.subjectName ?? 'Removed asset';
 }
 
 export function getDraftAnswer(draft: RunDraft, item: InspectionItem): DraftAnswer {

@@ -37,12 +37,13 @@ export type RunEditor = {
 export function useRunEditor(
   template: InspectionTemplate,
   assetId: string | null,
+  subjectName: string,
   storedDraft: RunDraft | undefined,
 ): RunEditor {
   const client = useSyncClient();
   const showToast = useToast();
   const saveWithFiles = useSaveWithFiles();
-  const [draft, setDraft] = useState(() => storedDraft ?? createRunDraft(template));
+  const [draft, setDraft] = useState(() => storedDraft ?? createRunDraft(template, subjectName));
   // Storing a photo takes long enough for the user to change the draft meanwhile.
   const latestDraftRef = useRef(draft);
   const isSubmitted = useRecord('inspectionRuns', draft.runId) !== undefined;

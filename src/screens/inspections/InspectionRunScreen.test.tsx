@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { buildAsset } from '../../../dev/factories/assets';
 import {
   buildInspectionTarget,
   buildInspectionTemplate,
@@ -128,6 +129,46 @@ it('lists an unfinished run as in progress', async () => {
   await pressControl('Back');
 
   expect(await screen.findByText('1 of 2 done')).toBeOnTheScreen();
+});
+
+describe('an unfinished run whose asset is deleted', () => {
+  async function deleteAssetDuringRun() {
+    const asset = buildAsset({ name: 'Freezer 2' });
+    const target = buildInspectionTarget({ assetId: asset.id });
+    const template = buildInspectionTemplate({ items: [SEAL_ITEM], assetIds: [asset.id] });
+    const records = { assets: [asset], inspectionTemplates: [template], inspectionTargets: [target] };
+    const { server } = await renderApp({ member: OPERATOR, records, path: 'inspections' });
+    await pressControl(/^Freezer check/);
+    await failItem();
+    await pressControl('Back');
+    await act(async () => {
+      server.deleteRecord('inspectionTargets', target.id);
+      server.deleteRecord('assets', asset.id);
+    });
+    return { server, asset };
+  }
+
+  it('can be submitted', async () => {
+    const { server, asset } = await deleteAssetDuringRun();
+
+    await pressControl(/^Freezer check, Freezer 2, 1 of 1 done/);
+    await pressControl('Review');
+    await pressSubmit();
+
+    expect(server.appliedMutations[0]).toMatchObject({
+      payload: { assetId: asset.id, results: [{ comment: 'Torn at the hinge' }] },
+    });
+  });
+
+  it('leaves the list once it is discarded', async () => {
+    await deleteAssetDuringRun();
+
+    await pressControl(/^Freezer check/);
+    await pressControl('Discard inspection');
+    await pressControl('Discard');
+
+    expect(screen.queryByRole('button', { name: /^Freezer check/ })).toBeNull();
+  });
 });
 
 it('starts without answers after a run is discarded', async () => {

@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { ItemStep } from '../../components/inspections/run/ItemStep';
 import { ReviewStep } from '../../components/inspections/run/ReviewStep';
 import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen';
-import { getDraftKey, type RunDraft } from '../../domain/inspections/runDraft';
+import { getDraftKey, getDraftSubjectName, type RunDraft } from '../../domain/inspections/runDraft';
 import type { InspectionTemplate } from '../../domain/inspections/types';
 import { useInspectionDrafts } from '../../hooks/inspections/useInspectionDrafts';
 import { useRunEditor } from '../../hooks/inspections/useRunEditor';
@@ -22,17 +22,20 @@ export function InspectionRunScreen({ navigation, route }: ScreenPropsOf<'Inspec
   useEffect(() => navigation.addListener('focus', () => setFocusCount((count) => count + 1)), [navigation]);
   const subject = assetId === null ? site : asset;
   const isCovered = assetId === null ? template?.assetIds.length === 0 : template?.assetIds.includes(assetId);
-  if (isLoading || !template || !subject || !isCovered)
+  const draftKey = getDraftKey(templateId, assetId);
+  const storedDraft = draftsByKey[draftKey];
+  // The key outlives a submitted or discarded draft, so the steps stay until the screen has closed.
+  const canOpen = draftKey in draftsByKey || (subject !== undefined && isCovered);
+  if (isLoading || !template || !canOpen)
     return <MissingRecordScreen title="Inspection" isLoading={isLoading || !hasLoadedRecords} />;
 
-  const draftKey = getDraftKey(templateId, assetId);
   return (
     <RunSteps
       key={`${draftKey}/${focusCount}`}
       template={template}
       assetId={assetId}
-      subjectName={subject.name}
-      storedDraft={draftsByKey[draftKey]}
+      subjectName={subject?.name ?? getDraftSubjectName(storedDraft)}
+      storedDraft={storedDraft}
       onSubmitted={(id) => navigation.replace('InspectionRunDetail', { id })}
     />
   );
@@ -47,7 +50,7 @@ type RunStepsProps = {
 };
 
 function RunSteps({ template, assetId, subjectName, storedDraft, onSubmitted }: RunStepsProps): ReactNode {
-  const editor = useRunEditor(template, assetId, storedDraft);
+  const editor = useRunEditor(template, assetId, subjectName, storedDraft);
   // The step that was opened from the review, to which it returns.
   const [editedStepIndex, setEditedStepIndex] = useState<number>();
   const item = template.items[editor.stepIndex];
