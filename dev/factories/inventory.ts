@@ -27,6 +27,7 @@ export function buildStockLevel(fields: Partial<StockLevel> = {}): StockLevel {
     qty: 5,
     binLocation: null,
     isStocked: true,
+    countedAt: null,
     erpQty: null,
     erpSyncedAt: null,
     ...fields,
@@ -41,6 +42,7 @@ export function buildPartUsage(fields: Partial<PartUsage> = {}): PartUsage {
     siteId: SITE.id,
     qty: 2,
     deductedQty: 0,
+    isExpected: false,
     unitCost: null,
     ...fields,
   };

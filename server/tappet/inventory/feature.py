@@ -1,7 +1,7 @@
-from tappet.change_tracking.events import WorkOrderStatusChanged
+from tappet.change_tracking.events import WorkOrderDeleting, WorkOrderStatusChanged
 from tappet.change_tracking.mutation import MutationType
 from tappet.feature import Feature
-from tappet.inventory import part_mutations, payloads, stock_mutations, usage_mutations
+from tappet.inventory import part_mutations, payloads, stock_mutations, usage_mutations, withdrawals
 from tappet.inventory.collections import PARTS, STOCK_LEVELS, STOCK_MOVEMENTS
 from tappet.inventory.deduction import deduct_used_parts
 
@@ -23,5 +23,10 @@ INVENTORY_FEATURE = Feature(
         MutationType("part_usage.update", payloads.UpdatePartUsagePayload, usage_mutations.update_usage),
         MutationType("part_usage.remove", payloads.PartUsagePayload, usage_mutations.remove_usage),
     ],
-    subscriptions=[(WorkOrderStatusChanged, deduct_used_parts)],
+    subscriptions=[
+        (WorkOrderStatusChanged, withdrawals.withdraw_expected_parts),
+        (WorkOrderStatusChanged, withdrawals.return_parts_of_cancelled_work),
+        (WorkOrderDeleting, withdrawals.return_parts_of_deleted_work),
+        (WorkOrderStatusChanged, deduct_used_parts),
+    ],
 )

@@ -47,6 +47,8 @@ def record_movement(changes: ChangeSet, movement: StockMovement) -> None:
         )
     stock_level.qty = movement.balance
     stock_level.is_stocked = True
+    if movement.reason == "counted":
+        stock_level.counted_at = max(movement.occurred_at, stock_level.counted_at or movement.occurred_at)
     changes.mark_changed(stock_level)
     changes.add_record(movement)
     notify_if_low_stock(changes, part, stock_level, movement)

@@ -3,6 +3,7 @@ from tappet.inventory.formatting import format_quantity
 from tappet.models.inventory import Part, StockLevel, StockMovement
 from tappet.models.notifications import NotificationType
 from tappet.models.organisations import Member, Site
+from tappet.models.work_orders import WorkOrder
 from tappet.notifications.service import NotificationContent, notify_site_managers
 
 
@@ -37,6 +38,18 @@ def notify_found_stock(changes: ChangeSet, movement: StockMovement) -> None:
     )
     content = build_content(movement, "found_stock", title=f"Found stock: {part.name}", body=body)
     notify_site_managers(changes, content, actor_id=movement.user_id)
+
+
+def notify_uncertain_count(changes: ChangeSet, count: StockMovement, work_order: WorkOrder) -> None:
+    part = changes.session.get_one(Part, count.part_id)
+    site = changes.session.get_one(Site, count.site_id)
+    body = (
+        f"It was added to #{work_order.number} after the last count at {site.name}. "
+        "If it was taken before that count, the stock will be too low."
+    )
+    notify_site_managers(
+        changes, build_content(count, "found_stock", title=f"Count again: {part.name}", body=body)
+    )
 
 
 def build_content(

@@ -46,7 +46,7 @@ class SetBinLocationPayload(StockPayload):
 
 class AdjustStockPayload(StockPayload):
     delta: Quantity
-    reason: Literal["received", "damaged", "other"]
+    reason: Literal["received", "counted", "damaged", "other"]
     note: LongText | None = None
 
     @model_validator(mode="after")
@@ -92,4 +92,7 @@ class UpdatePartUsagePayload(PartUsagePayload):
 
 
 class AddPartUsagePayload(PartUsagePayload, StockPayload):
+    """wasTakenBeforeCount says whether the part left the shelf before its latest count."""
+
     qty: PositiveQuantity
+    was_taken_before_count: bool | None = None

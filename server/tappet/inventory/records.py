@@ -26,6 +26,7 @@ class StockLevelRecord(RecordSchema):
     qty: float
     bin_location: str | None
     is_stocked: bool
+    counted_at: datetime | None
     erp_qty: Quantity | None
     erp_synced_at: datetime | None
 
@@ -53,4 +54,5 @@ class PartUsageRecord(Schema):
     site_id: UUID
     qty: Quantity
     deducted_qty: Quantity
+    is_expected: bool
     unit_cost: Quantity | None

@@ -26,7 +26,7 @@ def adjust_stock(context: MutationContext, payload: AdjustStockPayload) -> None:
     key = get_stock_key(context, payload.part_id, payload.site_id)
     context.actor.require_manager()
     movement = build_movement(context, key, payload.delta, payload.reason, note=payload.note)
-    record_shelf_movement(context, movement)
+    record_shelf_movement(context.changes, movement)
 
 
 def count_stock(context: MutationContext, payload: CountStockPayload) -> None:
@@ -47,11 +47,11 @@ def transfer_stock(context: MutationContext, payload: TransferStockPayload) -> N
 
     outgoing = build_movement(context, source, -payload.qty, "transfer", note=payload.note)
     outgoing.transfer_site_id = destination.site_id
-    record_shelf_movement(context, outgoing)
+    record_shelf_movement(context.changes, outgoing)
     incoming = build_movement(context, destination, payload.qty, "transfer", note=payload.note)
     incoming.id = uuid4()
     incoming.transfer_site_id = source.site_id
-    record_shelf_movement(context, incoming)
+    record_shelf_movement(context.changes, incoming)
 
 
 def record_found_stock(context: MutationContext, payload: RecordFoundStockPayload) -> None:

@@ -6,12 +6,11 @@ from uuid import UUID
 from tappet.change_tracking.field_merge import merge_fields
 from tappet.change_tracking.mutation import MutationContext
 from tappet.core.errors import InvalidInputError, NotFoundError
-from tappet.inventory.counts import correct_later_count
 from tappet.inventory.formatting import describe_part_quantity
-from tappet.inventory.ledger import StockKey
 from tappet.inventory.part_mutations import get_part
 from tappet.inventory.payloads import AddPartUsagePayload, PartUsagePayload, UpdatePartUsagePayload
 from tappet.inventory.stock_mutations import get_stock_key
+from tappet.inventory.withdrawals import record_withdrawal, withdraw_added_usage
 from tappet.models.inventory import Part, PartUsage
 from tappet.models.work_orders import WorkOrder
 from tappet.work_orders.activity import log_activity
@@ -30,18 +29,17 @@ def add_usage(context: MutationContext, payload: AddPartUsagePayload) -> None:
         raise InvalidInputError(f"A work order has at most {MAX_USAGE_COUNT} part usages")
     if any(usage.id == payload.id for usage in work_order.part_usages):
         raise InvalidInputError(f"Part usage {payload.id} already exists")
-    work_order.part_usages.append(
-        PartUsage(
-            id=payload.id,
-            part_id=key.part_id,
-            site_id=key.site_id,
-            qty=payload.qty,
-            deducted_qty=Decimal(0),
-            unit_cost=part.unit_cost,
-            created_at=context.occurred_at,
-        )
+    usage = PartUsage(
+        id=payload.id,
+        part_id=key.part_id,
+        site_id=key.site_id,
+        qty=payload.qty,
+        deducted_qty=Decimal(0),
+        unit_cost=part.unit_cost,
+        created_at=context.occurred_at,
     )
-    correct_later_count(context, key, shelf_delta=-payload.qty)
+    work_order.part_usages.append(usage)
+    withdraw_added_usage(context, work_order, usage, was_taken_before_count=payload.was_taken_before_count)
     add_used_on_asset(context, part, work_order.asset_id)
     details = ActivityDetails(text=describe_part_quantity(part, payload.qty))
     log_activity(context, work_order, "part_added", details)
@@ -52,7 +50,7 @@ def update_usage(context: MutationContext, payload: UpdatePartUsagePayload) -> N
     usage = get_usage(context, work_order, payload.id)
     previous_qty = usage.qty
     merge_result = merge_fields(usage, {"qty": payload.qty}, occurred_at=context.occurred_at)
-    correct_later_count(context, StockKey(usage.part_id, usage.site_id), shelf_delta=previous_qty - usage.qty)
+    record_withdrawal(context.changes, usage, usage.qty - previous_qty, occurred_at=context.occurred_at)
     details = ActivityDetails(
         text=describe_part_quantity(get_part(context, usage.part_id), payload.qty),
         is_superseded=True if merge_result.superseded_values else None,
@@ -64,7 +62,7 @@ def remove_usage(context: MutationContext, payload: PartUsagePayload) -> None:
     work_order = get_unfinished_work_order(context, payload.work_order_id)
     usage = get_usage(context, work_order, payload.id)
     details = ActivityDetails(text=describe_part_quantity(get_part(context, usage.part_id), usage.qty))
-    correct_later_count(context, StockKey(usage.part_id, usage.site_id), shelf_delta=usage.qty)
+    record_withdrawal(context.changes, usage, -usage.qty, occurred_at=context.occurred_at)
     if usage.deducted_qty == 0:
         work_order.part_usages.remove(usage)
     else:

@@ -1,9 +1,9 @@
 from datetime import datetime
 from decimal import Decimal
 from typing import Literal
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tappet.models.base import Base, FieldTimestampsMixin, SiteRecord, SyncedRecord, build_sync_index
@@ -47,6 +47,8 @@ class StockLevel(FieldTimestampsMixin, SyncedRecord):
     # False while the row exists only to hold erp_qty. Such a row is never low on stock.
     is_stocked: Mapped[bool] = mapped_column(default=True)
     is_low_stock_notified: Mapped[bool] = mapped_column(default=False)
+    # The time of the latest count.
+    counted_at: Mapped[datetime | None]
     erp_qty: Mapped[Decimal | None]
     # The time of the ERP sync that last changed erp_qty.
     erp_synced_at: Mapped[datetime | None]
@@ -98,3 +100,18 @@ class PartUsage(FieldTimestampsMixin, WorkOrderCopyMixin, Base):
     # Part.unit_cost at the time of use.
     unit_cost: Mapped[Decimal | None]
     created_at: Mapped[datetime]
+    # True while a part that a schedule added is still on the shelf, until the work starts.
+    is_expected: Mapped[bool] = mapped_column(default=False, server_default=false())
+
+
+class PartWithdrawal(Base):
+    """A quantity that left the shelf for a work order, or returned to it if qty is negative."""
+
+    __tablename__ = "part_withdrawals"
+    __table_args__ = (Index(None, "part_id", "site_id", "occurred_at"),)
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    part_id: Mapped[UUID] = mapped_column(ForeignKey("parts.id"))
+    site_id: Mapped[UUID] = mapped_column(ForeignKey("sites.id"))
+    qty: Mapped[Decimal]
+    occurred_at: Mapped[datetime]

@@ -65,5 +65,6 @@ def add_expected_parts(changes: ChangeSet, schedule: Schedule, work_order: WorkO
                 qty=expected_part.qty,
                 unit_cost=part.unit_cost,
                 created_at=work_order.created_at,
+                is_expected=True,
             )
         )

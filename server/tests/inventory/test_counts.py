@@ -107,3 +107,78 @@ def test_count_includes_an_earlier_usage_edit_that_syncs_later(
     complete_work_order(manager, work_order)
 
     assert get_stock_level(manager, part, site_id)["qty"] == 4
+
+
+@IN_BOTH_SYNC_ORDERS
+def test_usage_edit_after_a_count_applies_on_top_of_it(
+    manager, operator, work_order, part, site_id, order_queues
+):
+    count = build_past_mutation("stock.count", build_count(part, site_id, 4), hours_ago=2)
+    reference = {"id": generate_id(), "workOrderId": work_order["id"]}
+    usage = {**reference, **build_work_order_quantity(work_order, part, 1)}
+    operator_queue = [
+        build_past_mutation("part_usage.add", usage, hours_ago=3),
+        build_past_mutation("part_usage.update", {**reference, "qty": 3}, hours_ago=1),
+    ]
+    push_queues(order_queues([(operator, operator_queue), (manager, [count])]))
+
+    complete_work_order(manager, work_order)
+
+    assert get_stock_level(manager, part, site_id)["qty"] == 2
+
+
+@IN_BOTH_SYNC_ORDERS
+@pytest.mark.parametrize(("hours_ago", "counted_qty"), [(3, 5), (1, 3)], ids=["earlier", "later"])
+def test_cancellation_around_a_count_returns_the_parts_once(
+    admin, manager, operator, part, site_id, order_queues, hours_ago, counted_qty
+):
+    work_order = create_work_order(admin.add_device(), site_id)
+    usage = {"id": generate_id(), **build_work_order_quantity(work_order, part, 2)}
+    push_queues([(operator, [build_past_mutation("part_usage.add", usage, hours_ago=4)])])
+    count = build_past_mutation("stock.count", build_count(part, site_id, counted_qty), hours_ago=2)
+    cancellation = build_past_mutation("work_order.cancel", {"id": work_order["id"]}, hours_ago=hours_ago)
+
+    push_queues(order_queues([(admin.add_device(), [cancellation]), (manager, [count])]))
+
+    assert get_stock_level(manager, part, site_id)["qty"] == 5
+
+
+def add_usage_after_count(manager, operator, work_order, part, **answer):
+    """Start the work, count 3, then add 2 of part."""
+    count = build_past_mutation("stock.count", build_count(part, work_order["siteId"], 3), hours_ago=2)
+    usage = {"id": generate_id(), **build_work_order_quantity(work_order, part, 2), **answer}
+    operator_queue = [
+        build_past_mutation("work_order.start", {"id": work_order["id"]}, hours_ago=3),
+        build_past_mutation("part_usage.add", usage, hours_ago=1),
+    ]
+    push_queues([(manager, [count]), (operator, operator_queue)])
+
+
+@pytest.mark.parametrize(("was_taken_before_count", "expected_qty"), [(True, 3), (False, 1)])
+def test_usage_added_after_a_count_is_deducted_only_if_taken_after_it(
+    manager, operator, work_order, part, site_id, was_taken_before_count, expected_qty
+):
+    add_usage_after_count(manager, operator, work_order, part, wasTakenBeforeCount=was_taken_before_count)
+
+    complete_work_order(manager, work_order)
+
+    assert get_stock_level(manager, part, site_id)["qty"] == expected_qty
+
+
+@pytest.mark.parametrize(
+    ("answer", "expected_titles"), [({}, ["Count again: Shaft seal"]), ({"wasTakenBeforeCount": False}, [])]
+)
+def test_managers_are_notified_if_the_order_of_a_usage_and_a_count_is_unknown(
+    manager, operator, work_order, part, answer, expected_titles
+):
+    add_usage_after_count(manager, operator, work_order, part, **answer)
+
+    assert [
+        notification["title"] for notification in manager.list_records("notifications")
+    ] == expected_titles
+
+
+def test_adjustment_accepts_the_reason_counted(manager, part, site_id):
+    manager.apply_mutation("stock.adjust", build_adjustment(part, site_id, -2, "counted"))
+
+    assert get_stock_level(manager, part, site_id)["qty"] == 3

@@ -1,5 +1,6 @@
 from dev.api_client import generate_id, read_json
-from tests.factories import build_checklist_item
+from tests.factories import build_checklist_item, complete_work_order
+from tests.inventory.factories import build_count, create_part, get_stock_level
 
 
 def test_work_order_copies_the_template(plant):
@@ -27,6 +28,16 @@ def test_work_order_starts_with_the_expected_parts(plant):
 
     [usage] = plant.list_work_orders()[0]["partUsages"]
     assert (usage["partId"], usage["qty"]) == (part["id"], 0.25)
+
+
+def test_count_before_the_work_starts_includes_its_expected_parts(plant):
+    part = create_part(plant.admin)
+    plant.create_schedule(leadDays=2, expectedParts=[{"partId": part["id"], "qty": 2}])
+    plant.admin.apply_mutation("stock.count", build_count(part, plant.site_id, 5))
+
+    complete_work_order(plant.admin, plant.list_work_orders()[0])
+
+    assert get_stock_level(plant.admin, part, plant.site_id)["qty"] == 3
 
 
 def test_deactivated_member_is_not_assigned(plant):

@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildPart, buildPartUsage, buildStockLevel } from '../../../dev/factories/inventory';
 import { MANAGER, OPERATOR } from '../../../dev/factories/organisation';
 import { buildWorkOrder } from '../../../dev/factories/workOrders';
 import { fillField, pressControl, renderApp } from '../../../dev/jest/renderApp';
 import type { PartUsage } from '../../domain/inventory/types';
+import { HOUR_MS } from '../../utils/duration';
 
 jest.useFakeTimers();
 
@@ -99,4 +100,45 @@ it('resolves a shortfall when the operator lowers the used quantity', async () =
   await pressControl('Save quantity');
 
   expect(await screen.findByText('There is enough stock now.')).toBeOnTheScreen();
+});
+
+describe('a part that was counted an hour ago', () => {
+  async function openAddPartSheet() {
+    const { server } = await openWorkOrder([]);
+    const countedAt = new Date(Date.now() - HOUR_MS).toISOString();
+    await act(async () => server.setRecords({ stockLevels: [buildStockLevel({ qty: 0, countedAt })] }));
+    await pressControl('Add a used part');
+    return server;
+  }
+
+  it('is not added until the user says when they took it', async () => {
+    await openAddPartSheet();
+
+    await pressControl('Add to work order');
+
+    expect(screen.getByText('Choose one, so that the stock stays right')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Before the count', true],
+    ['After the count', false],
+  ])('is added with the answer "%s"', async (answer, wasTakenBeforeCount) => {
+    const server = await openAddPartSheet();
+
+    await pressControl(answer, 'radio');
+    await pressControl('Add to work order');
+
+    expect(server.appliedMutations).toMatchObject([{ payload: { wasTakenBeforeCount } }]);
+  });
+
+  it('causes no shortfall offline if it was taken before the count', async () => {
+    const server = await openAddPartSheet();
+    await act(async () => server.setOnline(false));
+    await pressControl('Before the count', 'radio');
+    await pressControl('Add to work order');
+
+    await pressControl('Complete');
+
+    expect(await screen.findByRole('button', { name: 'Sign and complete' })).toBeOnTheScreen();
+  });
 });

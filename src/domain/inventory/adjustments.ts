@@ -10,7 +10,7 @@ import {
 import type { MutationInput, PayloadOf } from '../../types/api';
 import { longTextSchema } from '../validation';
 
-export type AdjustmentReason = PayloadOf<'stock.adjust'>['reason'] | 'counted';
+export type AdjustmentReason = PayloadOf<'stock.adjust'>['reason'];
 
 export type AdjustmentValues = {
   siteId: string;

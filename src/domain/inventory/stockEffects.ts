@@ -26,6 +26,7 @@ export function getOrBuildStockLevel(draft: RecordDraft, { partId, siteId }: Sto
       qty: 0,
       binLocation: null,
       isStocked: true,
+      countedAt: null,
       erpQty: null,
       erpSyncedAt: null,
     }

@@ -24,7 +24,9 @@ export const stockMutations: MutationDefinitions<'stock.'> = {
         onHandQty: getOnHandQty(draft.listActiveRecords('stockLevels'), key),
         takenQty: computeTakenQty(draft.listActiveRecords('workOrders'), key),
       });
+      if (draft.getRecord('stockMovements', context.mutationId)) return;
       applyMovements(draft, [{ ...key, delta, note, reason: 'counted' }], context);
+      draft.setRecord('stockLevels', { ...getOrBuildStockLevel(draft, key), countedAt: context.occurredAt });
     },
   },
   'stock.transfer': {

@@ -1,4 +1,4 @@
-import { describePartQuantity } from './stockEffects';
+import { applyMovements, describePartQuantity } from './stockEffects';
 import type { PartUsage } from './types';
 import { listCurrentUsages } from './usages';
 import type { MutationContext, MutationDefinitions } from '../mutationDefinition';
@@ -38,14 +38,20 @@ export const usageMutations: MutationDefinitions<'part_usage.'> = {
     getCreatedIds: ({ id }) => [id],
     describeChange: ({ workOrderId, partId, qty }, draft) =>
       `Added ${describePartQuantity(draft, partId, qty)} to ${describeWorkOrder(draft, workOrderId)}`,
-    applyEffect(draft, payload, context) {
-      const unitCost = draft.getRecord('parts', payload.partId)?.unitCost ?? null;
-      const usage: PartUsage = { ...payload, deductedQty: 0, unitCost };
-      applyUnfinishedWorkOrderEffect(draft, payload.workOrderId, context, ({ partUsages }) => ({
-        fields: { partUsages: [...partUsages, usage] },
-        kind: 'part_added',
-        details: { text: describePartQuantity(draft, usage.partId, usage.qty) },
-      }));
+    applyEffect(draft, { wasTakenBeforeCount, ...fields }, context) {
+      const { workOrderId, partId, siteId, qty } = fields;
+      const unitCost = draft.getRecord('parts', partId)?.unitCost ?? null;
+      const usage: PartUsage = { ...fields, deductedQty: 0, isExpected: false, unitCost };
+      applyUnfinishedWorkOrderEffect(draft, workOrderId, context, ({ partUsages }) => {
+        // The count left these parts out, so they return to the balance until the completion deducts them.
+        if (wasTakenBeforeCount)
+          applyMovements(draft, [{ partId, siteId, delta: qty, reason: 'counted' }], context);
+        return {
+          fields: { partUsages: [...partUsages, usage] },
+          kind: 'part_added',
+          details: { text: describePartQuantity(draft, partId, qty) },
+        };
+      });
     },
   },
   'part_usage.update': {

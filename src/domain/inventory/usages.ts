@@ -22,12 +22,17 @@ export function listUndeductedQuantities(usages: PartUsage[]): StockQuantity[] {
   return [...totals.values()].filter(({ qty }) => qty !== 0);
 }
 
+/** A part that a schedule added stays on the shelf until the work starts. */
+function isTaken({ isExpected }: PartUsage, { startedAt }: WorkOrder): boolean {
+  return !isExpected || startedAt !== null;
+}
+
 /** Lists the quantities of `partId` that left the shelf for unfinished work and are still in the balance. */
 export function listTakenQuantities(workOrders: WorkOrder[], partId: string): TakenQuantity[] {
   return workOrders
     .filter((workOrder) => !isClosed(workOrder))
     .flatMap((workOrder) => {
-      const usages = workOrder.partUsages.filter((usage) => usage.partId === partId);
+      const usages = workOrder.partUsages.filter((usage) => usage.partId === partId && isTaken(usage, workOrder));
       return listUndeductedQuantities(usages).map((quantity) => ({ ...quantity, workOrder }));
     });
 }

@@ -13,6 +13,6 @@ export const NOTIFICATION_APPEARANCES: Record<NotificationType, Appearance & { a
   work_request: { label: 'Work requests', tone: 'blue', icon: 'file-tray', access: 'manager' },
   edit_limit: { label: 'Daily edit limit reached', tone: 'red', icon: 'hand-left', access: 'manager' },
   low_stock: { label: 'Low stock', tone: 'orange', icon: 'cog', access: 'manager' },
-  found_stock: { label: 'Stock found by a technician', tone: 'green', icon: 'cog', access: 'manager' },
+  found_stock: { label: 'Stock to count again', tone: 'green', icon: 'cog', access: 'manager' },
   erp_failure: { label: 'ERP link problems', tone: 'red', icon: 'unlink', access: 'admin' },
 };
