@@ -40,6 +40,7 @@ export function buildInspectionTemplate(fields: Partial<InspectionTemplate> = {}
   return {
     ...SYNCED_FIELDS,
     id: EVIDENCE_FIELDS.templateId,
+    orgId: SITE.orgId,
     siteId: SITE.id,
     name: EVIDENCE_FIELDS.templateName,
     items: [SEAL_ITEM, TEMPERATURE_ITEM],

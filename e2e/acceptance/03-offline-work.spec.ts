@@ -17,10 +17,11 @@ test('3: ticks and a photo made offline show as pending, then sync', async ({ pa
 
   await expect(page.getByRole('checkbox').getByLabel('Pending')).toHaveCount(2);
   await expect(getButton(page, 'Photo 1, Pending')).toBeVisible();
+  await expect(getText(page, 'Offline – 3 changes pending')).toBeVisible();
 
   await page.context().setOffline(false);
 
-  await expect(getText(page, 'Pending')).toHaveCount(0);
+  await expect(page.getByLabel('Pending').filter({ visible: true })).toHaveCount(0);
   expect(await plant.manager.listRecords('workOrders')).toMatchObject([
     {
       checklist: [{ done: true }, { done: true }],

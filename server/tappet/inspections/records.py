@@ -23,6 +23,7 @@ class InspectionItemResult(Schema):
 
 
 class InspectionTemplateRecord(RecordSchema):
+    org_id: UUID
     site_id: UUID
     name: str
     items: list[InspectionItem]
