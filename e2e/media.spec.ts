@@ -36,6 +36,25 @@ test('a held voice note reaches another device as WAV and plays there', async ({
   expect((await download).headers()['content-type']).toBe('audio/wav');
 });
 
+test('a running recording is saved by another tab once its own tab is gone', async ({
+  page,
+  plant,
+  context,
+}) => {
+  await holdRecordButton(page);
+  const secondTab = await context.newPage();
+  await secondTab.goto(page.url());
+  await getButton(secondTab, 'Start').waitFor();
+  await expect(page.getByRole('timer')).toBeVisible();
+
+  await page.close();
+
+  await expect(getButton(secondTab, 'Play voice note 1')).toBeVisible();
+  await expect
+    .poll(() => plant.manager.listRecords('workOrders'))
+    .toMatchObject([{ attachments: [{ kind: 'voice', uploadState: 'uploaded' }] }]);
+});
+
 test('sliding up cancels a held recording', async ({ page }) => {
   await holdRecordButton(page);
 

@@ -2,11 +2,21 @@
 import { File, Paths } from 'expo-file-system';
 import { randomUUID } from 'node:crypto';
 
-/** Creates a file as the camera, the gallery or the recorder would, and returns its URI. */
+import { buildAdtsStream } from '../factories/audio';
+
+/** Creates a file as the camera or the gallery would, and returns its URI. */
 export function createCacheFile(content: string | Uint8Array = 'content'): string {
   const file = new File(Paths.cache, randomUUID());
   file.create();
   file.write(content);
+  return file.uri;
+}
+
+/** Creates the recorder's file with 42 seconds of audio, and returns its URI. */
+function createRecordingFile(): string {
+  const file = new File(Paths.document, 'Audio', `${randomUUID()}.aac`);
+  file.create({ intermediates: true });
+  file.write(buildAdtsStream(42 * 43));
   return file.uri;
 }
 
@@ -16,7 +26,7 @@ function createRecorder() {
     status,
     uri: null as string | null,
     async prepareToRecordAsync() {
-      this.uri = createCacheFile();
+      this.uri = createRecordingFile();
     },
     record: () => Object.assign(status, { isRecording: true }),
     stop: async () => Object.assign(status, { isRecording: false, durationMillis: 0 }),

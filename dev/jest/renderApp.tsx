@@ -16,6 +16,8 @@ type Options = {
   /** The link that launches the app, such as "work-orders/1". */
   path?: string;
   width?: number;
+  /** The device's key-value storage at launch. */
+  storedValues?: Map<string, string>;
   /** Adds request handlers before the first render. */
   configureServer?(server: FakeServer): void;
 };
@@ -28,6 +30,7 @@ export async function renderApp({
   records,
   path,
   width = 390,
+  storedValues,
   configureServer,
 }: Options = {}): Promise<RenderedApp> {
   const server = new FakeServer(member ?? MANAGER);
@@ -39,6 +42,7 @@ export async function renderApp({
   });
   configureServer?.(server);
   const services = createFakeServices(server);
+  storedValues?.forEach((value, key) => services.storage.values.set(key, value));
   if (member)
     await new SessionStore(services).saveSession({ token: 'token', email: 'member@example.com', member });
 

@@ -10,6 +10,7 @@ import { ScreenGuard } from './ScreenGuard';
 import { SIGNED_IN_SCREENS } from './screenRegistry';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 import { useDecoderPreload } from '../hooks/assets/useDecoderPreload';
+import { useRecordingRecovery } from '../hooks/media/useRecordingRecovery';
 import { useHasLoadedRecords, useRecordMap } from '../hooks/records/useRecords';
 import { CreateFirstSiteScreen } from '../screens/accounts/CreateFirstSiteScreen';
 import { isTabName } from '../types/navigation';
@@ -26,6 +27,7 @@ export function SignedInNavigator({ entryUrl, onEntryUrlOpened }: Props): ReactN
   const hasLoadedRecords = useHasLoadedRecords();
   const sites = useRecordMap('sites');
   useDecoderPreload();
+  useRecordingRecovery();
   useEffect(onEntryUrlOpened, [onEntryUrlOpened]);
 
   if (hasLoadedRecords && sites.size === 0) return <CreateFirstSiteScreen />;

@@ -9,7 +9,7 @@ export const CURRENT_STORAGE_VERSION = 1;
 
 const MEMBER_PREFIX = 'member/';
 const VERSION_KEY = 'storageVersion';
-const UNSENT_KEY_PATTERN = /^member\/[^/]+\/(queue|uploads)\//;
+const UNSENT_KEY_PATTERN = /^member\/[^/]+\/(queue|uploads|recordings)\//;
 
 export function createMemberStorage(storage: KeyValueStorage, userId: string): KeyValueStorage {
   return createNamespacedStorage(storage, `${MEMBER_PREFIX}${userId}/`);

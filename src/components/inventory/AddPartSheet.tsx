@@ -88,7 +88,8 @@ export function AddPartSheet({ workOrder, onClose }: { workOrder: WorkOrder; onC
   const { qty, siteId, takenWhen } = form.values;
   const countTime = findCountTime(siteId);
   const isOffShelf = countTime !== null && takenWhen === 'before';
-  const isShort = item && !isOffShelf && parseQuantity(qty) > getOnHandQty(item.stock, { partId: item.part.id, siteId });
+  const isShort =
+    item && !isOffShelf && parseQuantity(qty) > getOnHandQty(item.stock, { partId: item.part.id, siteId });
   return (
     <FormSheet
       title="Add part"

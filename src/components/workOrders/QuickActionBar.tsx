@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { UnsavedRecordingNotice } from './UnsavedRecordingNotice';
 import { isClosed } from '../../domain/workOrders/transitions';
 import { useAttachPhotos } from '../../hooks/media/useAttachPhotos';
 import { useVoiceNoteRecorder } from '../../hooks/workOrders/useVoiceNoteRecorder';
@@ -23,6 +24,7 @@ export function QuickActionBar({ workOrder, onAddPart, onComment }: Props): Reac
   return (
     <>
       <MicrophoneNotice {...recorder.permission} />
+      <UnsavedRecordingNotice workOrderId={workOrder.id} />
       <VoiceRecorderPanel recorder={recorder} holdState={holdState} />
       <Row wrap style={styles.bar}>
         <QuickAction icon="camera-outline" text="Photo" label="Photo" onPress={chooseSource} />

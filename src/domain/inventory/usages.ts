@@ -32,7 +32,9 @@ export function listTakenQuantities(workOrders: WorkOrder[], partId: string): Ta
   return workOrders
     .filter((workOrder) => !isClosed(workOrder))
     .flatMap((workOrder) => {
-      const usages = workOrder.partUsages.filter((usage) => usage.partId === partId && isTaken(usage, workOrder));
+      const usages = workOrder.partUsages.filter(
+        (usage) => usage.partId === partId && isTaken(usage, workOrder),
+      );
       return listUndeductedQuantities(usages).map((quantity) => ({ ...quantity, workOrder }));
     });
 }

@@ -1,11 +1,7 @@
-import type { MediaFile } from '../../types/media';
-
 export const MAX_VOICE_NOTE_SECONDS = 5 * 60;
 export const WAVEFORM_BAR_COUNT = 32;
 
 const SILENCE_DECIBELS = -60;
-
-export type VoiceNote = { file: MediaFile; durationSec: number; levels: number[] };
 
 /** Converts a reading in dBFS to a percentage. */
 export function convertDecibelsToLevel(decibels = SILENCE_DECIBELS): number {

@@ -1,8 +1,6 @@
 import { useSaveWithFiles } from './useSaveWithFiles';
+import { buildAttachmentChanges, type NewAttachment } from '../../sync/attachmentChanges';
 import type { MutationInput, WorkOrder } from '../../types/api';
-import type { AttachmentFields, MediaFile } from '../../types/media';
-
-type NewAttachment = AttachmentFields & { file: MediaFile };
 
 /** `earlierInputs` are saved together with the attachments and before them, such as the work order's creation. */
 export type AttachFunction<Item> = (
@@ -13,17 +11,8 @@ export type AttachFunction<Item> = (
 
 export function useAttachFiles(): AttachFunction<NewAttachment> {
   const saveWithFiles = useSaveWithFiles();
-  return ({ id: workOrderId, title }, attachments, ...earlierInputs) => {
-    const uploads = attachments.map(({ file, ...attachmentFields }) => ({
-      file,
-      attachmentFields,
-      description: `${attachmentFields.kind === 'photo' ? 'Photo' : 'Voice note'} for “${title}”`,
-      recordId: workOrderId,
-    }));
-    const inputs = attachments.map(({ file, ...fields }): MutationInput => ({
-      type: 'attachment.add',
-      payload: { ...fields, id: file.id, workOrderId },
-    }));
+  return (workOrder, attachments, ...earlierInputs) => {
+    const { uploads, inputs } = buildAttachmentChanges(workOrder, attachments);
     return saveWithFiles(uploads, ...earlierInputs, ...inputs);
   };
 }

@@ -1,17 +1,8 @@
 import type { MicrophoneCapture, StartCapture } from './microphoneTypes';
-import { MAX_VOICE_NOTE_SECONDS } from '../../domain/media/voiceNotes';
-import { encodeWav } from '../../domain/media/wav';
+import { writeRecording } from '../../services/media/recordingFiles.web';
+import { generateId } from '../../utils/ids';
 
-/** Enough for speech: 9.6 MB for five minutes. */
-const SAMPLE_RATE = 16_000;
-
-/** Browsers record WebM or Ogg, which iOS cannot play. */
-async function convertToWav(recording: Blob): Promise<Blob> {
-  const context = new OfflineAudioContext(1, 1, SAMPLE_RATE);
-  const audio = await context.decodeAudioData(await recording.arrayBuffer());
-  const samples = audio.getChannelData(0).subarray(0, MAX_VOICE_NOTE_SECONDS * SAMPLE_RATE);
-  return new Blob([encodeWav(samples, SAMPLE_RATE)], { type: 'audio/wav' });
-}
+const WRITE_INTERVAL_MS = 1000;
 
 function readPeakDecibels(analyser: AnalyserNode): number {
   const samples = new Float32Array(analyser.fftSize);
@@ -25,13 +16,18 @@ async function startCapture(): Promise<MicrophoneCapture> {
   const context = new AudioContext();
   const analyser = new AnalyserNode(context, { fftSize: 4096 });
   context.createMediaStreamSource(stream).connect(analyser);
+  const recordingKey = generateId();
+  const chunks: Blob[] = [];
   const recorder = new MediaRecorder(stream);
-  const recording = new Promise<Blob>((resolve) =>
-    recorder.addEventListener('dataavailable', ({ data }) => resolve(data)),
-  );
-  recorder.start();
+  recorder.addEventListener('dataavailable', ({ data }) => {
+    chunks.push(data);
+    void writeRecording(recordingKey, new Blob(chunks));
+  });
+  const stopEvent = new Promise((resolve) => recorder.addEventListener('stop', resolve));
+  recorder.start(WRITE_INTERVAL_MS);
   const startedAt = performance.now();
   return {
+    recordingKey,
     readStatus: () => ({
       isRecording: recorder.state === 'recording',
       durationMs: performance.now() - startedAt,
@@ -40,9 +36,8 @@ async function startCapture(): Promise<MicrophoneCapture> {
     async stopCapture() {
       recorder.stop();
       stream.getTracks().forEach((track) => track.stop());
+      await stopEvent;
       await context.close();
-      const blob = await convertToWav(await recording);
-      return { uri: URL.createObjectURL(blob), mimeType: blob.type, blob };
     },
   };
 }

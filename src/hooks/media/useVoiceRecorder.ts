@@ -5,20 +5,18 @@ import type { MicrophoneCapture } from './microphoneTypes';
 import { useMicrophone } from './useMicrophone';
 import { useMicrophonePermission, type MicrophonePermission } from './useMicrophonePermission';
 import { useToast } from '../../context/toast';
-import {
-  buildWaveform,
-  convertDecibelsToLevel,
-  MAX_VOICE_NOTE_SECONDS,
-  type VoiceNote,
-} from '../../domain/media/voiceNotes';
+import { buildWaveform, convertDecibelsToLevel, MAX_VOICE_NOTE_SECONDS } from '../../domain/media/voiceNotes';
 import { UserFacingError } from '../../services/describeError';
 import { playSelectionHaptic } from '../../services/haptics';
-import { generateId } from '../../utils/ids';
+import { removeRecording } from '../../services/media/recordingFiles';
+import type { RunningRecording } from '../../sync/voiceRecordings';
 import { useAction } from '../useAction';
 import { useAppStateListener } from '../useAppStateListener';
 
 const SAMPLE_INTERVAL_MS = 100;
 const MIN_DURATION_SECONDS = 0.5;
+
+type Capture = MicrophoneCapture & RunningRecording;
 
 export type RecordingProgress = { elapsedSeconds: number; levels: number[] };
 
@@ -32,21 +30,35 @@ export type VoiceRecorder = {
 };
 
 /** Records voice notes. The time limit, an interruption and leaving the screen or the app all save the note. */
-export function useVoiceRecorder(onRecorded: (note: VoiceNote) => Promise<void>): VoiceRecorder {
+export function useVoiceRecorder(
+  beginRecording: (recordingKey: string) => Promise<RunningRecording>,
+): VoiceRecorder {
   const navigation = useNavigation();
   const showToast = useToast();
   const startCapture = useMicrophone();
   const permission = useMicrophonePermission();
-  const captureRef = useRef<MicrophoneCapture | null>(null);
+  const captureRef = useRef<Capture | null>(null);
   const isMountedRef = useRef(false);
   const [progress, setProgress] = useState<RecordingProgress | null>(null);
   const isRecording = progress !== null;
 
-  const starting = useAction(async () => {
-    if (captureRef.current || !(await permission.requestPermission())) return;
-    const capture = await startCapture().catch((cause: unknown) => {
+  /** Rejects if storage is already full, before the user has said anything. */
+  async function beginCapture(): Promise<Capture> {
+    const microphone = await startCapture().catch((cause: unknown) => {
       throw new UserFacingError('The microphone could not start. Another app may be using it.', { cause });
     });
+    try {
+      return { ...microphone, ...(await beginRecording(microphone.recordingKey)) };
+    } catch (error) {
+      await stopMicrophone(microphone);
+      await removeRecording(microphone.recordingKey);
+      throw error;
+    }
+  }
+
+  const starting = useAction(async () => {
+    if (captureRef.current || !(await permission.requestPermission())) return;
+    const capture = await beginCapture();
     if (!isMountedRef.current) return discardCapture(capture);
     captureRef.current = capture;
     setProgress({ elapsedSeconds: 0, levels: [] });
@@ -60,25 +72,19 @@ export function useVoiceRecorder(onRecorded: (note: VoiceNote) => Promise<void>)
     try {
       await (outcome === 'save' ? saveCapture(capture, progress) : discardCapture(capture));
     } finally {
-      // The next recording can reuse the file, so it must wait until this one is stored.
       captureRef.current = null;
     }
   });
   const saveRecording = (): Promise<void> => stopping.runAction('save');
 
-  async function saveCapture(
-    capture: MicrophoneCapture,
-    { elapsedSeconds, levels }: RecordingProgress,
-  ): Promise<void> {
+  async function saveCapture(capture: Capture, { elapsedSeconds, levels }: RecordingProgress): Promise<void> {
     if (elapsedSeconds < MIN_DURATION_SECONDS) {
       await discardCapture(capture);
       throw new UserFacingError('Too short to save. Keep holding while you speak, or tap once to start.');
     }
-    await onRecorded({
-      file: { ...(await capture.stopCapture()), id: generateId() },
-      durationSec: Math.min(MAX_VOICE_NOTE_SECONDS, Math.round(elapsedSeconds)),
-      levels: buildWaveform(levels),
-    });
+    await stopMicrophone(capture);
+    if (!(await capture.saveNote(buildWaveform(levels))))
+      throw new UserFacingError('The microphone recorded nothing. Try again.');
     showToast('Voice note saved');
   }
 
@@ -123,7 +129,12 @@ export function useVoiceRecorder(onRecorded: (note: VoiceNote) => Promise<void>)
   };
 }
 
-/** Stopping can fail to produce a file from a very short capture, which does not matter here. */
-async function discardCapture(capture: MicrophoneCapture): Promise<void> {
+/** Stopping fails after a very short capture or a failed write. The audio that was written stays readable. */
+async function stopMicrophone(capture: MicrophoneCapture): Promise<void> {
   await Promise.allSettled([capture.stopCapture()]);
+}
+
+async function discardCapture(capture: Capture): Promise<void> {
+  await stopMicrophone(capture);
+  await capture.discardNote();
 }

@@ -1,14 +1,19 @@
+import { useSyncClient } from '../../context/services';
+import { getVoiceRecordings } from '../../sync/voiceRecordings';
 import type { WorkOrder } from '../../types/api';
-import { useAttachFiles } from '../media/useAttachFiles';
+import { generateId } from '../../utils/ids';
 import { useRecordGesture, type RecordGesture } from '../media/useRecordGesture';
 import { useVoiceRecorder, type VoiceRecorder } from '../media/useVoiceRecorder';
 
-/** Records voice notes onto `workOrder`. `label` and `pressProps` belong to the record button. */
-export function useVoiceNoteRecorder(
-  workOrder: WorkOrder,
-): RecordGesture & { recorder: VoiceRecorder; label: string } {
-  const attachFiles = useAttachFiles();
-  const recorder = useVoiceRecorder((note) => attachFiles(workOrder, [{ ...note, kind: 'voice' }]));
+/** Records voice notes onto a work order. `label` and `pressProps` belong to the record button. */
+export function useVoiceNoteRecorder({
+  id,
+  title,
+}: WorkOrder): RecordGesture & { recorder: VoiceRecorder; label: string } {
+  const recordings = getVoiceRecordings(useSyncClient());
+  const recorder = useVoiceRecorder((recordingKey) =>
+    recordings.beginRecording({ id: generateId(), recordingKey, workOrder: { id, title } }),
+  );
   const gesture = useRecordGesture(recorder);
   return {
     ...gesture,

@@ -2,9 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { AppState } from 'react-native';
 
+import { OPERATOR } from '../../../dev/factories/organisation';
 import { mockMedia } from '../../../dev/jest/mediaMocks';
 import { openWorkOrder } from '../../../dev/jest/openWorkOrder';
-import { flushPromises, pressControl } from '../../../dev/jest/renderApp';
+import { flushPromises, pressControl, renderApp } from '../../../dev/jest/renderApp';
 
 jest.useFakeTimers();
 
@@ -64,6 +65,41 @@ it.each([
   const server = await startRecordingByTap();
 
   await endRecording();
+
+  await screen.findByText('Voice note saved');
+  expect(server.appliedMutations).toMatchObject([SAVED_NOTE]);
+});
+
+it('saves a recording at the next launch after the app was killed', async () => {
+  const { services } = await openWorkOrder();
+  await pressControl('Record voice note');
+  const storedValues = new Map(services.storage.values);
+
+  const { server } = await renderApp({ member: OPERATOR, storedValues });
+
+  await screen.findByText(/^Your interrupted voice note was saved/);
+  expect(server.appliedMutations).toMatchObject([SAVED_NOTE]);
+});
+
+it('does not start recording while storage is full', async () => {
+  const { services } = await openWorkOrder();
+  services.storage.isFull = true;
+
+  await pressControl('Record voice note');
+
+  expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
+  expect(mockMedia.recorder.status.isRecording).toBe(false);
+});
+
+it('keeps a recording that full storage refused until there is space', async () => {
+  const { server, services } = await openWorkOrder();
+  await pressControl('Record voice note');
+  await waitForRecordedSpeech();
+  services.storage.isFull = true;
+  await pressControl('Save recording');
+  services.storage.isFull = false;
+
+  await pressControl(/^A voice note is not saved yet/);
 
   await screen.findByText('Voice note saved');
   expect(server.appliedMutations).toMatchObject([SAVED_NOTE]);
