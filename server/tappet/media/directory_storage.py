@@ -1,6 +1,8 @@
 import os
-from collections.abc import Iterator
+from collections.abc import AsyncIterator, Iterator
 from pathlib import Path
+
+import aiofiles
 
 from tappet.media.storage import CHUNK_BYTES
 
@@ -17,7 +19,10 @@ class DirectoryMediaStorage:
             file.flush()
             os.fsync(file.fileno())
 
-    def read_file(self, path: str, byte_range: range | None = None) -> Iterator[bytes]:
+    def read_file(self, path: str) -> Iterator[bytes]:
+        return iter([(self._directory / path).read_bytes()])
+
+    def stream_file(self, path: str, byte_range: range | None = None) -> AsyncIterator[bytes]:
         file_path = self._directory / path
         byte_count = file_path.stat().st_size
         return read_chunks(file_path, byte_range or range(byte_count))
@@ -26,8 +31,8 @@ class DirectoryMediaStorage:
         (self._directory / path).unlink(missing_ok=True)
 
 
-def read_chunks(file_path: Path, byte_range: range) -> Iterator[bytes]:
-    with file_path.open("rb") as file:
-        file.seek(byte_range.start)
+async def read_chunks(file_path: Path, byte_range: range) -> AsyncIterator[bytes]:
+    async with aiofiles.open(file_path, "rb") as file:
+        await file.seek(byte_range.start)
         for offset in byte_range[::CHUNK_BYTES]:
-            yield file.read(min(CHUNK_BYTES, byte_range.stop - offset))
+            yield await file.read(min(CHUNK_BYTES, byte_range.stop - offset))

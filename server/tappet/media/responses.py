@@ -28,9 +28,9 @@ def build_file_response(
     byte_range = parse_byte_range(range_header, byte_count)
     headers = {**FILE_HEADERS, "Accept-Ranges": "bytes", "Content-Length": str(byte_count)}
     if byte_range is None:
-        return StreamingResponse(storage.read_file(path), 200, headers, content_type)
+        return StreamingResponse(storage.stream_file(path), 200, headers, content_type)
     if len(byte_range) == 0:
         return Response(status_code=416, headers={"Content-Range": f"bytes */{byte_count}"})
     headers["Content-Length"] = str(len(byte_range))
     headers["Content-Range"] = f"bytes {byte_range.start}-{byte_range[-1]}/{byte_count}"
-    return StreamingResponse(storage.read_file(path, byte_range), 206, headers, content_type)
+    return StreamingResponse(storage.stream_file(path, byte_range), 206, headers, content_type)

@@ -71,7 +71,7 @@ def download_media(
     storage = runtime.services.get(MediaStorage)
     try:
         if size == "thumbnail":
-            chunks = storage.read_file(get_thumbnail_path(media.storage_path))
+            chunks = storage.stream_file(get_thumbnail_path(media.storage_path))
             return StreamingResponse(chunks, headers=FILE_HEADERS, media_type="image/jpeg")
         return build_file_response(
             storage,

@@ -1,6 +1,8 @@
-from collections.abc import Iterator
+from collections.abc import AsyncIterator, Iterator
 from contextlib import closing
 from typing import TYPE_CHECKING
+
+from starlette.concurrency import iterate_in_threadpool
 
 from tappet.media.storage import CHUNK_BYTES
 
@@ -24,6 +26,9 @@ class S3MediaStorage:
         except self._client.exceptions.NoSuchKey as error:
             raise FileNotFoundError(path) from error
         return read_chunks(response["Body"])
+
+    def stream_file(self, path: str, byte_range: range | None = None) -> AsyncIterator[bytes]:
+        return iterate_in_threadpool(self.read_file(path, byte_range))
 
     def delete_file(self, path: str) -> None:
         self._client.delete_object(Bucket=self._bucket, Key=path)

@@ -1,4 +1,4 @@
-from collections.abc import Iterator
+from collections.abc import AsyncIterator, Iterator
 from typing import Protocol
 
 CHUNK_BYTES = 256 * 1024
@@ -10,8 +10,11 @@ class MediaStorage(Protocol):
     def write_file(self, path: str, content: bytes) -> None:
         """Return only after content is durable."""
 
-    def read_file(self, path: str, byte_range: range | None = None) -> Iterator[bytes]:
+    def read_file(self, path: str) -> Iterator[bytes]:
         """Open the file and return its chunks. Raises FileNotFoundError at once if it is missing."""
+
+    def stream_file(self, path: str, byte_range: range | None = None) -> AsyncIterator[bytes]:
+        """Like read_file, for a response body that the event loop sends."""
 
     def delete_file(self, path: str) -> None:
         """Do nothing if the file is missing."""
