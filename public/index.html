@@ -26,6 +26,10 @@
       :focus-visible {
         outline-offset: -2px;
       }
+      select {
+        appearance: none;
+        text-overflow: ellipsis;
+      }
       * {
         scrollbar-width: thin;
       }

@@ -1,14 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { captureScreen, signInToDemo, test } from './capture';
-import { getButton, getText, signIn } from '../../e2e/support/actions';
-
-test('assignee picker', async ({ page }) => {
-  await signInToDemo(page, 'marta', '/work-orders/new');
-  await getButton(page, /^Assignees/).click();
-  await page.getByRole('checkbox', { name: 'Team Mechanical' }).click();
-  await captureScreen(page, 'team-assignee-picker');
-});
+import { openPath } from './navigation';
+import { getButton, signIn } from '../../e2e/support/actions';
 
 test('alerts', async ({ page }) => {
   await signInToDemo(page, 'dana', '/alerts');
@@ -17,6 +11,8 @@ test('alerts', async ({ page }) => {
   await getButton(page, 'E-mail alerts').click();
   await getButton(page, 'Save').waitFor();
   await captureScreen(page, 'alerts-email');
+  await openPath(page, '/settings/delete-account');
+  await captureScreen(page, 'account-delete-only-admin');
 });
 
 test('edit limit and live alert', async ({ page, plant: { manager, operator, siteId } }) => {
@@ -37,10 +33,4 @@ test('edit limit and live alert', async ({ page, plant: { manager, operator, sit
   for (const { text } of checklist) await page.getByRole('checkbox', { name: text }).click();
   await getButton(page, /^Daily edit limit reached/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'edit-limit-reached');
-});
-
-test('no alerts', async ({ page, plant }) => {
-  await signIn(page, plant.manager, '/alerts');
-  await getText(page, 'No alerts').waitFor();
-  await captureScreen(page, 'alerts-empty');
 });

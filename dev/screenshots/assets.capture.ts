@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreen, signInToDemo, test } from './capture';
+import { closeDialog, openPath } from './navigation';
 import { getButton, getField, getText, signIn } from '../../e2e/support/actions';
 
 const PUMP_CARD = /^Cooling water pump 2, PMP-014/;
@@ -25,6 +26,15 @@ test('asset list and detail', async ({ page }) => {
   await captureScreen(page, 'asset-qr');
   await getButton(page, 'Close').click();
   await getButton(page, 'More actions').click();
+  await captureScreen(page, 'asset-menu');
+  await getButton(page, 'Edit').click();
+  await getField(page, 'Name').waitFor();
+  await captureScreen(page, 'asset-editor');
+  await getButton(page, /^Parent asset/).click();
+  await captureScreen(page, 'asset-picker');
+  await closeDialog(page);
+  await getButton(page, 'Back').click();
+  await getButton(page, 'More actions').click();
   await getButton(page, 'Delete asset').click();
   await getButton(page, 'Retire').waitFor();
   await captureScreen(page, 'asset-deletion-blocked');
@@ -34,12 +44,14 @@ test('asset list and detail', async ({ page }) => {
   await getButton(page, 'Report a problem').click();
   await getField(page, 'What is wrong?').fill('Grinding noise from the motor end');
   await captureScreen(page, 'report-problem');
-});
-
-test('asset labels', async ({ page }) => {
-  await signInToDemo(page, 'dana', '/assets/labels');
+  await getField(page, 'What is wrong?').fill('');
+  await getButton(page, 'Send report').click();
+  await captureScreen(page, 'report-problem-invalid');
+  await openPath(page, '/assets/labels');
   await getButton(page, 'Select all').click();
   await captureScreen(page, 'asset-labels');
+  await getField(page, 'Find assets to label').fill('turbine');
+  await captureScreen(page, 'asset-labels-no-matches');
   await getButton(page, /^Print \d+ labels/).click();
   await page.context().setOffline(true);
   await getText(page, 'This needs a connection').waitFor();
@@ -48,8 +60,6 @@ test('asset labels', async ({ page }) => {
 
 test('first asset', async ({ page, plant }) => {
   await signIn(page, plant.manager, '/assets');
-  await getButton(page, 'Create an asset').waitFor();
-  await captureScreen(page, 'asset-list-empty');
   await getButton(page, 'Create an asset').click();
   await getButton(page, 'Create asset').click();
   await getText(page, 'Enter a name').waitFor();
@@ -66,26 +76,24 @@ test('first asset', async ({ page, plant }) => {
   await captureScreen(page, 'asset-deletion');
 });
 
-test('missing assets', async ({ page }) => {
-  await signInToDemo(page, 'luis', '/assets/deleted');
-  await getText(page, 'Asset not found').waitFor();
-  await captureScreen(page, 'asset-gone');
-  await page.goto('/assets');
+test('search and scanner', async ({ page }) => {
+  await signInToDemo(page, 'luis', '/assets');
   await getButton(page, /^Air compressor 1/).waitFor();
   if (await getButton(page, 'Search').isVisible()) await getButton(page, 'Search').click();
   await getField(page, 'Search assets').fill('turbine');
   await getText(page, 'No matches').waitFor();
   await captureScreen(page, 'asset-list-no-matches');
-});
-
-test('scanner', async ({ page }) => {
-  await signInToDemo(page, 'luis', '/scan?code=PMP-999');
+  await openPath(page, '/assets/report-problem');
+  await captureScreen(page, 'report-problem-denied');
+  await openPath(page, '/scan');
   await getText(page, 'Camera access is off').waitFor();
   await captureScreen(page, 'scanner-denied');
   await page.context().grantPermissions(['camera']);
   await getButton(page, 'Try again').click();
   await getButton(page, 'Turn the torch on').waitFor();
   await captureScreen(page, 'scanner');
+  await openPath(page, '/scan?code=PMP-999');
+  await captureScreen(page, 'scanner-unknown-label');
   await getButton(page, 'Type the asset code').click();
   await getField(page, 'Asset code').fill('PMP-999');
   await getButton(page, 'Open asset').click();

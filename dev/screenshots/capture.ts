@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import path from 'node:path';
 
+import { openPath } from './navigation';
 import { findAxeViolations, findOverflowingTexts, waitUntilSettled } from './pageChecks';
 import { signIn } from '../../e2e/support/actions';
 import { test as baseTest, expect } from '../../e2e/support/fixtures';
@@ -52,6 +53,18 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   await capturePalette(page, name, isDark ? 'dark' : 'light', 'all');
   await capturePalette(page, name, isDark ? 'light' : 'dark', 'color');
   expect.soft(await findOverflowingTexts(page), `horizontal overflow on ${name}`).toEqual([]);
+}
+
+/** Opens each URL path of `screens` and captures it as <key>-<state>. */
+export async function captureScreens(
+  page: Page,
+  state: string,
+  screens: Record<string, string>,
+): Promise<void> {
+  for (const [name, urlPath] of Object.entries(screens)) {
+    await openPath(page, urlPath);
+    await captureScreen(page, `${name}-${state}`);
+  }
 }
 
 /** Leaves requests that match `urlPattern` unanswered, for the loading and submitting states. */

@@ -43,4 +43,6 @@ test('deleted work order', async ({ page, context, plant: { manager, operator, s
   await captureScreen(page, 'work-order-deleted');
   await getButton(page, 'See your changes').click();
   await captureScreen(page, 'changes-kept-photo');
+  await getButton(page, 'Discard').click();
+  await captureScreen(page, 'changes-discard');
 });

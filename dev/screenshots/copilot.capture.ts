@@ -1,5 +1,6 @@
-import { captureScreen, signInToDemo, test } from './capture';
-import { getButton, getField, getText, signIn } from '../../e2e/support/actions';
+import { captureScreen, signInToDemo, stallRequests, test } from './capture';
+import { openPath } from './navigation';
+import { getButton, getField, getText } from '../../e2e/support/actions';
 
 test('copilot', async ({ page }) => {
   await signInToDemo(page, 'dana');
@@ -11,7 +12,7 @@ test('copilot', async ({ page }) => {
   await getText(page, 'Sources').waitFor();
   await captureScreen(page, 'copilot-answer');
 
-  await page.route('**/copilot/requests/*', () => {});
+  await stallRequests(page, '**/copilot/requests/*');
   await getField(page, 'Ask about this work order').fill('Do we have the seal in stock?');
   const pollRequest = page.waitForRequest('**/copilot/requests/*');
   await page.keyboard.press('Enter');
@@ -27,6 +28,10 @@ test('copilot', async ({ page }) => {
   await getButton(page, 'Add').click();
   await getText(page, 'Added to the checklist').waitFor();
   await captureScreen(page, 'copilot-offline-error');
+  await openPath(page, '/assets');
+  await getButton(page, /^Air compressor 1, /).click();
+  await getButton(page, 'Copilot').click();
+  await captureScreen(page, 'copilot-asset-offline');
 });
 
 test('insights', async ({ page }) => {
@@ -45,22 +50,8 @@ test('insights', async ({ page }) => {
   await getButton(page, /^Cooling water pump 2/).click();
   await getButton(page, 'Schedule a regular check').first().scrollIntoViewIfNeeded();
   await captureScreen(page, 'insights-on-asset');
-});
-
-test('insights of one site', async ({ page }) => {
-  await signInToDemo(page, 'marta', '/reports/insights');
-  await getButton(page, 'Check the stock').waitFor();
-  await captureScreen(page, 'insights-site');
-  await getButton(page, 'Check the stock').click();
-  await page.waitForURL('**/inventory/*');
-  await page.goBack();
+  await openPath(page, '/reports/insights');
   await page.context().setOffline(true);
   await getText(page, 'Insights need a connection').waitFor();
   await captureScreen(page, 'insights-offline');
-});
-
-test('no insights', async ({ page, plant }) => {
-  await signIn(page, plant.manager, '/reports/insights');
-  await getText(page, 'No asset needs attention').waitFor();
-  await captureScreen(page, 'insights-empty');
 });

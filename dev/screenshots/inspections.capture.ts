@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, signInToDemo, test } from './capture';
-import { getButton, getField, getText, signIn } from '../../e2e/support/actions';
+import { captureScreen, failRequests, signInToDemo, test } from './capture';
+import { closeDialog, openPath } from './navigation';
+import { getButton, getField, getText } from '../../e2e/support/actions';
 import { addGalleryPhotos } from '../../e2e/support/media';
 
 async function passItem(page: Page, nextLabel: string): Promise<void> {
@@ -14,8 +15,13 @@ test('inspection run', async ({ page }) => {
   const dueCard = getButton(page, /^Site safety walk, .*items$/);
   await dueCard.waitFor();
   await captureScreen(page, 'inspections-due');
+  if (await getButton(page, 'Search').isVisible()) await getButton(page, 'Search').click();
+  await getField(page, 'Find an inspection to do').fill('turbine');
+  await captureScreen(page, 'inspections-no-matches');
+  await getButton(page, 'Clear filters').click();
   await page.context().setOffline(true);
   await dueCard.click();
+  await captureScreen(page, 'inspection-run');
   await passItem(page, 'Machine guards are fitted and closed');
   await page.getByRole('radio', { name: 'Fail' }).click();
   await getButton(page, 'Next').click();
@@ -26,6 +32,9 @@ test('inspection run', async ({ page }) => {
   await getButton(page, 'Next').click();
   await getField(page, 'Reading').fill('-18');
   await captureScreen(page, 'inspection-run-number');
+  await getButton(page, 'Discard inspection').click();
+  await captureScreen(page, 'inspection-run-discard');
+  await closeDialog(page);
   await getButton(page, 'Next').click();
   await getField(page, 'Answer').fill('Filling hall and loading dock');
   await getButton(page, 'Review').click();
@@ -34,6 +43,8 @@ test('inspection run', async ({ page }) => {
   await getButton(page, 'Submit').click();
   await getText(page, 'Not sent yet').waitFor();
   await captureScreen(page, 'inspection-record-pending');
+  await openPath(page, '/changes');
+  await captureScreen(page, 'changes-pending');
 });
 
 test('inspection records', async ({ page }) => {
@@ -62,27 +73,29 @@ test('inspection templates', async ({ page }) => {
   const templateRow = getButton(page, /^Fire extinguisher check, Riverside · 4 assets/);
   await templateRow.waitFor();
   await captureScreen(page, 'inspection-templates');
+  await page.getByRole('radio', { name: 'Archived' }).click();
+  await captureScreen(page, 'inspection-templates-no-archived');
+  await page.getByRole('radio', { name: 'In use' }).click();
   await templateRow.click();
   await captureScreen(page, 'inspection-template-editor');
   await getField(page, 'Highest allowed').fill('10');
   await getButton(page, 'Save template').click();
   await captureScreen(page, 'inspection-template-invalid');
+  await getField(page, 'Highest allowed').fill('20');
+  await failRequests(page, '**/inspection-templates/*');
+  await getButton(page, 'Save template').click();
+  await captureScreen(page, 'inspection-template-error');
+  await page.context().setOffline(true);
+  await captureScreen(page, 'inspection-template-offline');
 });
 
 test('inspections of an asset', async ({ page }) => {
   await signInToDemo(page, 'luis', '/inspections/records');
+  await getButton(page, 'Save as PDF').waitFor();
+  await captureScreen(page, 'inspection-records-page');
   await getButton(page, /^Fire extinguisher check, .*Failed, Follow-up/).click();
   await getButton(page, 'More actions').click();
   await getButton(page, 'Open the asset').click();
   await getButton(page, 'Start Fire extinguisher check').waitFor();
   await captureScreen(page, 'inspections-of-asset');
-});
-
-test('no inspections', async ({ page, plant }) => {
-  await signIn(page, plant.manager, '/inspections');
-  await getText(page, 'No inspections yet').waitFor();
-  await captureScreen(page, 'inspections-empty');
-  await page.getByRole('tab', { name: 'Records' }).click();
-  await getText(page, 'No records yet').waitFor();
-  await captureScreen(page, 'inspection-records-empty');
 });

@@ -1,8 +1,6 @@
-import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-import { captureScreen, failRequests, signInToDemo, stallRequests, test } from './capture';
-import { openPath } from './navigation';
+import { captureScreen, captureScreens, failRequests, signInToDemo, stallRequests, test } from './capture';
 import { getButton, getText, signIn } from '../../e2e/support/actions';
 
 const UNKNOWN_ID = randomUUID();
@@ -36,13 +34,6 @@ const ONLINE_SCREENS = {
 
 const FIRST_SYNC_SCREENS = { ...SYNCED_LISTS, ...RECORD_SCREENS, organisation: '/organisation' };
 const ONLINE_URL_PATTERN = '**/api/v1/{reports,insights,erp-link,work-request-links,invites,imports}{*,/*}';
-
-async function captureScreens(page: Page, state: string, screens: Record<string, string>): Promise<void> {
-  for (const [name, urlPath] of Object.entries(screens)) {
-    await openPath(page, urlPath);
-    await captureScreen(page, `${name}-${state}`);
-  }
-}
 
 test('management screens while loading', async ({ page, plant }) => {
   await stallRequests(page, '**/sync/pull*');

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { captureScreen, signInToDemo, test } from './capture';
+import { closeDialog } from './navigation';
 import { getButton, getField, getText, signIn } from '../../e2e/support/actions';
 import { addGalleryPhotos, denyCaptureDevices } from '../../e2e/support/media';
 
@@ -9,11 +10,6 @@ async function openRunningJob(page: Page): Promise<void> {
   await signInToDemo(page, 'luis');
   await getButton(page, /^Replace leaking mechanical seal, #/).click();
   await getButton(page, 'Photo 2').locator('img').waitFor();
-}
-
-async function closeDialog(page: Page): Promise<void> {
-  await getButton(page, 'Close').click();
-  await getButton(page, 'Close').waitFor({ state: 'hidden' });
 }
 
 async function drawSignature(page: Page): Promise<void> {
@@ -57,6 +53,10 @@ test('work order sheets', async ({ page }) => {
   await getButton(page, /^Luis Moreno, .* timer running/).click();
   await captureScreen(page, 'work-order-time');
   await closeDialog(page);
+  await getButton(page, 'Add time').click();
+  await getButton(page, 'Save time').click();
+  await captureScreen(page, 'work-order-add-time-invalid');
+  await closeDialog(page);
   await getButton(page, 'Write a comment').click();
   await getField(page, 'Your comment').fill('Can you bring the torque wrench? @');
   await captureScreen(page, 'work-order-comment');
@@ -70,8 +70,12 @@ test('work order sheets', async ({ page }) => {
     .scrollIntoViewIfNeeded();
   await captureScreen(page, 'work-order-on-hold');
   await getButton(page, 'Resume').click();
-  await page.getByRole('checkbox', { name: 'Fit the new seal' }).click();
-  await page.getByRole('checkbox', { name: 'Run and check for leaks' }).click();
+  await getButton(page, 'Complete').click();
+  await captureScreen(page, 'work-order-steps-required');
+  for (const name of ['Fit the new seal', 'Run and check for leaks']) {
+    await page.getByRole('checkbox', { name }).click();
+    await page.getByRole('checkbox', { name, checked: true }).waitFor();
+  }
   await getButton(page, 'Complete').click();
   await getField(page, 'What did you do?').fill(
     'Seal faces were scored. Fitted a new seal and realigned the coupling.',
@@ -91,6 +95,17 @@ test('empty work order without permissions', async ({ page, plant }) => {
   await signIn(page, plant.manager, `/work-orders/${id}`);
   await getText(page, /^Voice notes need the microphone/).waitFor();
   await captureScreen(page, 'work-order-microphone-denied');
+  await getButton(page, 'More actions').click();
+  await captureScreen(page, 'work-order-menu');
+  await getButton(page, 'Delete work order').click();
+  await getText(page, 'Delete this work order?').waitFor();
+  await captureScreen(page, 'work-order-deletion');
+  await closeDialog(page);
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Cancel work order').click();
+  await getField(page, 'Reason (optional)').waitFor();
+  await captureScreen(page, 'work-order-cancellation');
+  await closeDialog(page);
   await getButton(page, 'Add photo').click();
   await getButton(page, 'Take a photo').click();
   await getText(page, /^Tappet needs the camera/).waitFor();

@@ -65,8 +65,8 @@ export function HealthSection({ asset }: { asset: Asset }): ReactNode {
       </Card>
       <AssetInsights assetId={asset.id} />
       <AppText variant="caption" color="textSecondary">
-        The chart shows hours. All figures come from completed work orders. MTBF is the mean time between
-        failures.
+        {health.downtimeMinutes > 0 && 'The chart shows hours. '}
+        All figures come from completed work orders. MTBF is the mean time between failures.
       </AppText>
     </>
   );

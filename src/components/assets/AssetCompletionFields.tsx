@@ -21,7 +21,7 @@ export function AssetCompletionFields({ completion, isFailure, downtime, isAsset
       <TextField
         label="Downtime"
         placeholder="For example 1 h 30 min"
-        hint={suggestedMinutes ? 'Time marked down that no other work order has recorded' : undefined}
+        hint={suggestedMinutes ? 'How long it was down, less any time on other work orders' : undefined}
         autoCapitalize="none"
         returnKeyType="done"
         {...downtime}

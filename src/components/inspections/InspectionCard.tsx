@@ -24,16 +24,18 @@ export function InspectionCard({ title, subtitle, badges, caption, runId, onPres
   const selectedId = useSelectedRecordId();
   const content = (
     <>
-      <Row gap="sm" align="flex-start">
-        <Column grow>
-          <AppText variant="bodyStrong">{title}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {subtitle}
+      <Column>
+        <Row gap="sm" align="flex-start">
+          <AppText grow variant="bodyStrong">
+            {title}
           </AppText>
-        </Column>
-        {runId !== undefined && <SyncBadge recordId={runId} />}
-      </Row>
-      <Row gap="sm" justify="space-between" wrap>
+          {runId !== undefined && <SyncBadge recordId={runId} />}
+        </Row>
+        <AppText variant="caption" color="textSecondary">
+          {subtitle}
+        </AppText>
+      </Column>
+      <Row gap="sm" justify="flex-end" wrap>
         <Row gap="xs" wrap style={styles.badges}>
           {badges.map((badge) => (
             <Badge key={badge.label} {...badge} />
@@ -57,4 +59,4 @@ export function InspectionCard({ title, subtitle, badges, caption, runId, onPres
   );
 }
 
-const styles = StyleSheet.create({ badges: { flexShrink: 1 } });
+const styles = StyleSheet.create({ badges: { flexGrow: 1, flexShrink: 1 } });

@@ -1,20 +1,28 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
-import { IconTile } from './IconTile';
+import { Icon } from './Icon';
 import { Column } from './Layout';
+import { useTheme } from '../../context/theme';
 import type { IconName } from '../../theme/appearance';
 import type { Tone } from '../../theme/palettes';
-import { spacing } from '../../theme/tokens';
+import { radius, spacing } from '../../theme/tokens';
 
 type Props = { icon: IconName; tone?: Tone; title: string; message: string; action?: ButtonProps };
 
 export function EmptyState({ icon, tone = 'blue', title, message, action }: Props): ReactNode {
+  const { colors, tones } = useTheme();
+  // The grey tint is too close to the screen's background.
+  const tint = tone === 'grey' ? colors.track : tones[tone].tint;
   return (
     <Column gap="lg" align="center" style={styles.container}>
-      <IconTile icon={icon} tone={tone} size={96} isRound />
+      <View style={styles.illustration}>
+        <View style={[styles.halo, { backgroundColor: tint }]} />
+        <View style={[styles.disc, { backgroundColor: tint }]} />
+        <Icon name={icon} tone={tone} size={40} />
+      </View>
       <Column gap="xs">
         <AppText variant="title" align="center" role="heading" aria-level={2}>
           {title}
@@ -61,4 +69,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
+  illustration: { width: 104, height: 104, alignItems: 'center', justifyContent: 'center' },
+  halo: { position: 'absolute', inset: 0, borderRadius: radius.pill, opacity: 0.45 },
+  disc: { position: 'absolute', inset: spacing.md, borderRadius: radius.pill },
 });

@@ -21,7 +21,7 @@ export function ScreenHeader({ title, subtitle, headerActions, isTopLevel }: Scr
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const { isPhone } = useBreakpoint();
+  const { isPhone, isDesktop } = useBreakpoint();
   const hasBackButton = isPhone || !isTopLevel;
   const verticalPadding = isPhone ? spacing.sm : spacing.lg;
   return (
@@ -37,12 +37,12 @@ export function ScreenHeader({ title, subtitle, headerActions, isTopLevel }: Scr
       {hasBackButton && (
         <IconButton icon="chevron-back" label="Back" color="primary" onPress={navigation.goBack} />
       )}
-      <Column grow gap={isPhone ? undefined : 'xs'}>
+      <Column grow gap={isDesktop ? 'xs' : undefined}>
         <AppText
-          variant={isPhone ? 'heading' : 'title'}
+          variant={isDesktop ? 'title' : 'heading'}
           role="heading"
           aria-level={1}
-          numberOfLines={isPhone ? 2 : undefined}
+          numberOfLines={isDesktop ? undefined : 2}
         >
           {title}
         </AppText>
@@ -54,7 +54,7 @@ export function ScreenHeader({ title, subtitle, headerActions, isTopLevel }: Scr
           subtitle
         )}
       </Column>
-      <Row gap={isPhone ? undefined : 'sm'}>{headerActions}</Row>
+      <Row gap={isDesktop ? 'sm' : undefined}>{headerActions}</Row>
     </Row>
   );
 }

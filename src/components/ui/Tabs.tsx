@@ -45,7 +45,15 @@ export function SegmentedTabs<Value extends string>({ tabs, value, onChange }: T
 }
 
 /** Tabs for a plain surface. They scroll sideways when they do not fit. */
-export function UnderlineTabs<Value extends string>({ tabs, value, onChange }: TabsProps<Value>): ReactNode {
+export function UnderlineTabs<Value extends string>({
+  tabs,
+  value,
+  onChange,
+  inset,
+}: TabsProps<Value> & {
+  /** The space before the first tab and after the last. */
+  inset?: number;
+}): ReactNode {
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
   const [tabOffsets, setTabOffsets] = useState<Record<string, number>>({});
@@ -62,7 +70,7 @@ export function UnderlineTabs<Value extends string>({ tabs, value, onChange }: T
       showsHorizontalScrollIndicator={false}
       style={styles.underlineTabs}
     >
-      <Row role="tablist">
+      <Row role="tablist" style={{ paddingHorizontal: inset }}>
         {tabs.map((tab) => (
           <Touchable
             key={tab.value}

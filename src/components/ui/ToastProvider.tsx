@@ -7,13 +7,19 @@ import { Icon } from './Icon';
 import { Row } from './Layout';
 import { createStylesHook } from '../../context/theme';
 import { ToastContext, type ShowToast, type ToastKind } from '../../context/toast';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { radius, spacing } from '../../theme/tokens';
 
 const DURATIONS_MS: Record<ToastKind, number> = { success: 2500, error: 7000 };
+const FOOTER_CLEARANCE = 128;
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A phone's keyboard would hide a toast at the bottom.
+  const position = useBreakpoint().isPhone
+    ? { top: insets.top + spacing.xs }
+    : { bottom: insets.bottom + FOOTER_CLEARANCE, alignItems: 'center' as const };
   const [toast, setToast] = useState<{ message: string; kind: ToastKind } | null>(null);
   const showToast = useCallback<ShowToast>((message, kind = 'success') => setToast({ message, kind }), []);
 
@@ -27,7 +33,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <ToastContext value={showToast}>
       {children}
-      <View role="status" style={[styles.container, { top: insets.top + spacing.sm }]}>
+      <View role="status" style={[styles.container, position]}>
         {toast && (
           <Row gap="sm" style={[styles.toast, styles[toast.kind]]}>
             <Icon name={toast.kind === 'error' ? 'alert-circle' : 'checkmark-circle'} color="onFill" />
@@ -44,12 +50,12 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 const useStyles = createStylesHook(({ colors, shadows }) => ({
   container: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
-    alignItems: 'center',
+    left: spacing.sm,
+    right: spacing.sm,
     pointerEvents: 'none',
   },
   toast: {
+    minHeight: 56,
     maxWidth: '100%',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

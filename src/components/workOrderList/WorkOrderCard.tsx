@@ -73,25 +73,27 @@ export const WorkOrderCard = memo(function WorkOrderCard({
       isSelected={isChecked ?? isSelected}
       onPress={() => onPress(workOrder.id)}
     >
-      <Row gap="sm" align="flex-start">
-        <Column grow>
-          <AppText variant="bodyStrong">{workOrder.title}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {subtitle}
+      <Column>
+        <Row gap="sm" align="flex-start">
+          <AppText grow variant="bodyStrong">
+            {workOrder.title}
           </AppText>
-        </Column>
-        {isChecked === undefined ? (
-          <SyncBadge recordId={workOrder.id} />
-        ) : (
-          <CheckboxMark isChecked={isChecked} />
-        )}
-      </Row>
+          {isChecked === undefined ? (
+            <SyncBadge recordId={workOrder.id} />
+          ) : (
+            <CheckboxMark isChecked={isChecked} />
+          )}
+        </Row>
+        <AppText variant="caption" color="textSecondary">
+          {subtitle}
+        </AppText>
+      </Column>
       {isAssetImplied && workOrder.completionNotes ? (
         <AppText variant="small" numberOfLines={3}>
           {workOrder.completionNotes}
         </AppText>
       ) : null}
-      <Row gap="sm" justify="space-between" wrap>
+      <Row gap="sm" justify="flex-end" wrap>
         <Row gap="xs" wrap style={styles.badges}>
           <Badge {...priority} />
           <Badge {...status} />
@@ -109,4 +111,4 @@ export const WorkOrderCard = memo(function WorkOrderCard({
   );
 });
 
-const styles = StyleSheet.create({ badges: { flexShrink: 1 } });
+const styles = StyleSheet.create({ badges: { flexGrow: 1, flexShrink: 1 } });

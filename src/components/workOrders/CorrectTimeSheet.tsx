@@ -8,7 +8,7 @@ import { useNameLookup } from '../../hooks/records/useNameLookup';
 import { useSaveMutations } from '../../hooks/sync/useSaveMutations';
 import { useForm } from '../../hooks/useForm';
 import type { MutationInput, WorkOrder } from '../../types/api';
-import { formatDayAndTime } from '../../utils/dates';
+import { formatDayInSentence, formatTime } from '../../utils/dates';
 import { formatMinutes, parseMinutes } from '../../utils/duration';
 import { pickChangedFields } from '../../utils/objects';
 import { AppText } from '../ui/AppText';
@@ -49,7 +49,7 @@ export function CorrectTimeSheet({ workOrder, userId, onClose }: Props): ReactNo
       {entries.map((entry) => (
         <TextField
           key={entry.id}
-          label={`From ${formatDayAndTime(entry.startedAt, timezone, openedAt)}`}
+          label={`From ${formatDayInSentence(entry.startedAt, timezone, openedAt)} ${formatTime(entry.startedAt, timezone)}`}
           hint={isRunning(entry) ? 'The timer keeps running from the time that you enter' : undefined}
           autoCapitalize="none"
           returnKeyType="done"

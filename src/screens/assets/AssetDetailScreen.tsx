@@ -17,6 +17,7 @@ import { useTheme } from '../../context/theme';
 import { isManager } from '../../domain/permissions';
 import { useCurrentMember } from '../../hooks/organisation/useOrganisation';
 import { useHasLoadedRecords, useRecord } from '../../hooks/records/useRecords';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { spacing } from '../../theme/tokens';
 import type { Asset } from '../../types/api';
 import type { ScreenPropsOf } from '../../types/navigation';
@@ -39,6 +40,7 @@ const SECTIONS: Section[] = [
 
 export function AssetDetailScreen({ navigation, route }: ScreenPropsOf<'AssetDetail'>): ReactNode {
   const { colors } = useTheme();
+  const { isPhone } = useBreakpoint();
   const areActionsInHeader = useWindowDimensions().width >= MIN_HEADER_ACTIONS_WIDTH;
   const member = useCurrentMember();
   const isLoading = !useHasLoadedRecords();
@@ -63,6 +65,7 @@ export function AssetDetailScreen({ navigation, route }: ScreenPropsOf<'AssetDet
         <View style={{ backgroundColor: colors.surface }}>
           <UnderlineTabs
             tabs={SECTIONS}
+            inset={isPhone ? spacing.xs : spacing.md}
             value={section.value}
             onChange={(value) => navigation.setParams({ section: value })}
           />

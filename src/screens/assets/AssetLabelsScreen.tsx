@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AssetFilterChips } from '../../components/assets/AssetFilterChips';
+import { EmptyAssetList } from '../../components/assets/EmptyAssetList';
 import { LabelOptionsSheet } from '../../components/assets/LabelOptionsSheet';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
@@ -16,7 +17,7 @@ import { RecordList } from '../../components/ui/RecordList';
 import { Screen } from '../../components/ui/Screen';
 import { SearchQueryContext } from '../../components/ui/useListScrollReset';
 import { MAX_LABEL_COUNT } from '../../domain/assets/labelSheets';
-import { filterAssets, NO_ASSET_FILTERS, sortAssets } from '../../domain/assets/listRows';
+import { filterAssets, hasAssetFilters, NO_ASSET_FILTERS, sortAssets } from '../../domain/assets/listRows';
 import { formatAssetCaption } from '../../domain/assets/presentation';
 import { useRecords } from '../../hooks/records/useRecords';
 import { spacing } from '../../theme/tokens';
@@ -33,7 +34,7 @@ export function AssetLabelsScreen({ route }: ScreenPropsOf<'AssetLabels'>): Reac
   const assets = useMemo(() => sortAssets(records), [records]);
   const matches = useMemo(() => filterAssets(assets, filters), [assets, filters]);
   const assetIds = assets.map(({ id }) => id).filter((id) => checkedIds.has(id));
-  const areAllChecked = matches.every(({ id }) => checkedIds.has(id));
+  const areAllChecked = matches.length > 0 && matches.every(({ id }) => checkedIds.has(id));
   const isOverLimit = assetIds.length > MAX_LABEL_COUNT;
 
   function toggleAll(): void {
@@ -104,7 +105,13 @@ export function AssetLabelsScreen({ route }: ScreenPropsOf<'AssetLabels'>): Reac
           data={matches}
           keyExtractor={({ id }) => id}
           renderItem={renderRow}
-          emptyState={<NoMatchesState onClear={() => setFilters(NO_ASSET_FILTERS)} />}
+          emptyState={
+            hasAssetFilters(filters) ? (
+              <NoMatchesState onClear={() => setFilters(NO_ASSET_FILTERS)} />
+            ) : (
+              <EmptyAssetList canManage />
+            )
+          }
         />
       </SearchQueryContext>
       {isPrinting && <LabelOptionsSheet assetIds={assetIds} onClose={() => setIsPrinting(false)} />}

@@ -108,7 +108,7 @@ function SyncProblemNotice(): ReactNode {
         tone="grey"
         icon="cloud-offline"
         title="No connection."
-        message="Your changes are safe on this device and are sent by themselves."
+        message="Your changes are safe on this device and are sent when it returns."
       />
     );
   }

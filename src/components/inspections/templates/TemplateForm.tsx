@@ -37,7 +37,7 @@ export function TemplateForm({ isNew, initialValues, onSubmit }: Props): ReactNo
     >
       <TextField
         label="Name"
-        placeholder="For example, Ladder check"
+        placeholder="For example Ladder check"
         returnKeyType="done"
         onSubmitEditing={form.submitOnDesktop}
         {...form.bindField('name')}

@@ -6,6 +6,7 @@ import { useTheme } from '../../../context/theme';
 import type { FieldBinding } from '../../../hooks/useForm';
 import { radius, spacing } from '../../../theme/tokens';
 import { Button } from '../Button';
+import { Icon } from '../Icon';
 import type { Option } from '../options';
 import { Sheet } from '../Sheet';
 import { FieldButton } from './FieldButton';
@@ -91,6 +92,12 @@ function DropdownPickerField<Value extends string>({
           {/* Android colours the open list from the activity's theme, which can lag behind the palette. */}
           {renderItems(options, { color: colors.text, backgroundColor: colors.surface })}
         </Picker>
+        {/* index.html removes the browser's own arrow. */}
+        {Platform.OS === 'web' && (
+          <View style={styles.chevron}>
+            <Icon name="chevron-down" size={18} />
+          </View>
+        )}
       </View>
     </FieldFrame>
   );
@@ -99,9 +106,12 @@ function DropdownPickerField<Value extends string>({
 const styles = StyleSheet.create({
   picker: {
     margin: 1,
-    marginRight: spacing.md,
-    paddingHorizontal: 9,
+    ...Platform.select({
+      web: { paddingLeft: 13, paddingRight: 36 },
+      default: { marginRight: spacing.md, paddingHorizontal: 9 },
+    }),
     borderWidth: 0,
     borderRadius: radius.control,
   },
+  chevron: { position: 'absolute', right: 14, pointerEvents: 'none' },
 });
