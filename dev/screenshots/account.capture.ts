@@ -51,7 +51,7 @@ test('menu and session', async ({ page }) => {
   await getText(page, /^Not syncing\. /).waitFor();
   await captureScreen(page, 'changes-error');
   await page.route('**/sync/pull*', (route) =>
-    route.fulfill({ status: 401, json: { error: { code: 'unauthenticated', message: '' } } }),
+    route.fulfill({ status: 401, json: { error: { code: 'unauthorized', message: '' } } }),
   );
   await getButton(page, 'Sync now').click();
   await getButton(page, /^Your session has ended/)

@@ -69,6 +69,8 @@ export async function captureScreens(
 
 /** Leaves requests that match `urlPattern` unanswered, for the loading and submitting states. */
 export async function stallRequests(page: Page, urlPattern: string): Promise<void> {
+  // Without this, the app's request timeout would end a long series of captures in the offline state.
+  await page.addInitScript(() => Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} }));
   await page.route(urlPattern, () => {});
 }
 

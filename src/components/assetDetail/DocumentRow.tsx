@@ -51,7 +51,7 @@ export function DocumentRow({ asset, assetDocument, isRemovable }: Props): React
 
   const { label, icon, tone } = KIND_APPEARANCES[kind];
   return (
-    <Row gap="sm">
+    <Row>
       <Column grow>
         <ListRow
           title={name}
@@ -61,8 +61,10 @@ export function DocumentRow({ asset, assetDocument, isRemovable }: Props): React
           trailing={
             pdfOpening.isRunning ? (
               <ActivityIndicator aria-label="Opening" />
+            ) : upload ? (
+              <UploadBadge upload={upload} />
             ) : (
-              upload && <UploadBadge upload={upload} />
+              false
             )
           }
           onPress={kind === 'pdf' ? pdfOpening.runAction : () => setIsImageOpen(true)}

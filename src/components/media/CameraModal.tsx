@@ -2,8 +2,8 @@ import { CameraView } from 'expo-camera';
 import { useRef, useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
+import { CameraDeniedCard } from './CameraDeniedCard';
 import { FullScreenModal } from './FullScreenModal';
-import { PermissionNotice } from './PermissionNotice';
 import { TorchButton } from './TorchButton';
 import { createStylesHook } from '../../context/theme';
 import { useCameraPermission } from '../../hooks/media/useCameraPermission';
@@ -20,10 +20,15 @@ import { Touchable } from '../ui/Touchable';
 
 const SHUTTER_SIZE = 76;
 
-type Props = { isMultiple: boolean; onCapture(photo: LocalFile): Promise<void>; onClose(): void };
+type Props = {
+  isMultiple: boolean;
+  onCapture(photo: LocalFile): Promise<void>;
+  onChooseFromGallery(): void;
+  onClose(): void;
+};
 
 /** Hands over each shot at once, so that closing the camera or the app loses none. */
-export function CameraModal({ isMultiple, onCapture, onClose }: Props): ReactNode {
+export function CameraModal({ isMultiple, onCapture, onChooseFromGallery, onClose }: Props): ReactNode {
   const styles = useStyles();
   const permission = useCameraPermission();
   const [hasFailed, setHasFailed] = useState(false);
@@ -44,16 +49,17 @@ export function CameraModal({ isMultiple, onCapture, onClose }: Props): ReactNod
       {permission.status === 'granted' && !hasFailed ? (
         <Viewfinder onCapture={handleCapture} onClose={onClose} onError={() => setHasFailed(true)} />
       ) : (
-        <Column grow justify="center" style={styles.message}>
-          {hasFailed && (
-            <ErrorNotice message="The camera could not start. You can choose from the gallery instead." />
-          )}
+        <Column grow gap="md" justify="center" style={styles.message}>
+          {hasFailed && <ErrorNotice message="The camera could not start. Another app may be using it." />}
           {permission.status === 'denied' && (
-            <PermissionNotice
-              icon="camera"
-              message="Tappet needs the camera to take photos. You can still choose from the gallery."
-              onRequest={permission.canAskAgain ? permission.requestPermission : undefined}
+            <CameraDeniedCard
+              purpose="take photos"
+              alternative="use the gallery"
+              onRetry={permission.requestPermission}
             />
+          )}
+          {permission.status !== 'pending' && (
+            <Button icon="images" label="Choose from gallery" onPress={onChooseFromGallery} />
           )}
         </Column>
       )}
@@ -65,7 +71,7 @@ function Viewfinder({
   onCapture,
   onClose,
   onError,
-}: Omit<Props, 'isMultiple'> & { onError(): void }): ReactNode {
+}: Pick<Props, 'onCapture' | 'onClose'> & { onError(): void }): ReactNode {
   const styles = useStyles();
   const cameraRef = useRef<CameraView>(null);
   const [isReady, setIsReady] = useState(false);

@@ -2,27 +2,21 @@ import { openSettings } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import type { IconName } from '../../theme/appearance';
 import { TOUCH_TARGET } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
-import { Notice } from '../ui/Notice';
 import { Touchable } from '../ui/Touchable';
 
 type Props = {
-  icon: IconName;
   message: string;
   /** Asks again. Omit it when the system no longer shows its prompt. */
   onRequest?(): unknown;
-  /** Shows only a caption, for a fixed footer. */
-  isCompact?: boolean;
 };
 
 /** Explains a denied permission and leads to where it can be allowed. A web page cannot open the browser's settings. */
-export function PermissionNotice({ icon, message, onRequest, isCompact }: Props): ReactNode {
+export function PermissionNotice({ message, onRequest }: Props): ReactNode {
   const onPress = Platform.OS === 'web' ? undefined : (onRequest ?? openSettings);
   const tapInstruction = onRequest ? 'Tap to allow it.' : 'Tap to open settings.';
   const text = `${message} ${onPress ? tapInstruction : 'Allow access in your browser’s site settings.'}`;
-  if (!isCompact) return <Notice tone="grey" icon={icon} message={text} onPress={onPress} />;
   const caption = (
     <AppText variant="caption" color="textSecondary" align="center">
       {text}

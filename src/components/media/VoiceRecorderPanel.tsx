@@ -74,8 +74,6 @@ export function MicrophoneNotice({ denial, requestPermission }: MicrophonePermis
   if (!denial) return null;
   return (
     <PermissionNotice
-      isCompact
-      icon="mic-off"
       message="Voice notes need the microphone."
       onRequest={denial.canAskAgain ? requestPermission : undefined}
     />

@@ -54,6 +54,8 @@ export function usePhotoPicker({ onPick, isMultiple = true }: PhotoPickerOptions
         <CameraModal
           isMultiple={isMultiple}
           onCapture={(photo) => deliverPhotos([photo])}
+          // iOS dismisses a system picker together with the modal beneath it, so the modal closes last.
+          onChooseFromGallery={() => galleryPick.runAction().then(closePicker)}
           onClose={closePicker}
         />
       )}

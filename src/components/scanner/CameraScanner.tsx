@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 
 import { BarcodeCamera } from './BarcodeCamera';
-import { CameraDeniedCard } from './CameraDeniedCard';
 import { ScannerFrame } from './ScannerFrame';
 import { UnknownCodeNotice } from './UnknownCodeNotice';
 import { Viewfinder } from './Viewfinder';
 import { useCameraPermission } from '../../hooks/media/useCameraPermission';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { loadBarcodeDecoder } from '../../services/barcodeDecoder';
+import { CameraDeniedCard } from '../media/CameraDeniedCard';
 import { TorchButton } from '../media/TorchButton';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -29,7 +29,14 @@ export function CameraScanner({ isCodeUnknown, onScan }: Props): ReactNode {
   }
 
   function renderState(): ReactNode {
-    if (permission.status === 'denied') return <CameraDeniedCard onRetry={permission.requestPermission} />;
+    if (permission.status === 'denied')
+      return (
+        <CameraDeniedCard
+          purpose="read asset labels"
+          alternative="type the code"
+          onRetry={permission.requestPermission}
+        />
+      );
     if (!hasFailed)
       return <Viewfinder hint={isScanning ? 'Point at the label on the machine' : 'Starting the camera…'} />;
     return (

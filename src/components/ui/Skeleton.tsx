@@ -14,7 +14,8 @@ export function SkeletonBlock({ width, height }: { width: DimensionValue; height
 
 export function SkeletonCards({ count = 4 }: { count?: number }): ReactNode {
   return (
-    <Column accessible gap="sm" role="progressbar" aria-label="Loading">
+    // Focusable, so that a keyboard can scroll a container that holds nothing else.
+    <Column accessible tabIndex={0} gap="sm" role="progressbar" aria-label="Loading">
       {Array.from({ length: count }, (_, index) => (
         <Card key={index}>
           <SkeletonBlock width="70%" height={18} />

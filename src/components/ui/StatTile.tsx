@@ -20,4 +20,4 @@ export function StatTile({ value, label, tone }: { value: string; label: string;
   );
 }
 
-const styles = StyleSheet.create({ tile: { flexGrow: 1, minWidth: 88, gap: 0, padding: spacing.md } });
+const styles = StyleSheet.create({ tile: { flexGrow: 1, minWidth: 80, gap: 0, padding: spacing.md } });

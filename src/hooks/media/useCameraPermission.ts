@@ -4,7 +4,6 @@ import { useAppStateListener } from '../useAppStateListener';
 
 type CameraPermission = {
   status: 'pending' | 'granted' | 'denied';
-  canAskAgain: boolean;
   requestPermission(): void;
 };
 
@@ -12,10 +11,6 @@ type CameraPermission = {
 export function useCameraPermission(): CameraPermission {
   const [permission, requestPermission, readPermission] = useCameraPermissions({ request: true });
   useAppStateListener('active', readPermission);
-  if (!permission) return { status: 'pending', canAskAgain: true, requestPermission };
-  return {
-    status: permission.granted ? 'granted' : 'denied',
-    canAskAgain: permission.canAskAgain,
-    requestPermission,
-  };
+  if (!permission) return { status: 'pending', requestPermission };
+  return { status: permission.granted ? 'granted' : 'denied', requestPermission };
 }

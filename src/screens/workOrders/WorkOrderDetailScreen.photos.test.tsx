@@ -33,13 +33,25 @@ it('uploads each camera shot under the id of its attachment', async () => {
   );
 });
 
-it('offers settings and the gallery when the camera is denied', async () => {
+it('offers settings when the camera is denied', async () => {
   mockCamera.isPermissionGranted = false;
   await openWorkOrder();
 
   await openCamera();
 
-  expect(await screen.findByRole('button', { name: /gallery. Tap to open settings/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+});
+
+it('attaches a gallery photo when the camera is denied', async () => {
+  mockCamera.isPermissionGranted = false;
+  const { server } = await openWorkOrder();
+  acceptUploads(server);
+  await openCamera();
+
+  await screen.findByText('Camera access is off');
+  await pressControl('Choose from gallery');
+
+  expect(await screen.findByRole('button', { name: /^Photo 1/ })).toBeOnTheScreen();
 });
 
 it('counts each offline photo as one pending change', async () => {

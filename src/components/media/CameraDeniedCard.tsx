@@ -8,18 +8,26 @@ import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { Column } from '../ui/Layout';
 
-export function CameraDeniedCard({ onRetry }: { onRetry(): void }): ReactNode {
+type Props = {
+  /** Completes "Tappet needs the camera to …". */
+  purpose: string;
+  /** Completes "…, or … instead". */
+  alternative: string;
+  onRetry(): void;
+};
+
+export function CameraDeniedCard({ purpose, alternative, onRetry }: Props): ReactNode {
   // A web page cannot open the browser's settings.
   const isWeb = Platform.OS === 'web';
   return (
     <Card>
-      <Column gap="sm" align="center">
+      <Column gap="md" align="center">
         <IconTile isRound icon="camera" tone="blue" size={64} />
         <AppText variant="title" align="center" role="heading" aria-level={2}>
           Camera access is off
         </AppText>
         <AppText color="textSecondary" align="center">
-          {`Tappet needs the camera to read asset labels. Allow it in ${isWeb ? 'your browser’s site settings' : 'Settings'}, or type the code instead.`}
+          {`Tappet needs the camera to ${purpose}. Allow it in ${isWeb ? 'your browser’s site settings' : 'Settings'}, or ${alternative} instead.`}
         </AppText>
         {isWeb ? (
           <Button variant="secondary" icon="refresh" label="Try again" onPress={onRetry} />
