@@ -84,7 +84,7 @@ test('search and scanner', async ({ page }) => {
   await getText(page, 'No matches').waitFor();
   await captureScreen(page, 'asset-list-no-matches');
   await openPath(page, '/assets/report-problem');
-  await captureScreen(page, 'report-problem-denied');
+  await captureScreen(page, 'report-problem-without-asset');
   await openPath(page, '/scan');
   await getText(page, 'Camera access is off').waitFor();
   await captureScreen(page, 'scanner-denied');

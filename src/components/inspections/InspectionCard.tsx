@@ -31,11 +31,11 @@ export function InspectionCard({ title, subtitle, badges, caption, runId, onPres
           </AppText>
           {runId !== undefined && <SyncBadge recordId={runId} />}
         </Row>
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
           {subtitle}
         </AppText>
       </Column>
-      <Row gap="sm" justify="flex-end" wrap>
+      <Row gap="xs" justify="flex-end" wrap>
         <Row gap="xs" wrap style={styles.badges}>
           {badges.map((badge) => (
             <Badge key={badge.label} {...badge} />

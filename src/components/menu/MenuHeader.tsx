@@ -69,7 +69,9 @@ export function MenuHeader(): ReactNode {
 
 const useStyles = createStylesHook(({ colors }) => ({
   count: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 80,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radius.control,

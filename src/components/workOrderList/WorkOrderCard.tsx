@@ -84,7 +84,7 @@ export const WorkOrderCard = memo(function WorkOrderCard({
             <CheckboxMark isChecked={isChecked} />
           )}
         </Row>
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
           {subtitle}
         </AppText>
       </Column>
@@ -93,7 +93,7 @@ export const WorkOrderCard = memo(function WorkOrderCard({
           {workOrder.completionNotes}
         </AppText>
       ) : null}
-      <Row gap="sm" justify="flex-end" wrap>
+      <Row gap="xs" justify="flex-end" wrap>
         <Row gap="xs" wrap style={styles.badges}>
           <Badge {...priority} />
           <Badge {...status} />

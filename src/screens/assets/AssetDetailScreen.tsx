@@ -58,7 +58,7 @@ export function AssetDetailScreen({ navigation, route }: ScreenPropsOf<'AssetDet
         <>
           <CopilotButton contextType="asset" contextId={asset.id} />
           {areActionsInHeader && <AssetActions asset={asset} />}
-          {isManager(member) && <AssetMenu asset={asset} />}
+          {isManager(member) ? <AssetMenu asset={asset} /> : isPhone && <View style={styles.headerGutter} />}
         </>
       }
       toolbar={
@@ -91,4 +91,7 @@ function SectionContent({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ section: { flexGrow: 1, gap: spacing.md } });
+const styles = StyleSheet.create({
+  section: { flexGrow: 1, gap: spacing.md },
+  headerGutter: { width: spacing.md },
+});

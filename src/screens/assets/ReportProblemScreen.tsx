@@ -76,7 +76,7 @@ function ReportForm({ navigation, route }: ScreenPropsOf<'ReportProblem'>): Reac
       <TextField
         autoFocus={isAssetFixed}
         label="What is wrong?"
-        placeholder="For example Oil leak at the gearbox"
+        placeholder="For example Gearbox oil leak"
         returnKeyType="done"
         onSubmitEditing={form.submitOnDesktop}
         {...form.bindField('title')}

@@ -52,6 +52,6 @@ export function MoreScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, padding: spacing.lg, paddingBottom: 2 * spacing.xl },
-  tile: { flexGrow: 1, flexBasis: '40%' },
+  tile: { flexGrow: 1, flexBasis: '40%', paddingRight: spacing.sm },
   fullWidthTile: { flexBasis: '100%' },
 });
