@@ -25,8 +25,10 @@ export function WorkOrderAssetCard({ workOrder }: { workOrder: WorkOrder }): Rea
       <Row gap="md">
         <AssetThumbnail asset={asset} />
         <Column grow>
-          <AppText variant="bodyStrong">{asset.name}</AppText>
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {asset.name}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             {caption}
           </AppText>
         </Column>

@@ -65,7 +65,7 @@ export function BulkActionBar({ workOrders, onSelectAll, onClose }: Props): Reac
         <Button
           grow
           variant="outline"
-          label="Cancel"
+          label="Cancel jobs"
           accessibilityLabel="Cancel selected work"
           disabled={isEmpty}
           onPress={cancellation.runAction}

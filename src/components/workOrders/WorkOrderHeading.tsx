@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AssigneeAvatars } from './AssigneeAvatars';
 import { WorkOrderBadges } from './WorkOrderBadges';
@@ -12,9 +12,13 @@ import { formatDayInSentence, formatTime } from '../../utils/dates';
 import { AppText } from '../ui/AppText';
 import { Column } from '../ui/Layout';
 
+// On a narrower phone the avatars would take a line of their own. WorkOrderFieldsCard also shows them.
+const MIN_WIDTH_WITH_AVATARS = 375;
+
 /** The title and badge row of a layout whose header is too narrow for them. */
 export function WorkOrderHeading({ workOrder }: { workOrder: WorkOrder }): ReactNode {
   const getName = useNameLookup();
+  const hasAvatars = useWindowDimensions().width >= MIN_WIDTH_WITH_AVATARS;
   return (
     <Column gap="sm">
       <AppText variant="title" role="heading" aria-level={2}>
@@ -22,9 +26,11 @@ export function WorkOrderHeading({ workOrder }: { workOrder: WorkOrder }): React
       </AppText>
       <WorkOrderBadges workOrder={workOrder}>
         <DueLabel workOrder={workOrder} />
-        <View style={styles.avatars}>
-          <AssigneeAvatars names={workOrder.assigneeIds.map(getName)} />
-        </View>
+        {hasAvatars && (
+          <View style={styles.avatars}>
+            <AssigneeAvatars names={workOrder.assigneeIds.map(getName)} />
+          </View>
+        )}
       </WorkOrderBadges>
     </Column>
   );
