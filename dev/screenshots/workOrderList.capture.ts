@@ -5,7 +5,7 @@ import { getButton, getField, getText, signIn } from '../../e2e/support/actions'
 const BULK_ACTIONS = {
   Assign: 'home-bulk-assign',
   Reschedule: 'home-bulk-reschedule',
-  'Cancel selected work': 'home-bulk-cancel',
+  'Cancel jobs': 'home-bulk-cancel',
 };
 
 test('home', async ({ page }) => {

@@ -25,4 +25,4 @@ export function LabelledValue({ label, tone, children }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ cell: { flexGrow: 1, flexBasis: 118 } });
+const styles = StyleSheet.create({ cell: { flexGrow: 1, flexBasis: 116 } });

@@ -66,7 +66,6 @@ export function BulkActionBar({ workOrders, onSelectAll, onClose }: Props): Reac
           grow
           variant="outline"
           label="Cancel jobs"
-          accessibilityLabel="Cancel selected work"
           disabled={isEmpty}
           onPress={cancellation.runAction}
         />
