@@ -18,9 +18,8 @@ def build_checklist_item(text="Lock out the motor", *, mandatory=False):
 
 
 def create_work_order(client, site_id, **fields):
-    return client.apply_mutation("work_order.create", build_work_order_payload(site_id, **fields))[
-        "workOrders"
-    ][0]
+    payload = build_work_order_payload(site_id, **fields)
+    return client.apply_mutation("work_order.create", payload)["workOrders"][0]
 
 
 def complete_work_order(client, work_order, **fields):

@@ -1,3 +1,5 @@
+from datetime import UTC, datetime, timedelta
+
 from dev.api_client import read_json
 from tappet.mail.delivery import deliver_outbox
 from tappet.mail.mailer import Mailer
@@ -26,4 +28,10 @@ def get_error_code(response):
 
 
 def is_signed_in(client):
-    return client.send_request("GET", "/sync/pull").status_code == 200
+    status_code = client.send_request("GET", "/sync/pull").status_code
+    assert status_code in (200, 401)
+    return status_code == 200
+
+
+def get_past_time(**duration):
+    return datetime.now(UTC) - timedelta(**duration)

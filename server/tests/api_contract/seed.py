@@ -87,9 +87,8 @@ def seed_site(admin, site_name, shared_ids):
         Credential.OPERATOR_EMAIL: operator.email,
     }
     site = SeededSite(manager, operator, f"Private{site_name}", values)
-    values[Credential.RESET_CODE] = site.post_json(admin, f"/members/{operator.user_id}/reset-code", {})[
-        "code"
-    ]
+    reset_response = site.post_json(admin, f"/members/{operator.user_id}/reset-code", {})
+    values[Credential.RESET_CODE] = reset_response["code"]
     values[Id.TEAM] = site.post_json(manager, "/teams", {**TEAM, "name": site_name})["id"]
     seed_assets(site)
     seed_work_orders(site)

@@ -1,12 +1,11 @@
-from datetime import UTC, datetime, timedelta
-
 import pytest
 
 from dev.api_client import generate_id
 from tests.factories import create_asset
+from tests.support import get_past_time
 
 
-def try_create(client, site_id, code):
+def try_create_asset(client, site_id, code):
     return client.try_mutation(
         "asset.create", {"id": generate_id(), "siteId": site_id, "name": "Fan", "code": code}
     )
@@ -28,7 +27,7 @@ def test_code_is_stored_unchanged(admin, site_id, code):
 
 @pytest.mark.parametrize("code", ["PMP-014", "pmp-014", " PMP-014 "])
 def test_duplicate_code_is_rejected_at_any_site(admin, asset, other_site_id, code):
-    assert try_create(admin, other_site_id, code) == "duplicate_code"
+    assert try_create_asset(admin, other_site_id, code) == "duplicate_code"
 
 
 def test_update_rejects_the_code_of_another_asset(admin, site_id, asset):
@@ -42,7 +41,7 @@ def test_update_rejects_the_code_of_another_asset(admin, site_id, asset):
 def test_another_organisation_can_use_the_same_code(other_organisation_admin, asset):
     site_id = other_organisation_admin.create_site("Elsewhere")
 
-    assert try_create(other_organisation_admin, site_id, asset["code"]) is None
+    assert try_create_asset(other_organisation_admin, site_id, asset["code"]) is None
 
 
 def test_generated_code_is_extended_on_a_collision(admin, site_id):
@@ -56,7 +55,7 @@ def test_generated_code_is_extended_on_a_collision(admin, site_id):
 def test_previous_code_stays_reserved(admin, site_id, asset):
     change_code(admin, asset, "CWP-2")
 
-    assert try_create(admin, site_id, "pmp-014") == "duplicate_code"
+    assert try_create_asset(admin, site_id, "pmp-014") == "duplicate_code"
 
 
 def test_superseded_offline_code_becomes_a_previous_code(admin, manager, asset):
@@ -65,7 +64,7 @@ def test_superseded_offline_code_becomes_a_previous_code(admin, manager, asset):
     [record] = manager.apply_mutation(
         "asset.update",
         {"id": asset["id"], "fields": {"code": "P2"}},
-        occurred_at=datetime.now(UTC) - timedelta(hours=1),
+        occurred_at=get_past_time(hours=1),
     )["assets"]
 
     assert (record["code"], record["previousCodes"]) == ("CWP-2", ["PMP-014", "P2"])
@@ -76,4 +75,4 @@ def test_released_code_can_be_reused(admin, site_id, asset):
 
     admin.apply_mutation("asset.release_code", {"id": asset["id"], "code": "PMP-014"})
 
-    assert try_create(admin, site_id, "PMP-014") is None
+    assert try_create_asset(admin, site_id, "PMP-014") is None

@@ -19,7 +19,7 @@ def create_chain(client, site_id, length):
     return asset_ids
 
 
-def try_update(client, asset_id, **fields):
+def try_update_asset(client, asset_id, **fields):
     return client.try_mutation("asset.update", {"id": asset_id, "fields": fields})
 
 
@@ -27,7 +27,7 @@ def try_update(client, asset_id, **fields):
 def test_parent_cycle_is_rejected(admin, site_id, cycle_length):
     asset_ids = create_chain(admin, site_id, cycle_length)
 
-    assert try_update(admin, asset_ids[0], parentId=asset_ids[-1]) == "validation_error"
+    assert try_update_asset(admin, asset_ids[0], parentId=asset_ids[-1]) == "validation_error"
 
 
 @pytest.mark.parametrize(("subtree_depth", "expected_code"), [(2, None), (3, "validation_error")])
@@ -35,19 +35,19 @@ def test_depth_limit_counts_the_moved_subtree(admin, site_id, subtree_depth, exp
     ancestor_ids = create_chain(admin, site_id, MAX_HIERARCHY_DEPTH - 2)
     subtree_ids = create_chain(admin, site_id, subtree_depth)
 
-    assert try_update(admin, subtree_ids[0], parentId=ancestor_ids[-1]) == expected_code
+    assert try_update_asset(admin, subtree_ids[0], parentId=ancestor_ids[-1]) == expected_code
 
 
 def test_parent_at_another_site_is_rejected(admin, asset, other_site_id):
     parent = create_asset(admin, other_site_id)
 
-    assert try_update(admin, asset["id"], parentId=parent["id"]) == "validation_error"
+    assert try_update_asset(admin, asset["id"], parentId=parent["id"]) == "validation_error"
 
 
 def test_parent_outside_the_scope_is_not_found(admin, manager, asset, other_site_id):
     parent = create_asset(admin, other_site_id)
 
-    assert try_update(manager, asset["id"], parentId=parent["id"]) == "not_found"
+    assert try_update_asset(manager, asset["id"], parentId=parent["id"]) == "not_found"
 
 
 def test_site_change_removes_the_subtree_from_devices_at_the_previous_site(
@@ -56,7 +56,7 @@ def test_site_change_removes_the_subtree_from_devices_at_the_previous_site(
     asset_ids = create_chain(admin, site_id, 3)
     cursor = manager.pull_changes().cursor
 
-    try_update(admin, asset_ids[0], siteId=other_site_id)
+    try_update_asset(admin, asset_ids[0], siteId=other_site_id)
 
     assert {deletion["id"] for deletion in manager.pull_changes(cursor).deletions} == set(asset_ids)
 
@@ -65,4 +65,4 @@ def test_site_change_is_rejected_while_a_descendant_has_open_work(admin, site_id
     parent_id, child_id = create_chain(admin, site_id, 2)
     create_work_order(admin, site_id, assetId=child_id)
 
-    assert try_update(admin, parent_id, siteId=other_site_id) == "asset_has_open_work_orders"
+    assert try_update_asset(admin, parent_id, siteId=other_site_id) == "asset_has_open_work_orders"

@@ -1,9 +1,8 @@
-from datetime import UTC, datetime, timedelta
-
 import pytest
 
 from dev.api_client import generate_id
 from tests.factories import create_asset
+from tests.support import get_past_time
 
 
 @pytest.mark.parametrize(
@@ -66,7 +65,7 @@ def test_superseded_status_change_starts_no_outage(manager, operator, asset):
     records = operator.apply_mutation(
         "asset.update",
         {"id": asset["id"], "fields": {"status": "down"}},
-        occurred_at=datetime.now(UTC) - timedelta(hours=1),
+        occurred_at=get_past_time(hours=1),
     )
 
     assert (records["assets"][0]["status"], records["assets"][0]["outages"]) == ("running", [])

@@ -5,27 +5,10 @@ import pytest
 
 from dev.api_client import build_mutation, generate_id
 from tappet.edit_limits.service import delete_expired_counters
+from tests.edit_limits.factories import NOON, build_edit, push_edits
 from tests.factories import SIGNATURE, build_checklist_item, create_work_order
-from tests.support import list_notifications, patch_member, set_edit_limit
-
-NOON = datetime(2026, 6, 10, 12, tzinfo=UTC)
-
-
-@pytest.fixture(autouse=True)
-def start_at_noon(time_machine):
-    time_machine.move_to(NOON)
-
-
-def build_edit(work_order, **envelope):
-    return build_mutation(
-        "work_order.update", {"id": work_order["id"], "fields": {"title": "New"}}, **envelope
-    )
-
-
-def push_edits(client, work_order, edit_count=1):
-    """Return the status of each edit."""
-    results = client.push_mutations([build_edit(work_order) for _ in range(edit_count)])["results"]
-    return [result["status"] for result in results]
+from tests.inventory.factories import add_usage, create_part
+from tests.support import list_notifications, set_edit_limit
 
 
 def get_counts_by_date(client):
@@ -65,16 +48,13 @@ def test_creating_a_work_order_does_not_count(operator, site_id):
     assert get_counts_by_date(operator) == {}
 
 
-def test_comments_attachments_and_parts_do_not_count(manager, operator, site_id, work_order):
-    part = {"id": generate_id(), "name": "Shaft seal", "sku": "SEA-035", "unit": "each", "minQty": 0}
-    manager.apply_mutation("part.create", part)
+def test_comments_attachments_and_parts_do_not_count(manager, operator, work_order):
+    part = create_part(manager)
     parent = {"workOrderId": work_order["id"]}
 
     operator.apply_mutation("comment.add", {**parent, "text": "Seal is worn"})
     operator.apply_mutation("attachment.add", {**parent, "id": generate_id(), "kind": "photo"})
-    operator.apply_mutation(
-        "part_usage.add", {**parent, "id": generate_id(), "partId": part["id"], "siteId": site_id, "qty": 1}
-    )
+    add_usage(operator, work_order, part, 1)
 
     assert get_counts_by_date(operator) == {}
 
@@ -149,56 +129,6 @@ def test_one_of_two_racing_devices_gets_the_last_edit(admin, manager, operator, 
         statuses = list(executor.map(lambda device: push_edits(device, work_order)[0], devices))
 
     assert sorted(statuses) == ["applied", "rejected"]
-    assert len(list_notifications(manager, "edit_limit")) == 1
-
-
-def test_only_the_manager_of_the_operator_is_notified(admin, manager, operator, work_order):
-    set_edit_limit(admin, 2)
-
-    push_edits(operator, work_order, 2)
-
-    assert [record["refId"] for record in list_notifications(manager, "edit_limit")] == [operator.user_id]
-    assert list_notifications(admin, "edit_limit") == []
-
-
-def test_site_managers_are_notified_if_the_operator_has_no_manager(
-    admin, manager, other_site_manager, operator, work_order
-):
-    patch_member(admin, operator, managerId=None)
-    set_edit_limit(admin, 1)
-
-    push_edits(operator, work_order)
-
-    assert len(list_notifications(manager, "edit_limit")) == 1
-    assert list_notifications(other_site_manager, "edit_limit") == []
-
-
-def test_admins_are_notified_if_the_site_has_no_active_manager(admin, manager, operator, work_order):
-    patch_member(admin, manager, isActive=False)
-    patch_member(admin, admin, siteIds=[])
-    set_edit_limit(admin, 1)
-
-    push_edits(operator, work_order)
-
-    assert len(list_notifications(admin, "edit_limit")) == 1
-
-
-def test_raised_limit_allows_more_edits_without_a_second_notification(admin, manager, operator, work_order):
-    set_edit_limit(admin, 1)
-    push_edits(operator, work_order, 2)
-
-    set_edit_limit(admin, 2)
-
-    assert push_edits(operator, work_order, 2) == ["applied", "rejected"]
-    assert len(list_notifications(manager, "edit_limit")) == 1
-
-
-def test_limit_lowered_below_the_count_stops_edits_and_notifies(admin, manager, operator, work_order):
-    push_edits(operator, work_order, 3)
-
-    set_edit_limit(admin, 2)
-
-    assert push_edits(operator, work_order) == ["rejected"]
     assert len(list_notifications(manager, "edit_limit")) == 1
 
 

@@ -11,7 +11,7 @@ from tests.erp.factories import FakeNetwork
 
 
 @pytest.fixture(autouse=True)
-def _delete_links(runtime):
+def delete_links(runtime):
     """Keep a later test's worker job from syncing this test's link."""
     yield
     with runtime.session_factory.begin() as session:

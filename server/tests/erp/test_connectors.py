@@ -12,7 +12,7 @@ KINDS = get_args(ErpKind)
 
 
 @pytest.fixture(autouse=True)
-def _request_small_pages(monkeypatch):
+def request_small_pages(monkeypatch):
     monkeypatch.setattr(odoo, "PAGE_SIZE", 3)
     monkeypatch.setattr(sap_odata, "PAGE_SIZE", 3)
 

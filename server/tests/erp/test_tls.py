@@ -1,32 +1,23 @@
 """Requests go to an IP address, so these tests prove that the certificate must still match the host."""
 
 import ssl
-from datetime import UTC, datetime, timedelta
 
 import httpx
 import pytest
 from cryptography import x509
-from cryptography.hazmat.primitives import hashes
-from cryptography.hazmat.primitives.asymmetric import ec
-from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
 
 from dev.fake_erp.server import FakeErpServer
+from tests.certificates import write_certificate
 from tests.erp.factories import build_row, check_connection
 
 
 def create_tls_contexts(directory, host):
     """Return a server context with a self-signed certificate, and a client context that trusts it."""
-    key = ec.generate_private_key(ec.SECP256R1())
-    name = x509.Name.from_rfc4514_string(f"CN={host}")
-    now = datetime.now(UTC)
-    builder = x509.CertificateBuilder(name, name, key.public_key(), 1, now, now + timedelta(days=1))
-    builder = builder.add_extension(x509.SubjectAlternativeName([x509.DNSName(host)]), critical=False)
-    certificate = builder.sign(key, hashes.SHA256()).public_bytes(Encoding.PEM)
     chain_path = directory / "server.pem"
-    chain_path.write_bytes(key.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption()) + certificate)
+    write_certificate(chain_path, x509.DNSName(host))
     server_context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
     server_context.load_cert_chain(chain_path)
-    return server_context, ssl.create_default_context(cadata=certificate.decode())
+    return server_context, ssl.create_default_context(cafile=chain_path)
 
 
 @pytest.fixture

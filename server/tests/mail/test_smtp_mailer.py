@@ -1,12 +1,15 @@
 import smtplib
 import ssl
 from email.message import EmailMessage
+from ipaddress import ip_address
 from urllib.parse import quote
 
 import pytest
+from cryptography import x509
 
 from tappet.mail.mailer import SmtpMailer
-from tests.mail.smtp_stub import PASSWORD, USERNAME, run_smtp_stub, write_certificate
+from tests.certificates import write_certificate
+from tests.mail.smtp_stub import HOST, PASSWORD, USERNAME, run_smtp_stub
 
 CREDENTIALS = f"{quote(USERNAME)}:{quote(PASSWORD, safe='')}@"
 
@@ -15,7 +18,7 @@ CREDENTIALS = f"{quote(USERNAME)}:{quote(PASSWORD, safe='')}@"
 def certificate_path(tmp_path, monkeypatch):
     """A certificate that the default TLS context trusts."""
     path = tmp_path / "smtp.pem"
-    write_certificate(path)
+    write_certificate(path, x509.IPAddress(ip_address(HOST)))
     monkeypatch.setenv("SSL_CERT_FILE", str(path))
     return path
 

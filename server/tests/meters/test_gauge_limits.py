@@ -1,9 +1,8 @@
-from datetime import UTC, datetime, timedelta
-
 import pytest
 
 from tests.factories import complete_work_order
 from tests.meters.factories import add_readings, create_meter
+from tests.support import get_past_time
 
 
 @pytest.fixture
@@ -41,7 +40,7 @@ def test_offline_reading_from_before_the_repair_opens_no_work_order(admin, opera
     add_readings(admin, gauge, 90)
     complete_work_order(admin, admin.list_records("workOrders")[0])
 
-    add_readings(operator, gauge, 91, occurred_at=datetime.now(UTC) - timedelta(hours=2))
+    add_readings(operator, gauge, 91, occurred_at=get_past_time(hours=2))
 
     assert len(admin.list_records("workOrders")) == 1
 

@@ -1,10 +1,9 @@
-from datetime import UTC, datetime, timedelta
-
 import pytest
 
 from dev.api_client import build_mutation, generate_id
 from tappet.meters.collections import SYNCED_READING_COUNT
 from tests.meters.factories import add_readings, build_meter_payload, create_meter
+from tests.support import get_past_time
 
 
 @pytest.fixture
@@ -19,7 +18,7 @@ def list_values(client, meter):
 def test_offline_reading_is_ordered_by_when_it_was_taken(admin, operator, meter):
     add_readings(admin, meter, 120)
 
-    add_readings(operator, meter, 118, occurred_at=datetime.now(UTC) - timedelta(hours=2))
+    add_readings(operator, meter, 118, occurred_at=get_past_time(hours=2))
 
     assert list_values(admin, meter) == [120, 118]
 

@@ -82,7 +82,7 @@ def test_resuming_skips_the_dates_of_the_pause(plant):
     assert plant.get_target()["nextDueAt"] == "2025-02-05T15:00:00.000Z"
 
 
-def test_create_now_brings_the_next_work_order_forward(plant):
+def test_create_now_creates_the_next_work_order_early(plant):
     plant.send_command(plant.create_schedule(), "work-orders")
     plant.complete_latest_work_order()
 

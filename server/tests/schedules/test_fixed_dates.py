@@ -76,7 +76,7 @@ def test_worker_that_was_down_for_a_month_creates_one_work_order_per_asset(plant
 
 
 @pytest.mark.parametrize(("basis", "expected_date"), [("fixed", "2026-01-08"), ("completion", "2026-01-06")])
-def test_yearly_job_done_two_days_early_moves_on_to_next_year(plant, basis, expected_date):
+def test_yearly_work_done_two_days_early_is_next_due_a_year_later(plant, basis, expected_date):
     plant.create_schedule(basis=basis, intervalUnit="year", leadDays=7)
     plant.complete_latest_work_order()
 

@@ -16,7 +16,7 @@ def test_completing_reopening_and_completing_gives_one_next_work_order(plant, le
     assert plant.list_due_dates() == ["2025-01-08", "2025-01-13"]
 
 
-def test_reopened_work_order_holds_back_the_next_one(plant):
+def test_reopened_work_order_blocks_the_next_one(plant):
     plant.create_schedule(basis="completion", leadDays=2)
     plant.complete_latest_work_order()
 

@@ -4,10 +4,7 @@ import pytest
 
 from dev.api_client import build_mutation, generate_id
 from tests.factories import build_checklist_item, create_work_order
-
-
-def get_past_time(**duration):
-    return datetime.now(UTC) - timedelta(**duration)
+from tests.support import get_past_time
 
 
 def update_fields(client, work_order, fields, *, sent_at=None, **options):

@@ -1,4 +1,5 @@
 from tests.factories import complete_work_order
+from tests.support import list_notifications
 
 
 def send_comment(client, work_order, **fields):
@@ -8,7 +9,7 @@ def send_comment(client, work_order, **fields):
 
 
 def list_mention_titles(client):
-    return [alert["title"] for alert in client.list_records("notifications") if alert["type"] == "mention"]
+    return [notification["title"] for notification in list_notifications(client, "mention")]
 
 
 def test_done_work_order_logs_a_comment(operator, work_order):

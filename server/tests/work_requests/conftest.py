@@ -11,7 +11,7 @@ def link_url(manager, site_id):
 
 @pytest.fixture
 def post_form(http_client, link_url):
-    def post(*, photo=b"", **fields):
+    def send_form(*, photo=b"", **fields):
         defaults = {
             "formId": generate_id(),
             "description": "Water on the floor",
@@ -20,7 +20,7 @@ def post_form(http_client, link_url):
         }
         return http_client.post(link_url, data={**defaults, **fields}, files={"photo": ("photo.jpg", photo)})
 
-    return post
+    return send_form
 
 
 @pytest.fixture

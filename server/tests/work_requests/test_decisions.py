@@ -79,9 +79,12 @@ def test_deleting_the_work_order_syncs_the_request(manager, work_request):
     assert [record["workOrderId"] for record in records["workRequests"]] == [None]
 
 
-@pytest.mark.parametrize(("client_name", "expected_status"), [("operator", 403), ("other_site_manager", 404)])
-def test_request_is_private_to_the_managers_of_its_site(request, work_request, client_name, expected_status):
-    client = request.getfixturevalue(client_name)
+@pytest.mark.usefixtures("work_request")
+@pytest.mark.parametrize("client_name", ["operator", "other_site_manager"])
+def test_request_syncs_only_to_the_managers_of_its_site(request, client_name):
+    assert request.getfixturevalue(client_name).list_records("workRequests") == []
 
-    assert client.list_records("workRequests") == []
-    assert approve_request(client, work_request).status_code == expected_status
+
+@pytest.mark.parametrize(("client_name", "expected_status"), [("operator", 403), ("other_site_manager", 404)])
+def test_approval_requires_a_manager_of_the_site(request, work_request, client_name, expected_status):
+    assert approve_request(request.getfixturevalue(client_name), work_request).status_code == expected_status

@@ -37,12 +37,15 @@ def test_form_sent_again_with_a_photo_stores_the_photo(manager, post_form):
     assert any(request["photoId"] for request in manager.list_records("workRequests"))
 
 
-def test_missing_field_shows_its_error_and_keeps_the_input(post_form):
+def test_missing_field_shows_its_error(post_form):
     response = post_form(location="  ")
 
     assert response.status_code == 422
     assert "Say where it is" in response.text
-    assert "Water on the floor" in response.text
+
+
+def test_rejected_form_keeps_the_input(post_form):
+    assert "Water on the floor" in post_form(location="  ").text
 
 
 def test_input_is_escaped(post_form):

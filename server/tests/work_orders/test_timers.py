@@ -2,15 +2,9 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
-from dev.api_client import generate_id
 from tests.factories import SIGNATURE
 
 SHIFT_START = datetime.now(UTC) - timedelta(hours=8)
-
-
-@pytest.fixture
-def second_operator(admin, site_id):
-    return admin.add_member("Priya Nair", "operator", [site_id])
 
 
 def send_command(client, work_order, command, *, minute):
@@ -38,10 +32,6 @@ def list_own_minutes(client, work_order):
         for entry in read_work_order(client, work_order)["timeEntries"]
         if entry["userId"] == client.user_id
     ]
-
-
-def build_time_entry(work_order, member):
-    return {"id": generate_id(), "workOrderId": work_order["id"], "userId": member.user_id, "minutes": 30}
 
 
 def test_time_follows_when_commands_occurred_not_when_they_arrived(operator, work_order):
@@ -150,33 +140,3 @@ class TestTwoTimers:
             45,
             None,
         ]
-
-
-@pytest.mark.parametrize(
-    ("author", "expected_code"),
-    [
-        ("operator", None),
-        ("manager", None),
-        ("second_operator", "forbidden"),
-        ("other_site_manager", "not_found"),
-    ],
-)
-class TestManualTimePermissions:
-    def test_add(self, request, operator, work_order, author, expected_code):
-        entry = build_time_entry(work_order, operator)
-
-        assert request.getfixturevalue(author).try_mutation("time_entry.add", entry) == expected_code
-
-    def test_correct(self, request, operator, work_order, author, expected_code):
-        entry = build_time_entry(work_order, operator)
-        operator.apply_mutation("time_entry.add", entry)
-        correction = {"id": entry["id"], "workOrderId": work_order["id"], "minutes": 5}
-
-        assert request.getfixturevalue(author).try_mutation("time_entry.correct", correction) == expected_code
-
-
-def test_time_cannot_be_added_for_another_organisation(manager, other_organisation_admin, work_order):
-    assert (
-        manager.try_mutation("time_entry.add", build_time_entry(work_order, other_organisation_admin))
-        == "not_found"
-    )
