@@ -26,12 +26,18 @@ def refresh_health(changes: ChangeSet, asset_ids: Collection[UUID]) -> None:
         .where(Asset.org_id == changes.org_id, Asset.id == any_asset_id)
     )
     for asset, timezone in changes.session.execute(query).all():
-        completions = completions_by_asset[asset.id]
-        asset.health_expires_at = completions[0].completed_at + WINDOW if completions else None
-        health = compute_health(completions, ZoneInfo(timezone)).model_dump(mode="json")
-        if health != asset.health:
-            asset.health = health
+        values = compute_health_columns(completions_by_asset[asset.id], ZoneInfo(timezone))
+        asset.health_expires_at = values["health_expires_at"]
+        if values["health"] != asset.health:
+            asset.health = values["health"]
             changes.mark_changed(asset)
+
+
+def compute_health_columns(completions: list[Completion], timezone: ZoneInfo) -> dict[str, Any]:
+    return {
+        "health": compute_health(completions, timezone).model_dump(mode="json"),
+        "health_expires_at": completions[0].completed_at + WINDOW if completions else None,
+    }
 
 
 def read_completions(

@@ -1,5 +1,6 @@
 from collections.abc import Sequence
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Uuid, any_, func, literal, select
@@ -21,12 +22,18 @@ def record_status_change(
     changes: ChangeSet, asset: Asset, *, previous_status: AssetStatus, occurred_at: datetime
 ) -> None:
     """Start or end an outage after asset.status changed from previous_status."""
-    timestamp = format_timestamp(occurred_at)
-    outages = [{**outage, "endedAt": outage["endedAt"] or timestamp} for outage in asset.outages]
-    if asset.status == "down":
-        outages.append({"startedAt": timestamp, "endedAt": None})
-    asset.outages = outages[-MAX_OUTAGE_COUNT:]
+    asset.outages = compute_outages(asset.outages, asset.status, format_timestamp(occurred_at))
     changes.publish_event(AssetStatusChanged(asset, previous_status))
+
+
+def compute_outages(
+    outages: list[dict[str, Any]], status: AssetStatus, timestamp: str
+) -> list[dict[str, Any]]:
+    """Return the outages after a change to status at timestamp."""
+    outages = [{**outage, "endedAt": outage["endedAt"] or timestamp} for outage in outages]
+    if status == "down":
+        outages.append({"startedAt": timestamp, "endedAt": None})
+    return outages[-MAX_OUTAGE_COUNT:]
 
 
 def move_subtree(changes: ChangeSet, root: Asset, *, previous_site_id: UUID) -> None:

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 from tappet.core.errors import ForbiddenError
 from tappet.imports.schemas import ImportOptions
 from tappet.models.imports import ImportJob
-from tappet.models.organisations import Member, Site
+from tappet.models.organisations import Member, Organisation, Site
 
 
 @dataclass(frozen=True)
@@ -22,6 +22,8 @@ class ImportContext:
     # Only the sites that the job's creator can write to.
     site_timezones: dict[UUID, ZoneInfo]
     now: datetime
+    # The organisation's last change sequence before planning reads any record.
+    planning_sequence: int
 
 
 def load_context(session: Session, job: ImportJob) -> ImportContext:
@@ -40,4 +42,9 @@ def load_context(session: Session, job: ImportJob) -> ImportContext:
         site_names={site.id: site.name for site in sites},
         site_timezones=site_timezones,
         now=datetime.now(UTC),
+        planning_sequence=read_last_sequence(session, job.org_id),
     )
+
+
+def read_last_sequence(session: Session, org_id: UUID) -> int:
+    return session.scalars(select(Organisation.last_change_sequence).where(Organisation.id == org_id)).one()

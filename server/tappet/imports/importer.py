@@ -12,6 +12,9 @@ from tappet.imports.report import ImportReport
 from tappet.imports.row_parser import ParsedRow
 from tappet.imports.schemas import ImportOptions, ImportQuestion
 
+# The old and the new value, by field name.
+Differences = dict[str, tuple[Any, Any]]
+
 
 class Importer(ABC):
     """The rules of one import kind. A preview calls plan_rows; a commit goes on to the two write steps."""
@@ -19,6 +22,8 @@ class Importer(ABC):
     # The first field is required and names the record.
     fields: ClassVar[Sequence[ImportField]]
     template: ClassVar[ExportTable]
+    # The number of synced records that a typical row writes, for the progress bar.
+    records_per_row: ClassVar[int] = 1
 
     def __init__(self, context: ImportContext, report: ImportReport) -> None:
         self.context = context
@@ -33,24 +38,19 @@ class Importer(ABC):
         """Report an action or an error for every row, without writing."""
 
     @abstractmethod
-    def insert_records(self, writer: BulkWriter) -> None:
-        """Insert the new records. The organisation is not locked yet."""
+    def stage_records(self, writer: BulkWriter) -> None:
+        """Insert the new records and stage the updates. The organisation is not locked yet."""
 
     def update_records(self, writer: BulkWriter, changes: ChangeSet) -> None:  # noqa: B027
-        """Change existing records, under the organisation lock."""
+        """Apply the staged updates, under the organisation lock."""
 
 
-def find_differences(
-    record: object, values: Mapping[str, Any], names: Iterable[str]
-) -> dict[str, tuple[Any, Any]]:
-    """Find the old and new value of each of names that values changes by more than white space."""
-
-    def normalise_value(value: object) -> object:
-        return clean_line(value) if isinstance(value, str) else value
-
-    pairs = {name: (getattr(record, name), values[name]) for name in names if name in values}
+def find_differences(record: object, values: Mapping[str, Any], names: Iterable[str]) -> Differences:
+    """Find each of names that values changes by more than white space."""
     return {
-        name: (old_value, new_value)
-        for name, (old_value, new_value) in pairs.items()
-        if old_value != new_value and normalise_value(old_value) != normalise_value(new_value)
+        name: (old_value, values[name])
+        for name in names
+        if name in values
+        and (old_value := getattr(record, name)) != values[name]
+        and not (isinstance(old_value, str) and clean_line(old_value) == clean_line(values[name]))
     }

@@ -17,9 +17,9 @@ from tappet.imports.reading.sheet import Sheet
 from tappet.imports.reading.table import extract_table
 from tappet.models.imports import ImportJob
 
-# The share of a commit's progress bar that planning takes.
+# Shares of a commit's progress bar.
 PLANNING_SHARE = 0.3
-MAX_INSERT_PROGRESS = 0.95
+STAGING_SHARE = 0.55
 PREVIEW_CHANGED_MESSAGE = "Your records changed after this preview, so nothing was imported. Check it again."
 
 
@@ -86,12 +86,14 @@ class JobRun:
         return build_error_csv(extract_table(self._load_sheet(context), self._score_header), plan.errors)
 
     def _write_plan(self, context: ImportContext, plan: Plan, expected_checksum: int) -> None:
-        def store_progress(inserted_count: int) -> None:
-            fraction = inserted_count / max(plan.preview.created_count, inserted_count)
-            self.store_values(progress=PLANNING_SHARE + fraction * (MAX_INSERT_PROGRESS - PLANNING_SHARE))
+        row_count = plan.preview.created_count + plan.preview.updated_count
+
+        def store_progress(staged_count: int) -> None:
+            fraction = staged_count / max(row_count * plan.importer.records_per_row, staged_count)
+            self.store_values(progress=PLANNING_SHARE + fraction * STAGING_SHARE)
 
         writer = BulkWriter(context, self._session_factory, store_progress)
-        plan.importer.insert_records(writer)
+        plan.importer.stage_records(writer)
         with writer.lock_organisation() as changes:
             checksum = compute_identity_checksum(
                 context.session, changes.org_id, sequence_limit=writer.first_staged_sequence

@@ -1,7 +1,7 @@
 from collections import Counter
 from collections.abc import Callable, Iterable, Mapping
 from hashlib import sha256
-from typing import NamedTuple
+from typing import NamedTuple, get_args
 
 from tappet.imports.columns import MappedColumn
 from tappet.imports.errors import InvalidRowError
@@ -29,7 +29,7 @@ class ImportReport:
         describe_values: Callable[[ParsedRow], list[str]],
     ) -> None:
         self.headers = {column.field.name: column.header for column in columns}
-        self.action_counts: Counter[RowAction] = Counter()
+        self.action_counts: dict[RowAction, int] = dict.fromkeys(get_args(RowAction), 0)
         self.samples: list[ImportRowSample] = []
         self.errors: list[RowError] = []
         self._labels = {field.name: field.label for field in fields}
@@ -53,32 +53,34 @@ class ImportReport:
                 self.add_error(row.number, error.field_name, str(error))
             else:
                 accepted_rows.append(row)
-                self._row_note_counts.update(self._current_row_notes)
+                for text in self._current_row_notes:
+                    self._row_note_counts[text] += 1
         return accepted_rows
 
     def add_error(self, row_number: int, field_name: str | None, message: str) -> None:
         self.errors.append(RowError(row_number, self.headers.get(field_name or ""), message))
 
-    def add_action(self, row: ParsedRow, action: RowAction, details: list[str] | None = None) -> None:
+    def add_action(self, row: ParsedRow, action: RowAction, details: Iterable[str] = ()) -> None:
         self.action_counts[action] += 1
         self._digest.update(f"{row.number}{action}".encode())
         if self.action_counts[action] <= MAX_SAMPLES_PER_ACTION:
             title = format_value(row.values[self._title_field_name])
-            details = details or self._describe_values(row)
+            details = list(details) or self._describe_values(row)
             self.samples.append(
                 ImportRowSample(row_number=row.number, action=action, title=title, details=details)
             )
 
     def add_match(self, row: ParsedRow, differences: Mapping[str, tuple[object, object]]) -> None:
         """Record that row matches a record. differences has the old and new value by field name."""
-        details = [
+        if not differences:
+            self.add_action(row, "skip", ["Already in Tappet, with no changes"])
+            return
+        details = (
             f"{self._labels[name]}: {format_value(old_value)} → {format_value(new_value)}"
             for name, (old_value, new_value) in differences.items()
-        ]
-        self._digest.update(",".join(differences).encode())
-        self.add_action(
-            row, "update" if details else "skip", details or ["Already in Tappet, with no changes"]
         )
+        self._digest.update(",".join(differences).encode())
+        self.add_action(row, "update", details)
 
     def add_note(self, text: str) -> None:
         self._digest.update(text.encode())

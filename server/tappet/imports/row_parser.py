@@ -1,42 +1,23 @@
-from collections.abc import Callable, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import datetime, time, tzinfo
-from functools import lru_cache, partial
+from datetime import datetime
 from typing import Any
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
+from tappet.imports.cell_parsers import CellParser, create_cell_parser
 from tappet.imports.columns import MappedColumn
 from tappet.imports.context import ImportContext
 from tappet.imports.conventions import Conventions
 from tappet.imports.errors import InvalidCellError
-from tappet.imports.fields import FieldType
-from tappet.imports.kinds.common_fields import BOOLEAN_CHOICES, SITE_FIELD
-from tappet.imports.parsing.checklists import parse_checklist
-from tappet.imports.parsing.dates import parse_timestamp
-from tappet.imports.parsing.durations import parse_duration_minutes, split_unit
-from tappet.imports.parsing.numbers import parse_non_negative_number, parse_number
-from tappet.imports.parsing.text import (
-    clean_line,
-    is_blank,
-    parse_code,
-    parse_line,
-    parse_long_text,
-    quote_value,
-)
+from tappet.imports.kinds.common_fields import SITE_FIELD
+from tappet.imports.parsing.text import clean_line
 from tappet.imports.reading.sheet import Cell, SheetRow
 from tappet.imports.schemas import ImportValueGroup
 from tappet.imports.value_formatting import format_value
 
-# Most columns repeat a few thousand values.
-CACHED_CELL_COUNT = 4096
-# Noon keeps a past event on its date for readers in nearby time zones.
-DEFAULT_TIMES: dict[FieldType, time] = {"date": time(12), "due_date": time(23, 59)}
-TEXT_PARSERS: dict[FieldType, Callable[[Cell], object]] = {
-    "line": parse_line,
-    "text": parse_long_text,
-    "code": parse_code,
-    "checklist": parse_checklist,
-}
+# A field's name, the index of its column and its parser.
+ColumnParser = tuple[str, int, CellParser]
 
 
 @dataclass(slots=True)
@@ -48,7 +29,7 @@ class ParsedRow:
 
 
 class RowParser:
-    """Converts cells to the types of their fields."""
+    """Converts the cells of a row to the types of their fields."""
 
     def __init__(
         self,
@@ -58,37 +39,37 @@ class RowParser:
         value_groups: Sequence[ImportValueGroup],
     ) -> None:
         self._context = context
-        self._conventions = conventions
         self._columns = columns
-        # The site comes first, because dates are in its time zone.
-        self._cell_parsers = [
-            (column, lru_cache(CACHED_CELL_COUNT)(partial(self._parse_cell, column)))
-            for column in sorted(columns, key=lambda column: column.field is not SITE_FIELD)
-        ]
+        self._conventions = conventions
+        self._column_count = max(column.index for column in columns) + 1
+        self._site_index = next((column.index for column in columns if column.field is SITE_FIELD), None)
         self._options = {
-            (group.field, value.text): value.option for group in value_groups for value in group.values
+            group.field: {value.text: value.option for value in group.values} for group in value_groups
         }
         self._option_labels = {
             (group.field, option.value): option.label for group in value_groups for option in group.options
         }
+        # Dates are in the time zone of the row's site.
+        self._parsers_by_timezone = {
+            timezone: self._create_parsers(timezone) for timezone in set(context.site_timezones.values())
+        }
+        self._sites_by_cell: dict[Cell, tuple[UUID, list[ColumnParser]]] = {}
 
     def parse_row(self, sheet_row: SheetRow) -> tuple[ParsedRow, dict[str, str]]:
         """Return the row, and an error message for each field name whose cell is invalid."""
-        row = ParsedRow(sheet_row.number, self._context.job.site_id, {})
-        errors: dict[str, str] = {}
-        cells, timezone = sheet_row.cells, self._context.site_timezones[row.site_id]
-        for column, parse_cell in self._cell_parsers:
+        cells = sheet_row.cells
+        if len(cells) < self._column_count:
+            cells = [*cells, *[""] * (self._column_count - len(cells))]
+        site_cell = "" if self._site_index is None else cells[self._site_index]
+        site_id, parsers = self._sites_by_cell.get(site_cell) or self._resolve_site(site_cell)
+        values, errors = {}, {}
+        for name, index, parse_cell in parsers:
             try:
-                value = parse_cell(cells[column.index] if column.index < len(cells) else "", timezone)
+                if (value := parse_cell(cells[index])) is not None:
+                    values[name] = value
             except InvalidCellError as error:
-                errors[column.field.name] = str(error)
-                continue
-            if value is not None:
-                row.values[column.field.name] = value
-                if column.field is SITE_FIELD:
-                    row.site_id = UUID(str(value))
-                    timezone = self._context.site_timezones[row.site_id]
-        return row, errors
+                errors[name] = str(error)
+        return ParsedRow(sheet_row.number, site_id, values), errors
 
     def describe_values(self, row: ParsedRow) -> list[str]:
         """Describe each value except the first, which is the record's name."""
@@ -98,6 +79,28 @@ class RowParser:
             if column.field.name in row.values
         ]
 
+    def _create_parsers(self, timezone: ZoneInfo) -> list[ColumnParser]:
+        return [
+            (
+                column.field.name,
+                column.index,
+                create_cell_parser(
+                    column, self._conventions, self._options.get(column.field.wire_name, {}), timezone
+                ),
+            )
+            for column in self._columns
+        ]
+
+    def _resolve_site(self, cell: Cell) -> tuple[UUID, list[ColumnParser]]:
+        """A blank or unknown cell gives the job's site. The site column's parser rejects an unknown one."""
+        option = self._options.get(SITE_FIELD.wire_name, {}).get(clean_line(cell))
+        site_id = UUID(option) if option else self._context.job.site_id
+        self._sites_by_cell[cell] = (
+            site_id,
+            self._parsers_by_timezone[self._context.site_timezones[site_id]],
+        )
+        return self._sites_by_cell[cell]
+
     def _format_cell(self, column: MappedColumn, row: ParsedRow) -> str:
         value = row.values[column.field.name]
         if column.field.type == "choice" and isinstance(value, str):
@@ -105,28 +108,3 @@ class RowParser:
         if isinstance(value, datetime):
             value = value.astimezone(self._context.site_timezones[row.site_id])
         return f"{value} min" if column.field.type == "duration" else format_value(value)
-
-    def _parse_cell(self, column: MappedColumn, cell: Cell, timezone: tzinfo) -> object:
-        """Return None for a blank cell of an optional field."""
-        conventions, field = self._conventions, column.field
-        if is_blank(cell):
-            if field.is_required:
-                raise InvalidCellError(f"{field.label} is missing.")
-            return None
-        match field.type:
-            case "choice":
-                if option := self._options[field.wire_name, clean_line(cell)]:
-                    return option == "yes" if field.choices is BOOLEAN_CHOICES else option
-                raise InvalidCellError(
-                    f"{quote_value(cell)} is not recognised. Match it in the Columns step."
-                )
-            case "date" | "due_date":
-                return parse_timestamp(cell, conventions.date_order, timezone, DEFAULT_TIMES[field.type])
-            case "quantity":
-                return parse_non_negative_number(cell, conventions.decimal_separator)
-            case "signed_number":
-                return parse_number(cell, conventions.decimal_separator)
-            case "duration":
-                unit = split_unit(column.header)[1] or conventions.duration_unit
-                return parse_duration_minutes(cell, unit, conventions.decimal_separator)
-        return TEXT_PARSERS[field.type](cell)

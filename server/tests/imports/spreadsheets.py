@@ -3,6 +3,8 @@ from io import BytesIO, StringIO
 
 from openpyxl import Workbook
 
+from tests.inventory.factories import list_movements
+
 
 def build_workbook(**rows_by_sheet_name):
     workbook = Workbook()
@@ -36,3 +38,7 @@ def get_counts(job):
 
 def index_records(client, collection, key="name"):
     return {record[key]: record for record in client.list_records(collection)}
+
+
+def list_ledger(client):
+    return [(movement["delta"], movement["balance"]) for movement in list_movements(client)]

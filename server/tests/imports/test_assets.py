@@ -3,6 +3,7 @@ import pytest
 from dev.import_client import import_file, preview_file
 from tests.factories import create_asset
 from tests.imports.spreadsheets import get_counts, index_records, list_error_positions
+from tests.inspections.factories import create_template
 
 HIERARCHY_FILES = {
     "by name": "Name,Parent Asset\nMotor,Pump\nPump,\n",
@@ -92,3 +93,21 @@ def test_asset_at_another_site_is_never_updated(admin, manager, site_id, other_s
     create_asset(admin, other_site_id, code="P-1")
 
     assert get_counts(preview_file(manager, site_id, "assets", "Name,Code\nMine,P-1\n")) == {"error": 1}
+
+
+def test_retired_asset_leaves_its_inspections(admin, site_id):
+    asset = create_asset(admin, site_id, name="Pump", code="P-1")
+    create_template(admin, site_id, assetIds=[asset["id"]])
+
+    import_file(admin, site_id, "assets", "Name,Code,Status\nPump,P-1,Retired\n")
+
+    assert admin.list_records("inspectionTargets") == []
+
+
+def test_existing_asset_can_move_under_a_new_parent(admin, site_id):
+    create_asset(admin, site_id, name="Motor", code="M-1")
+
+    import_file(admin, site_id, "assets", HIERARCHY_FILES["by code"])
+
+    assets = index_records(admin, "assets")
+    assert assets["Motor"]["parentId"] == assets["Pump"]["id"]

@@ -1,4 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
+from datetime import UTC, datetime, timedelta
 
 import pytest
 from sqlalchemy import select, union_all
@@ -8,8 +9,9 @@ from tappet.imports import bulk_writer
 from tappet.imports.bulk_writer import BulkWriter
 from tappet.imports.runner import claim_next_job, run_job
 from tappet.registry import COLLECTIONS
-from tests.factories import create_asset, create_work_order
-from tests.imports.spreadsheets import index_records
+from tests.factories import complete_work_order, create_asset, create_work_order
+from tests.imports.spreadsheets import index_records, list_ledger
+from tests.inventory.factories import adjust_stock, create_part, get_stock_level
 
 
 @pytest.fixture
@@ -104,3 +106,62 @@ def test_parallel_imports_and_pushes_reach_a_polling_device(runtime, manager, si
     sequences = list_sequences(runtime, manager.org_id)
     assert [future.exception() for future in futures] == [None] * 22
     assert (len(received_ids), len(set(sequences))) == (620, len(sequences))
+
+
+def test_stock_that_moves_during_a_commit_is_counted_against_its_new_balance(manager, site_id, monkeypatch):
+    part = create_part(manager, name="Seal", sku="S")
+    adjust_stock(manager, part, site_id, 5)
+    job = preview_file(manager, site_id, "parts", "Name,SKU,Quantity\nSeal,S,9\n")
+
+    run_before_lock(monkeypatch, lambda: adjust_stock(manager, part, site_id, -2))
+    commit_job(manager, job)
+
+    assert list_ledger(manager) == [(5, 5), (-2, 3), (6, 9)]
+    assert get_stock_level(manager, part, site_id)["qty"] == 9
+
+
+def test_stock_level_created_during_a_commit_is_updated(manager, site_id, monkeypatch):
+    part = create_part(manager, name="Seal", sku="S")
+    job = preview_file(manager, site_id, "parts", "Name,SKU,Quantity\nSeal,S,9\n")
+
+    run_before_lock(monkeypatch, lambda: adjust_stock(manager, part, site_id, 2))
+    commit_job(manager, job)
+
+    assert list_ledger(manager) == [(2, 2), (7, 9)]
+    assert get_stock_level(manager, part, site_id)["qty"] == 9
+
+
+def test_status_set_during_a_commit_wins_over_the_file(manager, site_id, monkeypatch):
+    asset = create_asset(manager, site_id, name="Pump", code="P-1")
+    job = preview_file(manager, site_id, "assets", "Name,Code,Location,Status\nPump,P-1,Hall B,Retired\n")
+    payload = {"id": asset["id"], "fields": {"status": "down"}}
+
+    run_before_lock(monkeypatch, lambda: manager.apply_mutation("asset.update", payload))
+    commit_job(manager, job)
+
+    [asset] = manager.list_records("assets")
+    assert (asset["location"], asset["status"], len(asset["outages"])) == ("Hall B", "down", 1)
+
+
+def test_health_includes_work_completed_during_a_commit(manager, site_id, monkeypatch):
+    asset = create_asset(manager, site_id, name="Pump")
+    repair = create_work_order(manager, site_id, assetId=asset["id"])
+    yesterday = (datetime.now(UTC) - timedelta(days=1)).date()
+    content = f"Title,Asset,Completed on,Downtime (minutes)\nSeal,Pump,{yesterday},30\n"
+    job = preview_file(manager, site_id, "work_orders", content)
+
+    run_before_lock(monkeypatch, lambda: complete_work_order(manager, repair, downtimeMinutes=12))
+    commit_job(manager, job)
+
+    assert manager.list_records("assets")[0]["health"]["downtimeMinutes"] == 42
+
+
+def test_device_that_syncs_during_a_commit_receives_the_updated_rows(manager, site_id, monkeypatch):
+    create_asset(manager, site_id, name="Pump", code="P-1")
+    job = preview_file(manager, site_id, "assets", "Name,Code\nFeed pump,P-1\n")
+    cursors = []
+
+    run_before_lock(monkeypatch, lambda: cursors.append(manager.pull_changes().cursor))
+    commit_job(manager, job)
+
+    assert [asset["name"] for asset in manager.pull_changes(cursors[0]).records["assets"]] == ["Feed pump"]

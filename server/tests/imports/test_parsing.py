@@ -1,4 +1,4 @@
-from datetime import time
+from datetime import UTC, time
 from decimal import Decimal
 from zoneinfo import ZoneInfo
 
@@ -23,6 +23,10 @@ def parse_berlin_timestamp(cell):
 )
 def test_number_is_read_in_any_locale(cell):
     assert parse_number(cell, "point") == Decimal("1234.5")
+
+
+def test_point_before_an_exponent_is_never_a_group_separator():
+    assert parse_number("1.095E+03", "comma") == 1095
 
 
 @pytest.mark.parametrize("cell", ["-$5.00", "$-5", "($5.00)"])
@@ -59,6 +63,19 @@ def test_date_is_read_in_the_site_timezone(cell):
 
 
 @pytest.mark.parametrize(
+    ("time_text", "expected_time"),
+    [
+        ("12:05 AM", time(0, 5)),
+        ("9:05 am", time(9, 5)),
+        ("12:05PM", time(12, 5)),
+        ("9:05:30 PM", time(21, 5, 30)),
+    ],
+)
+def test_twelve_hour_time_is_read(time_text, expected_time):
+    assert parse_timestamp(f"2025-03-04 {time_text}", "day_first", UTC, time(12)).time() == expected_time
+
+
+@pytest.mark.parametrize(
     "cell", ["2025-02-30", "03/13/2025", "March 2025", "4/3", "2025", "2025-03-04 25:00", "soon"]
 )
 def test_invalid_or_incomplete_date_is_rejected(cell):
@@ -79,6 +96,8 @@ def test_duration_unit_in_the_cell_overrides_the_column_unit(cell):
         ("Semi-annual", None, "Interval", (6, "month")),
         ("90", None, "Interval (days)", (90, "day")),
         ("3", "Years", "Frequency", (3, "year")),
+        ("1.095E+03", None, "Interval (days)", (1095, "day")),
+        ("1,095", None, "Interval (days)", (1095, "day")),
     ],
 )
 def test_interval_is_read(text, unit_text, header, expected):

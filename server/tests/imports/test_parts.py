@@ -1,14 +1,11 @@
 import pytest
 
 from dev.import_client import commit_job, import_file, preview_file
-from tests.imports.spreadsheets import get_counts, list_error_positions
+from tests.factories import complete_work_order, create_work_order
+from tests.imports.spreadsheets import get_counts, index_records, list_error_positions, list_ledger
+from tests.inventory.factories import add_usage
 
 PART_FILE = "Name,Part Number,Quantity,Minimum Quantity,Unit Cost,Area\nSeal,00123,5,8,$12.50,A-3\n"
-
-
-def list_ledger(client):
-    movements = sorted(client.list_records("stockMovements"), key=lambda movement: movement["changeSequence"])
-    return [(movement["delta"], movement["balance"]) for movement in movements]
 
 
 def test_part_is_created_with_its_stock_and_a_ledger_row(admin, site_id):
@@ -62,3 +59,46 @@ def test_invalid_row_is_named(admin, site_id, row, expected_column):
     job = preview_file(admin, site_id, "parts", f"Name,SKU,Qty\nSeal,S,5\n{row}\n")
 
     assert list_error_positions(job) == [(3, expected_column)]
+
+
+def test_existing_part_gets_stock_at_another_site(admin, site_id, other_site_id):
+    import_file(admin, site_id, "parts", PART_FILE)
+
+    import_file(admin, other_site_id, "parts", "Name,SKU,Qty,Bin\nSeal,00123,2,B-1\n")
+
+    level = index_records(admin, "stockLevels", "siteId")[other_site_id]
+    assert (level["qty"], level["binLocation"]) == (2, "B-1")
+
+
+def test_changed_bin_keeps_the_quantity(admin, site_id):
+    import_file(admin, site_id, "parts", PART_FILE)
+
+    import_file(admin, site_id, "parts", "Name,SKU,Bin\nSeal,00123,B-1\n")
+
+    [level] = admin.list_records("stockLevels")
+    assert (level["qty"], level["binLocation"], list_ledger(admin)) == (5, "B-1", [(5, 5)])
+
+
+@pytest.fixture
+def repair(admin, site_id):
+    """An open work order that has taken 2 of the 5 seals."""
+    import_file(admin, site_id, "parts", PART_FILE)
+    work_order = create_work_order(admin, site_id)
+    add_usage(admin, work_order, admin.list_records("parts")[0], 2)
+    return work_order
+
+
+def test_parts_already_taken_are_not_deducted_from_a_count_again(admin, site_id, repair):
+    import_file(admin, site_id, "parts", "Name,SKU,Quantity\nSeal,00123,10\n")
+
+    complete_work_order(admin, repair)
+
+    assert admin.list_records("stockLevels")[0]["qty"] == 10
+
+
+@pytest.mark.usefixtures("repair")
+@pytest.mark.parametrize("qty", [3, 5], ids=["shelf quantity", "exported balance"])
+def test_quantity_that_agrees_with_the_taken_parts_changes_nothing(admin, site_id, qty):
+    job = import_file(admin, site_id, "parts", f"Name,SKU,Quantity\nSeal,00123,{qty}\n")
+
+    assert get_counts(job) == {"skipped": 1}

@@ -5,9 +5,10 @@ from zipfile import ZipFile
 
 import pytest
 
-from tappet.imports.errors import UnreadableFileError
+from tappet.imports.errors import ImportLimitError, UnreadableFileError
 from tappet.imports.reading.sheet import UNCALCULATED_FORMULA
 from tappet.imports.reading.xlsx_reader import read_xlsx_sheet
+from tappet.imports.reading.xlsx_stream import MAX_ELEMENT_BYTES
 
 RELATIONSHIPS = "http://schemas.openxmlformats.org/officeDocument/2006/relationships"
 NAMESPACES = f'xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main" xmlns:r="{RELATIONSHIPS}"'
@@ -25,9 +26,9 @@ PARTS = {
 }
 
 
-def read_workbook(cell_xml, prologue=""):
+def read_workbook(cell_xml, prologue="", epilogue=""):
     rows_xml = f'<sheetData><row r="3">{cell_xml}</row></sheetData>'
-    worksheet_xml = f"{prologue}<worksheet {NAMESPACES}>{rows_xml}</worksheet>"
+    worksheet_xml = f"{prologue}<worksheet {NAMESPACES}>{rows_xml}{epilogue}</worksheet>"
     output = BytesIO()
     with ZipFile(output, "w") as archive:
         for path, xml in {**PARTS, "xl/worksheets/sheet1.xml": worksheet_xml}.items():
@@ -61,3 +62,20 @@ def test_hidden_sheet_is_not_offered():
 def test_part_with_a_doctype_is_refused():
     with pytest.raises(UnreadableFileError):
         read_workbook("", prologue='<!DOCTYPE worksheet [<!ENTITY name "text">]>')
+
+
+def test_rows_are_read_across_chunks():
+    rows_xml = "".join(f"</row><row><c><v>{index}</v></c>" for index in range(10_000))
+
+    assert [row.cells for row in read_workbook(rows_xml).rows] == [[index] for index in range(10_000)]
+
+
+def test_large_element_after_the_rows_is_ignored():
+    hyperlinks_xml = "<hyperlinks>" + "<hyperlink/>" * (MAX_ELEMENT_BYTES // 10) + "</hyperlinks>"
+
+    assert [row.cells for row in read_workbook("<c><v>7</v></c>", epilogue=hyperlinks_xml).rows] == [[7]]
+
+
+def test_row_too_large_for_memory_is_refused():
+    with pytest.raises(ImportLimitError):
+        read_workbook("<c/>" * (MAX_ELEMENT_BYTES // 3))

@@ -7,11 +7,14 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 
 from tappet.assets.codes import derive_code
+from tappet.assets.service import compute_outages
 from tappet.core.schemas import format_timestamp
+from tappet.imports.bulk_copy import generate_ids
 from tappet.imports.bulk_writer import BulkWriter
 from tappet.imports.context import ImportContext
 from tappet.imports.errors import InvalidRowError
 from tappet.imports.parsing.text import build_lookup_key, quote_value
+from tappet.imports.queries import stream_rows
 from tappet.models.assets import Asset, AssetStatus
 
 
@@ -40,16 +43,18 @@ class AssetIndex:
 
     def __init__(self, context: ImportContext) -> None:
         self.existing_assets: dict[UUID, IndexedAsset] = {}
+        self._new_ids = generate_ids()
         self._assets_by_code: dict[str, IndexedAsset] = {}
         self._assets_by_name: defaultdict[tuple[UUID, str], list[IndexedAsset]] = defaultdict(list)
         query = select(Asset.previous_codes, *(getattr(Asset, name) for name in COLUMN_NAMES))
-        for previous_codes, *values in context.session.execute(
-            query.where(Asset.org_id == context.job.org_id)
+        for previous_codes, *values in stream_rows(
+            context.session, query.where(Asset.org_id == context.job.org_id)
         ):
             asset = IndexedAsset(*values)
             self.existing_assets[asset.id] = asset
             self.add_asset(asset)
-            self._assets_by_code.update({build_lookup_key(code): asset for code in previous_codes})
+            for code in previous_codes:
+                self._assets_by_code[build_lookup_key(code)] = asset
 
     def add_asset(self, asset: IndexedAsset) -> None:
         self._assets_by_code[build_lookup_key(asset.code)] = asset
@@ -62,7 +67,7 @@ class AssetIndex:
         """Add a new asset. It gets a generated code if code is None or taken."""
         while code is None or self.find_by_code(code):
             code = derive_code(uuid4())
-        asset = IndexedAsset(uuid4(), site_id, name, code)
+        asset = IndexedAsset(next(self._new_ids), site_id, name, code)
         self.add_asset(asset)
         return asset
 
@@ -93,13 +98,12 @@ class AssetIndex:
 
 def insert_assets(writer: BulkWriter, assets: Iterable[IndexedAsset], now: datetime) -> None:
     """Insert assets, in which every parent precedes its children."""
-    current_outage = {"startedAt": format_timestamp(now), "endedAt": None}
+    timestamp = format_timestamp(now)
     rows = (
         {
             **{name: getattr(asset, name) for name in COLUMN_NAMES},
-            "outages": [current_outage] if asset.status == "down" else [],
-            "created_at": now,
+            "outages": compute_outages([], asset.status, timestamp),
         }
         for asset in assets
     )
-    writer.insert_records(Asset, rows)
+    writer.insert_records(Asset, rows, created_at=now)

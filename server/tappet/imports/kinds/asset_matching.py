@@ -1,5 +1,6 @@
 from collections import Counter
 from collections.abc import Hashable
+from functools import cached_property
 from uuid import UUID
 
 from tappet.imports.errors import InvalidRowError
@@ -24,23 +25,14 @@ class AssetMatcher:
     def __init__(self, index: AssetIndex, rows: list[ParsedRow]) -> None:
         self._index = index
         self._first_row_numbers: dict[Hashable, int] = {}
-        self._name_counts = Counter(build_identity(row.site_id, row.values["name"]) for row in rows)
-        file_codes = {build_lookup_key(row.values.get(get_code_field_name(row))) for row in rows}
-        # An asset whose code is in the file belongs to that row.
-        self._candidates: dict[Hashable, list[IndexedAsset]] = {}
-        for asset in index.existing_assets.values():
-            if build_lookup_key(asset.code) not in file_codes:
-                for identity in self._list_identities(asset):
-                    self._candidates.setdefault(identity, []).append(asset)
+        self._rows = rows
 
     def match_row(self, row: ParsedRow) -> IndexedAsset | None:
         """Raises InvalidRowError if an earlier row describes the same asset."""
         field_name = get_code_field_name(row)
         if code := row.values.get(field_name):
             asset = self._index.find_by_site_code(row.site_id, code, field_name)
-            self._claim_identity(
-                row, build_lookup_key(asset.code if asset else code), field_name, f"Code {quote_value(code)}"
-            )
+            self._claim_identity(row, build_lookup_key(asset.code if asset else code), field_name)
             return asset
         texts = [row.values.get(name) for name in ("name", "location", "serial", "parent")]
         identity = build_identity(row.site_id, *texts)
@@ -48,8 +40,23 @@ class AssetMatcher:
         if len(exact_matches) > 1:
             raise InvalidRowError("name", f"This fits {len(exact_matches)} existing assets. Add its code.")
         asset = exact_matches[0] if exact_matches else self._find_by_unique_name(row)
-        self._claim_identity(row, asset or identity, "name", "This asset")
+        self._claim_identity(row, asset or identity, "name")
         return asset
+
+    @cached_property
+    def _name_counts(self) -> Counter[Hashable]:
+        return Counter(build_identity(row.site_id, row.values["name"]) for row in self._rows)
+
+    @cached_property
+    def _candidates(self) -> dict[Hashable, list[IndexedAsset]]:
+        """The assets that a row without a code can match. One whose code is in the file has its own row."""
+        file_codes = {build_lookup_key(row.values.get(get_code_field_name(row))) for row in self._rows}
+        candidates: dict[Hashable, list[IndexedAsset]] = {}
+        for asset in self._index.existing_assets.values():
+            if build_lookup_key(asset.code) not in file_codes:
+                for identity in self._list_identities(asset):
+                    candidates.setdefault(identity, []).append(asset)
+        return candidates
 
     def _list_parent_references(self, asset: IndexedAsset) -> list[str]:
         parent = self._index.existing_assets[asset.parent_id] if asset.parent_id else None
@@ -81,8 +88,9 @@ class AssetMatcher:
         )
         return None if has_contradiction else asset
 
-    def _claim_identity(self, row: ParsedRow, identity: Hashable, field_name: str, subject: str) -> None:
+    def _claim_identity(self, row: ParsedRow, identity: Hashable, field_name: str) -> None:
         first_row_number = self._first_row_numbers.setdefault(identity, row.number)
         if first_row_number != row.number:
+            subject = "This asset" if field_name == "name" else f"Code {quote_value(row.values[field_name])}"
             message = f"{subject} is already in row {first_row_number}. Give each asset its own code."
             raise InvalidRowError(field_name, message)

@@ -1,12 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY
-
-from tappet.assets.service import record_status_change
 from tappet.change_tracking.change_set import ChangeSet
-from tappet.change_tracking.field_merge import merge_fields
 from tappet.core.schemas import MAX_NAME_LENGTH
 from tappet.imports.bulk_writer import BulkWriter
 from tappet.imports.context import ImportContext
@@ -16,10 +11,10 @@ from tappet.imports.kinds.asset_fields import ASSET_FIELDS, ASSET_TEMPLATE
 from tappet.imports.kinds.asset_hierarchy import find_hierarchy_errors, list_ancestry
 from tappet.imports.kinds.asset_index import AssetIndex, IndexedAsset, insert_assets
 from tappet.imports.kinds.asset_matching import NO_PARENT_REFERENCES, AssetMatcher, get_code_field_name
+from tappet.imports.kinds.asset_updates import AssetUpdates
 from tappet.imports.parsing.text import build_lookup_key, quote_value
 from tappet.imports.report import ImportReport
 from tappet.imports.row_parser import ParsedRow
-from tappet.models.assets import Asset, AssetStatus
 
 COPIED_FIELD_NAMES = ("name", "location", "model", "serial", "status", "instructions", "safety")
 
@@ -36,8 +31,7 @@ class AssetImporter(Importer):
         # The parent of each new asset, and of each existing asset whose parent changes.
         self._planned_parent_ids: dict[UUID, UUID | None] = {}
         self._new_assets: list[IndexedAsset] = []
-        self._updates: dict[UUID, dict[str, Any]] = {}
-        self._status_updates: dict[UUID, AssetStatus] = {}
+        self._updates = AssetUpdates(context)
 
     def plan_rows(self, rows: list[ParsedRow]) -> None:
         matcher = AssetMatcher(self._index, rows)
@@ -54,19 +48,13 @@ class AssetImporter(Importer):
             else:
                 self._plan_creation(row, asset)
 
-    def insert_records(self, writer: BulkWriter) -> None:
+    def stage_records(self, writer: BulkWriter) -> None:
         self._new_assets.sort(key=lambda asset: len(list_ancestry(self._planned_parent_ids, asset.id)))
         insert_assets(writer, self._new_assets, self.context.now)
+        self._updates.stage_values(writer)
 
     def update_records(self, writer: BulkWriter, changes: ChangeSet) -> None:
-        writer.update_records(Asset, self._updates)
-        now = self.context.now
-        query = select(Asset).where(Asset.id == any_(literal(list(self._status_updates), ARRAY(Uuid()))))
-        for asset in changes.session.scalars(query).all():
-            previous_status, status = asset.status, self._status_updates[asset.id]
-            if merge_fields(asset, {"status": status}, occurred_at=now).previous_values:
-                record_status_change(changes, asset, previous_status=previous_status, occurred_at=now)
-                changes.mark_changed(asset)
+        self._updates.apply_values(writer, changes)
 
     def _identify_asset(self, row: ParsedRow, matcher: AssetMatcher) -> None:
         values = row.values
@@ -104,14 +92,11 @@ class AssetImporter(Importer):
     def _plan_update(self, row: ParsedRow, asset: IndexedAsset) -> None:
         differences = find_differences(asset, row.values, COPIED_FIELD_NAMES)
         values = {name: row.values[name] for name in differences}
-        if "status" in values:
-            self._status_updates[asset.id] = values.pop("status")
         if asset.id in self._planned_parent_ids:
             old_parent_name = asset.parent_id and self._index.existing_assets[asset.parent_id].name
             differences["parent"] = (old_parent_name, row.values["parent"])
             values["parent_id"] = self._planned_parent_ids[asset.id]
-        if values:
-            self._updates[asset.id] = values
+        self._updates.add_values(asset.id, values)
         self.report.add_match(row, differences)
 
 

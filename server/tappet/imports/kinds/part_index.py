@@ -1,13 +1,15 @@
 from collections import defaultdict
 from dataclasses import dataclass, fields
 from decimal import Decimal
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import select
 
+from tappet.imports.bulk_copy import generate_ids
 from tappet.imports.context import ImportContext
 from tappet.imports.errors import InvalidRowError
 from tappet.imports.parsing.text import build_lookup_key, quote_value
+from tappet.imports.queries import stream_rows
 from tappet.imports.row_parser import ParsedRow
 from tappet.models.inventory import Part
 
@@ -40,7 +42,8 @@ class PartIndex:
         query = select(*(getattr(Part, name) for name in COLUMN_NAMES)).where(
             Part.org_id == context.job.org_id
         )
-        parts = (IndexedPart(*values) for values in context.session.execute(query))
+        parts = (IndexedPart(*values) for values in stream_rows(context.session, query))
+        self._new_ids = generate_ids()
         self._parts_by_sku = {build_lookup_key(part.sku): part for part in parts}
         # A part whose SKU is in the file belongs to that row.
         file_skus = {build_lookup_key(get_sku(row)) for row in rows}
@@ -59,7 +62,7 @@ class PartIndex:
         return parts[0] if parts else None
 
     def plan_part(self, row: ParsedRow) -> IndexedPart:
-        part_id = uuid4()
+        part_id = next(self._new_ids)
         values = {name: row.values[name] for name in COLUMN_NAMES if name in row.values}
         part = IndexedPart(part_id, **values | {"sku": get_sku(row) or f"P-{part_id.hex[-10:].upper()}"})
         self._parts_by_sku[build_lookup_key(part.sku)] = part

@@ -8,10 +8,11 @@ from tappet.imports.errors import InvalidRowError
 from tappet.imports.importer import Importer, find_differences
 from tappet.imports.kinds.part_fields import PART_FIELDS, PART_TEMPLATE
 from tappet.imports.kinds.part_index import COLUMN_NAMES, IndexedPart, PartIndex, get_sku
-from tappet.imports.kinds.stock import NO_BALANCE, STOCK_FIELD_NAMES, StockKey, read_balances, write_stock
+from tappet.imports.kinds.stock import StockPlan
 from tappet.imports.parsing.text import quote_value
 from tappet.imports.report import ImportReport
 from tappet.imports.row_parser import ParsedRow
+from tappet.inventory.ledger import StockKey
 from tappet.models.inventory import Part
 
 UPDATED_FIELD_NAMES = ("name", "unit", "min_qty", "unit_cost", "erp_id", "is_archived")
@@ -22,32 +23,29 @@ class PartImporter(Importer):
 
     fields = PART_FIELDS
     template = PART_TEMPLATE
+    records_per_row = 3
 
     def __init__(self, context: ImportContext, report: ImportReport) -> None:
         super().__init__(context, report)
-        self._balances = read_balances(context)
+        self._stock = StockPlan(context)
         self._row_numbers_by_part: dict[UUID, int] = {}
         self._row_numbers_by_stock_key: dict[StockKey, int] = {}
         self._new_parts: dict[UUID, IndexedPart] = {}
         self._part_updates: dict[UUID, dict[str, Any]] = {}
-        self._new_part_stock: dict[StockKey, dict[str, Any]] = {}
-        self._existing_part_stock: dict[StockKey, dict[str, Any]] = {}
 
     def plan_rows(self, rows: list[ParsedRow]) -> None:
         index = PartIndex(self.context, rows)
         self.report.plan_each_row(rows, lambda row: self._plan_row(row, index))
 
-    def insert_records(self, writer: BulkWriter) -> None:
+    def stage_records(self, writer: BulkWriter) -> None:
         rows = ({name: getattr(part, name) for name in COLUMN_NAMES} for part in self._new_parts.values())
         writer.insert_records(Part, rows)
-        write_stock(self.context, writer, self._new_part_stock, {})
+        writer.stage_updates(Part, self._part_updates.items())
+        self._stock.stage_changes(writer)
 
     def update_records(self, writer: BulkWriter, changes: ChangeSet) -> None:
-        writer.update_records(Part, self._part_updates)
-        if self._existing_part_stock:
-            # Stock can have moved since planning, so the ledger's differences use the locked balances.
-            self._balances.clear()
-            write_stock(self.context, writer, self._existing_part_stock, read_balances(self.context))
+        self._stock.complete_changes(writer)
+        writer.apply_updates()
 
     def _plan_row(self, row: ParsedRow, index: PartIndex) -> None:
         part = index.find_part(row)
@@ -59,37 +57,33 @@ class PartImporter(Importer):
         elif part.id in self._row_numbers_by_part:
             self._validate_repeated_part(row, part)
         self._row_numbers_by_part.setdefault(part.id, row.number)
-        stock_key = (part.id, row.site_id)
+        stock_key = StockKey(part.id, row.site_id)
         self._row_numbers_by_stock_key[stock_key] = row.number
 
-        if part.id not in self._new_parts:
-            self._plan_update(row, part)
-            return
-        if stock_values := {name: row.values[name] for name in STOCK_FIELD_NAMES if name in row.values}:
-            self._new_part_stock[stock_key] = stock_values
-        self.report.add_action(row, "create")
+        if part.id in self._new_parts:
+            self._stock.plan_new_part(stock_key, row.values)
+            self.report.add_action(row, "create")
+        else:
+            self._plan_update(row, part, stock_key)
 
     def _validate_repeated_part(self, row: ParsedRow, part: IndexedPart) -> None:
         sku = get_sku(row)
         subject = quote_value(sku or part.name)
-        if same_site_row_number := self._row_numbers_by_stock_key.get((part.id, row.site_id)):
+        if same_site_row_number := self._row_numbers_by_stock_key.get(StockKey(part.id, row.site_id)):
             message = f"{subject} is already in row {same_site_row_number}. List a part once for each site."
             raise InvalidRowError("sku" if sku else "name", message)
         if differences := find_differences(part, row.values, UPDATED_FIELD_NAMES):
             message = f"Row {self._row_numbers_by_part[part.id]} has another value for {subject}."
             raise InvalidRowError(next(iter(differences)), message)
 
-    def _plan_update(self, row: ParsedRow, part: IndexedPart) -> None:
-        stock_key = (part.id, row.site_id)
+    def _plan_update(self, row: ParsedRow, part: IndexedPart, stock_key: StockKey) -> None:
         part_differences = find_differences(part, row.values, UPDATED_FIELD_NAMES)
-        stock_differences = find_differences(
-            self._balances.get(stock_key, NO_BALANCE), row.values, STOCK_FIELD_NAMES
-        )
+        stock_differences = self._stock.plan_existing_part(stock_key, row.values)
         for name in part_differences:
             setattr(part, name, row.values[name])
             self._part_updates.setdefault(part.id, {})[name] = row.values[name]
-        if stock_differences:
-            self._existing_part_stock[stock_key] = {name: row.values[name] for name in stock_differences}
         if "qty" in stock_differences:
             self.report.add_row_note("The quantity in the file replaces the quantity on hand")
+            if self._stock.get_taken_qty(stock_key):
+                self.report.add_row_note("Parts taken for unfinished work are added to the file’s quantity")
         self.report.add_match(row, part_differences | stock_differences)

@@ -1,11 +1,14 @@
+from collections.abc import Hashable
 from dataclasses import dataclass, replace
 from datetime import datetime
 from typing import Any
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import select
 
+from tappet.imports.bulk_copy import generate_ids
 from tappet.imports.bulk_writer import BulkWriter
+from tappet.imports.cell_parsers import DEFAULT_TIMES
 from tappet.imports.context import ImportContext
 from tappet.imports.errors import InvalidRowError
 from tappet.imports.importer import Importer
@@ -14,10 +17,13 @@ from tappet.imports.kinds.member_index import MemberIndex
 from tappet.imports.kinds.schedule_fields import SCHEDULE_FIELDS, SCHEDULE_TEMPLATE
 from tappet.imports.parsing.intervals import parse_interval
 from tappet.imports.parsing.text import build_lookup_key, quote_value
+from tappet.imports.queries import stream_rows
 from tappet.imports.report import ImportReport
-from tappet.imports.row_parser import DEFAULT_TIMES, ParsedRow
+from tappet.imports.row_parser import ParsedRow
 from tappet.models.schedules import Schedule, ScheduleTarget
 from tappet.schedules.recurrence import Recurrence
+
+RECURRENCE_FIELD_NAMES = ("interval", "interval_unit", "last_done_at", "next_due_at")
 
 # An asset id, a title's lookup key, an interval count and an interval unit.
 ScheduleKey = tuple[UUID, str, int | None, str]
@@ -42,19 +48,30 @@ class ScheduleImporter(Importer):
         super().__init__(context, report)
         self._assets = AssetIndex(context)
         self._members = MemberIndex(context)
+        self._new_ids = generate_ids()
+        self._recurrences: dict[Hashable, Recurrence] = {}
         self._existing_keys = read_schedule_keys(context)
         self._schedules: dict[ScheduleKey, PlannedSchedule] = {}
 
     def plan_rows(self, rows: list[ParsedRow]) -> None:
         self.report.plan_each_row(rows, self._plan_row)
 
-    def insert_records(self, writer: BulkWriter) -> None:
-        writer.insert_records(Schedule, map(self._build_columns, self._schedules.values()))
-        writer.insert_child_rows(ScheduleTarget, map(self._build_target, self._schedules.values()))
+    def stage_records(self, writer: BulkWriter) -> None:
+        schedules, now = self._schedules.values(), self.context.now
+        writer.insert_records(
+            Schedule,
+            map(self._build_columns, schedules),
+            expected_parts=[],
+            weekdays=[],
+            lead_days=0,
+            created_by=self.context.job.created_by,
+            created_at=now,
+        )
+        writer.insert_child_rows(ScheduleTarget, map(self._build_target, schedules), usage_counted_from=now)
 
     def _plan_row(self, row: ParsedRow) -> None:
         asset_id = self._get_asset_id(row)
-        recurrence = self._build_recurrence(row)
+        recurrence = self._get_recurrence(row)
         key = (
             asset_id,
             build_lookup_key(row.values["title"]),
@@ -76,7 +93,7 @@ class ScheduleImporter(Importer):
             self.report.add_row_note("A schedule with no date is first due one interval from today")
         if recurrence.first_due_at < self.context.now:
             self.report.add_row_note("A schedule that is already overdue gets a work order straight away")
-        self._schedules[key] = PlannedSchedule(uuid4(), row, asset_id, assignee_ids, recurrence)
+        self._schedules[key] = PlannedSchedule(next(self._new_ids), row, asset_id, assignee_ids, recurrence)
         self.report.add_action(row, "create")
 
     def _get_asset_id(self, row: ParsedRow) -> UUID:
@@ -87,6 +104,13 @@ class ScheduleImporter(Importer):
             message = f"{quote_value(reference)} is not an asset at this site. Import your assets first."
             raise InvalidRowError(field_name, message)
         return asset.id
+
+    def _get_recurrence(self, row: ParsedRow) -> Recurrence:
+        """Rows with the same interval and dates share one, since calendar arithmetic is slow."""
+        key = (row.site_id, *map(row.values.get, RECURRENCE_FIELD_NAMES))
+        if (recurrence := self._recurrences.get(key)) is None:
+            recurrence = self._recurrences[key] = self._build_recurrence(row)
+        return recurrence
 
     def _build_recurrence(self, row: ParsedRow) -> Recurrence:
         values, timezone = row.values, self.context.site_timezones[row.site_id]
@@ -113,30 +137,24 @@ class ScheduleImporter(Importer):
             "assignee_ids": schedule.assignee_ids,
             "estimated_minutes": values.get("estimated_minutes"),
             "checklist": [
-                {"id": str(uuid4()), "text": item.text, "mandatory": item.mandatory}
+                {"id": str(next(self._new_ids)), "text": item.text, "mandatory": item.mandatory}
                 for item in values.get("checklist", ())
             ],
-            "expected_parts": [],
             "basis": recurrence.basis,
             "interval_count": recurrence.interval_count,
             "interval_unit": recurrence.interval_unit,
-            "weekdays": [],
             "first_due_at": recurrence.first_due_at,
-            "lead_days": 0,
-            "created_by": self.context.job.created_by,
-            "created_at": self.context.now,
         }
 
     def _build_target(self, schedule: PlannedSchedule) -> dict[str, Any]:
         due_at = schedule.recurrence.first_due_at
         return {
-            "id": uuid4(),
+            "id": next(self._new_ids),
             "schedule_id": schedule.id,
             "asset_id": schedule.asset_id,
             "next_due_at": due_at,
             "next_release_at": schedule.recurrence.get_day_start(due_at, offset_days=0),
             "last_closed_at": schedule.row.values.get("last_done_at"),
-            "usage_counted_from": self.context.now,
         }
 
 
@@ -148,5 +166,5 @@ def read_schedule_keys(context: ImportContext) -> set[ScheduleKey]:
     )
     return {
         (asset_id, build_lookup_key(title), count, unit)
-        for asset_id, title, count, unit in context.session.execute(query)
+        for asset_id, title, count, unit in stream_rows(context.session, query)
     }

@@ -32,9 +32,12 @@ class WorkOrderAssets:
         if reference is None:
             return None
         # Two rows with one name but different ids are different assets.
-        planned_ids = [self._external_ids.get(asset) for asset in index.list_by_name(row.site_id, reference)]
-        if external_id and any(planned_ids) and external_id not in planned_ids:
-            return None
+        if external_id:
+            planned_ids = [
+                self._external_ids.get(asset) for asset in index.list_by_name(row.site_id, reference)
+            ]
+            if any(planned_ids) and external_id not in planned_ids:
+                return None
         return index.find_by_reference(row.site_id, reference, "asset")
 
     def plan_missing_asset(self, row: ParsedRow) -> IndexedAsset | None:

@@ -46,8 +46,9 @@ def derive_status(values: Values, context: ImportContext, report: ImportReport) 
 
 
 def derive_dates(values: Values, now: datetime, report: ImportReport) -> None:
+    date_names = [name for name in PAST_DATE_FIELD_NAMES if name in values]
     if values["status"] == "done":
-        source_name = next((name for name in reversed(PAST_DATE_FIELD_NAMES) if name in values), None)
+        source_name = date_names[-1] if date_names else None
         if source_name and values[source_name] > now + FUTURE_TOLERANCE:
             raise InvalidRowError(source_name, "Finished work cannot have a date in the future.")
         if source_name is None and values.get("due_at", now) < now:
@@ -57,13 +58,13 @@ def derive_dates(values: Values, now: datetime, report: ImportReport) -> None:
             report.add_row_note(f"Finished work with no completion date is dated {origin}")
         values["completed_at"] = min(values[source_name], now) if source_name else now
 
-    values["created_at"] = min(values.get(name, now) for name in PAST_DATE_FIELD_NAMES)
+    values["created_at"] = min(values.get("completed_at", now), now, *map(values.get, date_names))
     if values["status"] != "done":
         values.pop("completed_at", None)
     if values["status"] == "open":
         values.pop("started_at", None)
-    for name in values.keys() & PAST_DATE_FIELD_NAMES:
-        values[name] = min(values[name], values.get("completed_at", now))
+    if "started_at" in values:
+        values["started_at"] = min(values["started_at"], values.get("completed_at", now))
 
 
 def derive_failure(values: Values, report: ImportReport) -> None:

@@ -1,10 +1,9 @@
 from dataclasses import dataclass
 from typing import Any
-from uuid import UUID, uuid4
+from uuid import UUID
 
-from tappet.asset_health.formulas import WINDOW
-from tappet.asset_health.service import refresh_health
 from tappet.change_tracking.change_set import ChangeSet
+from tappet.imports.bulk_copy import generate_ids
 from tappet.imports.bulk_writer import BulkWriter
 from tappet.imports.context import ImportContext
 from tappet.imports.importer import Importer
@@ -12,6 +11,7 @@ from tappet.imports.kinds.asset_index import insert_assets
 from tappet.imports.kinds.member_index import MemberIndex
 from tappet.imports.kinds.work_order_assets import WorkOrderAssets
 from tappet.imports.kinds.work_order_fields import WORK_ORDER_FIELDS, WORK_ORDER_TEMPLATE
+from tappet.imports.kinds.work_order_health import HealthUpdates
 from tappet.imports.kinds.work_order_keys import WorkOrderKeys
 from tappet.imports.kinds.work_order_values import complete_values
 from tappet.imports.report import ImportReport
@@ -51,6 +51,8 @@ class WorkOrderImporter(Importer):
         super().__init__(context, report)
         self._assets = WorkOrderAssets(context)
         self._members = MemberIndex(context)
+        self._health = HealthUpdates(context)
+        self._new_ids = generate_ids()
         self._work_orders: list[PlannedWorkOrder] = []
 
     @staticmethod
@@ -83,26 +85,24 @@ class WorkOrderImporter(Importer):
             names = format_value(", ".join(asset.name for asset in new_assets))
             self.report.add_note(f"This also adds {format_count(len(new_assets), 'asset')}: {names}")
 
-    def insert_records(self, writer: BulkWriter) -> None:
+    def stage_records(self, writer: BulkWriter) -> None:
         numbers = writer.reserve_work_order_numbers(len(self._work_orders))
         checklist_items = (
-            {"work_order_id": work_order.id, "id": uuid4(), "order": index, **item._asdict()}
+            {"work_order_id": work_order.id, "id": next(self._new_ids), "order": index, **item._asdict()}
             for work_order in self._work_orders
             for index, item in enumerate(work_order.row.values.get("checklist", ()))
         )
         insert_assets(writer, self._assets.new_assets, self.context.now)
         writer.insert_records(WorkOrder, map(self._build_columns, self._work_orders, numbers))
-        writer.insert_child_rows(ActivityEntry, map(self._build_activity_entry, self._work_orders))
+        activity_entries = map(self._build_activity_entry, self._work_orders)
+        writer.insert_child_rows(
+            ActivityEntry, activity_entries, id=self.context.job.id, sequence=0, kind="created"
+        )
         writer.insert_child_rows(ChecklistItem, checklist_items)
+        self._health.stage_values(writer)
 
     def update_records(self, writer: BulkWriter, changes: ChangeSet) -> None:
-        window_start = self.context.now - WINDOW
-        asset_ids = {
-            work_order.asset_id
-            for work_order in self._work_orders
-            if work_order.asset_id and work_order.row.values.get("completed_at", window_start) > window_start
-        }
-        refresh_health(changes, asset_ids)
+        self._health.apply_values(writer, changes)
 
     def _plan_row(self, row: ParsedRow, keys: WorkOrderKeys) -> None:
         if number := keys.find_existing_number(row):
@@ -110,6 +110,8 @@ class WorkOrderImporter(Importer):
             return
         complete_values(row.values, self.context, self.report)
         asset = self._assets.find_asset(row) or self._assets.plan_missing_asset(row)
+        if asset and "completed_at" in row.values:
+            self._health.add_completion(asset, row.values["completed_at"])
         assignee_ids, unknown_assignees = self._members.resolve_names(
             row.values.get("assignees"), row.site_id
         )
@@ -120,7 +122,7 @@ class WorkOrderImporter(Importer):
             self.report.add_row_note("A name that is not in the site’s team is kept in the activity log only")
         self._work_orders.append(
             PlannedWorkOrder(
-                id=uuid4(),
+                id=next(self._new_ids),
                 row=row,
                 import_key=keys.keys_by_row_number[row.number],
                 asset_id=asset.id if asset else None,
@@ -155,9 +157,6 @@ class WorkOrderImporter(Importer):
             sentences.append(f"People named: {', '.join(dict.fromkeys(work_order.unknown_names))}")
         return {
             "work_order_id": work_order.id,
-            "id": self.context.job.id,
-            "sequence": 0,
-            "kind": "created",
             "occurred_at": row.values["created_at"],
             "details": {"text": ". ".join(sentences)},
         }

@@ -31,7 +31,7 @@ def parse_interval(text: str, unit_text: str | None, header: str) -> tuple[int, 
     if named_interval := NAMED_INTERVALS.get(normalise_label(text)):
         return named_interval
     interval_text = text
-    numbers = set(list_number_readings(text).values())
+    numbers = {number for number in list_number_readings(text).values() if number == number.to_integral()}
     if len(numbers) == 1:
         interval_text = (
             f"{numbers.pop().normalize():f} {unit_text or ''.join(HEADER_UNIT.findall(header.lower()))}"

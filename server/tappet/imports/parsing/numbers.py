@@ -15,10 +15,10 @@ CURRENCY = (
     r"[A-Z]{0,2}\$|[€£¥₹₩₺₽₪₱฿]|kr\.?|zł|Kč|USD|EUR|GBP|CHF|AUD|CAD|NZD|SEK|NOK|DKK|PLN|INR|ZAR|MXN|BRL"
 )
 CURRENCY_AFFIX = re.compile(rf"^(-?)(?:{CURRENCY}) ?| ?(?:{CURRENCY})$")
-# Groups of two digits are the Indian convention: 1,23,456.
+# Digits with an optional exponent, or in groups. Groups of two digits are the Indian convention: 1,23,456.
 NUMBER_TEMPLATE = (
-    r"[-+]?(?=[.,]?\d)(\d*|[1-9]\d{{0,2}}([{group} '’]\d{{2,3}})*[{group} '’]\d{{3}})"
-    r"([{decimal}]\d*)?([eE][-+]?\d{{1,2}})?"
+    r"[-+]?(?=[.,]?\d)(\d*([{decimal}]\d*)?([eE][-+]?\d{{1,2}})?"
+    r"|[1-9]\d{{0,2}}([{group} '’]\d{{2,3}})*[{group} '’]\d{{3}}([{decimal}]\d*)?)"
 )
 NUMBER_PATTERNS: dict[DecimalSeparator, re.Pattern[str]] = {
     "point": re.compile(NUMBER_TEMPLATE.format(group=",", decimal=".")),
@@ -29,7 +29,7 @@ TRANSLATIONS = {"point": str.maketrans("", "", ", '’"), "comma": str.maketrans
 
 def list_number_readings(cell: Cell) -> dict[DecimalSeparator, Decimal]:
     """Return the value of cell under each decimal separator for which it is well formed."""
-    if not isinstance(cell, str):
+    if not isinstance(cell, str) or cell.isdecimal():
         return dict.fromkeys(NUMBER_PATTERNS, Decimal(clean_text(cell)))
     text = unicodedata.normalize("NFKC", clean_text(cell)).replace("\N{MINUS SIGN}", "-")
     if text.startswith("(") and text.endswith(")"):

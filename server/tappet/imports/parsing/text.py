@@ -1,6 +1,5 @@
 import re
 import unicodedata
-from functools import lru_cache
 
 from tappet.core.schemas import MAX_NAME_LENGTH, MAX_TEXT_LENGTH
 from tappet.exports.formula_escaping import unescape_formula
@@ -30,13 +29,15 @@ def clean_line(cell: Cell) -> str:
     return " ".join(clean_text(cell).split())
 
 
-@lru_cache(maxsize=4096)
 def build_lookup_key(text: str | None) -> str:
     """Build the form in which record names and codes are compared."""
-    return unicodedata.normalize("NFKC", clean_line(text)).casefold() if text else ""
+    if not text:
+        return ""
+    if text.isascii() and text.isprintable() and "'" not in text:
+        return " ".join(text.lower().split())
+    return unicodedata.normalize("NFKC", clean_line(text)).casefold()
 
 
-@lru_cache(maxsize=1024)
 def normalise_label(text: str) -> str:
     """Remove case, accents, spaces and punctuation from a header or a choice. "#" reads as "number"."""
     return NON_ALPHANUMERIC.sub("", unicodedata.normalize("NFKD", text.replace("#", "number")).casefold())

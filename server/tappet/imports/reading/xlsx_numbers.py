@@ -4,7 +4,7 @@ import math
 import re
 from collections.abc import Callable
 from datetime import datetime
-from functools import partial
+from functools import lru_cache, partial
 
 from openpyxl.styles.numbers import is_date_format, is_timedelta_format
 from openpyxl.utils.datetime import from_excel
@@ -14,13 +14,15 @@ from tappet.imports.reading.sheet import Cell
 ZERO_PADDED_FORMAT = re.compile(r"00+")
 MINUTES_PER_DAY = 24 * 60
 MAX_DATE_SERIAL = 2_950_000
+CACHED_DATE_COUNT = 8192
 
 
 def create_number_converter(number_format: str, epoch: datetime) -> Callable[[str], Cell]:
     if is_timedelta_format(number_format):
         return convert_duration
     if is_date_format(number_format):
-        return partial(convert_date, epoch=epoch, shows_time="h" in number_format.lower())
+        shows_time = "h" in number_format.lower()
+        return lru_cache(CACHED_DATE_COUNT)(partial(convert_date, epoch=epoch, shows_time=shows_time))
     if ZERO_PADDED_FORMAT.fullmatch(number_format):
         return lambda text: text.zfill(len(number_format)) if text.isdecimal() else convert_number(text)
     return convert_number

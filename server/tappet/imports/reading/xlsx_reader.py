@@ -5,7 +5,6 @@ from io import BytesIO
 from itertools import islice
 from typing import IO
 from xml.etree.ElementTree import ParseError
-from xml.parsers.expat import ExpatError
 from zipfile import BadZipFile, ZipFile
 
 from tappet.core.body_limit import MEGABYTE
@@ -23,7 +22,6 @@ MAX_UNPACKED_MEGABYTES = 250
 MALFORMED_WORKBOOK_ERRORS = (
     BadZipFile,
     EOFError,
-    ExpatError,
     LookupError,
     OverflowError,
     ParseError,

@@ -2,70 +2,56 @@
 
 from collections.abc import Iterator
 from typing import IO, NoReturn
-from xml.parsers.expat import ExpatError, ParserCreate
+from xml.etree.ElementTree import Element, ParseError, TreeBuilder, XMLParser
 
-from tappet.imports.reading.sheet import UNCALCULATED_FORMULA
+from tappet.core.body_limit import MEGABYTE
+from tappet.imports.errors import ImportLimitError
 
 CHUNK_BYTES = 64 * 1024
-
-# The tag ("row", "c" for a cell or "si" for a shared string), its attributes and its text.
-Element = tuple[str, dict[str, str], str]
-
-
-class ElementCollector:
-    def __init__(self) -> None:
-        self.elements: list[Element] = []
-        self._attributes: dict[str, str] = {}
-        self._text_parts: list[str] = []
-        self._is_in_value = False
-        self._is_in_phonetic_run = False
-        self._has_formula = False
-
-    def handle_start(self, qualified_name: str, attributes: dict[str, str]) -> None:
-        match qualified_name.rpartition(":")[2]:
-            case "c" | "si":
-                self._attributes, self._text_parts, self._has_formula = attributes, [], False
-            case "v" | "t":
-                self._is_in_value = not self._is_in_phonetic_run
-            case "row":
-                self.elements.append(("row", attributes, ""))
-            case "f":
-                self._has_formula = True
-            case "rPh":
-                self._is_in_phonetic_run = True
-
-    def handle_end(self, qualified_name: str) -> None:
-        self._is_in_value = False
-        match qualified_name.rpartition(":")[2]:
-            case "c" if self._has_formula and not self._text_parts and self._attributes.get("t") != "str":
-                self.elements.append(("c", self._attributes | {"t": "e"}, UNCALCULATED_FORMULA))
-            case "c" | "si" as tag:
-                self.elements.append((tag, self._attributes, "".join(self._text_parts)))
-            case "rPh":
-                self._is_in_phonetic_run = False
-
-    def handle_text(self, text: str) -> None:
-        if self._is_in_value:
-            self._text_parts.append(text)
+# Bounds the size of the tree in memory.
+MAX_ELEMENT_BYTES = 4 * MEGABYTE
 
 
-def reject_doctype(*_declaration: object) -> NoReturn:
-    raise ExpatError("A workbook part must not have a DOCTYPE, whose entities can expand without limit")
+class DoctypeRejectingBuilder(TreeBuilder):
+    def doctype(self, *_declaration: object) -> NoReturn:
+        raise ParseError("A workbook part must not have a DOCTYPE, whose entities can expand without limit")
 
 
-def iterate_elements(part: IO[bytes]) -> Iterator[Element]:
-    """Yield the start of each row, each cell and each shared string."""
-    collector = ElementCollector()
-    parser = ParserCreate()
-    parser.buffer_text = True
-    parser.StartElementHandler = collector.handle_start
-    parser.EndElementHandler = collector.handle_end
-    parser.CharacterDataHandler = collector.handle_text
-    parser.StartDoctypeDeclHandler = reject_doctype
-    is_final = False
-    while not is_final:
-        chunk = part.read(CHUNK_BYTES)
-        is_final = not chunk
-        parser.Parse(chunk, is_final)
-        yield from collector.elements
-        collector.elements.clear()
+def iterate_children(part: IO[bytes], parent_path: str) -> Iterator[Element]:
+    """Yield each child of the element at parent_path, which is the root or one of its children."""
+    builder = DoctypeRejectingBuilder()
+    # An element around the root gives access to the tree while it is being built.
+    document = builder.start("document", {})
+    parser = XMLParser(target=builder)
+    pending_byte_count = 0
+    while chunk := part.read(CHUNK_BYTES):
+        parser.feed(chunk)
+        pending_byte_count += len(chunk)
+        parent = document.find(parent_path)
+        if parent is not None and parent is not document[0] and parent is not document[0][-1]:
+            # A later sibling has started, so parent is complete.
+            break
+        if parent is not None and len(parent) > 1:
+            yield from parent[:-1]
+            del parent[:-1]
+            pending_byte_count = 0
+        if pending_byte_count > MAX_ELEMENT_BYTES:
+            raise ImportLimitError(
+                "This workbook has a row that is too large to read. Save the sheet as CSV."
+            )
+    else:
+        parser.close()
+    yield from document.iterfind(f"{parent_path}/*")
+
+
+def get_namespace(element: Element) -> str:
+    """Return the prefix of element's tag, such as "{http://…/main}". Strict workbooks use another one."""
+    return element.tag[: element.tag.find("}") + 1]
+
+
+def read_string(element: Element, namespace: str) -> str:
+    """Read a shared or inline string: plain text or formatted runs, without any phonetic hint."""
+    text = element.findtext(f"{namespace}t")
+    if text is not None:
+        return text
+    return "".join(run.findtext(f"{namespace}t", "") for run in element.findall(f"{namespace}r"))

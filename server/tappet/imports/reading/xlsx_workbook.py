@@ -6,16 +6,22 @@ from zipfile import ZipFile
 
 from defusedxml.ElementTree import fromstring
 from openpyxl.styles.numbers import BUILTIN_FORMATS
-from openpyxl.utils import column_index_from_string
 from openpyxl.utils.datetime import MAC_EPOCH, WINDOWS_EPOCH
 
 from tappet.core.body_limit import MEGABYTE
 from tappet.imports.errors import ImportLimitError
-from tappet.imports.reading.sheet import MAX_COLUMN_COUNT, Cell, SheetRow
+from tappet.imports.reading.sheet import (
+    COLUMN_LETTERS,
+    MAX_COLUMN_COUNT,
+    UNCALCULATED_FORMULA,
+    Cell,
+    SheetRow,
+)
 from tappet.imports.reading.xlsx_numbers import convert_number, create_number_converter
-from tappet.imports.reading.xlsx_stream import iterate_elements
+from tappet.imports.reading.xlsx_stream import get_namespace, iterate_children, read_string
 
 MAX_METADATA_BYTES = 10 * MEGABYTE
+COLUMN_INDEXES = {letter: index for index, letter in enumerate(COLUMN_LETTERS)}
 
 
 class XlsxWorkbook:
@@ -37,31 +43,39 @@ class XlsxWorkbook:
         self._number_converters = self._read_number_converters(workbook)
 
     def iterate_rows(self, sheet_name: str) -> Iterator[SheetRow]:
-        row_number = column_number = 0
-        cells: list[Cell] = []
+        row_number = 0
         with self._archive.open(self._sheet_paths[sheet_name]) as part:
-            for tag, attributes, text in iterate_elements(part):
-                if tag == "row":
-                    if cells:
-                        yield SheetRow(row_number, cells)
-                    row_number, cells, column_number = int(attributes.get("r", row_number + 1)), [], 0
-                    continue
-                reference = attributes.get("r")
-                column_number = (
-                    column_index_from_string(reference.rstrip(digits)) if reference else column_number + 1
-                )
-                if text and column_number <= MAX_COLUMN_COUNT:
-                    cells += [""] * (column_number - 1 - len(cells))
-                    cells.append(self._convert_cell(attributes, text))
-        if cells:
-            yield SheetRow(row_number, cells)
+            for row in iterate_children(part, "{*}worksheet/{*}sheetData"):
+                row_number = int(row.get("r", row_number + 1))
+                if cells := self._read_cells(row):
+                    yield SheetRow(row_number, cells)
 
-    def _convert_cell(self, attributes: dict[str, str], text: str) -> Cell:
-        match attributes.get("t", "n"):
+    def _read_cells(self, row: Element) -> list[Cell]:
+        namespace = get_namespace(row)
+        cells: list[Cell] = []
+        index = -1
+        for element in row:
+            reference = element.get("r")
+            index = COLUMN_INDEXES.get(reference.rstrip(digits), MAX_COLUMN_COUNT) if reference else index + 1
+            if index < MAX_COLUMN_COUNT and (cell := self._read_cell(element, namespace)) != "":
+                if index > len(cells):
+                    cells += [""] * (index - len(cells))
+                cells.append(cell)
+        return cells
+
+    def _read_cell(self, element: Element, namespace: str) -> Cell:
+        cell_type = element.get("t", "n")
+        if cell_type == "inlineStr" and (string := element.find(f"{namespace}is")) is not None:
+            return read_string(string, namespace)
+        text = element.findtext(f"{namespace}v")
+        if not text:
+            has_formula = element.find(f"{namespace}f") is not None
+            return UNCALCULATED_FORMULA if has_formula and cell_type != "str" else ""
+        match cell_type:
             case "s":
                 return self._shared_strings[int(text)]
             case "n":
-                return self._number_converters.get(attributes.get("s", "0"), convert_number)(text)
+                return self._number_converters.get(element.get("s", "0"), convert_number)(text)
             case "b":
                 return str(text == "1")
         return text
@@ -76,7 +90,7 @@ class XlsxWorkbook:
         if "sharedStrings" not in self._paths_by_type:
             return []
         with self._archive.open(self._paths_by_type["sharedStrings"]) as part:
-            return [text for _, _, text in iterate_elements(part)]
+            return [read_string(item, get_namespace(item)) for item in iterate_children(part, "{*}sst")]
 
     def _read_number_converters(self, workbook: Element) -> dict[str, Callable[[str], Cell]]:
         """Create the converter of each cell style, by the style's index."""
