@@ -6,7 +6,7 @@ from typing import Generic, TypeVar
 
 from tappet.imports.columns import MappedColumn, iterate_distinct_cells
 from tappet.imports.parsing.dates import DateOrder, list_date_readings, split_timestamp
-from tappet.imports.parsing.durations import DurationUnit, extract_amount, has_own_unit
+from tappet.imports.parsing.durations import DurationUnit, extract_amount, split_unit
 from tappet.imports.parsing.numbers import DecimalSeparator, list_number_readings
 from tappet.imports.parsing.text import quote_value
 from tappet.imports.reading.sheet import Cell
@@ -125,9 +125,9 @@ def build_duration_question(
     descriptions = (
         describe_cell(row_number, column, cell)
         for column in columns
-        if column.field.type == "duration" and not has_own_unit(column.header)
+        if column.field.type == "duration" and split_unit(column.header)[1] is None
         for row_number, cell in iterate_distinct_cells(table.rows, column.index)
-        if not has_own_unit(cell)
+        if list_number_readings(cell)
     )
     description = next(descriptions, None)
     if description is None:

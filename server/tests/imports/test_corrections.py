@@ -108,6 +108,12 @@ def test_one_decimal_comma_decides_the_separator_of_the_other_numbers(admin, sit
     assert admin.list_records("stockLevels")[0]["qty"] == 1250
 
 
+def test_invalid_duration_is_a_row_error_and_not_a_question(admin, site_id):
+    job = preview_file(admin, site_id, "work_orders", "Title,Status,Downtime\nA,Done,all night\n")
+
+    assert (job["questions"], list_error_positions(job)) == ([], [(2, "Downtime")])
+
+
 def test_unknown_status_is_a_row_error(admin, site_id):
     job = preview_file(admin, site_id, "work_orders", "Title,Status\nA,Parked\nB,OPEN\n")
 

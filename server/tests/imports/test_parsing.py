@@ -29,9 +29,14 @@ def test_point_before_an_exponent_is_never_a_group_separator():
     assert parse_number("1.095E+03", "comma") == 1095
 
 
-@pytest.mark.parametrize("cell", ["-$5.00", "$-5", "($5.00)"])
+@pytest.mark.parametrize("cell", ["-$5.00", "$-5", "($5.00)", "$ (5.00)"])
 def test_negative_amount_keeps_its_sign(cell):
     assert parse_number(cell, "point") == -5
+
+
+@pytest.mark.parametrize("cell", [" $ -   ", "£-", "-   €"])
+def test_dash_of_the_accounting_format_is_zero(cell):
+    assert parse_number(cell, "point") == 0
 
 
 @pytest.mark.parametrize("cell", ["about 5", "NaN", "inf", "1,2,3", "12 34", "5%", "$", ".", "#REF!", "1e30"])
@@ -67,6 +72,8 @@ def test_date_is_read_in_the_site_timezone(cell):
     [
         ("12:05 AM", time(0, 5)),
         ("9:05 am", time(9, 5)),
+        ("9 PM", time(21)),
+        ("at 1:15 p.m.", time(13, 15)),
         ("12:05PM", time(12, 5)),
         ("9:05:30 PM", time(21, 5, 30)),
     ],
@@ -83,7 +90,7 @@ def test_invalid_or_incomplete_date_is_rejected(cell):
         parse_berlin_timestamp(cell)
 
 
-@pytest.mark.parametrize("cell", ["1,5", "1:30", "90 min", "1.5h", 1.5])
+@pytest.mark.parametrize("cell", ["1,5", "1:30", "90 min", "90m", "1.5h", "1h 30m", "1 hr, 30 mins", 1.5])
 def test_duration_unit_in_the_cell_overrides_the_column_unit(cell):
     assert parse_duration_minutes(cell, "hours", "point") == 90
 

@@ -79,6 +79,14 @@ def test_assignment_raises_no_notification(manager, operator, site_id):
     assert operator.list_records("notifications") == []
 
 
+def test_primary_user_is_the_first_assignee(manager, operator, site_id):
+    import_file(
+        manager, site_id, "work_orders", "Title,Assigned To,Primary User\nSeal,Dana Okafor,Luis Moreno\n"
+    )
+
+    assert manager.list_records("workOrders")[0]["assigneeIds"] == [operator.user_id, manager.user_id]
+
+
 def test_long_title_is_kept_in_the_description(admin, site_id):
     title = "Leak " * 40 + "found"
 

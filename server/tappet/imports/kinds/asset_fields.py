@@ -27,7 +27,7 @@ ASSET_FIELDS = (
         "code",
         "parent code, parent asset code, parent asset ID, parent ID, parent asset, parent name",
     ),
-    ImportField("location", "Location", "line", "location name, area, room, building"),
+    ImportField("location", "Location", "line", "location name, asset location, area, room, building"),
     ImportField("manufacturer", "Manufacturer", "line", "make, brand"),
     ImportField("model", "Model", "line", "model number, model no"),
     ImportField("serial", "Serial number", "code", "serial no, S/N"),

@@ -32,7 +32,7 @@ class MemberIndex:
 
     def resolve_names(self, text: str | None, site_id: UUID) -> tuple[list[UUID], list[str]]:
         """Return the ids of the members that text lists, and the names that match no member."""
-        if text is None:
+        if not text:
             return [], []
         names = [
             name.strip()

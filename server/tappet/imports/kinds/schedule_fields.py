@@ -24,7 +24,7 @@ SCHEDULE_FIELDS = (
         "title",
         "Title",
         "line",
-        "task name, PM name, schedule name, task, job, name, description",
+        "task name, PM name, schedule name, task, job, name, task description, description",
         is_required=True,
     ),
     ImportField(

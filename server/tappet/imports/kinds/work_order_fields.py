@@ -14,15 +14,25 @@ from tappet.imports.kinds.common_fields import (
 )
 
 STATUS_CHOICES = (
-    Choice("open", "Open", "new, to do, not started, assigned, scheduled, planned, requested, overdue"),
+    Choice(
+        "open",
+        "Open",
+        "new, to do, not started, assigned, scheduled, planned, requested, outstanding, overdue",
+    ),
     Choice("in_progress", "In progress", "started, ongoing, WIP"),
     Choice("on_hold", "On hold", "hold, paused, waiting, waiting for parts, blocked"),
     Choice("done", "Done", "complete, completed, closed, finished, resolved"),
     Choice("cancelled", "Cancelled", "canceled, skipped, rejected, void"),
 )
 TYPE_CHOICES = (
-    Choice("corrective", "Corrective", "reactive, breakdown, repair, unplanned, emergency, CM, PM01"),
-    Choice("preventive", "Preventive", "preventative, planned, scheduled, routine, PM, PPM, PM02"),
+    Choice(
+        "corrective",
+        "Corrective",
+        "reactive, breakdown, repair, unplanned, unplanned WO, emergency, CM, PM01",
+    ),
+    Choice(
+        "preventive", "Preventive", "preventative, planned, planned WO, scheduled, routine, PM, PPM, PM02"
+    ),
     Choice("other", "Other", "project, improvement"),
 )
 
@@ -32,7 +42,8 @@ WORK_ORDER_FIELDS = (
         "Title",
         "text",
         "work order title, task name, summary, subject, short text, original short text, task, job, name, "
-        "problem, description",
+        "problem, fault, issue, fault description, problem description, work description, task description, "
+        "description",
         is_required=True,
     ),
     ImportField(
@@ -53,13 +64,17 @@ WORK_ORDER_FIELDS = (
         "type",
         "Type",
         "choice",
-        "work type, work order type, order type, maintenance type, PM type",
+        "work type, work order type, task type, order type, maintenance type, PM type",
         choices=TYPE_CHOICES,
     ),
     ImportField("description", "Description", "text", "details, long text, instructions"),
+    ImportField("primary_user", "Primary user", "line"),
     ASSIGNEES_FIELD,
     ImportField(
-        "created_at", "Created on", "date", "created, created date, date created, reported on, date reported"
+        "created_at",
+        "Created on",
+        "date",
+        "created, created date, date created, reported on, date reported, date raised",
     ),
     ImportField("due_at", "Due date", "due_date", "due, due on, date due, deadline, target date"),
     ImportField(
@@ -70,11 +85,14 @@ WORK_ORDER_FIELDS = (
         "Completed on",
         "date",
         "completed, completed date, completion date, date completed, closed on, "
-        "closed date, date closed, date done",
+        "closed date, date closed, date done, date fixed",
     ),
     ImportField("completed_by", "Completed by", "line", "done by, closed by"),
     ImportField(
-        "completion_notes", "Completion notes", "text", "feedback, resolution, work done, notes, comments"
+        "completion_notes",
+        "Completion notes",
+        "text",
+        "feedback, resolution, work done, action taken, notes, comments",
     ),
     ImportField("is_failure", "Failure", "choice", "breakdown", choices=BOOLEAN_CHOICES),
     ImportField("downtime_minutes", "Downtime", "duration"),

@@ -20,6 +20,7 @@ from tappet.imports.schemas import ImportOption, ImportOptions, ImportQuestion
 from tappet.imports.value_formatting import format_count, format_value
 from tappet.models.work_orders import ActivityEntry, ChecklistItem, WorkOrder
 
+ASSIGNEE_FIELD_NAMES = ("primary_user", "assignees")
 COLUMN_DEFAULTS: dict[str, Any] = {
     **dict.fromkeys(("title", "status", "created_at", "due_at", "started_at", "completed_at")),
     **dict.fromkeys(("completion_notes", "downtime_minutes", "estimated_minutes")),
@@ -112,9 +113,8 @@ class WorkOrderImporter(Importer):
         asset = self._assets.find_asset(row) or self._assets.plan_missing_asset(row)
         if asset and "completed_at" in row.values:
             self._health.add_completion(asset, row.values["completed_at"])
-        assignee_ids, unknown_assignees = self._members.resolve_names(
-            row.values.get("assignees"), row.site_id
-        )
+        assignee_text = "\n".join([row.values[name] for name in ASSIGNEE_FIELD_NAMES if name in row.values])
+        assignee_ids, unknown_assignees = self._members.resolve_names(assignee_text, row.site_id)
         completer_ids, unknown_completers = self._members.resolve_names(
             row.values.get("completed_by"), row.site_id
         )

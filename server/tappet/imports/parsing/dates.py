@@ -12,7 +12,7 @@ DateOrder = Literal["day_first", "month_first"]
 
 # The formats apply after every separator has been replaced by a space.
 YEAR_FIRST_FORMATS = ("%Y %m %d",)
-MONTH_NAME_FORMATS = ("%d %b %Y", "%d %b %y", "%b %d %Y", "%b %d %y", "%d %B %Y", "%B %d %Y")
+MONTH_NAME_FORMATS = ("%d %b %Y", "%d %b %y", "%b %d %Y", "%b %d %y", "%d %B %Y", "%d %B %y", "%B %d %Y")
 ORDERED_FORMATS: dict[DateOrder, tuple[str, ...]] = {
     "day_first": ("%d %m %Y", "%d %m %y"),
     "month_first": ("%m %d %Y", "%m %d %y"),
@@ -24,7 +24,7 @@ COMPACT_DATE = re.compile(r"^(\d{4})(\d\d)(\d\d)$")
 EXCEL_SERIAL = re.compile(r"[2-7]\d{4}([.,]\d+)?")
 EXCEL_EPOCH = datetime.fromisoformat("1899-12-30")
 TIME_SUFFIX = re.compile(
-    r"[ T](?P<hour>\d\d?)(?P<rest>:\d\d(:\d\d(\.\d+)?)?)( ?(?P<meridiem>[AP])M)?"
+    r"(?: at)?[ T](?P<hour>\d\d?)(?:(?P<rest>:\d\d(:\d\d(\.\d+)?)?)|(?= ?[AP]))( ?(?P<meridiem>[AP])\.?M\.?)?"
     r"( ?((?P<utc>Z|UTC|GMT)|(?P<offset>[-+]\d\d(:?\d\d)?)))?$",
     re.IGNORECASE,
 )
@@ -70,7 +70,7 @@ def parse_time(match: re.Match[str]) -> time:
     if meridiem and hour <= 12:
         hour = hour % 12 + (12 if meridiem.upper() == "P" else 0)
     offset = "Z" if match["utc"] else match["offset"] or ""
-    return time.fromisoformat(f"{hour:02}{match['rest']}{offset}")
+    return time.fromisoformat(f"{hour:02}{match['rest'] or ''}{offset}")
 
 
 def parse_timestamp(cell: Cell, date_order: DateOrder, timezone: tzinfo, default_time: time) -> datetime:

@@ -10,8 +10,13 @@ from tappet.work_orders.payloads import MAX_DURATION_MINUTES
 DurationUnit = Literal["minutes", "hours"]
 
 MINUTES_PER_UNIT: dict[DurationUnit, int] = {"minutes": 1, "hours": 60}
-UNIT_SUFFIX = re.compile(r"(?:(?P<hours>hours?|hrs?|(?<![a-z])h)|minutes?|mins?)\W{0,2}$", re.IGNORECASE)
+UNIT_SUFFIX = re.compile(
+    r"(?:(?P<hours>hours?|hrs?|(?<![a-z])h)|minutes?|mins?|(?<=\d) ?m)\W{0,2}$", re.IGNORECASE
+)
 CLOCK_DURATION = re.compile(r"(\d{1,5}):([0-5]\d)(:[0-5]\d)?")
+HOURS_AND_MINUTES = re.compile(
+    r"(\d{1,5}) ?(?:hours?|hrs?|h),? ?([0-5]?\d) ?(?:minutes?|mins?|m)?", re.IGNORECASE
+)
 
 
 def split_unit(text: str) -> tuple[str, DurationUnit | None]:
@@ -26,15 +31,10 @@ def extract_amount(cell: Cell) -> Cell:
     return split_unit(clean_line(cell))[0] if isinstance(cell, str) else cell
 
 
-def has_own_unit(cell: Cell) -> bool:
-    text = clean_line(cell)
-    return bool(CLOCK_DURATION.fullmatch(text) or split_unit(text)[1])
-
-
 def parse_duration_minutes(cell: Cell, unit: DurationUnit, decimal_separator: DecimalSeparator) -> int:
-    """Parse "1:30", "1.5 h", "90 min", or a bare number of unit."""
+    """Parse "1:30", "1h 30m", "1.5 h", "90 min", or a bare number of unit."""
     text = clean_line(cell)
-    if match := CLOCK_DURATION.fullmatch(text):
+    if match := CLOCK_DURATION.fullmatch(text) or HOURS_AND_MINUTES.fullmatch(text):
         minutes = int(match[1]) * 60 + int(match[2])
     else:
         amount = parse_non_negative_number(extract_amount(cell), decimal_separator)

@@ -14,7 +14,9 @@ PRECISION = Decimal("0.001")
 CURRENCY = (
     r"[A-Z]{0,2}\$|[€£¥₹₩₺₽₪₱฿]|kr\.?|zł|Kč|USD|EUR|GBP|CHF|AUD|CAD|NZD|SEK|NOK|DKK|PLN|INR|ZAR|MXN|BRL"
 )
-CURRENCY_AFFIX = re.compile(rf"^(-?)(?:{CURRENCY}) ?| ?(?:{CURRENCY})$")
+CURRENCY_AFFIX = re.compile(rf"^(-?)(?:{CURRENCY}) *| *(?:{CURRENCY})$")
+# How Excel's accounting format shows 0.
+ACCOUNTING_ZERO = re.compile(rf"(?:{CURRENCY}) *-|- *(?:{CURRENCY})")
 # Digits with an optional exponent, or in groups. Groups of two digits are the Indian convention: 1,23,456.
 NUMBER_TEMPLATE = (
     r"[-+]?(?=[.,]?\d)(\d*([{decimal}]\d*)?([eE][-+]?\d{{1,2}})?"
@@ -32,9 +34,9 @@ def list_number_readings(cell: Cell) -> dict[DecimalSeparator, Decimal]:
     if not isinstance(cell, str) or cell.isdecimal():
         return dict.fromkeys(NUMBER_PATTERNS, Decimal(clean_text(cell)))
     text = unicodedata.normalize("NFKC", clean_text(cell)).replace("\N{MINUS SIGN}", "-")
+    text = "0" if ACCOUNTING_ZERO.fullmatch(text) else CURRENCY_AFFIX.sub(r"\1", text)
     if text.startswith("(") and text.endswith(")"):
-        text = f"-{text[1:-1]}"
-    text = CURRENCY_AFFIX.sub(r"\1", text)
+        text = f"-{CURRENCY_AFFIX.sub('', text[1:-1])}"
     return {
         separator: Decimal(text.translate(TRANSLATIONS[separator]))
         for separator, pattern in NUMBER_PATTERNS.items()
