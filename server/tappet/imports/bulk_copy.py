@@ -1,23 +1,25 @@
 """Inserts rows with COPY. PostgreSQL stores the first rows while Python builds the later ones."""
 
-import json
 from collections.abc import Callable, Iterable, Iterator
 from itertools import chain, count
 from typing import Any
 from uuid import UUID, uuid4
 
+from pydantic_core import to_json
 from sqlalchemy import Column, ColumnDefault, Table, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Session
 
 ColumnValues = dict[str, Any]
 
-encode_json = json.JSONEncoder(default=str, check_circular=False).encode
-
 
 def generate_ids() -> Iterator[UUID]:
     """Yield consecutive ids from a random start. An index takes them faster than independent random ids."""
     return (UUID(int=number) for number in count(uuid4().int))
+
+
+def encode_json(value: object) -> str:
+    return to_json(value).decode()
 
 
 def encode_array(values: Iterable[UUID | int]) -> str:

@@ -11,6 +11,7 @@ from tappet.imports.error_file import build_error_csv
 from tappet.imports.errors import StalePlanError
 from tappet.imports.identity_checksum import compute_identity_checksum
 from tappet.imports.kinds.registry import IMPORTERS
+from tappet.imports.memory import begin_bulk_session
 from tappet.imports.planning import IncompletePlan, Plan, build_plan
 from tappet.imports.reading.files import deserialise_sheet, read_sheet, serialise_sheet
 from tappet.imports.reading.sheet import Sheet
@@ -34,7 +35,7 @@ class JobRun:
     def execute_step(self) -> None:
         is_commit = self._job.status == "running"
         progress_share = PLANNING_SHARE if is_commit else 1
-        with self._session_factory.begin() as session:
+        with begin_bulk_session(self._session_factory) as session:
             context = load_context(session, self._job)
             checksum = compute_identity_checksum(session, self._job.org_id)
             plan = build_plan(
@@ -77,7 +78,8 @@ class JobRun:
         content = context.session.scalars(select(ImportJob.content).where(is_this_job)).one()
         sheet = read_sheet(content, context.options.sheet_name, self._score_header)
         if sheet.name:
-            self.store_values(cached_sheet=serialise_sheet(sheet))
+            with begin_bulk_session(self._session_factory) as session:
+                self._update_job(session, {"cached_sheet": serialise_sheet(sheet)})
         return sheet
 
     def _build_error_csv(self, context: ImportContext, plan: Plan) -> bytes | None:

@@ -1,8 +1,5 @@
 """Runs import jobs in whichever process gets to them first: the API after a request, or a worker."""
 
-import gc
-from collections.abc import Iterator
-from contextlib import contextmanager
 from datetime import UTC, datetime, timedelta
 from threading import BoundedSemaphore
 from uuid import UUID
@@ -14,13 +11,12 @@ from tappet.core.database import SessionFactory
 from tappet.core.errors import ApiError
 from tappet.core.runtime import Runtime
 from tappet.imports.job_run import JobRun
+from tappet.imports.memory import defer_garbage_collection
 from tappet.models.imports import ACTIVE_STATUSES, ImportJob
 
 logger = structlog.get_logger()
 
 MAX_ATTEMPT_COUNT = 3
-DEFAULT_GC_THRESHOLDS = gc.get_threshold()
-IMPORT_GC_THRESHOLD = 50_000
 JOB_RETENTION = timedelta(days=7)
 INTERRUPTED_MESSAGE = "The import was interrupted and nothing was saved. Try again."
 
@@ -58,16 +54,6 @@ def claim_next_job(session_factory: SessionFactory, org_id: UUID) -> ImportJob |
         if job:
             job.attempt_count += 1
         return job
-
-
-@contextmanager
-def defer_garbage_collection() -> Iterator[None]:
-    """At the default threshold, full collections take a quarter of a large import's time."""
-    gc.set_threshold(IMPORT_GC_THRESHOLD)
-    try:
-        yield
-    finally:
-        gc.set_threshold(*DEFAULT_GC_THRESHOLDS)
 
 
 def run_job(session_factory: SessionFactory, job: ImportJob) -> None:
