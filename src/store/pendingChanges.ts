@@ -26,17 +26,17 @@ export function overlayPendingMutations(
   return draft.view;
 }
 
-/** Builds the queue entries of `inputs`. Each one sees the effects of those before it. */
+/** Builds the queue entries of `inputs`, and the view with them applied. Each sees the effects of those before it. */
 export function buildQueueEntries(
   inputs: MutationInput[],
   { view, queue, identity, now, generateId }: EntryOptions,
-): QueueEntry[] {
+): { entries: QueueEntry[]; view: RecordView } {
   const draft = new RecordDraft(view);
   const pendingMutations = listPendingMutations(queue);
   // Starting from the clock orders entries that two tabs add before they hear from each other.
   const firstPosition = Math.max(now, (queue.at(-1)?.position ?? 0) + 1);
 
-  return inputs.map((input, index) => {
+  const entries = inputs.map((input, index) => {
     const mutation: Mutation = {
       // The round trip drops undefined fields, so the entry is the same before and after a restart.
       ...(JSON.parse(JSON.stringify(input)) as MutationInput),
@@ -49,4 +49,5 @@ export function buildQueueEntries(
     pendingMutations.push(mutation);
     return { mutation, position: firstPosition + index, description, error: null };
   });
+  return { entries, view: draft.view };
 }

@@ -76,6 +76,19 @@ it('keeps a pending mutation on top of a newer server version', async () => {
   expect(getWorkOrder()).toMatchObject({ title: 'Renamed', status: 'in_progress' });
 });
 
+it('keeps a server version that arrives while a save is being stored', async () => {
+  await pullWorkOrder();
+  const setItems = memberStorage.setItems.bind(memberStorage);
+  jest.spyOn(memberStorage, 'setItems').mockImplementationOnce(async (entries) => {
+    await pullWorkOrder({ changeSequence: 2, title: 'Renamed' });
+    await setItems(entries);
+  });
+
+  await replica.saveMutations([START]);
+
+  expect(getWorkOrder()).toMatchObject({ title: 'Renamed', status: 'in_progress' });
+});
+
 it('ignores an older server version', async () => {
   await pullWorkOrder({ changeSequence: 2, title: 'Newer' });
 

@@ -96,11 +96,14 @@ export class Replica {
   saveMutations(inputs: MutationInput[]): Promise<void> {
     const { identity, generateId, getCurrentTime } = this.options;
     const now = getCurrentTime();
-    return this.changeQueue(() => {
-      const { view } = this.store.getState();
-      return this.queue.writeEntries(
-        buildQueueEntries(inputs, { view, queue: this.queue.entries, identity, now, generateId }),
-      );
+    return this.changeQueue(async () => {
+      this.publishState();
+      const { view, queue } = this.store.getState();
+      const saved = buildQueueEntries(inputs, { view, queue, identity, now, generateId });
+      await this.queue.writeEntries(saved.entries);
+      // Unless records arrived meanwhile, the earlier mutations need not be applied again.
+      if (this.store.getState().view === view)
+        this.store.setState({ view: saved.view, queue: this.queue.entries });
     });
   }
 
@@ -185,7 +188,11 @@ export class Replica {
       previous.serverView.history === history &&
       previous.queue === queue
     ) {
-      this.store.setState({ progress, chunkRanges, loadedHistory });
+      const isUnchanged =
+        previous.progress === progress &&
+        previous.chunkRanges === chunkRanges &&
+        previous.loadedHistory.join() === loadedHistory.join();
+      if (!isUnchanged) this.store.setState({ progress, chunkRanges, loadedHistory });
       return;
     }
     const serverView = { active, history, deletedIds: NO_IDS };

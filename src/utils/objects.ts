@@ -9,6 +9,14 @@ export function pickChangedFields<Fields extends object>(
   return Object.fromEntries(changedEntries) as Partial<Fields>;
 }
 
+export function mapValues<Key extends string, Value, Result>(
+  source: Record<Key, Value>,
+  transform: (value: Value) => Result,
+): Record<Key, Result> {
+  const entries = Object.entries<Value>(source).map(([key, value]) => [key, transform(value)]);
+  return Object.fromEntries(entries) as Record<Key, Result>;
+}
+
 export function isEmptyObject(value: object): boolean {
   return Object.keys(value).length === 0;
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AssetBadges } from './AssetBadges';
@@ -17,9 +17,16 @@ import { Touchable } from '../ui/Touchable';
 
 const MAX_INDENTED_DEPTH = 3;
 
-type Props = AssetRow & { now: number; isCollapsed: boolean; onToggle(): void };
+type Props = AssetRow & { now: number; isCollapsed: boolean; onToggle(assetId: string): void };
 
-export function AssetCard({ asset, depth, childCount, now, isCollapsed, onToggle }: Props): ReactNode {
+export const AssetCard = memo(function AssetCard({
+  asset,
+  depth,
+  childCount,
+  now,
+  isCollapsed,
+  onToggle,
+}: Props): ReactNode {
   const navigation = useNavigation();
   const isSelected = useSelectedRecordId() === asset.id;
   const caption = formatAssetCaption(asset);
@@ -49,7 +56,7 @@ export function AssetCard({ asset, depth, childCount, now, isCollapsed, onToggle
         <Touchable
           label={`${formatCount(childCount, 'sub-asset')} of ${asset.name}`}
           aria-expanded={!isCollapsed}
-          onPress={onToggle}
+          onPress={() => onToggle(asset.id)}
           style={styles.toggle}
         >
           <AppText variant="captionStrong" color="textSecondary">
@@ -60,7 +67,7 @@ export function AssetCard({ asset, depth, childCount, now, isCollapsed, onToggle
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: spacing.md },

@@ -1,9 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { useTheme } from '../../context/theme';
+import { createStylesHook, useTheme } from '../../context/theme';
 import type { ColorName, Tone } from '../../theme/palettes';
 import { typography, type TextVariant } from '../../theme/tokens';
+import { mapValues } from '../../utils/objects';
 
 export type ColorProps = {
   color?: ColorName;
@@ -21,29 +22,38 @@ export function useForegroundColor({ color = 'text', tone }: ColorProps): string
 
 export const AppText = memo(function AppText({
   variant = 'body',
-  color,
+  color = 'text',
   tone,
   align,
   grow,
   style,
   ...props
 }: Props): ReactNode {
-  const textColor = useForegroundColor({ color, tone });
+  const colorStyles = useColorStyles();
   return (
     <Text
       {...props}
       style={[
         styles[variant],
         grow ? styles.grow : styles.shrink,
-        { color: textColor, textAlign: align },
+        colorStyles[tone ?? color],
+        align && styles[align],
         style,
       ]}
     />
   );
 });
 
+const useColorStyles = createStylesHook(({ colors, tones }) => ({
+  ...mapValues(colors, (color) => ({ color })),
+  ...mapValues(tones, ({ text }) => ({ color: text })),
+}));
+
 const styles = StyleSheet.create({
   ...typography,
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   grow: { flex: 1, minWidth: 0 },
   shrink: { flexShrink: 1, minWidth: 0 },
 });

@@ -1,20 +1,20 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Layout';
-import { useTheme } from '../../context/theme';
+import { createStylesHook } from '../../context/theme';
 import type { IconName } from '../../theme/appearance';
 import type { Tone } from '../../theme/palettes';
 import { radius, spacing } from '../../theme/tokens';
+import { mapValues } from '../../utils/objects';
 
 type Props = { label: string; tone: Tone; icon?: IconName };
 
 export const Badge = memo(function Badge({ label, tone, icon }: Props): ReactNode {
-  const backgroundColor = useTheme().tones[tone].tint;
+  const styles = useStyles();
   return (
-    <Row gap="xs" style={[styles.badge, { backgroundColor }]}>
+    <Row gap="xs" style={[styles.badge, styles[tone]]}>
       {icon && <Icon name={icon} tone={tone} size={13} />}
       <AppText variant="badge" tone={tone}>
         {label}
@@ -23,7 +23,8 @@ export const Badge = memo(function Badge({ label, tone, icon }: Props): ReactNod
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ tones }) => ({
+  ...mapValues(tones, ({ tint }) => ({ backgroundColor: tint })),
   badge: {
     minHeight: 26,
     maxWidth: '100%',
@@ -31,4 +32,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radius.pill,
   },
-});
+}));

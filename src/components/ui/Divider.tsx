@@ -1,10 +1,10 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useTheme } from '../../context/theme';
+import { createStylesHook } from '../../context/theme';
 
 export function Divider(): ReactNode {
-  return <View style={{ height: 1, backgroundColor: useTheme().colors.border }} />;
+  return <View style={useStyles().line} />;
 }
 
 /** Stacks its children with a divider between each pair. */
@@ -20,3 +20,5 @@ export function DividedList({ children }: { children: ReactNode }): ReactNode {
     </View>
   );
 }
+
+const useStyles = createStylesHook(({ colors }) => ({ line: { height: 1, backgroundColor: colors.border } }));

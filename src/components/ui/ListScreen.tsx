@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -114,7 +114,7 @@ export function ListScreen<TabValue extends string>(props: Props<TabValue>): Rea
   );
 }
 
-function AlertsButton(): ReactNode {
+const AlertsButton = memo(function AlertsButton(): ReactNode {
   const navigation = useNavigation();
   const unreadCount = useUnreadAlertCount();
   return (
@@ -126,7 +126,7 @@ function AlertsButton(): ReactNode {
       onPress={() => navigation.navigate('Alerts')}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   paneHeader: { minHeight: TOUCH_TARGET + 2, paddingHorizontal: spacing.lg },

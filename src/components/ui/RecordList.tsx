@@ -1,12 +1,12 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 
 import { FirstSyncState } from './FirstSyncState';
 import { VirtualList } from './VirtualList';
 import type { VirtualListProps } from './virtualListProps';
 import { useSyncClient } from '../../context/services';
+import { useTheme } from '../../context/theme';
 import { useHasLoadedRecords } from '../../hooks/records/useRecords';
-
 import { spacing } from '../../theme/tokens';
 
 type Props<Item> = Omit<VirtualListProps<Item>, 'ListEmptyComponent'> & {
@@ -37,6 +37,7 @@ export function RecordList<Item>({
       keyboardShouldPersistTaps="handled"
       // The web blurs the input on every scroll event, including those that filtering causes.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      ListFooterComponent={isLoading && listProps.data?.length ? LoadingFooter : null}
       {...listProps}
       contentContainerStyle={StyleSheet.flatten([styles.content, contentContainerStyle])}
       ListEmptyComponent={isLoading || !hasLoadedRecords ? <FirstSyncState /> : emptyState}
@@ -46,12 +47,19 @@ export function RecordList<Item>({
   );
 }
 
-function ItemGap(): ReactNode {
+const ItemGap = memo(function ItemGap(): ReactNode {
   return <View style={styles.gap} />;
+});
+
+function LoadingFooter(): ReactNode {
+  return (
+    <ActivityIndicator aria-label="Loading more" color={useTheme().colors.primary} style={styles.footer} />
+  );
 }
 
 const styles = StyleSheet.create({
   // The bottom padding keeps the last row clear of a floating button.
   content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: 96 },
+  footer: { paddingTop: spacing.lg },
   gap: { height: spacing.sm },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { listTabStatuses, type ListTab, type WorkOrderFilters } from '../../domain/workOrderList/listFilters';
 import { PRIORITY_APPEARANCES, STATUS_APPEARANCES } from '../../domain/workOrders/presentation';
@@ -8,9 +8,17 @@ import { SiteFilterChip } from '../organisation/SiteFilterChip';
 import { FilterChip } from '../ui/FilterChip';
 import { listEnumOptions, listRecordOptions } from '../ui/options';
 
-type Props = { tab: ListTab; filters: WorkOrderFilters; onChange(filters: Partial<WorkOrderFilters>): void };
+type Props = {
+  tab: ListTab;
+  filters: Omit<WorkOrderFilters, 'query'>;
+  onChange(filters: Partial<WorkOrderFilters>): void;
+};
 
-export function WorkOrderFilterChips({ tab, filters, onChange }: Props): ReactNode {
+export const WorkOrderFilterChips = memo(function WorkOrderFilterChips({
+  tab,
+  filters,
+  onChange,
+}: Props): ReactNode {
   const statusOptions = listEnumOptions(STATUS_APPEARANCES).filter(({ value }) =>
     listTabStatuses(tab).includes(value),
   );
@@ -37,7 +45,7 @@ export function WorkOrderFilterChips({ tab, filters, onChange }: Props): ReactNo
       )}
     </>
   );
-}
+});
 
 /** Choosing a team filters by its members. */
 function AssigneeChips({

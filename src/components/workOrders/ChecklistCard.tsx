@@ -1,14 +1,15 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../context/theme';
 import { isClosed, listBlockingItems } from '../../domain/workOrders/transitions';
+import { useRecord } from '../../hooks/records/useRecords';
 import { useIsChecklistItemPending } from '../../hooks/sync/useQueue';
 import { useSaveMutations } from '../../hooks/sync/useSaveMutations';
 import { useAction } from '../../hooks/useAction';
 import { playSelectionHaptic } from '../../services/haptics';
 import { radius, spacing, TOUCH_TARGET } from '../../theme/tokens';
-import type { ChecklistItem, WorkOrder } from '../../types/api';
+import type { ChecklistItem } from '../../types/api';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { CheckboxMark } from '../ui/CheckboxMark';
@@ -20,14 +21,18 @@ import { useRevealRef } from '../ui/RevealScrollView';
 import { Touchable } from '../ui/Touchable';
 
 type Props = {
-  workOrder: WorkOrder;
+  workOrderId: string;
   /** Each increase highlights the required items that block completion and scrolls to the first. */
   blockedAttemptCount: number;
 };
 
-export function ChecklistCard({ workOrder, blockedAttemptCount }: Props): ReactNode {
+export const ChecklistCard = memo(function ChecklistCard({
+  workOrderId,
+  blockedAttemptCount,
+}: Props): ReactNode {
+  const workOrder = useRecord('workOrders', workOrderId);
+  if (!workOrder || workOrder.checklist.length === 0) return null;
   const { checklist } = workOrder;
-  if (checklist.length === 0) return null;
   const doneCount = checklist.filter((item) => item.done).length;
   const blockingItems = listBlockingItems(workOrder);
   const progress = (
@@ -42,7 +47,8 @@ export function ChecklistCard({ workOrder, blockedAttemptCount }: Props): ReactN
         {checklist.map((item) => (
           <ChecklistRow
             key={item.id}
-            workOrder={workOrder}
+            workOrderId={workOrderId}
+            isLocked={isClosed(workOrder)}
             item={item}
             blockedAttemptCount={blockingItems.includes(item) ? blockedAttemptCount : 0}
           />
@@ -50,9 +56,16 @@ export function ChecklistCard({ workOrder, blockedAttemptCount }: Props): ReactN
       </DividedList>
     </Card>
   );
-}
+});
 
-function ChecklistRow({ workOrder, item, blockedAttemptCount }: Props & { item: ChecklistItem }): ReactNode {
+type RowProps = Props & { item: ChecklistItem; isLocked: boolean };
+
+const ChecklistRow = memo(function ChecklistRow({
+  workOrderId,
+  item,
+  isLocked,
+  blockedAttemptCount,
+}: RowProps): ReactNode {
   const styles = useStyles();
   const saveMutations = useSaveMutations();
   const ref = useRevealRef(blockedAttemptCount);
@@ -61,7 +74,7 @@ function ChecklistRow({ workOrder, item, blockedAttemptCount }: Props & { item: 
   const toggle = useAction(async () => {
     await saveMutations({
       type: 'checklist_item.set_done',
-      payload: { workOrderId: workOrder.id, id: item.id, done: !item.done },
+      payload: { workOrderId, id: item.id, done: !item.done },
     });
     playSelectionHaptic();
   });
@@ -71,7 +84,7 @@ function ChecklistRow({ workOrder, item, blockedAttemptCount }: Props & { item: 
         role="checkbox"
         label={item.mandatory ? `${item.text}, required` : item.text}
         aria-checked={item.done}
-        disabled={isClosed(workOrder)}
+        disabled={isLocked}
         onPress={toggle.runAction}
         style={[styles.row, isHighlighted && styles.highlighted]}
       >
@@ -97,7 +110,7 @@ function ChecklistRow({ workOrder, item, blockedAttemptCount }: Props & { item: 
       </Touchable>
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(({ tones }) => ({
   row: {

@@ -26,10 +26,9 @@ type Props = { workOrder: WorkOrder; blockedAttemptCount: number; onOpenSheet(na
 /** The notices and cards of a work order, in the order in which a technician needs them. */
 export function WorkOrderCards({ workOrder, blockedAttemptCount, onOpenSheet }: Props): ReactNode {
   const { isDesktop } = useBreakpoint();
-  // The cards below the checklist render after it has been drawn, on opening and on every tick.
-  const deferredWorkOrder = useDeferredValue<WorkOrder | null>(workOrder, null);
-  const openSheet = useDeferredValue(onOpenSheet);
-  const sideCards = deferredWorkOrder && <LogCards workOrder={deferredWorkOrder} onOpenSheet={openSheet} />;
+  // On opening, the cards below the checklist render after it has been drawn.
+  const hasSecondaryCards = useDeferredValue(true, false);
+  const sideCards = hasSecondaryCards && <LogCards workOrder={workOrder} onOpenSheet={onOpenSheet} />;
   return (
     <>
       <RecordConflictNotice recordId={workOrder.id} />
@@ -49,10 +48,8 @@ export function WorkOrderCards({ workOrder, blockedAttemptCount, onOpenSheet }: 
           </Card>
         )}
         <FollowUpSourceCard workOrderId={workOrder.id} />
-        <ChecklistCard workOrder={workOrder} blockedAttemptCount={blockedAttemptCount} />
-        {deferredWorkOrder && (
-          <AttachmentAndPartCards workOrder={deferredWorkOrder} onOpenSheet={openSheet} />
-        )}
+        <ChecklistCard workOrderId={workOrder.id} blockedAttemptCount={blockedAttemptCount} />
+        {hasSecondaryCards && <AttachmentAndPartCards workOrder={workOrder} onOpenSheet={onOpenSheet} />}
       </SplitColumns>
     </>
   );

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { QuickActionBar } from './QuickActionBar';
@@ -28,29 +28,19 @@ const MIN_WIDTH_FOR_HEADER_ACTIONS = 1400;
 
 type Props = { workOrder: WorkOrder; onOpenSheet(name: SheetName): void };
 
-export function WorkOrderDetail({ workOrder, onOpenSheet }: Props): ReactNode {
+export const WorkOrderDetail = memo(function WorkOrderDetail({ workOrder, onOpenSheet }: Props): ReactNode {
   const { isDesktop } = useBreakpoint();
   const hasHeaderActions = useWindowDimensions().width >= MIN_WIDTH_FOR_HEADER_ACTIONS;
-  const actions = listStatusActions(workOrder, useCurrentMember());
-  const hasShortfall = useStockShortfalls(workOrder).length > 0;
+  const hasStatusActions = listStatusActions(workOrder, useCurrentMember()).length > 0;
   const [blockedAttemptCount, setBlockedAttemptCount] = useState(0);
-  const requestPause = (): void => onOpenSheet('pause');
-
-  function requestCompletion(): void {
-    if (listBlockingItems(workOrder).length === 0)
-      return onOpenSheet(hasShortfall ? 'shortfall' : 'completion');
-    playWarningHaptic();
-    setBlockedAttemptCount(blockedAttemptCount + 1);
-  }
 
   const caption = <HeaderCaption workOrder={workOrder} />;
-  const statusActions = actions.length > 0 && (
-    <StatusActions
-      workOrder={workOrder}
-      actions={actions}
+  const statusActions = hasStatusActions && (
+    <CurrentStatusActions
+      workOrderId={workOrder.id}
       hasTimer={!hasHeaderActions}
-      onPause={requestPause}
-      onComplete={requestCompletion}
+      onOpenSheet={onOpenSheet}
+      onCompletionBlocked={() => setBlockedAttemptCount(blockedAttemptCount + 1)}
     />
   );
   const touchFooter = (
@@ -74,7 +64,7 @@ export function WorkOrderDetail({ workOrder, onOpenSheet }: Props): ReactNode {
           <CopilotButton contextType="work_order" contextId={workOrder.id} />
           <WorkOrderMenu
             workOrder={workOrder}
-            onPause={requestPause}
+            onPause={() => onOpenSheet('pause')}
             onCancel={() => onOpenSheet('cancel')}
           />
         </>
@@ -88,6 +78,41 @@ export function WorkOrderDetail({ workOrder, onOpenSheet }: Props): ReactNode {
         onOpenSheet={onOpenSheet}
       />
     </Screen>
+  );
+});
+
+type StatusActionProps = Pick<Props, 'onOpenSheet'> & {
+  workOrderId: string;
+  hasTimer: boolean;
+  onCompletionBlocked(): void;
+};
+
+function CurrentStatusActions({
+  workOrderId,
+  hasTimer,
+  onOpenSheet,
+  onCompletionBlocked,
+}: StatusActionProps): ReactNode {
+  const member = useCurrentMember();
+  const workOrder = useRecord('workOrders', workOrderId);
+  const hasShortfall = useStockShortfalls(workOrder).length > 0;
+  if (!workOrder) return null;
+
+  const requestCompletion = (): void => {
+    if (listBlockingItems(workOrder).length === 0)
+      return onOpenSheet(hasShortfall ? 'shortfall' : 'completion');
+    playWarningHaptic();
+    onCompletionBlocked();
+  };
+
+  return (
+    <StatusActions
+      workOrder={workOrder}
+      actions={listStatusActions(workOrder, member)}
+      hasTimer={hasTimer}
+      onPause={() => onOpenSheet('pause')}
+      onComplete={requestCompletion}
+    />
   );
 }
 

@@ -28,8 +28,16 @@ export function hasAssetFilters(filters: AssetFilters): boolean {
   return isFlatSelection(filters) || filters.siteIds.length > 0;
 }
 
-function getSearchText({ name, code, previousCodes, location, model, serial }: Asset): string {
-  return normaliseSearchText([name, code, ...previousCodes, location, model, serial].join(' '));
+// Records are immutable, so a search text stays valid for as long as its record does.
+const searchTexts = new WeakMap<Asset, string>();
+
+function getSearchText(asset: Asset): string {
+  const cachedText = searchTexts.get(asset);
+  if (cachedText !== undefined) return cachedText;
+  const { name, code, previousCodes, location, model, serial } = asset;
+  const text = normaliseSearchText([name, code, ...previousCodes, location, model, serial].join(' '));
+  searchTexts.set(asset, text);
+  return text;
 }
 
 /** Retired assets match only a search or the status filter. */

@@ -3,18 +3,21 @@ import { useMemo } from 'react';
 import { listShortfalls, type StockShortfall } from '../../domain/inventory/usages';
 import type { WorkOrder } from '../../types/api';
 import { formatNumber } from '../../utils/numbers';
-import { useRecordMap, useRecords } from '../records/useRecords';
+import { useRecordMap } from '../records/useRecords';
 
 export type DescribedShortfall = StockShortfall & { partName: string; description: string };
 
 /** Lists the parts of `workOrder` whose stock is too low to complete it. */
 export function useStockShortfalls(workOrder: WorkOrder | undefined): DescribedShortfall[] {
-  const levels = useRecords('stockLevels');
+  const levels = useRecordMap('stockLevels');
   const parts = useRecordMap('parts');
   const sites = useRecordMap('sites');
   const usages = workOrder?.partUsages;
   const subject = workOrder?.number ? `#${workOrder.number}` : 'This work order';
-  const shortfalls = useMemo(() => listShortfalls(usages ?? [], levels), [usages, levels]);
+  const shortfalls = useMemo(
+    () => (usages?.length ? listShortfalls(usages, [...levels.values()]) : []),
+    [usages, levels],
+  );
 
   return shortfalls.map((shortfall) => {
     const partName = parts.get(shortfall.partId)?.name ?? 'a part';

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { useClosedWorkOrders } from './useClosedWorkOrders';
 import {
@@ -28,9 +28,7 @@ type WorkOrderRows = {
   now: number;
 };
 
-export function useWorkOrderRows(tab: ListTab, currentFilters: WorkOrderFilters): WorkOrderRows {
-  // Typing in the search field renders before the list does.
-  const filters = useDeferredValue(currentFilters);
+export function useWorkOrderRows(tab: ListTab, filters: WorkOrderFilters): WorkOrderRows {
   const { userId } = useCurrentMember();
   const now = useNow();
   const sites = useRecordMap('sites');

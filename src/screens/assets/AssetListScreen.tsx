@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { AssetCard } from '../../components/assets/AssetCard';
 import { AssetFilterChips } from '../../components/assets/AssetFilterChips';
@@ -19,6 +19,7 @@ import {
 import { isManager } from '../../domain/permissions';
 import { useCurrentMember } from '../../hooks/organisation/useOrganisation';
 import { useRecords } from '../../hooks/records/useRecords';
+import { useListFilters } from '../../hooks/useListFilters';
 import { useNow } from '../../hooks/useNow';
 import { toggleItem } from '../../utils/arrays';
 
@@ -27,26 +28,22 @@ export function AssetListScreen(): ReactNode {
   const canManage = isManager(useCurrentMember());
   const now = useNow();
   const records = useRecords('assets');
-  const [filters, setFilters] = useState(NO_ASSET_FILTERS);
+  const { filters, chipFilters, changeQuery, changeChipFilters, clearFilters } =
+    useListFilters(NO_ASSET_FILTERS);
   const [collapsedIds, setCollapsedIds] = useState<string[]>([]);
-  // Typing in the search field renders before the list does.
-  const listFilters = useDeferredValue(filters);
+  const toggleAsset = useCallback((id: string) => setCollapsedIds((ids) => toggleItem(ids, id)), []);
   const assets = useMemo(() => sortAssets(records), [records]);
-  const matches = useMemo(() => filterAssets(assets, listFilters), [assets, listFilters]);
-  const rows = useMemo(
-    () => listAssetRows(matches, listFilters, collapsedIds),
-    [matches, listFilters, collapsedIds],
-  );
-  const isFiltered = hasAssetFilters(listFilters);
+  const matches = useMemo(() => filterAssets(assets, filters), [assets, filters]);
+  const rows = useMemo(() => listAssetRows(matches, filters, collapsedIds), [matches, filters, collapsedIds]);
+  const isFiltered = hasAssetFilters(filters);
 
   function renderRow({ item }: { item: AssetRow }): ReactElement {
-    const { id } = item.asset;
     return (
       <AssetCard
         {...item}
         now={now}
-        isCollapsed={collapsedIds.includes(id)}
-        onToggle={() => setCollapsedIds(toggleItem(collapsedIds, id))}
+        isCollapsed={collapsedIds.includes(item.asset.id)}
+        onToggle={toggleAsset}
       />
     );
   }
@@ -57,9 +54,9 @@ export function AssetListScreen(): ReactNode {
       search={{
         label: 'Search assets',
         value: filters.query,
-        onChange: (query) => setFilters({ ...filters, query }),
+        onChange: changeQuery,
       }}
-      filters={assets.length > 0 && <AssetFilterChips filters={filters} onChange={setFilters} />}
+      filters={assets.length > 0 && <AssetFilterChips filters={chipFilters} onChange={changeChipFilters} />}
       createAction={
         canManage ? { label: 'New asset', onPress: () => navigation.navigate('NewAsset') } : undefined
       }
@@ -72,11 +69,7 @@ export function AssetListScreen(): ReactNode {
           <AssetListSummary assets={matches} isFiltered={isFiltered} canManage={canManage} />
         }
         emptyState={
-          isFiltered ? (
-            <NoMatchesState onClear={() => setFilters(NO_ASSET_FILTERS)} />
-          ) : (
-            <EmptyAssetList canManage={canManage} />
-          )
+          isFiltered ? <NoMatchesState onClear={clearFilters} /> : <EmptyAssetList canManage={canManage} />
         }
       />
     </ListScreen>

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 
 import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen';
 import { WorkOrderDetail } from '../../components/workOrders/WorkOrderDetail';
@@ -10,14 +10,20 @@ import type { ScreenPropsOf } from '../../types/navigation';
 
 export function WorkOrderDetailScreen({ route }: ScreenPropsOf<'WorkOrderDetail'>): ReactNode {
   const { record, isLoading } = useRecordLookup('workOrders', route.params.id);
+  // The checklist and the status buttons show a change first, and the rest of the screen after them.
+  const deferredRecord = useDeferredValue(record);
+  const workOrder = record && (deferredRecord ?? record);
   const syncState = useRecordSyncState(route.params.id);
   // A sheet holds its own copy of the work order, so that a deletion by someone else loses no typed text.
   const [sheet, setSheet] = useState<{ name: SheetName; workOrder: WorkOrder } | null>(null);
-  const openSheet = (name: SheetName): void => setSheet(record ? { name, workOrder: record } : null);
+  const openSheet = useCallback(
+    (name: SheetName) => setSheet(workOrder ? { name, workOrder } : null),
+    [workOrder],
+  );
   return (
     <>
-      {record ? (
-        <WorkOrderDetail key={record.id} workOrder={record} onOpenSheet={openSheet} />
+      {workOrder ? (
+        <WorkOrderDetail key={workOrder.id} workOrder={workOrder} onOpenSheet={openSheet} />
       ) : (
         <MissingRecordScreen
           title="Work order"

@@ -20,11 +20,11 @@ import {
   listTabStatuses,
   NO_FILTERS,
   type ListTab,
-  type WorkOrderFilters,
 } from '../../domain/workOrderList/listFilters';
 import { isSection, type ListRow } from '../../domain/workOrderList/listRows';
 import { useCurrentMember } from '../../hooks/organisation/useOrganisation';
 import { useIsCollectionEmpty } from '../../hooks/records/useRecords';
+import { useListFilters } from '../../hooks/useListFilters';
 import { useWorkOrderRows } from '../../hooks/workOrderList/useWorkOrderRows';
 import { useWorkOrderSelection } from '../../hooks/workOrderList/useWorkOrderSelection';
 import { getFirstName } from '../../utils/text';
@@ -40,12 +40,11 @@ export function WorkOrderListScreen(): ReactNode {
   const member = useCurrentMember();
   const selectedId = useSelectedRecordId();
   const [tab, setTab] = useState<ListTab>('mine');
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const { filters, chipFilters, changeQuery, changeChipFilters, clearFilters } = useListFilters(NO_FILTERS);
   const { rows, mineCount, teamCount, isLoading, loadMore, now } = useWorkOrderRows(tab, filters);
   const selection = useWorkOrderSelection(rows);
   const isFirstRun = useIsCollectionEmpty('workOrders');
 
-  const changeFilters = (changes: Partial<WorkOrderFilters>): void => setFilters({ ...filters, ...changes });
   const openWorkOrder = useCallback(
     (id: string) => navigation.navigate('WorkOrderDetail', { id }),
     [navigation],
@@ -53,7 +52,7 @@ export function WorkOrderListScreen(): ReactNode {
 
   function changeTab(nextTab: ListTab): void {
     setTab(nextTab);
-    changeFilters({ statuses: [], assigneeIds: [] });
+    changeChipFilters({ statuses: [], assigneeIds: [] });
     selection.stopSelecting();
   }
 
@@ -89,7 +88,7 @@ export function WorkOrderListScreen(): ReactNode {
   };
   const chips = (
     <>
-      <WorkOrderFilterChips tab={tab} filters={filters} onChange={changeFilters} />
+      <WorkOrderFilterChips tab={tab} filters={chipFilters} onChange={changeChipFilters} />
       {isManager(member) && tab !== 'done' && (
         <IconButton
           icon={selection.checkedIds ? 'checkbox' : 'checkbox-outline'}
@@ -116,7 +115,7 @@ export function WorkOrderListScreen(): ReactNode {
       search={{
         label: 'Search work orders',
         value: filters.query,
-        onChange: (query) => changeFilters({ query }),
+        onChange: changeQuery,
       }}
       tabs={{ tabs, value: tab, onChange: changeTab }}
       banner={<RunningJobBanner />}
@@ -142,7 +141,7 @@ export function WorkOrderListScreen(): ReactNode {
         onEndReached={loadMore}
         emptyState={
           hasActiveFilters(filters) ? (
-            <NoMatchesState onClear={() => setFilters(NO_FILTERS)} />
+            <NoMatchesState onClear={clearFilters} />
           ) : (
             <EmptyWorkOrderList tab={tab} isFirstRun={isFirstRun} onChangeTab={changeTab} />
           )

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { startTransition, useOptimistic, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../theme/tokens';
@@ -6,7 +6,17 @@ import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
-export function SearchField(props: TextFieldProps): ReactNode {
+/** Shows typed text at once, and lets the results render after it, where a further keystroke interrupts them. */
+export function SearchField({ value, onChange, ...props }: TextFieldProps): ReactNode {
+  const [text, setText] = useOptimistic(value);
+
+  function changeText(nextText: string): void {
+    startTransition(() => {
+      setText(nextText);
+      onChange(nextText);
+    });
+  }
+
   return (
     <TextField
       isLabelHidden
@@ -21,11 +31,11 @@ export function SearchField(props: TextFieldProps): ReactNode {
         </View>
       }
       trailing={
-        props.value !== '' && (
-          <IconButton icon="close-circle" label="Clear text" onPress={() => props.onChange('')} />
-        )
+        text !== '' && <IconButton icon="close-circle" label="Clear text" onPress={() => changeText('')} />
       }
       {...props}
+      value={text}
+      onChange={changeText}
     />
   );
 }
