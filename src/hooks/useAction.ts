@@ -8,27 +8,37 @@ type Action<Parameters extends unknown[]> = {
   isRunning: boolean;
 };
 
-/** Wraps a button's task: a second tap while it runs does nothing, and a failure is shown as a toast. */
-export function useAction<Parameters extends unknown[]>(
+/** Wraps a control's task: a second tap while it runs does nothing, and a failure is shown as a toast. */
+export function useGuardedTask<Parameters extends unknown[]>(
   task: (...parameters: Parameters) => Promise<unknown>,
-): Action<Parameters> {
+): (...parameters: Parameters) => Promise<void> {
   const showToast = useToast();
-  const [isRunning, setIsRunning] = useState(false);
   const isRunningRef = useRef(false);
-
-  async function runAction(...parameters: Parameters): Promise<void> {
+  return async (...parameters) => {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
-    setIsRunning(true);
     try {
       await task(...parameters);
     } catch (error) {
       showToast(describeError(error), 'error');
     } finally {
       isRunningRef.current = false;
+    }
+  };
+}
+
+/** Like useGuardedTask, for a control that shows when its task is running. */
+export function useAction<Parameters extends unknown[]>(
+  task: (...parameters: Parameters) => Promise<unknown>,
+): Action<Parameters> {
+  const [isRunning, setIsRunning] = useState(false);
+  const runAction = useGuardedTask(async (...parameters: Parameters) => {
+    setIsRunning(true);
+    try {
+      await task(...parameters);
+    } finally {
       setIsRunning(false);
     }
-  }
-
+  });
   return { runAction, isRunning };
 }

@@ -9,7 +9,7 @@ import { splitIntoBatches } from '../utils/arrays';
 export type RecordVersion = { id: string; changeSequence: number };
 export type LocatedHeader = ChunkHeader & { chunkIndex: number };
 
-const CHUNKS_PER_READ = 10;
+const CHUNKS_PER_READ = 20;
 const HEADERS_PER_READ = 200;
 
 /** The history records that have been read from a RecordLog. Callers must not overlap its methods. */

@@ -12,7 +12,7 @@ import { compareKeys } from '../utils/text';
 
 type Candidate = RecordVersion & { sortKey: string; chunkIndex: number; isRead?: boolean };
 
-const SUMMARY_CHUNKS_PER_BATCH = 4;
+const SUMMARY_CHUNKS_PER_BATCH = 6;
 
 /**
  * Reads the first `limit` history records that match `query` into a HistoryCache, newest first, and keeps no

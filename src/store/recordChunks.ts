@@ -4,12 +4,15 @@ import type { RecordMaps } from '../domain/recordMaps';
 import type { AnyRecord, CollectionName, Deletion } from '../types/api';
 import { groupItems, splitIntoBatches } from '../utils/arrays';
 
-const RECORDS_PER_CHUNK = 500;
+const RECORDS_PER_ACTIVE_CHUNK = 500;
+/** Reading one history record costs its whole chunk, and every chunk adds keys that a phone has to list. */
+const RECORDS_PER_HISTORY_CHUNK = 250;
 /** The most recently closed records stay in the active log, so opening one does not load history. */
 const RECENT_HISTORY_COUNT = 200;
 
 function buildChunks(logName: LogName, collection: CollectionName, records: AnyRecord[]): Chunk[] {
-  return splitIntoBatches(records, RECORDS_PER_CHUNK).map((batch) => ({
+  const chunkSize = logName === 'active' ? RECORDS_PER_ACTIVE_CHUNK : RECORDS_PER_HISTORY_CHUNK;
+  return splitIntoBatches(records, chunkSize).map((batch) => ({
     logName,
     changes: { records: { [collection]: batch }, deletions: [] },
   }));

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useSiteTimezone } from '../../hooks/organisation/useOrganisation';
-import { useRecord } from '../../hooks/records/useRecords';
+import { useRecord, useRecordLookup } from '../../hooks/records/useRecords';
 import { formatInstant } from '../../utils/dates';
 import { ListCard, ListRow } from '../ui/ListRow';
 
@@ -10,8 +10,7 @@ import { ListCard, ListRow } from '../ui/ListRow';
 export function FollowUpSourceCard({ workOrderId }: { workOrderId: string }): ReactNode {
   const navigation = useNavigation();
   const runId = useRecord('workOrders', workOrderId)?.inspectionRunId;
-  // Not useRecordLookup, which would load all inspection history to show one subtitle.
-  const run = useRecord('inspectionRuns', runId);
+  const run = useRecordLookup('inspectionRuns', runId).record;
   const timezone = useSiteTimezone(run?.siteId);
   if (!runId) return null;
   return (

@@ -21,6 +21,7 @@ export function VirtualList<Item>({
     <FlatList
       ref={listRef}
       keyExtractor={isSearching ? getIndexKey : keyExtractor}
+      onEndReachedThreshold={0.5}
       windowSize={2}
       initialNumToRender={6}
       maxToRenderPerBatch={8}

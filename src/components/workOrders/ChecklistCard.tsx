@@ -6,7 +6,7 @@ import { isClosed, listBlockingItems } from '../../domain/workOrders/transitions
 import { useRecord } from '../../hooks/records/useRecords';
 import { useIsChecklistItemPending } from '../../hooks/sync/useQueue';
 import { useSaveMutations } from '../../hooks/sync/useSaveMutations';
-import { useAction } from '../../hooks/useAction';
+import { useGuardedTask } from '../../hooks/useAction';
 import { playSelectionHaptic } from '../../services/haptics';
 import { radius, spacing, TOUCH_TARGET } from '../../theme/tokens';
 import type { ChecklistItem } from '../../types/api';
@@ -71,7 +71,7 @@ const ChecklistRow = memo(function ChecklistRow({
   const ref = useRevealRef(blockedAttemptCount);
   const isPending = useIsChecklistItemPending(item.id);
   const isHighlighted = blockedAttemptCount > 0;
-  const toggle = useAction(async () => {
+  const toggleItem = useGuardedTask(async () => {
     await saveMutations({
       type: 'checklist_item.set_done',
       payload: { workOrderId, id: item.id, done: !item.done },
@@ -85,7 +85,7 @@ const ChecklistRow = memo(function ChecklistRow({
         label={item.mandatory ? `${item.text}, required` : item.text}
         aria-checked={item.done}
         disabled={isLocked}
-        onPress={toggle.runAction}
+        onPress={toggleItem}
         style={[styles.row, isHighlighted && styles.highlighted]}
       >
         <CheckboxMark isChecked={item.done} hasError={isHighlighted} />

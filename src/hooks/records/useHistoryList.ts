@@ -15,7 +15,7 @@ import { HistoryScan } from '../../store/historyScan';
 import type { RecordOf } from '../../types/api';
 import { compareKeys } from '../../utils/text';
 
-export const FIRST_PAGE_SIZE = 16;
+export const FIRST_PAGE_SIZE = 12;
 
 export type HistoryList<Item> = {
   records: Item[];
