@@ -3,6 +3,7 @@ import timezonePlugin from 'dayjs/plugin/timezone';
 import utcPlugin from 'dayjs/plugin/utc';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './duration';
+import { compareKeys } from './text';
 
 extend(utcPlugin);
 extend(timezonePlugin);
@@ -129,7 +130,4 @@ export function getTimezoneCity(timezone: string): string {
 }
 
 /** Orders wire timestamps, which share one format and therefore sort as strings. */
-export function compareTimestamps(left: string, right: string): number {
-  if (left === right) return 0;
-  return left < right ? -1 : 1;
-}
+export const compareTimestamps = compareKeys;

@@ -20,6 +20,7 @@ import { MAX_LABEL_COUNT } from '../../domain/assets/labelSheets';
 import { filterAssets, hasAssetFilters, NO_ASSET_FILTERS, sortAssets } from '../../domain/assets/listRows';
 import { formatAssetCaption } from '../../domain/assets/presentation';
 import { useRecords } from '../../hooks/records/useRecords';
+import { useListFilters } from '../../hooks/useListFilters';
 import { spacing } from '../../theme/tokens';
 import type { Asset } from '../../types/api';
 import type { ScreenPropsOf } from '../../types/navigation';
@@ -28,7 +29,8 @@ import { formatCount } from '../../utils/text';
 
 export function AssetLabelsScreen({ route }: ScreenPropsOf<'AssetLabels'>): ReactNode {
   const records = useRecords('assets');
-  const [filters, setFilters] = useState(NO_ASSET_FILTERS);
+  const { filters, chipFilters, changeQuery, changeChipFilters, clearFilters } =
+    useListFilters(NO_ASSET_FILTERS);
   const [checkedIds, setCheckedIds] = useState(new Set(route.params?.assetId ? [route.params.assetId] : []));
   const [isPrinting, setIsPrinting] = useState(false);
   const assets = useMemo(() => sortAssets(records), [records]);
@@ -72,13 +74,9 @@ export function AssetLabelsScreen({ route }: ScreenPropsOf<'AssetLabels'>): Reac
       }
       toolbar={
         <Column gap="sm" style={styles.toolbar}>
-          <SearchField
-            label="Find assets to label"
-            value={filters.query}
-            onChange={(query) => setFilters({ ...filters, query })}
-          />
+          <SearchField label="Find assets to label" value={filters.query} onChange={changeQuery} />
           <ChipBar>
-            <AssetFilterChips filters={filters} onChange={setFilters} />
+            <AssetFilterChips filters={chipFilters} onChange={changeChipFilters} />
           </ChipBar>
         </Column>
       }
@@ -107,7 +105,7 @@ export function AssetLabelsScreen({ route }: ScreenPropsOf<'AssetLabels'>): Reac
           renderItem={renderRow}
           emptyState={
             hasAssetFilters(filters) ? (
-              <NoMatchesState onClear={() => setFilters(NO_ASSET_FILTERS)} />
+              <NoMatchesState onClear={clearFilters} />
             ) : (
               <EmptyAssetList canManage />
             )
