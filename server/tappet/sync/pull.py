@@ -1,3 +1,4 @@
+import gc
 from uuid import UUID
 
 from sqlalchemy import (
@@ -96,6 +97,9 @@ def pull_changes(engine: Engine, actor: Actor, encoded_cursor: str | None) -> st
         has_all_active_records=has_all_active_records(cursor.backfill),
         reset_required=False,
     )
+    if summary.has_more:
+        # psycopg's result, of megabytes for a full page, is in a reference cycle that is collected late.
+        gc.collect()
     return batch.serialise_response(summary)
 
 
