@@ -18,7 +18,7 @@ from tappet.operations.security_headers import SecurityHeadersMiddleware
 from tappet.operations.web_app import WebAppFiles
 from tappet.registry import FEATURES, create_runtime
 from tappet.sync.change_listener import ChangeListener
-from tappet.sync.push_limiter import PushLimiter
+from tappet.sync.push_queue import PushQueue
 from tappet.sync.router import router as sync_router
 
 API_PREFIX = "/api/v1"
@@ -60,7 +60,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app = create_api()
     app.state.runtime = create_runtime(settings, services)
     app.state.change_listener = ChangeListener(settings.database_url)
-    app.state.push_limiter = PushLimiter()
+    app.state.push_queue = PushQueue()
 
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)

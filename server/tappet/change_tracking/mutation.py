@@ -30,8 +30,8 @@ class MutationContext:
 class MutationType(Generic[PayloadT]):
     """A write that devices can queue.
 
-    handler raises an ApiError to reject the mutation, which rolls back its writes. It can run twice
-    in one push, so it must have no effect outside the database transaction.
+    handler raises an ApiError to reject the mutation, which rolls back its writes. It can run several
+    times for one push, so it must have no effect outside the database transaction.
     """
 
     name: str

@@ -1,14 +1,15 @@
 from datetime import UTC, datetime
+from functools import partial
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, Request, Response, WebSocket
-from fastapi.concurrency import run_in_threadpool
 
 from tappet.authentication.dependencies import CurrentActor
 from tappet.core.dependencies import CurrentRuntime
 from tappet.sync import pull, push
 from tappet.sync.change_socket import serve_change_socket
-from tappet.sync.push_limiter import PushLimiter
+from tappet.sync.push_queue import PushQueue
+from tappet.sync.push_request import parse_push
 from tappet.sync.schemas import PullResponse, PushRequest, PushResponse
 
 router = APIRouter(prefix="/sync", tags=["sync"])
@@ -27,9 +28,10 @@ async def push_mutations(
     runtime: CurrentRuntime,
     request: Request,
 ) -> Response:
-    limiter: PushLimiter = request.app.state.push_limiter
-    async with limiter.acquire_slot(actor.org_id):
-        content = await run_in_threadpool(push.push_mutations, runtime, actor, body, received_at)
+    queue: PushQueue = request.app.state.push_queue
+    content = await queue.submit_push(
+        parse_push(body, actor, received_at=received_at), partial(push.process_pushes, runtime)
+    )
     return Response(content, media_type="application/json")
 
 
