@@ -13,6 +13,7 @@ from tappet.accounts.passwords import get_password_context
 from tappet.app import create_app
 from tappet.core.settings import Settings
 from tests.factories import create_asset, create_work_order
+from tests.member_factories import insert_member
 
 
 @pytest.fixture(scope="session", autouse=True)
@@ -70,18 +71,18 @@ def other_site_id(admin):
 
 
 @pytest.fixture
-def manager(admin, site_id):
-    return admin.add_member("Dana Okafor", "manager", [site_id])
+def manager(runtime, admin, site_id):
+    return insert_member(runtime, admin, "Dana Okafor", "manager", site_id)
 
 
 @pytest.fixture
-def operator(admin, manager, site_id):
-    return admin.add_member("Luis Moreno", "operator", [site_id], managerId=manager.user_id)
+def operator(runtime, admin, manager, site_id):
+    return insert_member(runtime, admin, "Luis Moreno", "operator", site_id, manager_id=manager.user_id)
 
 
 @pytest.fixture
-def other_site_manager(admin, other_site_id):
-    return admin.add_member("Nora North", "manager", [other_site_id])
+def other_site_manager(runtime, admin, other_site_id):
+    return insert_member(runtime, admin, "Nora North", "manager", other_site_id)
 
 
 @pytest.fixture
