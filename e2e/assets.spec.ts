@@ -1,14 +1,9 @@
-import type { Page } from '@playwright/test';
-
 import { getButton, getField, getText, signIn } from './support/actions';
-import { decodeBarcodes, renderPdfPage } from './support/barcodes';
+import { decodeBarcodes } from './support/barcodes';
 import { expect, test } from './support/cameraFixtures';
+import { downloadFile } from './support/downloads';
 import { addGalleryPhotos } from './support/media';
-
-async function downloadFile(page: Page, buttonName: string): Promise<string> {
-  const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, buttonName).click()]);
-  return download.path();
-}
+import { renderPdfPage } from './support/pdf';
 
 test('the smallest PDF labels, rendered at 200 dpi, decode to their links', async ({
   page,

@@ -1,13 +1,14 @@
 import { getButton, signIn } from './support/actions';
+import { downloadContent } from './support/downloads';
 import { expect, test } from './support/fixtures';
-import { chooseImportFile, commitImport, downloadFrom } from './support/imports';
+import { chooseImportFile, commitImport } from './support/imports';
 
 test('the asset list exports as CSV', async ({ page, plant }) => {
   await plant.manager.createAsset({ siteId: plant.siteId, name: 'Kühler', code: 'K-1' });
   await signIn(page, plant.manager, '/assets');
   await getButton(page, 'Export assets').click();
 
-  const content = await downloadFrom(page, /^CSV file/);
+  const content = await downloadContent(page, /^CSV file/);
 
   expect(content.toString()).toContain('Kühler,K-1,Riverside');
 });
@@ -22,7 +23,7 @@ test('the inventory exports the stock history of every listed part', async ({ pa
   await getButton(page, /^Stock history instead/).click();
   await page.getByText('Export stock history').waitFor();
 
-  const content = await downloadFrom(page, /^CSV file/);
+  const content = await downloadContent(page, /^CSV file/);
 
   expect(content.toString()).toMatch(/Seal,S-1,Riverside,4,4.*Belt,B-1,Riverside,2,2/s);
 });
@@ -30,7 +31,7 @@ test('the inventory exports the stock history of every listed part', async ({ pa
 test('an admin downloads all data', async ({ page, plant }) => {
   await signIn(page, plant.manager, '/organisation');
 
-  const content = await downloadFrom(page, 'Download all data');
+  const content = await downloadContent(page, 'Download all data');
 
   expect(content.includes('records/members.jsonl')).toBe(true);
 });

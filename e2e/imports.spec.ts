@@ -1,12 +1,13 @@
 import { getButton, getField, getText, signIn } from './support/actions';
+import { downloadContent } from './support/downloads';
 import { expect, test } from './support/fixtures';
-import { chooseImportFile, commitImport, downloadFrom } from './support/imports';
+import { chooseImportFile, commitImport } from './support/imports';
 
 test('a new manager imports the downloaded template from the first-run screen', async ({ page, plant }) => {
   await signIn(page, plant.manager);
   await getButton(page, /^Import a spreadsheet/).click();
   await getButton(page, 'Download a template').click();
-  const template = await downloadFrom(page, /^Excel workbook/);
+  const template = await downloadContent(page, /^Excel workbook/);
 
   await chooseImportFile(page, 'Assets', 'assets.xlsx', template);
   await getButton(page, 'Preview import').click();
@@ -37,7 +38,7 @@ test('rejected rows download with their causes', async ({ page, plant }) => {
   await chooseImportFile(page, 'Parts', 'parts.csv', 'Name,Quantity\nSeal,4\nBelt,some\n');
   await getButton(page, 'Preview import').click();
 
-  const content = await downloadFrom(page, 'Download these rows');
+  const content = await downloadContent(page, 'Download these rows');
 
   expect(content.toString()).toContain('3,Quantity: “some” is not a number.,Belt,some');
 });

@@ -19,12 +19,12 @@ async function openAssignedWorkOrder(page: Page, plant: Plant) {
   return id;
 }
 
-async function tickItem(page: Page, name: string) {
+async function checkItem(page: Page, name: string) {
   await page.getByRole('checkbox', { name }).click();
   await expect(page.getByRole('checkbox', { name })).toBeChecked();
 }
 
-function pollTickedItems(plant: Plant) {
+function pollCheckedItems(plant: Plant) {
   return expect.poll(async () => {
     const [workOrder] = await plant.manager.listRecords('workOrders');
     return workOrder?.activity
@@ -33,9 +33,9 @@ function pollTickedItems(plant: Plant) {
   });
 }
 
-async function signOutWithUnsentTick(page: Page) {
+async function signOutWithUnsentMutation(page: Page) {
   await page.context().setOffline(true);
-  await tickItem(page, 'Isolate');
+  await checkItem(page, 'Isolate');
   await page.goto('/settings');
   await getButton(page, 'Sign out').click();
   await expect(getText(page, /^1 change has not been sent/)).toBeVisible();
@@ -47,7 +47,7 @@ async function signOutWithUnsentTick(page: Page) {
 test('the app launches offline with its pending changes', async ({ page, plant }) => {
   await openAssignedWorkOrder(page, plant);
   await page.context().setOffline(true);
-  await tickItem(page, 'Isolate');
+  await checkItem(page, 'Isolate');
 
   await page.reload();
 
@@ -59,27 +59,27 @@ test('two offline tabs send each change once', async ({ page, context, plant }) 
   const secondTab = await context.newPage();
   await secondTab.goto(page.url());
   await context.setOffline(true);
-  await tickItem(page, 'Isolate');
-  await tickItem(secondTab, 'Drain');
+  await checkItem(page, 'Isolate');
+  await checkItem(secondTab, 'Drain');
   await expect(page.getByRole('checkbox', { name: 'Drain' })).toBeChecked();
 
   await context.setOffline(false);
 
-  await pollTickedItems(plant).toEqual(['Isolate', 'Drain']);
+  await pollCheckedItems(plant).toEqual(['Isolate', 'Drain']);
 });
 
 test('changes left at sign-out are sent at the next sign-in', async ({ page, plant }) => {
   await openAssignedWorkOrder(page, plant);
-  await signOutWithUnsentTick(page);
+  await signOutWithUnsentMutation(page);
 
   await signIn(page, plant.operator);
 
-  await pollTickedItems(plant).toEqual(['Isolate']);
+  await pollCheckedItems(plant).toEqual(['Isolate']);
 });
 
 test('a second member on the device sees none of the first one’s changes', async ({ page, plant }) => {
   const id = await openAssignedWorkOrder(page, plant);
-  await signOutWithUnsentTick(page);
+  await signOutWithUnsentMutation(page);
 
   await signIn(page, plant.manager, `/work-orders/${id}`);
 
@@ -90,14 +90,14 @@ test('an expired session asks for the password and keeps the queue', async ({ pa
   const pullRequest = page.waitForRequest(/sync\/pull/);
   await openAssignedWorkOrder(page, plant);
   await request.post('/api/v1/auth/sign-out', { headers: (await pullRequest).headers() });
-  await tickItem(page, 'Isolate');
+  await checkItem(page, 'Isolate');
   await getButton(page, 'Back').click();
 
   await getButton(page, /^Your session has ended/).click();
   await getField(page, 'Password').fill(plant.operator.password);
   await getButton(page, 'Sign in').click();
 
-  await pollTickedItems(plant).toEqual(['Isolate']);
+  await pollCheckedItems(plant).toEqual(['Isolate']);
 });
 
 test('notes on a work order that was cancelled meanwhile can be saved as a comment', async ({

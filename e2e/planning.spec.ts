@@ -3,8 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { VIEWPORTS } from '../dev/playwrightConfig';
 import { getTestTimezone } from '../dev/testTimezone';
 import { getButton, getField, getText, signIn } from './support/actions';
-import { decodeBarcodes, renderPdfPage } from './support/barcodes';
+import { decodeBarcodes } from './support/barcodes';
+import { downloadFile } from './support/downloads';
 import { expect, test } from './support/fixtures';
+import { renderPdfPage } from './support/pdf';
 import { parseZonedTime } from '../src/utils/dates';
 
 test('a manager schedules two assets and creates their work now', async ({ page, plant }) => {
@@ -105,10 +107,6 @@ test('the QR code on the printed poster holds the request link', async ({ page, 
   const { url } = await plant.manager.api.sendRequest('put', '/work-request-links/{site_id}', { path });
   await signIn(page, plant.manager, '/requests/links');
 
-  const download = page.waitForEvent('download');
-  await getButton(page, 'Print poster').click();
-
-  const pdfPath = testInfo.outputPath('poster.pdf');
-  await (await download).saveAs(pdfPath);
-  expect(await decodeBarcodes(renderPdfPage(pdfPath, 72, testInfo.outputDir))).toEqual([url]);
+  const pdfPath = await downloadFile(page, 'Print poster');
+  expect(await decodeBarcodes(renderPdfPage(pdfPath, 72, testInfo.outputPath()))).toEqual([url]);
 });

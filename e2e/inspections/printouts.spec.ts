@@ -1,21 +1,15 @@
 import type { Page } from '@playwright/test';
-import { execFileSync } from 'node:child_process';
-import { writeFileSync } from 'node:fs';
-import path from 'node:path';
 
-import { SERVER_DIRECTORY } from '../../dev/paths';
 import { getButton, getField, getText, signIn } from '../support/actions';
+import { downloadFile } from '../support/downloads';
 import { expect, test } from '../support/fixtures';
-import { downloadFrom } from '../support/imports';
 import { createForkliftCheck, passFirstItemAndFailSecond, submitRun } from '../support/inspections';
+import { extractPdfText } from '../support/pdf';
 
 const COMMENT = 'Шланг <b>fendu</b> à gauche';
 
 async function downloadPdfText(page: Page): Promise<string> {
-  const pdfPath = test.info().outputPath('printout.pdf');
-  writeFileSync(pdfPath, await downloadFrom(page, 'Save as PDF'));
-  const executablePath = path.join(SERVER_DIRECTORY, '.venv/bin/pypdfium2');
-  return execFileSync(executablePath, ['extract-text', pdfPath], { encoding: 'utf8' });
+  return extractPdfText(await downloadFile(page, 'Save as PDF'));
 }
 
 test.beforeEach('submit a failed run with a follow-up', async ({ page, plant }) => {

@@ -1,9 +1,5 @@
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { prepareZXingModule, readBarcodes, writeBarcode, type WriterOptions } from 'zxing-wasm/full';
-
-import { SERVER_DIRECTORY } from '../../dev/paths';
 
 export type BarcodeFormat = WriterOptions['format'];
 
@@ -11,7 +7,6 @@ const FRAME_WIDTH = 640;
 const FRAME_HEIGHT = 480;
 const MAX_SYMBOL_PIXELS = 400;
 const [BLACK, NEUTRAL_CHROMA, WHITE] = [16, 128, 235];
-const POINTS_PER_INCH = 72;
 
 const wasmBinary = Uint8Array.from(readFileSync(require.resolve('zxing-wasm/full/zxing_full.wasm'))).buffer;
 prepareZXingModule({ overrides: { wasmBinary } });
@@ -35,16 +30,4 @@ export async function encodeBarcodeVideo(text: string, format: BarcodeFormat): P
 
 export async function decodeBarcodes(imagePath: string): Promise<string[]> {
   return (await readBarcodes(readFileSync(imagePath))).map(({ text }) => text);
-}
-
-/** Renders the first page of a PDF into `outputDirectory`, and returns the image's path. */
-export function renderPdfPage(pdfPath: string, dotsPerInch: number, outputDirectory: string): string {
-  const options = ['--output', outputDirectory, '--prefix', 'page-', '--format', 'png', '--pages', '1'];
-  const scale = String(dotsPerInch / POINTS_PER_INCH);
-  execFileSync(
-    path.join(SERVER_DIRECTORY, '.venv/bin/pypdfium2'),
-    ['render', pdfPath, ...options, '--scale', scale],
-    { stdio: 'pipe' },
-  );
-  return path.join(outputDirectory, 'page-1.png');
 }

@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { readFile } from 'node:fs/promises';
 
 import { getButton } from './actions';
 
@@ -20,10 +19,4 @@ export async function commitImport(page: Page): Promise<void> {
   await getButton(page, /^Import [\d,]+ rows?$/).click();
   await getButton(page, 'Import now').click();
   await page.getByText(/rows? imported$/).waitFor();
-}
-
-export async function downloadFrom(page: Page, buttonName: string | RegExp): Promise<Buffer> {
-  const download = page.waitForEvent('download');
-  await getButton(page, buttonName).click();
-  return readFile(await (await download).path());
 }

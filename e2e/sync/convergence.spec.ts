@@ -1,6 +1,6 @@
 import { assert, asyncProperty } from 'fast-check';
 
-import { buildCreation, runStep, stepsArbitrary, type Step } from './scenario';
+import { buildCreation, runStep, sortByNumber, stepsArbitrary, type Step } from './scenario';
 import { SimulatedDevice } from './simulatedDevice';
 import { getMutationTarget } from '../../src/domain/mutations';
 import { deriveRetryId, isConflict } from '../../src/store/mutationQueue';
@@ -11,10 +11,6 @@ import { createPlant } from '../support/memberApi';
 
 const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
 const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 10);
-
-function sortByNumber(workOrders: WorkOrder[]) {
-  return workOrders.sort((left, right) => left.number - right.number);
-}
 
 /** Lists `mutationId` and the ids of its first `retryCount` retries. */
 function listAttemptIds(mutationId: string, retryCount: number): string[] {

@@ -76,6 +76,10 @@ export const stepsArbitrary: Arbitrary<Step[]> = array(
   { minLength: 20, maxLength: 50 },
 );
 
+export function sortByNumber(workOrders: WorkOrder[]): WorkOrder[] {
+  return workOrders.sort((left, right) => left.number - right.number);
+}
+
 export function buildCreation(siteId: string): MutationInput {
   const checklist = ['First', 'Second'].map((text) => ({ id: randomUUID(), text }));
   return { type: 'work_order.create', payload: { id: randomUUID(), siteId, title: 'Created', checklist } };
@@ -90,9 +94,7 @@ export async function runStep(
   if (action === 'restart') return device.restartApp();
   if (action === 'retry')
     return device.replica.retryConflicts(listMutationIds(device.replica.store.getState().queue));
-  const workOrders = (await device.listRecords('workOrders')).sort(
-    (left, right) => left.number - right.number,
-  );
+  const workOrders = sortByNumber(await device.listRecords('workOrders'));
   const workOrder = workOrders[variant % workOrders.length];
   await device.saveMutation(
     action === 'create' || !workOrder ? buildCreation(siteId) : EDIT_BUILDERS[action](workOrder, variant),
