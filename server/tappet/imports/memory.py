@@ -1,4 +1,4 @@
-"""Lets a process return the memory of a large import when the import ends."""
+"""Keeps a large import from costing its process memory afterwards, or time in garbage collection."""
 
 import gc
 from collections.abc import Iterator
@@ -7,7 +7,6 @@ from contextlib import contextmanager
 from sqlalchemy.orm import Session
 
 from tappet.core.database import SessionFactory
-from tappet.imports.parsing.dates import list_date_readings
 
 DEFAULT_GC_THRESHOLDS = gc.get_threshold()
 IMPORT_GC_THRESHOLD = 50_000
@@ -32,6 +31,3 @@ def defer_garbage_collection() -> Iterator[None]:
         yield
     finally:
         gc.set_threshold(*DEFAULT_GC_THRESHOLDS)
-        # One surviving object keeps a whole arena allocated. A full collection also empties free lists.
-        list_date_readings.cache_clear()
-        gc.collect()

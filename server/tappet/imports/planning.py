@@ -10,6 +10,7 @@ from tappet.imports.conventions import detect_conventions
 from tappet.imports.errors import UnreadableFileError
 from tappet.imports.importer import Importer
 from tappet.imports.kinds.registry import IMPORTERS
+from tappet.imports.parsing.dates import list_date_readings
 from tappet.imports.parsing.text import clean_line
 from tappet.imports.reading.sheet import Sheet
 from tappet.imports.reading.table import Table, extract_table
@@ -92,6 +93,8 @@ def build_plan(
     rows = parse_rows(table, parser, report, on_progress)
     # The cells take as much memory as the plan, which can now reuse it.
     del sheet, table
+    # The cache holds cells, and one surviving object keeps a whole arena of the allocator in use.
+    list_date_readings.cache_clear()
     importer = importer_class(context, report)
     importer.plan_rows(rows)
     add_report_summary(preview, report)

@@ -1,16 +1,18 @@
 from collections.abc import Iterable, Iterator
 from typing import Any
-from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, Uuid, cast, func, select
-from sqlalchemy.orm import Session
+from sqlalchemy import ColumnElement, Row, Select, any_, cast, func
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import InstrumentedAttribute, Session
 
 FETCH_ROW_COUNT = 5000
 
+QueryableColumn = ColumnElement[Any] | InstrumentedAttribute[Any]
 
-def build_id_condition(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
-    """Match any of ids. One text parameter is much faster to encode than a large array."""
-    return column.in_(select(cast(func.string_to_table(" ".join(map(str, ids)), " "), Uuid)))
+
+def build_membership_condition(column: QueryableColumn, values: Iterable[object]) -> ColumnElement[bool]:
+    """Match any of values, which contain no spaces. One string is much faster to encode than an array."""
+    return column == any_(cast(func.string_to_array(" ".join(map(str, values)), " "), ARRAY(column.type)))
 
 
 def stream_rows(session: Session, query: Select[*tuple[Any, ...]]) -> Iterator[Row[*tuple[Any, ...]]]:

@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 
 from tappet.core.schemas import format_timestamp
 from tappet.imports.bulk_copy import ColumnValues
-from tappet.imports.queries import build_id_condition
+from tappet.imports.queries import build_membership_condition
 
 
 class StagedUpdates:
@@ -36,7 +36,9 @@ class StagedUpdates:
         return {"id": record_id, "fields": values, "timestamps": dict.fromkeys(values, self._timestamp)}
 
     def delete_rows(self, record_ids: Iterable[UUID]) -> None:
-        self._session.execute(delete(self.table).where(build_id_condition(self.table.c.id, record_ids)))
+        self._session.execute(
+            delete(self.table).where(build_membership_condition(self.table.c.id, record_ids))
+        )
 
     def apply_rows(self) -> None:
         """Set the staged columns of each record, and their last-write-wins timestamps."""

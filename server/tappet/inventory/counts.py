@@ -13,8 +13,8 @@ from sqlalchemy.orm import Session
 from tappet.change_tracking.change_set import ChangeSet
 from tappet.change_tracking.mutation import MutationContext
 from tappet.inventory.ledger import StockKey, get_on_hand_qty, record_movement
+from tappet.inventory.taken_parts import sum_taken_quantities
 from tappet.models.inventory import MovementReason, PartUsage, PartWithdrawal, StockMovement
-from tappet.models.work_orders import CLOSED_STATUSES, WorkOrder
 
 # Movements with these reasons change the shelf and the balance at the same time.
 SHELF_REASONS: tuple[MovementReason, ...] = ("received", "damaged", "other", "transfer")
@@ -92,13 +92,5 @@ def sum_shelf_changes(session: Session, key: StockKey, *, since: datetime) -> De
 
 
 def sum_taken_qty(context: MutationContext, key: StockKey) -> Decimal:
-    """Sum the quantities that left the shelf for unfinished work and are still in the balance."""
-    query = select(func.coalesce(func.sum(PartUsage.qty - PartUsage.deducted_qty), 0)).where(
-        PartUsage.part_id == key.part_id,
-        PartUsage.site_id == key.site_id,
-        ~PartUsage.is_expected,
-        PartUsage.work_order_id == WorkOrder.id,
-        WorkOrder.org_id == context.actor.org_id,
-        WorkOrder.status.not_in(CLOSED_STATUSES),
-    )
-    return context.session.scalars(query).one()
+    conditions = (PartUsage.part_id == key.part_id, PartUsage.site_id == key.site_id)
+    return sum_taken_quantities(context.session, context.actor.org_id, *conditions).get(key, Decimal(0))

@@ -18,7 +18,8 @@ def sum_taken_quantities(
     query = (
         select(PartUsage.part_id, PartUsage.site_id, func.sum(PartUsage.qty - PartUsage.deducted_qty))
         .join(WorkOrder, WorkOrder.id == PartUsage.work_order_id)
-        .where(WorkOrder.org_id == org_id, WorkOrder.status.not_in(CLOSED_STATUSES), *conditions)
+        .where(WorkOrder.org_id == org_id, WorkOrder.status.not_in(CLOSED_STATUSES))
+        .where(~PartUsage.is_expected, *conditions)
         .group_by(PartUsage.part_id, PartUsage.site_id)
     )
     return {StockKey(part_id, site_id): qty for part_id, site_id, qty in session.execute(query)}

@@ -100,6 +100,8 @@ def test_duration_unit_in_the_cell_overrides_the_column_unit(cell):
     [
         ("Monthly", None, "Interval", (1, "month")),
         ("Every 2 weeks", None, "Interval", (2, "week")),
+        ("Once a year", None, "Interval", (1, "year")),
+        ("every 3 mos.", None, "Interval", (3, "month")),
         ("Semi-annual", None, "Interval", (6, "month")),
         ("90", None, "Interval (days)", (90, "day")),
         ("3", "Years", "Frequency", (3, "year")),

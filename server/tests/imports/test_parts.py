@@ -3,7 +3,7 @@ import pytest
 from dev.import_client import commit_job, import_file, preview_file
 from tests.factories import complete_work_order, create_work_order
 from tests.imports.spreadsheets import get_counts, index_records, list_error_positions, list_ledger
-from tests.inventory.factories import add_usage
+from tests.inventory.factories import add_usage, list_movements
 
 PART_FILE = "Name,Part Number,Quantity,Minimum Quantity,Unit Cost,Area\nSeal,00123,5,8,$12.50,A-3\n"
 
@@ -68,6 +68,14 @@ def test_existing_part_gets_stock_at_another_site(admin, site_id, other_site_id)
 
     level = index_records(admin, "stockLevels", "siteId")[other_site_id]
     assert (level["qty"], level["binLocation"]) == (2, "B-1")
+
+
+@pytest.mark.parametrize("quantities", [[5], [5, 9]], ids=["new level", "existing level"])
+def test_level_has_the_time_of_its_latest_count(admin, site_id, quantities):
+    for qty in quantities:
+        import_file(admin, site_id, "parts", f"Name,Quantity\nSeal,{qty}\n")
+
+    assert admin.list_records("stockLevels")[0]["countedAt"] == list_movements(admin)[-1]["occurredAt"]
 
 
 def test_changed_bin_keeps_the_quantity(admin, site_id):

@@ -30,6 +30,12 @@ def test_overdue_schedule_generates_one_work_order_with_its_checklist(runtime, a
     assert items == [("Lock out", True), ("Grease bearings", False)]
 
 
+def test_preview_shows_the_interval_as_it_was_read(admin, site_id):
+    job = preview_file(admin, site_id, "schedules", "Title,Asset,Every,Unit\nOverhaul,P-1,1.095E+03,Days\n")
+
+    assert job["samples"][0]["details"] == ["Asset: P-1", "Interval: 1,095 days"]
+
+
 def test_second_import_creates_nothing(admin, site_id):
     import_file(admin, site_id, "schedules", SCHEDULE_FILE)
 

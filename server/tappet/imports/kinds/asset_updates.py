@@ -9,7 +9,7 @@ from tappet.core.schemas import format_timestamp
 from tappet.imports.bulk_copy import ColumnValues
 from tappet.imports.bulk_writer import BulkWriter
 from tappet.imports.context import ImportContext
-from tappet.imports.queries import build_id_condition, stream_rows
+from tappet.imports.queries import build_membership_condition, stream_rows
 from tappet.models.assets import Asset, AssetStatus
 from tappet.models.inspections import InspectionTemplate
 from tappet.models.schedules import ScheduleTarget
@@ -77,6 +77,6 @@ class AssetUpdates:
         )
         asset_ids = self._previous_statuses.keys() & changes.session.scalars(target_ids)
         for asset in changes.session.scalars(
-            select(Asset).where(build_id_condition(Asset.id, asset_ids))
+            select(Asset).where(build_membership_condition(Asset.id, asset_ids))
         ).all():
             changes.publish_event(AssetStatusChanged(asset, self._previous_statuses[asset.id]))

@@ -20,6 +20,7 @@ from tappet.imports.parsing.text import build_lookup_key, quote_value
 from tappet.imports.queries import stream_rows
 from tappet.imports.report import ImportReport
 from tappet.imports.row_parser import ParsedRow
+from tappet.imports.value_formatting import format_count
 from tappet.models.schedules import Schedule, ScheduleTarget
 from tappet.schedules.recurrence import Recurrence
 
@@ -72,6 +73,9 @@ class ScheduleImporter(Importer):
     def _plan_row(self, row: ParsedRow) -> None:
         asset_id = self._get_asset_id(row)
         recurrence = self._get_recurrence(row)
+        # The preview shows the interval as it was understood.
+        row.values["interval"] = format_count(recurrence.interval_count, recurrence.interval_unit)
+        row.values.pop("interval_unit", None)
         key = (
             asset_id,
             build_lookup_key(row.values["title"]),

@@ -11,7 +11,7 @@ from tappet.imports.bulk_copy import ColumnValues, generate_ids
 from tappet.imports.bulk_writer import BulkWriter
 from tappet.imports.context import ImportContext
 from tappet.imports.importer import Differences, find_differences
-from tappet.imports.queries import build_id_condition, stream_rows
+from tappet.imports.queries import build_membership_condition, stream_rows
 from tappet.inventory.ledger import StockKey
 from tappet.inventory.taken_parts import sum_taken_quantities
 from tappet.models.inventory import StockLevel, StockMovement
@@ -97,7 +97,9 @@ class StockPlan:
         self._taken_quantities = sum_taken_quantities(session, org_id)
         is_staged = StockMovement.change_sequence >= writer.first_staged_sequence
         session.connection().execute(
-            delete(StockMovement).where(build_id_condition(StockMovement.part_id, part_ids), is_staged)
+            delete(StockMovement).where(
+                build_membership_condition(StockMovement.part_id, part_ids), is_staged
+            )
         )
         writer.discard_updates(StockLevel, [level_id for level_id, _ in self._iterate_updates(changes)])
         self._stage_existing_parts(writer, changes)
@@ -125,7 +127,7 @@ class StockPlan:
             if level_id := self._balances.get(change.key, NO_BALANCE).level_id:
                 values: ColumnValues = {"is_stocked": True, "is_low_stock_notified": False}
                 if (qty := self._compute_qty(change)) is not None:
-                    values["qty"] = qty
+                    values.update(qty=qty, counted_at=self._context.now)
                 if change.bin_location is not None:
                     values["bin_location"] = change.bin_location
                 yield level_id, values
@@ -137,6 +139,7 @@ class StockPlan:
                 "part_id": change.key.part_id,
                 "site_id": change.key.site_id,
                 "qty": self._compute_qty(change) or ZERO,
+                "counted_at": None if change.counted_qty is None else self._context.now,
                 "bin_location": change.bin_location,
             }
             for change, level_id in zip(changes, generate_ids(), strict=False)

@@ -1,13 +1,13 @@
 from collections import Counter
 from hashlib import blake2b
 
-from sqlalchemy import Integer, func, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import select
 
 from tappet.imports.context import ImportContext
 from tappet.imports.errors import InvalidRowError
 from tappet.imports.kinds.work_order_assets import ASSET_FIELD_NAMES
 from tappet.imports.parsing.text import build_lookup_key, quote_value
+from tappet.imports.queries import build_membership_condition, stream_rows
 from tappet.imports.row_parser import ParsedRow
 from tappet.models.work_orders import WorkOrder
 
@@ -36,17 +36,19 @@ class WorkOrderKeys:
             self.keys_by_row_number[row.number] = key
 
         is_in_organisation = WorkOrder.org_id == context.job.org_id
-        keys = select(func.string_to_table(" ".join(self.keys_by_row_number.values()), " "))
         key_query = select(WorkOrder.import_key, WorkOrder.number).where(
-            is_in_organisation, WorkOrder.import_key.in_(keys)
+            is_in_organisation,
+            build_membership_condition(WorkOrder.import_key, self.keys_by_row_number.values()),
         )
-        self._numbers_by_key = {row.import_key: row.number for row in context.session.execute(key_query)}
+        self._numbers_by_key = {row.import_key: row.number for row in stream_rows(context.session, key_query)}
 
-        numbers = select(func.unnest(literal(list_numeric_ids(rows), ARRAY(Integer))))
+        unmatched_rows = [
+            row for row in rows if self.keys_by_row_number[row.number] not in self._numbers_by_key
+        ]
         number_query = select(WorkOrder.site_id, WorkOrder.number, WorkOrder.title).where(
-            is_in_organisation, WorkOrder.number.in_(numbers)
+            is_in_organisation, build_membership_condition(WorkOrder.number, list_numeric_ids(unmatched_rows))
         )
-        for site_id, number, title in context.session.execute(number_query):
+        for site_id, number, title in stream_rows(context.session, number_query):
             exported_row = ParsedRow(number, site_id, {"external_id": str(number), "title": title})
             self._numbers_by_key[compute_fingerprint(exported_row)] = number
 

@@ -21,7 +21,8 @@ NAMED_INTERVALS: dict[str, tuple[int, IntervalUnit]] = {
 UNITS_BY_INITIAL: dict[str, IntervalUnit] = {unit[0]: unit for unit in NOMINAL_DAYS}
 WHOLE_NUMBER = r"(\d{1,5})(?:[.,]00?)?"
 COUNTED_INTERVAL = re.compile(
-    rf"(?:every )?(?:{WHOLE_NUMBER})?[ -]?((?:day|week|wk|month|mth|mo|year|yr)(?:s|ly|\(s\))?|[dwmy])"
+    rf"(?:every |once an? |once per )?(?:{WHOLE_NUMBER})?[ -]?"
+    r"((?:day|week|wk|month|mth|mo|year|yr)(?:s|ly|\(s\))?|[dwmy])\.?"
 )
 HEADER_UNIT = re.compile("|".join(NOMINAL_DAYS))
 
