@@ -36,7 +36,7 @@ test('a held voice note reaches another device as WAV and plays there', async ({
   expect((await download).headers()['content-type']).toBe('audio/wav');
 });
 
-test('a running recording is saved by another tab once its own tab is gone', async ({
+test('a running recording is saved by another tab once its own tab crashes', async ({
   page,
   plant,
   context,
@@ -47,9 +47,10 @@ test('a running recording is saved by another tab once its own tab is gone', asy
   await getButton(secondTab, 'Start').waitFor();
   await expect(page.getByRole('timer')).toBeVisible();
 
-  await page.close();
+  // The command never returns a result, because the renderer is gone.
+  void Promise.allSettled([(await context.newCDPSession(page)).send('Page.crash')]);
 
-  await expect(getButton(secondTab, 'Play voice note 1')).toBeVisible();
+  await expect(getText(secondTab, /^Your interrupted voice note was saved/)).toBeVisible();
   await expect
     .poll(() => plant.manager.listRecords('workOrders'))
     .toMatchObject([{ attachments: [{ kind: 'voice', uploadState: 'uploaded' }] }]);

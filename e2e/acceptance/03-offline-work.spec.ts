@@ -17,7 +17,10 @@ test('3: ticks and a photo made offline show as pending, then sync', async ({ pa
 
   await expect(page.getByRole('checkbox').getByLabel('Pending')).toHaveCount(2);
   await expect(getButton(page, 'Photo 1, Pending')).toBeVisible();
+  await getButton(page, 'Back').click();
   await expect(getText(page, 'Offline – 3 changes pending')).toBeVisible();
+  await getButton(page, /^Replace seal, #1/).click();
+  await getButton(page, 'Photo 1, Pending').waitFor();
 
   await page.context().setOffline(false);
 
