@@ -126,8 +126,7 @@ export function AddPartSheet({ workOrder, onClose }: { workOrder: WorkOrder; onC
           </FieldRow>
           {countTime && (
             <RadioChipField
-              label="When did you take it?"
-              hint={`This part was counted ${formatDayInSentence(countTime, timezone, now)} at ${formatTime(countTime, timezone)}.`}
+              label={`Counted ${formatDayInSentence(countTime, timezone, now)} at ${formatTime(countTime, timezone)}. When did you take it?`}
               options={TAKEN_OPTIONS}
               {...form.bindField('takenWhen')}
             />
