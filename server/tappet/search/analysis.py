@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
+from functools import lru_cache
 from itertools import pairwise
 from typing import Literal
 
@@ -18,7 +19,8 @@ from tappet.search.vocabulary import (
 
 TokenRole = Literal["subject", "fault", "action", "qualifier"]
 
-MAX_PHRASE_LENGTH = max(len(phrase) for phrase in (*STANDARD_FORMS, *FAILURE_MODES))
+# The length of the longest phrase that starts with each stem.
+MAX_PHRASE_LENGTHS = {phrase[0]: len(phrase) for phrase in sorted((*STANDARD_FORMS, *FAILURE_MODES), key=len)}
 
 
 @dataclass(frozen=True)
@@ -36,16 +38,21 @@ class Token:
 
 def match_phrases(words: Sequence[str], phrases: Mapping[Phrase, str]) -> Iterator[tuple[str, str | None]]:
     """Yield each longest run of words that is in phrases with its value, and every other word with None."""
-    stems = tuple(stem_word(word) for word in words)
+    stems = tuple(map(stem_word, words))
     start = 0
     while start < len(words):
-        end = min(start + MAX_PHRASE_LENGTH, len(words))
+        if stems[start] not in MAX_PHRASE_LENGTHS:
+            yield words[start], None
+            start += 1
+            continue
+        end = min(start + MAX_PHRASE_LENGTHS[stems[start]], len(words))
         while end > start + 1 and stems[start:end] not in phrases:
             end -= 1
         yield " ".join(words[start:end]), phrases.get(stems[start:end])
         start = end
 
 
+@lru_cache(maxsize=4096)
 def create_token(word: str, failure_mode: str | None) -> Token:
     term = "".join(stem_word(part) for part in word.split())
     if failure_mode:

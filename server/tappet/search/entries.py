@@ -7,7 +7,8 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import delete
+from pydantic_core import to_json
+from sqlalchemy import delete, func, text
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -57,17 +58,27 @@ def replace_entries(
     """Delete the entries of record_ids, then insert entries. The caller holds the lock on state."""
     deleted_words = session.scalars(
         delete(SearchEntry)
-        .where(SearchEntry.org_id == state.org_id, SearchEntry.record_id.in_(record_ids))
+        .where(SearchEntry.org_id == state.org_id, SearchEntry.record_id == func.any(list(record_ids)))
         .returning(SearchEntry.word_concepts)
     ).all()
     rows = [build_entry_row(state.org_id, entry) for entry in entries]
     if rows:
-        session.connection().execute(insert(SearchEntry), rows)
+        insert_entry_rows(session, rows)
     state.entry_count += len(rows) - len(deleted_words)
 
     count_changes = Counter(pair for row in rows for pair in row["word_concepts"].items())
     count_changes.subtract(pair for word_concepts in deleted_words for pair in word_concepts.items())
     update_word_counts(session, state.org_id, count_changes)
+
+
+def insert_entry_rows(session: Session, rows: Sequence[dict[str, Any]]) -> None:
+    """Send rows as one JSON parameter, which is several times faster than one INSERT for each."""
+    column_list = ", ".join(rows[0])
+    statement = text(
+        f"INSERT INTO search_entries ({column_list}) "
+        f"SELECT {column_list} FROM json_populate_recordset(NULL::search_entries, CAST(:rows AS json))"
+    )
+    session.execute(statement, {"rows": to_json(rows).decode()})
 
 
 def update_word_counts(session: Session, org_id: UUID, count_changes: Counter[tuple[str, str]]) -> None:

@@ -23,7 +23,8 @@ from tappet.search.record_texts import (
 )
 from tappet.search.vocabulary import VOCABULARY_VERSION
 
-SEQUENCES_PER_BATCH = 2000
+# Bounds the memory of a batch, which Python does not return to the system afterwards.
+SEQUENCES_PER_BATCH = 500
 JOB_TIMEOUT_SECONDS = 30
 
 
