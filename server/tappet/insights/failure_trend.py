@@ -46,11 +46,11 @@ def describe_failure_trend(failure_times: Sequence[float]) -> str | None:
 
 
 def find_failure_trends(scope: InsightScope) -> Iterator[Insight]:
-    failures = scope.select_latest_work(WorkOrder.is_failure, lookback=LOOKBACK, limit=MAX_FAILURE_COUNT)
+    failures = scope.select_latest_work(
+        WorkOrder.is_failure, lookback=LOOKBACK, min_count=MIN_FAILURE_COUNT, max_count=MAX_FAILURE_COUNT
+    )
     rows = scope.session.execute(
-        select(failures.c.asset_id, func.array_agg(failures.c.completed_at))
-        .group_by(failures.c.asset_id)
-        .having(func.count() >= MIN_FAILURE_COUNT)
+        select(failures.c.asset_id, func.array_agg(failures.c.completed_at)).group_by(failures.c.asset_id)
     )
     for asset_id, completion_times in rows.all():
         if evidence := describe_failure_trend([scope.convert_to_days(time) for time in completion_times]):

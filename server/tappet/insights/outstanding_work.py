@@ -11,7 +11,7 @@ from tappet.evidence.actions import build_open_source_action
 from tappet.evidence.formatting import format_date, quote_text
 from tappet.evidence.sources import build_inspection_source, build_work_order_source
 from tappet.insights.schemas import Insight
-from tappet.insights.scope import IS_UNFINISHED_WORK, InsightScope
+from tappet.insights.scope import IS_UNFINISHED_WORK, SOURCE_COLUMNS_ONLY, InsightScope
 from tappet.models.inspections import InspectionRun
 from tappet.models.work_orders import WorkOrder
 
@@ -29,6 +29,7 @@ def find_overdue_preventive_work(scope: InsightScope) -> Iterator[Insight]:
             WorkOrder.due_at < scope.now,
         )
         .order_by(WorkOrder.asset_id, WorkOrder.due_at)
+        .options(SOURCE_COLUMNS_ONLY)
     )
     for asset_id, group in groupby(rows, key=lambda row: row.asset_id):
         overdue = list(group)

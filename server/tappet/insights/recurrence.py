@@ -1,6 +1,6 @@
 """Finds a fault or a part that recurs in an asset's latest repairs."""
 
-from collections import defaultdict
+from collections import Counter, defaultdict
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from datetime import timedelta
@@ -14,7 +14,7 @@ from tappet.evidence.actions import build_schedule_check_action
 from tappet.evidence.formatting import quote_text
 from tappet.evidence.sources import build_work_order_source
 from tappet.insights.schemas import Insight, InsightKind
-from tappet.insights.scope import InsightScope
+from tappet.insights.scope import SOURCE_COLUMNS_ONLY, InsightScope
 from tappet.models.inventory import Part, PartUsage
 from tappet.models.work_orders import WorkOrder
 from tappet.search.analysis import extract_concepts
@@ -44,13 +44,21 @@ class Recurrence:
 def load_latest_repairs(scope: InsightScope) -> dict[UUID, list[Repair]]:
     """Load the repairs, newest first, of each asset that has at least MIN_OCCURRENCE_COUNT."""
     is_repair = or_(WorkOrder.type == "corrective", WorkOrder.is_failure)
-    repairs = scope.select_latest_work(is_repair, lookback=LOOKBACK, limit=EXAMINED_REPAIR_COUNT)
+    repairs = scope.select_latest_work(
+        is_repair, lookback=LOOKBACK, min_count=MIN_OCCURRENCE_COUNT, max_count=EXAMINED_REPAIR_COUNT
+    )
     part_ids = select(func.array_agg(PartUsage.part_id.distinct())).where(
         PartUsage.work_order_id == repairs.c.id, PartUsage.qty > 0
     )
     rows_by_asset = defaultdict(list)
     for row in scope.session.execute(
-        select(repairs, part_ids.label("part_ids")).order_by(repairs.c.completed_at.desc())
+        select(
+            repairs.c.id,
+            repairs.c.asset_id,
+            repairs.c.asset_name,
+            repairs.c.title,
+            part_ids.label("part_ids"),
+        ).order_by(repairs.c.completed_at.desc())
     ):
         rows_by_asset[row.asset_id].append(row)
 
@@ -58,8 +66,6 @@ def load_latest_repairs(scope: InsightScope) -> dict[UUID, list[Repair]]:
     parse_title = cache(parse_fault)
     repairs_by_asset = {}
     for asset_id, rows in rows_by_asset.items():
-        if len(rows) < MIN_OCCURRENCE_COUNT:
-            continue
         # The words of the asset's name do not identify a component.
         name_concepts = extract_concepts(rows[0].asset_name)
         repairs_by_asset[asset_id] = [
@@ -82,7 +88,9 @@ def find_recurring_fault(repairs: Sequence[Repair]) -> Recurrence | None:
 
 
 def load_part_names(scope: InsightScope, repairs: Iterable[Repair]) -> dict[UUID, str]:
-    part_ids = list({part_id for repair in repairs for part_id in repair.part_ids})
+    """Load the name of each part that repairs used often enough to recur."""
+    usage_counts = Counter(part_id for repair in repairs for part_id in repair.part_ids)
+    part_ids = [part_id for part_id, count in usage_counts.items() if count >= MIN_OCCURRENCE_COUNT]
     rows = scope.session.execute(select(Part.id, Part.name).where(Part.id == func.any(part_ids)))
     return {row.id: row.name for row in rows}
 
@@ -113,9 +121,12 @@ def find_recurrences(scope: InsightScope) -> Iterator[Insight]:
             recurrences.append((asset_id, part))
 
     cited_ids = [repair.id for _, recurrence in recurrences for repair in recurrence.repairs]
+    cited_work_orders = (
+        select(WorkOrder).where(WorkOrder.id == func.any(cited_ids)).options(SOURCE_COLUMNS_ONLY)
+    )
     sources = {
         work_order.id: build_work_order_source(work_order, scope.timezones[work_order.site_id])
-        for work_order in scope.session.scalars(select(WorkOrder).where(WorkOrder.id == func.any(cited_ids)))
+        for work_order in scope.session.scalars(cited_work_orders)
     }
     for asset_id, recurrence in recurrences:
         yield Insight(

@@ -3,8 +3,8 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Subquery, and_, select, text, true
-from sqlalchemy.orm import Session
+from sqlalchemy import ColumnElement, SQLColumnExpression, Subquery, and_, func, select, text, true
+from sqlalchemy.orm import Session, load_only
 
 from tappet.models.assets import Asset
 from tappet.models.base import SiteRecord
@@ -12,6 +12,10 @@ from tappet.models.work_orders import WorkOrder
 
 # Literal values let PostgreSQL use the partial index of active work orders.
 IS_UNFINISHED_WORK = text("work_orders.status NOT IN ('done', 'cancelled')")
+# Loads what build_work_order_source and its time zone need.
+SOURCE_COLUMNS_ONLY = load_only(
+    WorkOrder.site_id, WorkOrder.number, WorkOrder.title, WorkOrder.due_at, WorkOrder.completed_at
+)
 
 
 @dataclass(frozen=True)
@@ -48,25 +52,35 @@ class InsightScope:
         )
 
     def select_latest_work(
-        self, condition: SQLColumnExpression[bool], *, lookback: timedelta, limit: int
+        self, condition: SQLColumnExpression[bool], *, lookback: timedelta, min_count: int, max_count: int
     ) -> Subquery:
-        """Select up to limit of each asset's latest completed work orders that meet condition."""
-        latest_work = (
-            select(WorkOrder.id, WorkOrder.asset_id, WorkOrder.title, WorkOrder.completed_at)
+        """Select the latest max_count done work orders that meet condition, of each asset with min_count."""
+        recency_rank = func.row_number().over(
+            partition_by=WorkOrder.asset_id, order_by=WorkOrder.completed_at.desc()
+        )
+        ranked_work = (
+            select(
+                WorkOrder.id,
+                WorkOrder.asset_id,
+                WorkOrder.title,
+                WorkOrder.completed_at,
+                Asset.name.label("asset_name"),
+                recency_rank.label("recency_rank"),
+                func.count().over(partition_by=WorkOrder.asset_id).label("work_order_count"),
+            )
+            .join_from(WorkOrder, Asset)
             .where(
-                WorkOrder.asset_id == Asset.id,
+                self.build_asset_filter(),
+                WorkOrder.org_id == self.org_id,
                 WorkOrder.site_id.in_(self.timezones),
                 WorkOrder.status == "done",
                 WorkOrder.completed_at >= self.now - lookback,
                 condition,
             )
-            .order_by(WorkOrder.completed_at.desc())
-            .limit(limit)
-            .lateral()
+            .subquery()
         )
         return (
-            select(latest_work, Asset.name.label("asset_name"))
-            .join_from(Asset, latest_work, true())
-            .where(self.build_asset_filter())
+            select(ranked_work)
+            .where(ranked_work.c.work_order_count >= min_count, ranked_work.c.recency_rank <= max_count)
             .subquery()
         )
