@@ -1,4 +1,4 @@
-from sqlalchemy import insert, select, update
+from sqlalchemy import func, insert, literal, select, update
 
 from tappet.assets.events import AssetDeleting
 from tappet.assets.hierarchy import list_children
@@ -28,28 +28,31 @@ def delete_asset(context: MutationContext, payload: IdPayload) -> None:
 
 def detach_closed_work_orders(context: MutationContext, asset: Asset) -> None:
     """Clear asset_id on the work orders of asset, and keep its name and code in their activity logs."""
-    work_order_ids = context.session.scalars(select(WorkOrder.id).where(WorkOrder.asset_id == asset.id)).all()
-    if not work_order_ids:
-        return
-    sequences = dict(zip(work_order_ids, context.changes.reserve_sequences(len(work_order_ids)), strict=True))
-    context.session.execute(
-        update(WorkOrder),
-        [
-            {"id": work_order_id, "asset_id": None, "change_sequence": sequence}
-            for work_order_id, sequence in sequences.items()
-        ],
-    )
-    entry = {
+    is_on_asset = WorkOrder.asset_id == asset.id
+    work_order_count = context.session.scalars(select(func.count()).where(is_on_asset)).one()
+    first_sequence = context.changes.reserve_sequences(work_order_count).start
+    sequence = first_sequence - 1 + func.row_number().over(order_by=WorkOrder.change_sequence)
+    history = select(WorkOrder.id, sequence.label("sequence")).where(is_on_asset).subquery()
+
+    entry_values = {
         "id": context.mutation_id,
         "kind": "updated",
         "user_id": context.actor.user_id,
         "occurred_at": context.occurred_at,
         "details": {"text": f"Deleted the asset {asset.name} ({asset.code})"},
     }
+    entry_columns = [
+        literal(value, getattr(ActivityEntry, name).type) for name, value in entry_values.items()
+    ]
+    # Two statements for any length of history, because they run under the organisation lock.
     context.session.execute(
-        insert(ActivityEntry),
-        [
-            {**entry, "work_order_id": work_order_id, "sequence": sequence}
-            for work_order_id, sequence in sequences.items()
-        ],
+        insert(ActivityEntry).from_select(
+            ["work_order_id", "sequence", *entry_values], select(history, *entry_columns)
+        )
+    )
+    context.session.execute(
+        update(WorkOrder)
+        .where(WorkOrder.id == history.c.id)
+        .values(asset_id=None, change_sequence=history.c.sequence)
+        .execution_options(synchronize_session="fetch")
     )

@@ -29,3 +29,14 @@ def test_closed_work_order_names_the_deleted_asset_in_its_activity(manager, asse
 
     last_entry = manager.get_record("workOrders", work_order["id"])["activity"][-1]
     assert last_entry["details"]["text"] == f"Deleted the asset Cooling water pump 2 ({asset['code']})"
+
+
+def test_each_closed_work_order_gets_its_own_change_sequence(manager, site_id, asset, work_order):
+    complete_work_order(manager, work_order)
+    complete_work_order(manager, create_work_order(manager, site_id, assetId=asset["id"]))
+    cursor = manager.pull_changes().cursor
+
+    manager.apply_mutation("asset.delete", {"id": asset["id"]})
+
+    records = manager.pull_changes(cursor).records["workOrders"]
+    assert len({record["changeSequence"] for record in records}) == 2
