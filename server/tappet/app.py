@@ -5,6 +5,7 @@ from fastapi import APIRouter, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import APIRoute
+from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES
 
 from tappet.core.body_limit import BodyLimitMiddleware
 from tappet.core.error_handlers import register_error_handlers
@@ -22,6 +23,7 @@ from tappet.sync.push_queue import PushQueue
 from tappet.sync.router import router as sync_router
 
 API_PREFIX = "/api/v1"
+COMPRESSED_CONTENT_TYPES = (*DEFAULT_EXCLUDED_CONTENT_TYPES, "application/pdf")
 
 
 def get_operation_id(route: APIRoute) -> str:
@@ -65,7 +67,9 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     # Higher levels shrink sync pages only slightly and take several times as long.
-    app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=1)
+    app.add_middleware(
+        GZipMiddleware, minimum_size=4096, compresslevel=1, exclude_content_types=COMPRESSED_CONTENT_TYPES
+    )
     app.add_middleware(SecurityHeadersMiddleware)
     app.add_middleware(RequestTrackingMiddleware)
     if settings.cors_origin_regex:

@@ -146,3 +146,13 @@ def test_range_beyond_the_file_is_unsatisfiable(admin, media_id):
     upload_file(admin, media_id, WAV)
 
     assert download_file(admin, media_id, headers={"Range": "bytes=16044-"}).status_code == 416
+
+
+def test_pdf_is_served_uncompressed_with_its_length(operator):
+    media_id = generate_id()
+    content = b"%PDF-1.4\n".ljust(10_000)
+    upload_file(operator, media_id, content)
+
+    headers = download_file(operator, media_id).headers
+
+    assert (headers.get("Content-Encoding"), headers["Content-Length"]) == (None, "10000")
