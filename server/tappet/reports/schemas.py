@@ -1,9 +1,10 @@
 from datetime import date, datetime
-from typing import Annotated, Literal, Self
+from typing import Literal, Self
 from uuid import UUID
 
 from pydantic import Field, model_validator
 
+from tappet.core.date_range import RangeDate, require_date_order
 from tappet.core.schemas import IdList, RequestSchema, Schema, ShortText
 
 MeasureName = Literal[
@@ -19,18 +20,16 @@ MeasureName = Literal[
     "cost",
     "inspections",
 ]
-ReportDate = Annotated[date, Field(ge=date(1900, 1, 1), le=date(2200, 12, 31))]
 
 
 class ReportQuery(RequestSchema):
-    start_date: ReportDate
-    end_date: ReportDate
+    start_date: RangeDate
+    end_date: RangeDate
     site_ids: IdList = Field(default_factory=list)
 
     @model_validator(mode="after")
-    def check_date_order(self) -> Self:
-        if self.end_date < self.start_date:
-            raise ValueError(f"endDate {self.end_date} is before startDate {self.start_date}")
+    def validate_date_order(self) -> Self:
+        require_date_order(self.start_date, self.end_date)
         return self
 
 

@@ -1,5 +1,5 @@
 from dataclasses import dataclass, replace
-from datetime import UTC, date, datetime, time, timedelta
+from datetime import UTC, date, datetime, timedelta
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
@@ -11,14 +11,11 @@ from sqlalchemy.orm import Session
 
 from tappet.change_tracking.scope import get_scoped_record
 from tappet.core.actor import Actor
+from tappet.inspections.intervals import get_day_start
 from tappet.models.organisations import Organisation, Site
 from tappet.reports.schemas import ReportQuery
 
 Column = SQLColumnExpression[Any]
-
-
-def get_midnight(day: date, timezone: str) -> datetime:
-    return datetime.combine(day, time.min, ZoneInfo(timezone))
 
 
 @dataclass(frozen=True)
@@ -26,7 +23,7 @@ class ReportScope:
     """The sites and the inclusive date range of a report. Each site's days follow its own time zone."""
 
     org_id: UUID
-    site_ids_by_timezone: dict[str, list[UUID]]
+    site_ids_by_timezone: dict[ZoneInfo, list[UUID]]
     start_date: date
     end_date: date
     hourly_rate: Decimal | None
@@ -48,8 +45,8 @@ class ReportScope:
     def build_period_condition(self, site_id: Column, timestamp: Column) -> ColumnElement[bool]:
         conditions = [
             site_id.in_(site_ids)
-            & (timestamp >= get_midnight(self.start_date, timezone))
-            & (timestamp < get_midnight(self.end_date + timedelta(days=1), timezone))
+            & (timestamp >= get_day_start(self.start_date, timezone))
+            & (timestamp < get_day_start(self.end_date + timedelta(days=1), timezone))
             for timezone, site_ids in self.site_ids_by_timezone.items()
         ]
         return or_(false(), *conditions)
@@ -64,7 +61,7 @@ class ReportScope:
                 func.width_bucket(
                     timestamp,
                     literal(
-                        [get_midnight(day, timezone) for day in start_dates], ARRAY(DateTime(timezone=True))
+                        [get_day_start(day, timezone) for day in start_dates], ARRAY(DateTime(timezone=True))
                     ),
                 ),
             )
@@ -80,9 +77,9 @@ def resolve_scope(session: Session, actor: Actor, query: ReportQuery) -> ReportS
     else:
         all_sites = session.scalars(select(Site).where(Site.org_id == actor.org_id))
         sites = [site for site in all_sites if actor.can_access_site(site.id)]
-    site_ids_by_timezone: dict[str, list[UUID]] = {}
+    site_ids_by_timezone: dict[ZoneInfo, list[UUID]] = {}
     for site in sites:
-        site_ids_by_timezone.setdefault(site.timezone, []).append(site.id)
+        site_ids_by_timezone.setdefault(ZoneInfo(site.timezone), []).append(site.id)
     return ReportScope(
         org_id=actor.org_id,
         site_ids_by_timezone=site_ids_by_timezone,

@@ -30,7 +30,7 @@ def test_model_receives_the_retrieved_evidence(manager, asset, model):
 
 
 @pytest.mark.parametrize("template", ["%s", '{"answer": "%s"}', '```json\n{"answer": "%s"}\n```'])
-def test_model_words_the_answer(manager, asset, model, template):
+def test_answer_has_the_model_text(manager, asset, model, template):
     model.content = template % "A 35 mm seal fixed it [1]."
 
     assert ask_copilot(manager, asset, "Seal leaking")["answer"] == "A 35 mm seal fixed it [1]."

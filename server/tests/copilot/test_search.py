@@ -118,7 +118,7 @@ def test_job_indexes_the_documents_of_other_assets(manager, site_id, asset, runt
     assert list_source_ids(ask_copilot(manager, asset, TORQUE_QUESTION)) == [document["id"]]
 
 
-def test_removed_document_gives_way_to_its_replacement(manager, asset):
+def test_only_the_replacement_of_a_removed_document_is_cited(manager, asset):
     document = add_document(manager, asset, build_pdf(TORQUE_TEXT))
     ask_copilot(manager, asset, TORQUE_QUESTION)
     manager.apply_mutation("asset_document.remove", document)

@@ -48,7 +48,7 @@ def test_fault_in_different_words_recurs(manager, asset):
         ["Bearing noisy", "Bearing hot", "Bearing loose"],
     ],
 )
-def test_too_few_like_repairs_give_no_insight(manager, asset, titles):
+def test_too_few_similar_repairs_give_no_insight(manager, asset, titles):
     create_repairs(manager, asset, *titles)
 
     assert list_insights(manager) == []
