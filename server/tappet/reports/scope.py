@@ -1,3 +1,4 @@
+from collections.abc import Collection
 from dataclasses import dataclass, replace
 from datetime import UTC, date, datetime, timedelta
 from decimal import Decimal
@@ -5,7 +6,18 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, DateTime, SQLColumnExpression, case, false, func, literal, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    SQLColumnExpression,
+    and_,
+    case,
+    false,
+    func,
+    literal,
+    or_,
+    select,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
@@ -43,13 +55,22 @@ class ReportScope:
         return replace(self, start_date=self.start_date - duration, end_date=self.end_date - duration)
 
     def build_period_condition(self, site_id: Column, timestamp: Column) -> ColumnElement[bool]:
-        conditions = [
-            site_id.in_(site_ids)
-            & (timestamp >= get_day_start(self.start_date, timezone))
-            & (timestamp < get_day_start(self.end_date + timedelta(days=1), timezone))
-            for timezone, site_ids in self.site_ids_by_timezone.items()
-        ]
-        return or_(false(), *conditions)
+        def build_condition(timezones: Collection[ZoneInfo]) -> ColumnElement[bool]:
+            """Match the sites of timezones, from the earliest start to the latest end of their periods."""
+            next_date = self.end_date + timedelta(days=1)
+            return and_(
+                site_id.in_([site for zone in timezones for site in self.site_ids_by_timezone[zone]]),
+                timestamp >= min(get_day_start(self.start_date, zone) for zone in timezones),
+                timestamp < max(get_day_start(next_date, zone) for zone in timezones),
+            )
+
+        timezones = self.site_ids_by_timezone.keys()
+        if not timezones:
+            return false()
+        if len(timezones) == 1:
+            return build_condition(timezones)
+        # An index-only scan can use the combined range, but not the alternatives that make it exact.
+        return build_condition(timezones) & or_(*(build_condition([zone]) for zone in timezones))
 
     def build_interval_index(
         self, site_id: Column, timestamp: Column, start_dates: list[date]

@@ -34,3 +34,11 @@ def test_reversed_period_is_rejected(manager):
     )
 
     assert response.status_code == 422
+
+
+def test_each_site_of_one_report_uses_its_own_midnight(get_report, add_work_order, admin):
+    first_of_june_in_tokyo = datetime(2026, 5, 31, 20, tzinfo=UTC)
+    add_work_order(site_id=admin.create_site("East", "Asia/Tokyo"), completed_at=first_of_june_in_tokyo)
+    add_work_order(site_id=admin.create_site("West", "America/Chicago"), completed_at=first_of_june_in_tokyo)
+
+    assert get_report(client=admin)["completedCount"] == {"value": 1, "previousValue": 1}
