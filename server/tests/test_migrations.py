@@ -3,8 +3,10 @@
 Every migration after BASELINE_REVISION therefore needs a working downgrade.
 """
 
+import subprocess
 from typing import NamedTuple
 
+import psycopg
 import pytest
 from alembic import command
 from pydantic.alias_generators import to_camel
@@ -14,9 +16,11 @@ from dev.api_client import read_json
 from dev.databases import create_alembic_config, create_temporary_database, migrate_database
 from tappet.core.database import parse_database_url
 from tappet.registry import COLLECTIONS
+from tests.api_contract.example import Id
 from tests.api_contract.isolated_app import open_isolated_client
 from tests.api_contract.route_examples import PERIOD
 from tests.api_contract.seed import UNIT_COST, seed_organisation
+from tests.factories import SIGNATURE
 
 BASELINE_REVISION = "0002"
 
@@ -62,17 +66,44 @@ def read_state_and_downgrade(admin, database_url):
     return DatabaseState(admin.pull_changes().records, report, downgrade_to_baseline(database_url))
 
 
+def dump_schema(database_url):
+    dump = subprocess.run(
+        ["pg_dump", "--schema-only", database_url], capture_output=True, text=True, check=True
+    )
+    # Lines that start with a backslash hold a random key.
+    return [line for line in dump.stdout.splitlines() if not line.startswith("\\")]
+
+
 @pytest.fixture(scope="module")
-def states(tmp_path_factory):
-    """The DatabaseState before and after an upgrade from BASELINE_REVISION to head."""
-    with (
-        create_temporary_database() as database_url,
-        open_isolated_client(database_url, tmp_path_factory.mktemp("media")) as http_client,
-    ):
-        admin = seed_organisation(http_client, ["Riverside"]).admin
-        before = read_state_and_downgrade(admin, database_url)
-        migrate_database(database_url)
-        return before, read_state_and_downgrade(admin, database_url)
+def database_url():
+    with create_temporary_database() as url:
+        yield url
+
+
+@pytest.fixture(scope="module")
+def organisation(database_url, tmp_path_factory):
+    with open_isolated_client(database_url, tmp_path_factory.mktemp("media")) as http_client:
+        yield seed_organisation(http_client, ["Riverside"])
+
+
+@pytest.fixture(scope="module")
+def states(organisation, database_url):
+    """The DatabaseState before and after an upgrade from BASELINE_REVISION. The database ends at head."""
+    before = read_state_and_downgrade(organisation.admin, database_url)
+    migrate_database(database_url)
+    after = read_state_and_downgrade(organisation.admin, database_url)
+    migrate_database(database_url)
+    return before, after
+
+
+def test_downgrade_restores_the_baseline_schema():
+    with create_temporary_database(BASELINE_REVISION) as url:
+        expected_schema = dump_schema(url)
+        migrate_database(url)
+
+        command.downgrade(create_alembic_config(url), BASELINE_REVISION)
+
+        assert dump_schema(url) == expected_schema
 
 
 def test_migrations_match_the_models(settings):
@@ -100,3 +131,21 @@ def test_report_is_the_same_after_an_upgrade(states):
 
     assert after.report["costByAsset"][0]["partsCost"] == UNIT_COST
     assert after.report == before.report
+
+
+@pytest.mark.usefixtures("states")
+def test_upgrade_records_a_withdrawal_for_each_part_usage(database_url):
+    with psycopg.connect(database_url) as connection:
+        quantities = connection.execute("SELECT qty FROM part_withdrawals ORDER BY qty").fetchall()
+
+    assert quantities == [(1,), (1,), (50,)]
+
+
+@pytest.mark.usefixtures("states")
+def test_work_started_before_an_upgrade_is_completed_after_it(organisation):
+    (site,) = organisation.sites
+    payload = {"id": site.values[Id.STARTED_WORK_ORDER], "signature": SIGNATURE}
+
+    records = site.operator.apply_mutation("work_order.complete", payload)
+
+    assert (records["workOrders"][0]["status"], records["stockLevels"][0]["qty"]) == ("done", 8)
