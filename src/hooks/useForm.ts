@@ -23,6 +23,8 @@ export type FormStatus = {
   /** Like `isSubmitting`, but current before the next render. */
   isSubmitRunning(): boolean;
   submitForm(): Promise<void>;
+  /** Enter submits on desktop, while a phone's return key only closes the keyboard. */
+  submitOnDesktop(): void;
 };
 
 export type Form<Values> = FormStatus & {
@@ -30,8 +32,6 @@ export type Form<Values> = FormStatus & {
   bindField<Name extends keyof Values & string>(name: Name): FieldBinding<Values[Name]>;
   setValues(values: Partial<Values>): void;
   resetForm(values?: Values): void;
-  /** For onSubmitEditing in a long form: Enter submits on desktop, while a phone's return key only closes the keyboard. */
-  submitOnDesktop(): void;
 };
 
 type FormOptions<Values> = {

@@ -27,7 +27,7 @@ export function NavigationShell({ state, children }: Props): ReactNode {
   return (
     <Row grow align="stretch" style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
       {!isPhone && <Sidebar openRouteNames={routeNames} />}
-      <Row grow align="stretch" role="main">
+      <Row grow align="stretch" role="main" tabIndex={-1} style={styles.main}>
         {!isPhone && screen?.listPane && (
           <View style={[styles.listPane, isDesktop && styles.desktopListPane]}>
             <SelectedRecordContext value={params?.id}>
@@ -43,6 +43,7 @@ export function NavigationShell({ state, children }: Props): ReactNode {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
+  main: { outlineWidth: 0, outlineStyle: 'solid' },
   listPane: {
     width: 330,
     borderRightWidth: 1,

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Column } from '../components/ui/Layout';
 
 export type ScreenContainerProps = {
-  /** The screen takes keyboard focus when it opens and when `focusKey` changes, unless that is null. */
+  /** The screen takes keyboard focus when it opens and when `focusKey` changes. With null, the list pane does. */
   focusKey: string | null;
   children: ReactNode;
 };

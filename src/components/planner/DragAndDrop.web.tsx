@@ -11,6 +11,7 @@ export function Draggable({ item, children }: DraggableProps): ReactNode {
   return (
     <div
       draggable
+      data-record-id={item.workOrderId}
       style={COLUMN_STYLE}
       onDragStart={(event) => event.dataTransfer.setData(DATA_TYPE, JSON.stringify(item))}
     >

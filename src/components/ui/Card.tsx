@@ -36,7 +36,14 @@ export function PressableCard({
   ...props
 }: TouchableProps & { isSelected?: boolean }): ReactNode {
   const styles = useStyles();
-  return <Touchable {...props} style={[styles.card, isSelected && styles.selected, style]} />;
+  const isOpenRecord = isSelected && props.role !== 'checkbox';
+  return (
+    <Touchable
+      {...props}
+      aria-current={isOpenRecord || undefined}
+      style={[styles.card, isSelected && styles.selected, style]}
+    />
+  );
 }
 
 const useStyles = createStylesHook(({ colors, shadows }) => ({

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Screen, type ScreenProps } from './Screen';
 import { SubmitButton, type SubmitButtonProps } from './SubmitButton';
 import { DISCARD_CONFIRMATION, useConfirmation } from '../../context/confirmation';
+import { FormSubmitContext } from '../../context/formSubmit';
 
 type Props = SubmitButtonProps & Pick<ScreenProps, 'title' | 'subtitle' | 'headerActions' | 'children'>;
 
@@ -26,7 +27,7 @@ export function FormScreen({ title, subtitle, headerActions, children, ...submit
       headerActions={headerActions}
       footer={<SubmitButton {...submitProps} />}
     >
-      {children}
+      <FormSubmitContext value={submitProps.form.submitOnDesktop}>{children}</FormSubmitContext>
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Sheet } from './Sheet';
 import { SubmitButton, type SubmitButtonProps } from './SubmitButton';
+import { FormSubmitContext } from '../../context/formSubmit';
 
 type Props = SubmitButtonProps & { title: string; onClose(): void; children: ReactNode };
 
@@ -14,7 +15,7 @@ export function FormSheet({ title, onClose, children, ...submitProps }: Props): 
       hasUnsavedInput={submitProps.form.isDirty}
       footer={<SubmitButton {...submitProps} />}
     >
-      {children}
+      <FormSubmitContext value={submitProps.form.submitOnDesktop}>{children}</FormSubmitContext>
     </Sheet>
   );
 }

@@ -1,12 +1,14 @@
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, Pressable, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
+import { Backdrop } from './Backdrop';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { RevealScrollView } from './RevealScrollView';
+import { useFocusRestoration } from './useFocusRestoration';
 import { createStylesHook } from '../../context/theme';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { radius, spacing } from '../../theme/tokens';
@@ -47,6 +49,7 @@ export function SheetFrame({
   const setIsParentCovered = useContext(ParentSheetContext);
   const notifyHidden = (): void => onHidden?.();
 
+  useFocusRestoration();
   useEffect(() => {
     setIsParentCovered?.(true);
     return () => setIsParentCovered?.(false);
@@ -61,7 +64,7 @@ export function SheetFrame({
         onBackButtonPress={onClose}
         // On iOS onModalHide precedes the native dismissal, which would close a picker opened by `onHidden`.
         {...(Platform.OS === 'ios' ? { onDismiss: notifyHidden } : { onModalHide: notifyHidden })}
-        customBackdrop={<Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />}
+        customBackdrop={<Backdrop onPress={onClose} />}
         backdropOpacity={1}
         animationIn={isPhone ? 'slideInUp' : 'fadeIn'}
         animationOut={isPhone ? 'slideOutDown' : 'fadeOut'}
@@ -106,7 +109,6 @@ export function SheetFrame({
 
 const useStyles = createStylesHook(({ colors }) => ({
   modal: { margin: 0 },
-  backdrop: { flex: 1, backgroundColor: colors.backdrop, cursor: 'auto' },
   bottomAligned: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   centred: {
     flex: 1,

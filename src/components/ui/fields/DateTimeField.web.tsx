@@ -1,7 +1,8 @@
-import { useState, type CSSProperties, type ReactNode } from 'react';
+import { useContext, useState, type CSSProperties, type ReactNode } from 'react';
 
 import type { DateTimeFieldProps } from './dateTimeFieldProps';
 import { FieldFrame } from './FieldFrame';
+import { FormSubmitContext } from '../../../context/formSubmit';
 import { useTheme } from '../../../context/theme';
 import { radius, TOUCH_TARGET, typography } from '../../../theme/tokens';
 import { convertToZonedTime, DEVICE_TIMEZONE, getTimezoneCity, parseZonedTime } from '../../../utils/dates';
@@ -19,6 +20,7 @@ export function DateTimeField({
   ...frameProps
 }: DateTimeFieldProps): ReactNode {
   const { colors, isDark } = useTheme();
+  const submitForm = useContext(FormSubmitContext);
   const [typedText, setTypedText] = useState<string | null>(null);
   const timezoneHint =
     mode === 'datetime' && timezone !== DEVICE_TIMEZONE ? `${getTimezoneCity(timezone)} time` : undefined;
@@ -51,6 +53,7 @@ export function DateTimeField({
         max={mode === 'date' ? '2199-12-31' : '2199-12-31T23:59'}
         onChange={(event) => changeText(event.target.value)}
         onBlur={() => setTypedText(null)}
+        onKeyDown={({ key }) => key === 'Enter' && submitForm?.()}
         style={style}
       />
     </FieldFrame>

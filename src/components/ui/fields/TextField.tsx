@@ -1,6 +1,7 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useContext, useState, type ReactNode, type Ref } from 'react';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
+import { FormSubmitContext } from '../../../context/formSubmit';
 import { useTheme } from '../../../context/theme';
 import type { FieldBinding } from '../../../hooks/useForm';
 import { spacing } from '../../../theme/tokens';
@@ -32,6 +33,8 @@ export function TextField({
   const fieldStyles = useFieldStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const submitForm = useContext(FormSubmitContext);
+  const isSearch = inputProps.role === 'searchbox';
   return (
     <FieldFrame
       label={label}
@@ -50,6 +53,9 @@ export function TextField({
       >
         {leading}
         <TextInput
+          onSubmitEditing={isSearch || inputProps.multiline ? undefined : submitForm}
+          // A refused form keeps the keyboard focus. react-native-web lacks `submitBehavior`.
+          blurOnSubmit={Platform.OS === 'web' && !isSearch ? false : undefined}
           {...inputProps}
           aria-label={label}
           onChangeText={onChange}

@@ -1,0 +1,2 @@
+/** iOS and Android restore focus by themselves when a modal closes. */
+export function useFocusRestoration(): void {}
