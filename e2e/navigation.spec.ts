@@ -80,3 +80,12 @@ test('a link to the import screen highlights the settings item of the sidebar', 
 
   await expect(getButton(page, 'Dana Okafor')).toHaveAttribute('aria-current', 'page');
 });
+
+test('an operator does not see the list pane of a manager’s screen', async ({ page, plant }) => {
+  await page.setViewportSize({ width: 1440, height: 900 });
+
+  await signIn(page, plant.operator, '/requests');
+
+  await expect(page.getByText('This page is for managers')).toBeVisible();
+  await expect(getButton(page, 'Links and posters')).toBeHidden();
+});

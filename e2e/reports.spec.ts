@@ -14,3 +14,11 @@ test('a report figure opens the work order behind it', async ({ page, plant: { m
 
   await expect(page).toHaveURL(`/work-orders/${id}`);
 });
+
+test('reports without any work offer to import past work', async ({ page, plant }) => {
+  await signIn(page, plant.manager, '/reports');
+
+  await getButton(page, 'Import past work').click();
+
+  await expect(page.getByRole('radio', { name: 'Work orders' })).toBeChecked();
+});

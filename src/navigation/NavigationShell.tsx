@@ -10,25 +10,30 @@ import { Column, Row } from '../components/ui/Layout';
 import { SelectedRecordContext } from '../context/selectedRecord';
 import { createStylesHook } from '../context/theme';
 import { useBreakpoint } from '../hooks/useBreakpoint';
+import { hasAccessLevel } from '../domain/permissions';
+import { useCurrentMember } from '../hooks/organisation/useOrganisation';
 
 type Props = { state: NavigationState; children: ReactNode };
 
 /** On wide screens, puts the sidebar and the current section's list beside the navigator. */
 export function NavigationShell({ state, children }: Props): ReactNode {
   const styles = useStyles();
+  const member = useCurrentMember();
   const insets = useSafeAreaInsets();
   const { isPhone, isDesktop } = useBreakpoint();
   const routeNames = state.routes.map((route) =>
     route.name === 'Tabs' ? (getFocusedRouteNameFromRoute(route) ?? 'WorkOrderList') : route.name,
   );
   const screen = findScreen(routeNames[state.index] ?? '');
+  const { access = 'member' } = screen ?? {};
+  const isPermitted = access !== 'signedOut' && hasAccessLevel(member, access);
   const params: { id?: string } | undefined = state.routes[state.index]?.params;
 
   return (
     <Row grow align="stretch" style={{ paddingLeft: insets.left, paddingRight: insets.right }}>
       {!isPhone && <Sidebar openRouteNames={routeNames} />}
       <Row grow align="stretch" role="main" tabIndex={-1} style={styles.main}>
-        {!isPhone && screen?.listPane && (
+        {!isPhone && isPermitted && screen?.listPane && (
           <View style={[styles.listPane, isDesktop && styles.desktopListPane]}>
             <SelectedRecordContext value={params?.id}>
               <screen.listPane.component />

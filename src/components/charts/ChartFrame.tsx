@@ -96,6 +96,7 @@ export function ChartFrame({ label, points, formatValue, height, scale, renderSe
                   key={index}
                   tabIndex={-1}
                   onHoverIn={() => setSelectedIndex(index)}
+                  onHoverOut={() => setSelectedIndex(null)}
                   onPress={() => setSelectedIndex(index)}
                   style={[styles.target, index === selectedIndex && styles.selectedTarget]}
                 />

@@ -14,9 +14,11 @@ import { Button } from '../ui/Button';
 import { Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 
 export function ErpLinkOverview({ link }: { link: ErpLink }): ReactNode {
   const navigation = useNavigation();
+  const { isPhone } = useBreakpoint();
   const isOnline = useIsOnline();
   const runOnlineWrite = useOnlineWrite();
   const requestConfirmation = useConfirmation();
@@ -27,53 +29,58 @@ export function ErpLinkOverview({ link }: { link: ErpLink }): ReactNode {
     if (lastFailure) showToast('ERP sync failed', 'error');
     else showToast('ERP quantities are up to date');
   });
-  const removal = useAction(async () => {
+  const removal = useAction(() => runOnlineWrite((api) => api.sendRequest('delete', '/erp-link')));
+
+  async function confirmRemoval(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: `Unlink ${ERP_KIND_GUIDES[link.kind].label}?`,
       message: 'The saved secret and the ERP column are removed. On-hand stock does not change.',
       confirmLabel: 'Unlink ERP',
       isDestructive: true,
     });
-    if (isConfirmed) await runOnlineWrite((api) => api.sendRequest('delete', '/erp-link'));
-  });
+    if (isConfirmed) await removal.runAction();
+  }
 
-  const footer = (
-    <>
-      {!isOnline && <Notice tone="grey" icon="cloud-offline" message="This needs a connection" />}
-      <Row gap="sm">
-        <Button
-          grow
-          variant="secondary"
-          label="Edit link"
-          disabled={!isOnline}
-          onPress={() => navigation.navigate('ErpLinkEditor')}
-        />
-        <Button
-          grow
-          icon="sync"
-          label="Sync now"
-          disabled={!isOnline}
-          isLoading={sync.isRunning}
-          onPress={sync.runAction}
-        />
-      </Row>
-    </>
+  const buttons = (
+    <Row gap="sm">
+      <Button
+        grow
+        variant="secondary"
+        label="Edit link"
+        disabled={!isOnline}
+        onPress={() => navigation.navigate('ErpLinkEditor')}
+      />
+      <Button
+        grow
+        icon="sync"
+        label="Sync now"
+        disabled={!isOnline}
+        isLoading={sync.isRunning}
+        onPress={sync.runAction}
+      />
+    </Row>
   );
   return (
     <Screen
       isNarrow
       title="ERP link"
       headerActions={
-        <Button
-          variant="link"
-          label="Unlink"
-          disabled={!isOnline}
-          isLoading={removal.isRunning}
-          onPress={removal.runAction}
-        />
+        <>
+          <Button
+            variant="link"
+            label="Unlink"
+            disabled={!isOnline}
+            isLoading={removal.isRunning}
+            onPress={confirmRemoval}
+          />
+          {!isPhone && buttons}
+        </>
       }
-      footer={footer}
+      footer={isPhone && buttons}
     >
+      {!isOnline && (
+        <Notice tone="grey" icon="cloud-offline" message="Changing or syncing the link needs a connection" />
+      )}
       <ErpStatusCard link={link} />
       {link.lastSummary && <ErpSyncResult summary={link.lastSummary} />}
     </Screen>

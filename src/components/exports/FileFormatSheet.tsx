@@ -20,7 +20,7 @@ export function FileFormatSheet({ title, extraActions = [], onSelect, onClose }:
       actions={[
         {
           label: 'Excel workbook',
-          description: 'An .xlsx file that keeps dates and leading zeros',
+          description: 'Keeps dates and leading zeros',
           icon: 'grid',
           tone: 'green',
           onPress: () => onSelect('xlsx'),

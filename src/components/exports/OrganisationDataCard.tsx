@@ -22,9 +22,9 @@ export function OrganisationDataCard(): ReactNode {
 
   return (
     <Card title="Your data">
-      <AppText color="textSecondary">
+      <AppText variant="small" color="textSecondary">
         {isOnline
-          ? 'Every record of every site in one ZIP file, as spreadsheets and as JSON.'
+          ? 'Every record of every site in one ZIP file, to open in Excel or move to another system.'
           : 'Downloading your data needs a connection.'}
       </AppText>
       <SwitchField

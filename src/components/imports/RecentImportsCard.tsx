@@ -21,7 +21,7 @@ export function RecentImportsCard(): ReactNode {
   useFocusEffect(reloadValue);
 
   if (errorMessage) {
-    const title = 'Recent imports did not load. Tap to retry.';
+    const title = 'Could not load recent imports.';
     return <Notice tone="grey" icon="refresh" title={title} message={errorMessage} onPress={reloadValue} />;
   }
   if (!jobs?.length) return null;

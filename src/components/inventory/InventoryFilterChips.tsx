@@ -38,7 +38,8 @@ export function InventoryFilterChips({ filters, itemsByTab, hasCounts, onChange 
       {renderTab('low')}
       {sites.length > 1 && (
         <FilterChip
-          label={filters.siteIds.length > 0 ? 'Sites' : 'All sites'}
+          label="Site"
+          emptyLabel="All sites"
           options={listRecordOptions(sites)}
           values={filters.siteIds}
           onChange={(siteIds) => onChange({ ...filters, siteIds })}

@@ -6,7 +6,6 @@ import { describeInventoryItem } from './PartCard';
 import { formatErpQty } from './StockTable';
 import type { InventoryItem, SiteStock } from '../../domain/inventory/inventoryItems';
 import type { Part } from '../../domain/inventory/types';
-import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { formatNumber } from '../../utils/numbers';
 import { AppText } from '../ui/AppText';
 import { DataTable, type TableColumn } from '../ui/DataTable';
@@ -15,7 +14,7 @@ import { Row } from '../ui/Layout';
 
 /** One part at one site. `level` is undefined for a part without stock records. */
 type StockRow = { id: string; part: Part; level?: SiteStock };
-type StockColumn = TableColumn<StockRow> & { isDesktopOnly?: boolean; needsErpLink?: boolean };
+type StockColumn = TableColumn<StockRow> & { needsErpLink?: boolean };
 type Props = { items: InventoryItem[]; hasErpColumn: boolean; emptyState: ReactElement };
 
 const COLUMNS: StockColumn[] = [
@@ -26,7 +25,9 @@ const COLUMNS: StockColumn[] = [
     renderCell: ({ part, level }) => (
       <>
         <IconTile icon="cog" tone={level?.isLow ? 'red' : 'grey'} size={32} />
-        <AppText variant="label">{part.name}</AppText>
+        <AppText variant="label" numberOfLines={2}>
+          {part.name}
+        </AppText>
       </>
     ),
   },
@@ -82,11 +83,8 @@ function buildRows({ part, stock }: InventoryItem): StockRow[] {
 
 export function InventoryTable({ items, hasErpColumn, emptyState }: Props): ReactNode {
   const navigation = useNavigation();
-  const { isDesktop } = useBreakpoint();
   const rows = useMemo(() => items.flatMap(buildRows), [items]);
-  const columns = COLUMNS.filter(
-    ({ isDesktopOnly, needsErpLink }) => (isDesktop || !isDesktopOnly) && (hasErpColumn || !needsErpLink),
-  );
+  const columns = COLUMNS.filter(({ needsErpLink }) => hasErpColumn || !needsErpLink);
   return (
     <DataTable
       items={rows}

@@ -4,13 +4,15 @@ import { isOutsideMeterLimits } from '../../domain/meters/readingChecks';
 import type { Meter } from '../../domain/meters/types';
 import { useSiteTimezone } from '../../hooks/organisation/useOrganisation';
 import { formatInstant } from '../../utils/dates';
-import { formatNumber } from '../../utils/numbers';
 import { LineChart } from '../charts/LineChart';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
+import { formatMeterValue } from '../../';
 
 const MAX_POINT_COUNT = 30;
 
 export function MeterChart({ meter }: { meter: Meter }): ReactNode {
   const timezone = useSiteTimezone(meter.siteId);
+  const { isPhone } = useBreakpoint();
   const points = meter.readings
     .slice(0, MAX_POINT_COUNT)
     .reverse()
@@ -24,7 +26,8 @@ export function MeterChart({ meter }: { meter: Meter }): ReactNode {
       label={`${meter.name} in ${meter.unit}`}
       points={points}
       limits={[meter.minValue, meter.maxValue].filter((limit) => limit !== null)}
-      formatValue={formatNumber}
+      height={isPhone ? 140 : 240}
+      formatValue={(value) => formatMeterValue(value, meter.unit)}
     />
   );
 }

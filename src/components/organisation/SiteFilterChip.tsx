@@ -9,5 +9,9 @@ type Props = { values: string[]; isMultiple?: boolean; onChange(siteIds: string[
 /** Renders nothing for a member of one site. */
 export function SiteFilterChip(props: Props): ReactNode {
   const sites = useAccessibleSites();
-  return sites.length > 1 && <FilterChip label="Site" options={listRecordOptions(sites)} {...props} />;
+  return (
+    sites.length > 1 && (
+      <FilterChip label="Site" emptyLabel="All sites" options={listRecordOptions(sites)} {...props} />
+    )
+  );
 }

@@ -4,10 +4,13 @@ import { SiteSheet } from './SiteSheet';
 import { useAccessibleSites } from '../../hooks/organisation/useOrganisation';
 import type { Site } from '../../types/api';
 import { ListCard, ListRow } from '../ui/ListRow';
+import { FirstSyncState } from '../ui/FirstSyncState';
+import { useHasLoadedRecords } from '../../hooks/records/useRecords';
 
 export function SiteList(): ReactNode {
   const sites = useAccessibleSites();
   const [editor, setEditor] = useState<{ site?: Site } | null>(null);
+  if (!useHasLoadedRecords()) return <FirstSyncState />;
   return (
     <>
       <ListCard>

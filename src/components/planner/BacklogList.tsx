@@ -44,7 +44,7 @@ export function BacklogList({ backlog, now, onSelect }: Props): ReactNode {
           icon="checkmark-done"
           tone="green"
           title="All planned"
-          message="Nothing is overdue, unassigned or without a date."
+          message="Nothing is overdue, unassigned or undated."
         />
       }
     />

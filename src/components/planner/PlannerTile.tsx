@@ -33,7 +33,7 @@ export function PlannerTile({ workOrder, now, onSelect }: Props): ReactNode {
       onPress={() => onSelect(workOrder)}
       style={[styles.tile, { backgroundColor: useTheme().tones[tone].tint }]}
     >
-      <AppText variant="badge" numberOfLines={3}>
+      <AppText variant="captionStrong" numberOfLines={3}>
         {title}
       </AppText>
       {asset && (

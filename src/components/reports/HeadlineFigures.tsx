@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import {
   describeDurationTrend,
@@ -19,12 +19,13 @@ import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { PressableCard } from '../ui/Card';
 import { Row } from '../ui/Layout';
+import { countOpenWorkOrders } from '../../domain/reports/totals';
 
 type Figure = [measure: MeasureName, value: string, trend: Trend];
 
 function listFigures(report: Report): Figure[] {
   const { onTimePercent, plannedPercent, meanRepairHours, downtimeHours, inspectionPassPercent } = report;
-  const openCount = report.backlogByAge.reduce((sum, { value }) => sum + value, 0);
+  const openCount = countOpenWorkOrders(report);
   return [
     ['on_time', formatPercent(onTimePercent.value), describePointTrend(onTimePercent)],
     ['planned_hours', formatPercent(plannedPercent.value), describePointTrend(plannedPercent)],
@@ -39,6 +40,11 @@ function listFigures(report: Report): Figure[] {
   ];
 }
 
+export function useFigureTileStyle(): StyleProp<ViewStyle> {
+  const { isPhone, isDesktop } = useBreakpoint();
+  return [styles.tile, isPhone && styles.phoneTile, isDesktop && styles.desktopTile];
+}
+
 export function HeadlineFigures({
   report,
   onOpen,
@@ -46,7 +52,7 @@ export function HeadlineFigures({
   report: Report;
   onOpen: OpenReportRecords;
 }): ReactNode {
-  const { isPhone, isDesktop } = useBreakpoint();
+  const tileStyle = useFigureTileStyle();
   return (
     <Row gap="md" align="stretch" wrap>
       {listFigures(report).map(([measure, value, trend]) => (
@@ -54,7 +60,7 @@ export function HeadlineFigures({
           key={measure}
           label={`${MEASURE_TEXTS[measure].title}: ${value}, ${trend.label}`}
           onPress={() => onOpen(measure)}
-          style={[styles.tile, isPhone && styles.phoneTile, isDesktop && styles.desktopTile]}
+          style={tileStyle}
         >
           <AppText variant="caption" color="textSecondary" style={styles.title}>
             {MEASURE_TEXTS[measure].title}

@@ -84,9 +84,11 @@ export function RankingCard({
         <AppText variant="title">{total === null ? NO_DATA : formatValue(total)}</AppText>
         {trend && total !== null && <Badge {...trend} />}
       </Row>
-      <AppText variant="caption" color="textSecondary">
-        {MEASURE_TEXTS[measure].definition}
-      </AppText>
+      {total === null && (
+        <AppText variant="caption" color="textSecondary">
+          {MEASURE_TEXTS[measure].definition}
+        </AppText>
+      )}
       {children}
       <Column>{rows.slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT).map(renderRow)}</Column>
       {rows.length > COLLAPSED_ROW_COUNT && (

@@ -8,8 +8,10 @@ import { useCurrency, useOrganisation } from '../../hooks/organisation/useOrgani
 import type { Schemas } from '../../types/api';
 import type { OpenReportRecords, Report } from '../../types/reports';
 import { formatMoney, formatNumber } from '../../utils/numbers';
-import { Row } from '../ui/Layout';
+import { Column, Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
+import { countOpenWorkOrders } from '../../domain/reports/totals';
+import { StyleSheet } from 'react-native';
 
 function convertToRow({ key, name, value }: Schemas['ReportGroup']): RankingRow {
   return { key, label: name ?? 'No asset', value };
@@ -24,10 +26,12 @@ function describeCosts(
     .join(' · ');
 }
 
-export function ReportCards({ report, onOpen }: { report: Report; onOpen: OpenReportRecords }): ReactNode {
+type Props = { report: Report; insights: ReactNode; onOpen: OpenReportRecords };
+
+export function ReportCards({ report, insights, onOpen }: Props): ReactNode {
   const currency = useCurrency();
   const hourlyRate = useOrganisation()?.hourlyRate;
-  const openCount = report.backlogByAge.reduce((sum, { value }) => sum + value, 0);
+  const openCount = countOpenWorkOrders(report);
   const backlogRows = Object.entries(BACKLOG_AGE_LABELS).map(([key, label]) => ({
     key,
     label,
@@ -48,6 +52,7 @@ export function ReportCards({ report, onOpen }: { report: Report; onOpen: OpenRe
         formatValue={formatHours}
         onOpen={onOpen}
       />
+      <Column style={styles.fullWidth}>{insights}</Column>
       <RankingCard
         measure="cost"
         rows={costRows}
@@ -82,3 +87,5 @@ export function ReportCards({ report, onOpen }: { report: Report; onOpen: OpenRe
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ fullWidth: { width: '100%' } });

@@ -15,7 +15,7 @@ import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';
 import { Touchable } from '../ui/Touchable';
 
-const INTERVAL_NAMES: Record<number, string> = { 1: 'a day', 7: 'a week' };
+const INTERVAL_NAMES: Record<number, string> = { 1: 'each day', 7: 'each week' };
 
 export function ThroughputCard({ report, onOpen }: { report: Report; onOpen: OpenReportRecords }): ReactNode {
   const { throughput, intervalDays, createdCount, completedCount } = report;
@@ -46,15 +46,15 @@ export function ThroughputCard({ report, onOpen }: { report: Report; onOpen: Ope
   }
 
   return (
-    <Card title="Created against completed" style={styles.card}>
+    <Card
+      title={`Work orders ${INTERVAL_NAMES[intervalDays] ?? `every ${intervalDays / 7} weeks`}`}
+      style={styles.card}
+    >
       <Row wrap style={styles.totals}>
         {renderTotal('created', createdCount, 'controlBorder')}
         {renderTotal('completed', completedCount, 'chart')}
       </Row>
-      <AppText
-        variant="caption"
-        color="textSecondary"
-      >{`Work orders by the day they were created and completed. Each pair of bars covers ${INTERVAL_NAMES[intervalDays] ?? `${intervalDays / 7} weeks`}.`}</AppText>
+
       {(createdCount.value !== null || completedCount.value !== null) && (
         <BarChart
           label="Work orders created and completed"

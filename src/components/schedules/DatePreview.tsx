@@ -29,8 +29,8 @@ export function DatePreview({ siteId, timing }: { siteId: string; timing: Schedu
     return (
       <Notice
         tone="grey"
-        icon="cloud-offline"
-        title="Retry the next dates."
+        icon="refresh"
+        title="Could not load the next dates."
         message={errorMessage}
         onPress={reloadValue}
       />

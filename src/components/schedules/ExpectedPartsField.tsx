@@ -40,7 +40,7 @@ export function ExpectedPartsField({
   function renderDraft(draft: ExpectedPartDraft): ReactNode {
     const { name = 'Unknown part', unit } = parts.get(draft.partId) ?? {};
     return (
-      <Row key={draft.partId} gap="xs" wrap>
+      <Row key={draft.partId} gap="sm" wrap>
         <AppText style={styles.name}>{name}</AppText>
         <Row gap="xs">
           <View style={styles.quantity}>

@@ -40,7 +40,7 @@ export function ManagerField({
     <SelectField
       isClearable
       label="Manager"
-      hint="Is told when a technician reaches the daily edit limit"
+      hint="Gets an alert when they reach the daily edit limit"
       placeholder="The site’s managers"
       options={listMemberOptions(managers)}
       {...binding}

@@ -32,7 +32,7 @@ export function InviteDetails({ invite }: { invite: Invite }): ReactNode {
         />
       )}
       <AppText variant="small" color="textSecondary" align="center">
-        Scan with the camera of a phone that has Tappet
+        Scan it with a phone that has Tappet
       </AppText>
       <View accessible role="img" aria-label="Invite QR code" style={styles.qrCode}>
         <QRCode value={appLink} size={QR_CODE_SIZE} color={colors.ink} backgroundColor={colors.paper} />

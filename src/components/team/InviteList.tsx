@@ -15,6 +15,7 @@ import { EmptyState, ErrorState } from '../ui/EmptyState';
 import { ListCard, ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
 import { SkeletonCards } from '../ui/Skeleton';
+import { DEVICE_TIMEZONE, formatInstant } from '../../utils/dates';
 
 function getInviteTitle({ email, code }: Invite): string {
   return email ?? `Code ending in ${code.slice(-4)}`;
@@ -69,7 +70,7 @@ export function InviteList(): ReactNode {
             icon={invite.email ? 'mail' : 'ticket'}
             tone="blue"
             title={getInviteTitle(invite)}
-            subtitle={`${getRoleLabel({ role: invite.role, isAdmin: false })} · ${formatSiteNames(invite.siteIds, sites)}`}
+            subtitle={`${getRoleLabel({ role: invite.role, isAdmin: false })} · ${formatSiteNames(invite.siteIds, sites)}\nWorks until ${formatInstant(invite.expiresAt, 'weekday', DEVICE_TIMEZONE)}`}
             onPress={() => setOpenInvite(invite)}
           />
         ))}

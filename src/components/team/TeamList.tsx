@@ -6,10 +6,9 @@ import { useScopedMembers } from '../../hooks/team/useMembers';
 import type { Team } from '../../types/team';
 import { sortByName } from '../../utils/sorting';
 import { compareText } from '../../utils/text';
-import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ListCard, ListRow } from '../ui/ListRow';
-import { SkeletonCards } from '../ui/Skeleton';
+import { FirstSyncState } from '../ui/FirstSyncState';
 
 export function TeamList(): ReactNode {
   const hasLoadedRecords = useHasLoadedRecords();
@@ -37,7 +36,7 @@ export function TeamList(): ReactNode {
     );
   }
 
-  if (!hasLoadedRecords) return <SkeletonCards count={2} />;
+  if (!hasLoadedRecords) return <FirstSyncState />;
   return (
     <>
       {teams.length === 0 ? (
@@ -49,10 +48,10 @@ export function TeamList(): ReactNode {
           action={createAction}
         />
       ) : (
-        <>
-          <ListCard>{teams.map(renderTeam)}</ListCard>
-          <Button variant="secondary" icon="add" {...createAction} />
-        </>
+        <ListCard>
+          {teams.map(renderTeam)}
+          <ListRow icon="add" title={createAction.label} onPress={createAction.onPress} />
+        </ListCard>
       )}
       {editor && <TeamSheet team={editor.team} onClose={() => setEditor(null)} />}
     </>

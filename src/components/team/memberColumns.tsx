@@ -10,13 +10,15 @@ import { Column } from '../ui/Layout';
 export const MEMBER_COLUMNS: TableColumn<MemberRow>[] = [
   {
     title: 'Name',
-    flex: 1.5,
+    flex: 1.7,
     getSortValue: ({ displayName }) => displayName,
     renderCell: ({ displayName, email }) => (
       <>
         <Avatar name={displayName} size={36} />
         <Column grow>
-          <AppText variant="bodyStrong">{displayName}</AppText>
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {displayName}
+          </AppText>
           <AppText variant="caption" color="textSecondary" numberOfLines={1}>
             {email ?? 'Account deleted'}
           </AppText>
@@ -30,7 +32,7 @@ export const MEMBER_COLUMNS: TableColumn<MemberRow>[] = [
     renderCell: (member) => <Badge {...getMemberAppearance(member)} />,
   },
   { title: 'Sites', flex: 1.2, getSortValue: ({ siteNames }) => siteNames },
-  { title: 'Manager', getSortValue: ({ managerName }) => managerName ?? '—' },
+  { title: 'Manager', isDesktopOnly: true, getSortValue: ({ managerName }) => managerName ?? '—' },
   {
     title: 'Edits today',
     flex: 1.2,

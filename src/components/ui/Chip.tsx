@@ -74,6 +74,7 @@ const useStyles = createStylesHook(({ colors, tones }) => ({
     maxWidth: 280,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: 14,
     borderRadius: radius.pill,

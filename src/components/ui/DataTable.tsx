@@ -10,12 +10,15 @@ import { Touchable } from './Touchable';
 import { createStylesHook } from '../../context/theme';
 import { radius, spacing, TOUCH_TARGET } from '../../theme/tokens';
 import { compareText } from '../../utils/text';
+import { SkeletonBlock } from './Skeleton';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 
 export type TableColumn<Item> = {
   title: string;
   /** The column's share of the width. Defaults to 1. */
   flex?: number;
   isNumeric?: boolean;
+  isDesktopOnly?: boolean;
   getSortValue(item: Item): string | number;
   /** Defaults to the sort value as text. */
   renderCell?(item: Item): ReactNode;
@@ -31,6 +34,8 @@ type Props<Item> = {
 
 type Sort = { columnIndex: number; direction: 1 | -1 };
 
+const SKELETON_ROW_COUNT = 8;
+
 function compareValues(left: string | number, right: string | number): number {
   return typeof left === 'number' && typeof right === 'number'
     ? left - right
@@ -40,12 +45,14 @@ function compareValues(left: string | number, right: string | number): number {
 /** A sortable, virtualised table for wide screens. It fills its parent. */
 export function DataTable<Item extends { id: string }>({
   items,
-  columns,
+  columns: allColumns,
   getRowLabel,
   onPressRow,
   emptyState,
 }: Props<Item>): ReactNode {
   const styles = useStyles();
+  const { isDesktop } = useBreakpoint();
+  const columns = allColumns.filter(({ isDesktopOnly }) => isDesktop || !isDesktopOnly);
   const [sort, setSort] = useState<Sort>({ columnIndex: 0, direction: 1 });
   const getSortValue = columns[sort.columnIndex]?.getSortValue;
   const sortedItems = useMemo(
@@ -93,13 +100,29 @@ export function DataTable<Item extends { id: string }>({
             {column.renderCell ? (
               column.renderCell(item)
             ) : (
-              <AppText variant="small">{column.getSortValue(item)}</AppText>
+              <AppText variant="small" numberOfLines={2}>
+                {column.getSortValue(item)}
+              </AppText>
             )}
           </View>
         ))}
       </Touchable>
     );
   }
+
+  const skeleton = (
+    <View accessible role="progressbar" aria-label="Loading">
+      {Array.from({ length: SKELETON_ROW_COUNT }, (_, rowIndex) => (
+        <Row key={rowIndex} style={[styles.row, styles.header]}>
+          {columns.map((column, columnIndex) => (
+            <View key={columnIndex} style={getCellStyle(column)}>
+              <SkeletonBlock width="70%" height={14} />
+            </View>
+          ))}
+        </Row>
+      ))}
+    </View>
+  );
 
   return (
     <View style={styles.table}>
@@ -110,6 +133,7 @@ export function DataTable<Item extends { id: string }>({
         renderItem={renderRow}
         ItemSeparatorComponent={Divider}
         emptyState={emptyState}
+        skeleton={skeleton}
         contentContainerStyle={styles.body}
       />
     </View>

@@ -6,6 +6,8 @@ import { OptionSheet } from './OptionSheet';
 
 type Props<Value extends string> = {
   label: string;
+  /** The text while the filter is off. Defaults to `label`. */
+  emptyLabel?: string;
   options: Option<Value>[];
   /** Empty means that the filter is off. */
   values: Value[];
@@ -16,6 +18,7 @@ type Props<Value extends string> = {
 
 export function FilterChip<Value extends string>({
   label,
+  emptyLabel = label,
   options,
   values,
   onChange,
@@ -27,7 +30,7 @@ export function FilterChip<Value extends string>({
     .filter((option) => values.includes(option.value))
     .map((option) => option.label);
   const summary =
-    selectedLabels.length > 1 ? `${label} · ${selectedLabels.length}` : (selectedLabels[0] ?? label);
+    selectedLabels.length > 1 ? `${label} · ${selectedLabels.length}` : (selectedLabels[0] ?? emptyLabel);
   return (
     <>
       <Chip

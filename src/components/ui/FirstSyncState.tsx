@@ -7,7 +7,7 @@ import { useReplicaState } from '../../hooks/records/useRecords';
 import { useIsOnline, useSyncStatus } from '../../hooks/sync/useSyncStatus';
 
 /** Stands in for records that are still loading: a skeleton, or the error and Retry if their download failed. */
-export function FirstSyncState(): ReactNode {
+export function FirstSyncState({ skeleton = <SkeletonCards /> }: { skeleton?: ReactNode }): ReactNode {
   const { scheduler } = useSyncClient();
   const isOnline = useIsOnline();
   const errorMessage = useSyncStatus((status) => status.errorMessage);
@@ -15,6 +15,6 @@ export function FirstSyncState(): ReactNode {
   const needsDownload = useReplicaState(
     ({ progress }) => !progress.hasAllActiveRecords || (progress.hasMore && isOnline),
   );
-  if (!needsDownload || errorMessage === null) return <SkeletonCards />;
+  if (!needsDownload || errorMessage === null) return skeleton;
   return <ErrorState message={errorMessage} onRetry={() => scheduler.requestSync()} />;
 }

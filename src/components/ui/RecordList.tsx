@@ -12,12 +12,14 @@ import { spacing } from '../../theme/tokens';
 type Props<Item> = Omit<VirtualListProps<Item>, 'ListEmptyComponent'> & {
   emptyState: ReactElement;
   isLoading?: boolean;
+  skeleton?: ReactNode;
 };
 
 /** A virtualised list of synced records, with pull to refresh and the states of a first sync. */
 export function RecordList<Item>({
   emptyState,
   isLoading,
+  skeleton,
   contentContainerStyle,
   ...listProps
 }: Props<Item>): ReactNode {
@@ -40,7 +42,9 @@ export function RecordList<Item>({
       ListFooterComponent={isLoading && listProps.data?.length ? LoadingFooter : null}
       {...listProps}
       contentContainerStyle={StyleSheet.flatten([styles.content, contentContainerStyle])}
-      ListEmptyComponent={isLoading || !hasLoadedRecords ? <FirstSyncState /> : emptyState}
+      ListEmptyComponent={
+        isLoading || !hasLoadedRecords ? <FirstSyncState skeleton={skeleton} /> : emptyState
+      }
       refreshing={isRefreshing}
       onRefresh={refreshRecords}
     />

@@ -81,9 +81,15 @@ export function SheetFrame({
           behavior="padding"
           style={[isPhone ? styles.bottomAligned : styles.centred, { marginTop: insets.top + spacing.xl }]}
         >
-          <View style={[styles.panel, isPhone ? { paddingBottom: insets.bottom } : styles.dialog]}>
+          <View
+            style={[
+              styles.panel,
+              isPhone ? { paddingBottom: insets.bottom } : styles.dialog,
+              !isPhone && setIsParentCovered && styles.nestedDialog,
+            ]}
+          >
             <Row gap="sm" style={styles.header}>
-              <AppText grow variant="title" role="heading" aria-level={2}>
+              <AppText grow variant="title" role="heading" aria-level={2} numberOfLines={3}>
                 {title}
               </AppText>
               <IconButton icon="close" label="Close" onPress={onClose} />
@@ -124,6 +130,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   dialog: { width: 500, borderRadius: radius.sheet },
+  nestedDialog: { width: 440 },
   header: { paddingTop: spacing.md, paddingLeft: 20, paddingRight: spacing.sm },
   shrink: { flexGrow: 0, flexShrink: 1 },
   content: { gap: spacing.md, paddingHorizontal: 20, paddingTop: spacing.xs, paddingBottom: spacing.lg },

@@ -6,7 +6,7 @@ import { ImportSteps, type ImportStep } from '../../components/imports/ImportSte
 import { OfflineImportNotice } from '../../components/imports/OfflineImportNotice';
 import { PreviewStep } from '../../components/imports/PreviewStep';
 import { ResultStep } from '../../components/imports/ResultStep';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { EmptyState, ErrorState } from '../../components/ui/EmptyState';
 import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen';
 import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
@@ -25,26 +25,6 @@ function getStep({ status }: ImportJob, isPreviewOpen: boolean): ImportStep {
   return status === 'ready' && isPreviewOpen ? 'Preview' : 'Columns';
 }
 
-function ImportErrorState({
-  title,
-  message,
-  onRetry,
-}: {
-  title: string;
-  message: string;
-  onRetry(): void;
-}): ReactNode {
-  return (
-    <EmptyState
-      icon="alert-circle"
-      tone="red"
-      title={title}
-      message={message}
-      action={{ label: 'Retry', icon: 'refresh', variant: 'outline', onPress: onRetry }}
-    />
-  );
-}
-
 export function ImportJobScreen({ route }: ScreenPropsOf<'ImportJob'>): ReactNode {
   const isOnline = useIsOnline();
   const requestConfirmation = useConfirmation();
@@ -55,7 +35,7 @@ export function ImportJobScreen({ route }: ScreenPropsOf<'ImportJob'>): ReactNod
   if (!job && failure && !failure.isMissing) {
     return (
       <Screen title="Import">
-        <ImportErrorState title="The import did not load" message={failure.message} onRetry={reloadJob} />
+        <ErrorState message={failure.message} onRetry={reloadJob} />
       </Screen>
     );
   }
@@ -100,10 +80,12 @@ export function ImportJobScreen({ route }: ScreenPropsOf<'ImportJob'>): ReactNod
         />
       )}
       {step === 'File' && (
-        <ImportErrorState
+        <EmptyState
+          icon="alert-circle"
+          tone="red"
           title="Nothing was imported"
           message={job.message ?? ''}
-          onRetry={() => updateOptions({})}
+          action={{ label: 'Retry', icon: 'refresh', variant: 'secondary', onPress: () => updateOptions({}) }}
         />
       )}
       {step === 'Columns' && <CorrectionsStep job={job} onChange={updateOptions} />}

@@ -1,20 +1,15 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { ExportButton } from '../../components/exports/ExportButton';
 import { InventoryFilterChips } from '../../components/inventory/InventoryFilterChips';
 import { InventoryTable } from '../../components/inventory/InventoryTable';
 import { PartCard } from '../../components/inventory/PartCard';
-import { SyncBanner } from '../../components/sync/SyncBanner';
 import { Button } from '../../components/ui/Button';
-import { ChipBar } from '../../components/ui/Chip';
 import { EmptyState, NoMatchesState } from '../../components/ui/EmptyState';
-import { SearchField } from '../../components/ui/fields/SearchField';
 import { IconButton } from '../../components/ui/IconButton';
-import { Column, Row } from '../../components/ui/Layout';
+import { FilteredListLayout } from '../../components/ui/FilteredListLayout';
 import { RecordList } from '../../components/ui/RecordList';
 import { Screen } from '../../components/ui/Screen';
-import { SearchQueryContext } from '../../components/ui/useListScrollReset';
 import {
   EMPTY_INVENTORY_FILTERS,
   filterBySites,
@@ -27,7 +22,6 @@ import { useInventoryItems } from '../../hooks/inventory/useInventoryItems';
 import { useCurrentMember } from '../../hooks/organisation/useOrganisation';
 import { useHasLoadedRecords } from '../../hooks/records/useRecords';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
-import { spacing } from '../../theme/tokens';
 import type { ScreenPropsOf } from '../../types/navigation';
 
 export function InventoryScreen({ navigation }: ScreenPropsOf<'Inventory'>): ReactNode {
@@ -81,17 +75,21 @@ export function InventoryScreen({ navigation }: ScreenPropsOf<'Inventory'>): Rea
   const exportedIds = items.length === allItems.length ? undefined : items.map(({ part }) => part.id);
   const headerActions = canManage && (
     <>
-      {items.length > 0 && <ExportButton kind="parts" filters={{ ids: exportedIds, siteIds }} />}
+      {items.length > 0 && (
+        <ExportButton
+          kind="parts"
+          filters={{ ids: exportedIds, siteIds }}
+          variant={isPhone ? 'icon' : 'button'}
+        />
+      )}
       {isPhone ? <IconButton color="primary" {...createAction} /> : <Button {...createAction} />}
     </>
   );
-  const searchField = (
-    <SearchField
-      label="Search by name or SKU"
-      value={query}
-      onChange={(text) => setFilters({ ...filters, query: text })}
-    />
-  );
+  const search = {
+    label: 'Search by name or SKU',
+    value: query,
+    onChange: (text: string) => setFilters({ ...filters, query: text }),
+  };
   const chips = (
     <InventoryFilterChips
       filters={filters}
@@ -108,40 +106,18 @@ export function InventoryScreen({ navigation }: ScreenPropsOf<'Inventory'>): Rea
       subtitle={erpSyncLabel}
       headerActions={headerActions}
     >
-      {isPhone ? (
-        <>
-          <Column gap="sm" style={styles.phoneControls}>
-            {searchField}
-            <SyncBanner />
-            <ChipBar>{chips}</ChipBar>
-          </Column>
-          <SearchQueryContext value={query}>
-            <RecordList
-              data={items}
-              keyExtractor={({ part }) => part.id}
-              renderItem={({ item }) => <PartCard item={item} hasErpColumn={hasErpColumn} />}
-              emptyState={renderEmptyState()}
-            />
-          </SearchQueryContext>
-        </>
-      ) : (
-        <Column grow gap="md" style={styles.wideContent}>
-          <Row gap="sm" wrap>
-            <Column style={styles.wideSearch}>{searchField}</Column>
-            {chips}
-          </Row>
-          <SyncBanner />
-          <SearchQueryContext value={query}>
-            <InventoryTable items={items} hasErpColumn={hasErpColumn} emptyState={renderEmptyState()} />
-          </SearchQueryContext>
-        </Column>
-      )}
+      <FilteredListLayout search={search} chips={chips}>
+        {isPhone ? (
+          <RecordList
+            data={items}
+            keyExtractor={({ part }) => part.id}
+            renderItem={({ item }) => <PartCard item={item} hasErpColumn={hasErpColumn} />}
+            emptyState={renderEmptyState()}
+          />
+        ) : (
+          <InventoryTable items={items} hasErpColumn={hasErpColumn} emptyState={renderEmptyState()} />
+        )}
+      </FilteredListLayout>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  phoneControls: { paddingTop: spacing.lg, paddingHorizontal: spacing.lg },
-  wideContent: { padding: spacing.xl, paddingTop: spacing.lg },
-  wideSearch: { flexGrow: 1, flexBasis: 240, maxWidth: 420 },
-});

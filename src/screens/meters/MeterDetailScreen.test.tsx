@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { OPERATOR } from '../../../dev/factories/organisation';
-import { buildMeter } from '../../../dev/factories/planning';
+import { buildMeter, buildReading } from '../../../dev/factories/planning';
 import { fillField, pressControl, renderApp } from '../../../dev/jest/renderApp';
 import type { Member } from '../../types/api';
 
@@ -72,4 +72,12 @@ it('does not overwrite a field that changed while the editor was open', async ()
   expect(server.appliedMutations.map(({ payload }) => payload)).toEqual([
     { id: 'meter-1', fields: { name: 'Motor hours' } },
   ]);
+});
+
+it('draws no trend for a single reading', async () => {
+  const meters = [buildMeter({ readings: [buildReading(1200)] })];
+  await renderApp({ records: { meters }, path: 'assets/meters/meter-1' });
+  await screen.findByText('Recent readings');
+
+  expect(screen.queryByText('Trend')).toBeNull();
 });

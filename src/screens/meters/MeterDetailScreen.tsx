@@ -27,6 +27,8 @@ import { useRecord, useRecordLookup } from '../../hooks/records/useRecords';
 import { useNow } from '../../hooks/useNow';
 import type { ScreenPropsOf } from '../../types/navigation';
 import { formatTimeAgo } from '../../utils/dates';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
+import { SplitColumns } from '../../components/ui/SplitColumns';
 
 export function MeterDetailScreen({ route }: ScreenPropsOf<'MeterDetail'>): ReactNode {
   const { record, isLoading } = useRecordLookup('meters', route.params.id);
@@ -44,20 +46,22 @@ function MeterDetail({ meter }: { meter: Meter }): ReactNode {
   const asset = useRecord('assets', meter.assetId);
   const workOrder = useRecord('workOrders', meter.workOrderId);
   const [isReading, setIsReading] = useState(false);
+  const { isPhone } = useBreakpoint();
   const [latest] = meter.readings;
+  const addButton = <Button icon="add" label="Add reading" onPress={() => setIsReading(true)} />;
 
   return (
     <Screen
-      isNarrow
       title={meter.name}
       subtitle={asset?.name}
       headerActions={
         <>
           <SyncBadge recordId={meter.id} isHiddenWhenSynced />
+          {!isPhone && addButton}
           {isManager(member) && <MeterMenu meter={meter} />}
         </>
       }
-      footer={<Button icon="add" label="Add reading" onPress={() => setIsReading(true)} />}
+      footer={isPhone && addButton}
     >
       <RecordConflictNotice recordId={meter.id} />
       {workOrder && !isClosed(workOrder) && (
@@ -70,7 +74,7 @@ function MeterDetail({ meter }: { meter: Meter }): ReactNode {
         />
       )}
       {latest ? (
-        <>
+        <SplitColumns side={<ReadingsCard meter={meter} now={now} />}>
           <Row gap="sm" align="stretch" wrap>
             <StatTile
               value={formatMeasurement(latest.value, meter.unit)}
@@ -79,11 +83,12 @@ function MeterDetail({ meter }: { meter: Meter }): ReactNode {
             />
             {meter.kind === 'gauge' && <StatTile value={describeLimits(meter)} label="Limits" />}
           </Row>
-          <Card title="Trend">
-            <MeterChart meter={meter} />
-          </Card>
-          <ReadingsCard meter={meter} now={now} />
-        </>
+          {meter.readings.length > 1 && (
+            <Card title="Trend">
+              <MeterChart meter={meter} />
+            </Card>
+          )}
+        </SplitColumns>
       ) : (
         <EmptyState
           icon={METER_KIND_APPEARANCES[meter.kind].icon}

@@ -14,9 +14,12 @@ import { useOrganisation } from '../../hooks/organisation/useOrganisation';
 import type { ScreenPropsOf } from '../../types/navigation';
 import { formatMoney } from '../../utils/numbers';
 import { formatCount } from '../../utils/text';
+import { SyncBanner } from '../../components/sync/SyncBanner';
+import { useIsOnline } from '../../hooks/sync/useSyncStatus';
 
 export function OrganisationSettingsScreen({ navigation }: ScreenPropsOf<'OrganisationSettings'>): ReactNode {
   const organisation = useOrganisation();
+  const isOnline = useIsOnline();
   const [openSheet, setOpenSheet] = useState<'details' | 'editLimit' | null>(null);
   if (!organisation) return <MissingRecordScreen title="Organisation" isLoading />;
 
@@ -38,7 +41,7 @@ export function OrganisationSettingsScreen({ navigation }: ScreenPropsOf<'Organi
           icon="document-text"
           tone="violet"
           title="Import a spreadsheet"
-          subtitle="Assets, parts or past work"
+          subtitle="Assets, parts, work or schedules"
           onPress={() => navigation.navigate('Import')}
         />
       </ListCard>
@@ -47,7 +50,8 @@ export function OrganisationSettingsScreen({ navigation }: ScreenPropsOf<'Organi
   );
   return (
     <Screen title="Organisation" subtitle={name}>
-      <ServerStatusNotices />
+      <SyncBanner />
+      {isOnline && <ServerStatusNotices />}
       <SplitColumns side={dataSection}>
         <SectionHeading title="General" />
         <ListCard>

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { SiteFilterChip } from '../../components/organisation/SiteFilterChip';
 import { Agenda } from '../../components/planner/Agenda';
@@ -35,6 +35,7 @@ export function PlannerScreen(): ReactNode {
   const styles = useStyles();
   const { isPhone, isDesktop } = useBreakpoint();
   const sites = useAccessibleSites();
+  const hasLoadedRecords = useHasLoadedRecords();
   const now = useNow();
   const [weekOffset, setWeekOffset] = useState(0);
   const [siteIds, setSiteIds] = useState<string[]>([]);
@@ -54,7 +55,7 @@ export function PlannerScreen(): ReactNode {
       isTopLevel
       isScrollable={false}
       title="Planner"
-      subtitle={useHasLoadedRecords() && describeLoad(listPlannedWork(plan.days))}
+      subtitle={hasLoadedRecords && describeLoad(listPlannedWork(plan.days))}
       headerActions={
         sites.length > 1 && (
           <View style={isPhone && styles.siteFilter}>
@@ -64,7 +65,7 @@ export function PlannerScreen(): ReactNode {
       }
     >
       <Row grow align="stretch">
-        <Column grow>
+        <Column grow style={!isPhone && styles.wide}>
           <Column gap="xs" style={styles.controls}>
             <Row>
               <AppText grow variant="heading" aria-live="polite">
@@ -91,7 +92,19 @@ export function PlannerScreen(): ReactNode {
             backlogList
           )}
         </Column>
-        {isDesktop && <View style={styles.backlog}>{backlogList}</View>}
+        {isDesktop && hasLoadedRecords && (
+          <View style={styles.backlog}>
+            <Column style={styles.backlogHeader}>
+              <AppText variant="heading" role="heading" aria-level={2}>
+                To plan
+              </AppText>
+              <AppText variant="caption" color="textSecondary">
+                {Platform.OS === 'web' ? 'Open a job, or drag it onto a day' : 'Open a job to plan it'}
+              </AppText>
+            </Column>
+            {backlogList}
+          </View>
+        )}
       </Row>
       {selectedWorkOrder && (
         <PlanSheet
@@ -108,5 +121,7 @@ export function PlannerScreen(): ReactNode {
 const useStyles = createStylesHook(({ colors }) => ({
   siteFilter: { paddingRight: spacing.md },
   controls: { paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
-  backlog: { width: 300, paddingTop: spacing.md, borderLeftWidth: 1, borderLeftColor: colors.border },
+  wide: { paddingHorizontal: spacing.sm },
+  backlogHeader: { padding: spacing.lg, paddingBottom: spacing.sm },
+  backlog: { width: 300, borderLeftWidth: 1, borderLeftColor: colors.border },
 }));

@@ -22,6 +22,8 @@ import type { ReportRecord } from '../../types/reports';
 import { DEVICE_TIMEZONE, formatInstant } from '../../utils/dates';
 import { formatNumber } from '../../utils/numbers';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const COST_KIND_LABELS: Record<string, string> = {
   parts: 'Parts',
   labour: 'Labour',
@@ -60,7 +62,7 @@ export function ReportRecordsScreen({
           assetName,
           category && COST_KIND_LABELS[category],
           memberName,
-          date,
+          date.replaceAll(' ', NO_BREAK_SPACE),
         ]
           .filter(Boolean)
           .join(' · ')}

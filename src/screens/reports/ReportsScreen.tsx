@@ -8,9 +8,8 @@ import { PeriodChip } from '../../components/reports/PeriodChip';
 import { ReportCards } from '../../components/reports/ReportCards';
 import { AppText } from '../../components/ui/AppText';
 import { ChipBar } from '../../components/ui/Chip';
-import { ErrorState } from '../../components/ui/EmptyState';
+import { EmptyState, ErrorState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
-import { SkeletonCards } from '../../components/ui/Skeleton';
 import { useSyncClient } from '../../context/services';
 import { formatPeriod, getRecentPeriod, type Period } from '../../domain/periods';
 import { useAccessibleSites, useSiteTimezone } from '../../hooks/organisation/useOrganisation';
@@ -21,6 +20,8 @@ import type { ScreenPropsOf } from '../../types/navigation';
 import type { OpenReportRecords } from '../../types/reports';
 import { getDateEnd } from '../../utils/calendarDates';
 import { parseZonedTime } from '../../utils/dates';
+import { ReportSkeleton } from '../../components/reports/ReportSkeleton';
+import { isReportEmpty } from '../../domain/reports/totals';
 
 export function ReportsScreen({ navigation }: ScreenPropsOf<'Reports'>): ReactNode {
   const { api } = useSyncClient();
@@ -58,6 +59,7 @@ export function ReportsScreen({ navigation }: ScreenPropsOf<'Reports'>): ReactNo
       <PeriodChip period={period} now={now} timezone={timezone} onChange={setChosenPeriod} />
     </>
   );
+  const insights = <InsightList siteId={siteIds[0]} />;
   const exportFilters = {
     siteIds,
     startAt: parseZonedTime(startDate, timezone),
@@ -79,17 +81,32 @@ export function ReportsScreen({ navigation }: ScreenPropsOf<'Reports'>): ReactNo
       {report.errorMessage !== null && (
         <ErrorState message={report.errorMessage} onRetry={report.reloadValue} />
       )}
-      {report.isLoading && !report.value && <SkeletonCards />}
-      {report.value && (
+      {report.isLoading && !report.value && <ReportSkeleton />}
+      {report.value && isReportEmpty(report.value) && (
+        <>
+          <EmptyState
+            icon="bar-chart"
+            tone="violet"
+            title="Nothing to report yet"
+            message="Figures appear as work is done. Choose another period, or start from your past records."
+            action={{
+              label: 'Import past work',
+              variant: 'secondary',
+              onPress: () => navigation.navigate('Import', { kind: 'work_orders' }),
+            }}
+          />
+          {insights}
+        </>
+      )}
+      {report.value && !isReportEmpty(report.value) && (
         <>
           <HeadlineFigures report={report.value} onOpen={openRecords} />
           <AppText variant="caption" color="textSecondary">
             Compared with the same number of days before. Open a figure for its definition and its records.
           </AppText>
-          <ReportCards report={report.value} onOpen={openRecords} />
+          <ReportCards report={report.value} insights={insights} onOpen={openRecords} />
         </>
       )}
-      {report.errorMessage === null && <InsightList siteId={siteIds[0]} />}
     </Screen>
   );
 }

@@ -20,9 +20,11 @@ import { useCurrentMember } from '../../hooks/organisation/useOrganisation';
 import { useHasLoadedRecords, useRecords } from '../../hooks/records/useRecords';
 import { useMemberRows, type MemberRow } from '../../hooks/team/useMembers';
 import type { ScreenPropsOf } from '../../types/navigation';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 
 export function MemberDetailScreen({ route }: ScreenPropsOf<'MemberDetail'>): ReactNode {
   const viewer = useCurrentMember();
+  const { isPhone } = useBreakpoint();
   const hasLoadedRecords = useHasLoadedRecords();
   const member = useMemberRows().find(({ id }) => id === route.params.id);
   const [isEditing, setIsEditing] = useState(false);
@@ -36,7 +38,12 @@ export function MemberDetailScreen({ route }: ScreenPropsOf<'MemberDetail'>): Re
       title={member.displayName}
       headerActions={
         canEdit && (
-          <Button variant="link" icon="create-outline" label="Edit" onPress={() => setIsEditing(true)} />
+          <Button
+            variant={isPhone ? 'link' : 'secondary'}
+            icon="create-outline"
+            label="Edit"
+            onPress={() => setIsEditing(true)}
+          />
         )
       }
     >

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { ADMIN, buildMember, MANAGER, OPERATOR, SYNCED_FIELDS } from '../../../dev/factories/organisation';
 import { buildEditCounter } from '../../../dev/factories/team';
@@ -63,4 +63,18 @@ it('assigns only the active members of a team who work at the site', async () =>
   await pressControl('Create work order');
 
   expect(server.appliedMutations).toMatchObject([{ payload: { assigneeIds: [OPERATOR.id] } }]);
+});
+
+it.each(['teams', 'sites'])('shows a failed first sync on the %s tab', async (tab) => {
+  await renderApp({ path: `team?tab=${tab}`, configureServer: (server) => server.setOnline(false) });
+
+  expect(await screen.findByText('Could not load this')).toBeOnTheScreen();
+});
+
+it('shows the offline banner above the members', async () => {
+  const { server } = await renderApp({ path: 'team' });
+
+  act(() => server.setOnline(false));
+
+  expect(await screen.findByText(/^Offline/)).toBeOnTheScreen();
 });

@@ -63,15 +63,15 @@ export function WorkRequestDetailScreen({ route }: ScreenPropsOf<'WorkRequestDet
         <Notice tone="grey" icon="cloud-offline" message="Answering a request needs a connection" />
       )}
       <DecisionNotice request={request} now={now} />
-      <Card title="What is wrong">
-        <AppText selectable>{request.description}</AppText>
-        {request.photoId !== null && <RequestPhoto mediaId={request.photoId} />}
-      </Card>
       <Card>
         <Row gap="md" align="flex-start" wrap>
           <LabelledValue label="Where">{request.location}</LabelledValue>
           <LabelledValue label="Site">{getName(request.siteId)}</LabelledValue>
         </Row>
+      </Card>
+      <Card title="What is wrong">
+        <AppText selectable>{request.description}</AppText>
+        {request.photoId !== null && <RequestPhoto mediaId={request.photoId} />}
       </Card>
       {openSheet === 'approval' && <ApprovalSheet request={request} onClose={() => setOpenSheet(null)} />}
       {openSheet === 'decline' && <DeclineSheet request={request} onClose={() => setOpenSheet(null)} />}

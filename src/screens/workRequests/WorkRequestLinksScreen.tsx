@@ -10,6 +10,7 @@ import { useSyncClient } from '../../context/services';
 import { useAccessibleSites } from '../../hooks/organisation/useOrganisation';
 import { useIsOnline } from '../../hooks/sync/useSyncStatus';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
+import { FirstSyncState } from '../../components/ui/FirstSyncState';
 
 export function WorkRequestLinksScreen(): ReactNode {
   const { api } = useSyncClient();
@@ -21,6 +22,7 @@ export function WorkRequestLinksScreen(): ReactNode {
   function renderLinks(): ReactNode {
     if (errorMessage) return <ErrorState message={errorMessage} onRetry={reloadValue} />;
     if (!links) return <SkeletonCards count={2} />;
+    if (sites.length === 0) return <FirstSyncState />;
     return sites.map((site) => (
       <RequestLinkCard
         key={site.id}
@@ -31,7 +33,7 @@ export function WorkRequestLinksScreen(): ReactNode {
   }
 
   return (
-    <Screen isNarrow isTopLevel title="Links and posters">
+    <Screen isTopLevel title="Links and posters">
       <AppText color="textSecondary">
         Anyone with a site’s link can report a problem, with no account. They see only the site’s name.
       </AppText>

@@ -136,6 +136,7 @@ textarea {
 }
 .field > [aria-invalid] {
   border-color: var(--red);
+  outline-color: var(--red);
 }
 .photo {
   gap: 8px;
