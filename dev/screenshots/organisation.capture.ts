@@ -3,7 +3,10 @@ import { closeDialog } from './navigation';
 import { getButton, getField } from '../../e2e/support/actions';
 
 test('organisation settings', async ({ page }) => {
-  await signInToDemo(page, 'dana', '/organisation');
+  await signInToDemo(page, 'dana', '/settings');
+  await getText(page, 'Clearwater Bottling').waitFor();
+  await captureScreen(page, 'settings');
+  await getButton(page, /^Organisation Settings/).click();
   await getButton(page, /^Riverside/).waitFor();
   await captureScreen(page, 'organisation');
   await getButton(page, /^Currency and labour rate/).click();

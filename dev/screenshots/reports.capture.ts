@@ -1,10 +1,14 @@
 import { captureScreen, signInToDemo, test } from './capture';
+import { openPath } from './navigation';
 import { getButton, getText, signIn } from '../../e2e/support/actions';
 
 test('reports', async ({ page }) => {
   await signInToDemo(page, 'dana', '/reports');
-  await getText(page, 'Most downtime').waitFor();
+  await getButton(page, 'See all insights').waitFor();
+
   await captureScreen(page, 'reports');
+  await getText(page, 'Assets that need attention').evaluate((element) => element.scrollIntoView());
+  await captureScreen(page, 'reports-insights');
   await getText(page, 'Cost by asset').evaluate((element) => element.scrollIntoView());
   await captureScreen(page, 'reports-rankings');
   await getButton(page, /^Period/).click();
@@ -17,10 +21,9 @@ test('reports', async ({ page }) => {
 
 test('reports without data', async ({ page, plant }) => {
   await signIn(page, plant.manager, '/reports');
-  await getText(page, 'No open work').waitFor();
+  await getText(page, 'Nothing to report yet').waitFor();
   await captureScreen(page, 'reports-empty');
-  await page.context().setOffline(true);
-  await getButton(page, /^Downtime/).click();
-  await getButton(page, 'Retry').waitFor();
-  await captureScreen(page, 'report-records-offline');
+  await openPath(page, '/reports/downtime?startDate=2026-01-01&endDate=2026-03-31');
+  await getText(page, 'No records').waitFor();
+  await captureScreen(page, 'report-records-empty');
 });

@@ -28,6 +28,7 @@ export function MeterRow({ meter, now }: { meter: Meter; now: number }): ReactNo
           subtitle={[meter.name, isOutside && label, latest && formatTimeAgo(latest.readAt, now)]
             .filter(Boolean)
             .join(' · ')}
+          trailing={false}
           onPress={() => navigation.navigate('MeterDetail', { id: meter.id })}
         />
         <Row>

@@ -14,6 +14,7 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';
 import { Touchable } from '../ui/Touchable';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 
 const OVERDUE_APPEARANCE: Appearance = { label: 'Overdue', tone: 'red', icon: 'time' };
 
@@ -22,6 +23,7 @@ type Props = { workOrder: WorkOrder; now: number; onSelect(workOrder: WorkOrder)
 /** A work order in a cell of the week grid. */
 export function PlannerTile({ workOrder, now, onSelect }: Props): ReactNode {
   const { title, estimatedMinutes } = workOrder;
+  const { isDesktop } = useBreakpoint();
   const asset = useRecord('assets', workOrder.assetId);
   const { label, tone, icon } = isOverdue(workOrder, now)
     ? OVERDUE_APPEARANCE
@@ -33,7 +35,7 @@ export function PlannerTile({ workOrder, now, onSelect }: Props): ReactNode {
       onPress={() => onSelect(workOrder)}
       style={[styles.tile, { backgroundColor: useTheme().tones[tone].tint }]}
     >
-      <AppText variant="captionStrong" numberOfLines={3}>
+      <AppText variant={isDesktop ? 'captionStrong' : 'badge'} numberOfLines={3}>
         {title}
       </AppText>
       {asset && (
@@ -44,7 +46,7 @@ export function PlannerTile({ workOrder, now, onSelect }: Props): ReactNode {
       <Row gap="xs">
         <Icon name={icon} tone={tone} size={12} />
         <AppText variant="badge" tone={tone} numberOfLines={1}>
-          {estimate}
+          {estimatedMinutes === null ? label : estimate}
         </AppText>
       </Row>
       <SyncBadge recordId={workOrder.id} isHiddenWhenSynced />

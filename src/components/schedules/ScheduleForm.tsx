@@ -58,7 +58,7 @@ export function ScheduleForm({ title, submitLabel, initialValues, onSubmit }: Pr
     <FormScreen needsConnection title={title} form={form} submitLabel={submitLabel}>
       <TextField
         label="Title"
-        placeholder="For example Grease main bearings"
+        placeholder="For example Grease bearings"
         returnKeyType="done"
         onSubmitEditing={form.submitOnDesktop}
         {...form.bindField('title')}

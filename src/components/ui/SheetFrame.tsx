@@ -47,6 +47,7 @@ export function SheetFrame({
   const frame = useSafeAreaFrame();
   const [isCovered, setIsCovered] = useState(false);
   const setIsParentCovered = useContext(ParentSheetContext);
+  const contentStyle = [styles.content, Boolean(footer) && styles.contentAboveFooter];
   const notifyHidden = (): void => onHidden?.();
 
   useFocusRestoration();
@@ -89,17 +90,24 @@ export function SheetFrame({
             ]}
           >
             <Row gap="sm" style={styles.header}>
-              <AppText grow variant="title" role="heading" aria-level={2} numberOfLines={3}>
+              <AppText
+                grow
+                variant="title"
+                role="heading"
+                aria-level={2}
+                numberOfLines={3}
+                style={styles.title}
+              >
                 {title}
               </AppText>
               <IconButton icon="close" label="Close" onPress={onClose} />
             </Row>
             {isScrollable ? (
-              <RevealScrollView style={styles.shrink} contentContainerStyle={styles.content}>
+              <RevealScrollView style={styles.shrink} contentContainerStyle={contentStyle}>
                 {children}
               </RevealScrollView>
             ) : (
-              <View style={[styles.shrink, styles.content]}>{children}</View>
+              <View style={[styles.shrink, contentStyle]}>{children}</View>
             )}
             {footer && (
               <Column gap="sm" style={styles.footer}>
@@ -134,5 +142,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   header: { paddingTop: spacing.md, paddingLeft: 20, paddingRight: spacing.sm },
   shrink: { flexGrow: 0, flexShrink: 1 },
   content: { gap: spacing.md, paddingHorizontal: 20, paddingTop: spacing.xs, paddingBottom: spacing.lg },
-  footer: { paddingHorizontal: 20, paddingBottom: 20 },
+  contentAboveFooter: { paddingBottom: spacing.sm },
+  title: { paddingVertical: spacing.xs },
+  footer: { paddingTop: spacing.sm, paddingHorizontal: 20, paddingBottom: 20 },
 }));

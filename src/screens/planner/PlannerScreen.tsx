@@ -65,7 +65,7 @@ export function PlannerScreen(): ReactNode {
       }
     >
       <Row grow align="stretch">
-        <Column grow style={!isPhone && styles.wide}>
+        <Column grow style={isDesktop && styles.wide}>
           <Column gap="xs" style={styles.controls}>
             <Row>
               <AppText grow variant="heading" aria-live="polite">
