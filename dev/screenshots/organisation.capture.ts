@@ -1,6 +1,6 @@
 import { captureScreen, signInToDemo, stallRequests, test } from './capture';
 import { closeDialog } from './navigation';
-import { getButton, getField } from '../../e2e/support/actions';
+import { getButton, getField, getText } from '../../e2e/support/actions';
 
 test('organisation settings', async ({ page }) => {
   await signInToDemo(page, 'dana', '/settings');

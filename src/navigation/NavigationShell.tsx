@@ -9,9 +9,9 @@ import { NotificationBanner } from '../components/notifications/NotificationBann
 import { Column, Row } from '../components/ui/Layout';
 import { SelectedRecordContext } from '../context/selectedRecord';
 import { createStylesHook } from '../context/theme';
-import { useBreakpoint } from '../hooks/useBreakpoint';
 import { hasAccessLevel } from '../domain/permissions';
 import { useCurrentMember } from '../hooks/organisation/useOrganisation';
+import { useBreakpoint } from '../hooks/useBreakpoint';
 
 type Props = { state: NavigationState; children: ReactNode };
 

@@ -9,12 +9,12 @@ import { ERP_KIND_GUIDES, type ErpLink } from '../../domain/inventory/erpLink';
 import { useOnlineWrite } from '../../hooks/sync/useOnlineWrite';
 import { useIsOnline } from '../../hooks/sync/useSyncStatus';
 import { useAction } from '../../hooks/useAction';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { syncErpLink } from '../../services/erp';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
-import { useBreakpoint } from '../../hooks/useBreakpoint';
 
 export function ErpLinkOverview({ link }: { link: ErpLink }): ReactNode {
   const navigation = useNavigation();

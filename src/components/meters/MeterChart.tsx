@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { formatMeasurement } from '../../domain/measurements';
 import { isOutsideMeterLimits } from '../../domain/meters/readingChecks';
 import type { Meter } from '../../domain/meters/types';
 import { useSiteTimezone } from '../../hooks/organisation/useOrganisation';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { formatInstant } from '../../utils/dates';
 import { LineChart } from '../charts/LineChart';
-import { useBreakpoint } from '../../hooks/useBreakpoint';
-import { formatMeterValue } from '../../';
 
 const MAX_POINT_COUNT = 30;
 
@@ -27,7 +27,7 @@ export function MeterChart({ meter }: { meter: Meter }): ReactNode {
       points={points}
       limits={[meter.minValue, meter.maxValue].filter((limit) => limit !== null)}
       height={isPhone ? 140 : 240}
-      formatValue={(value) => formatMeterValue(value, meter.unit)}
+      formatValue={(value) => formatMeasurement(value, meter.unit)}
     />
   );
 }

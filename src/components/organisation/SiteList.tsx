@@ -2,10 +2,10 @@ import { useState, type ReactNode } from 'react';
 
 import { SiteSheet } from './SiteSheet';
 import { useAccessibleSites } from '../../hooks/organisation/useOrganisation';
-import type { Site } from '../../types/api';
-import { ListCard, ListRow } from '../ui/ListRow';
-import { FirstSyncState } from '../ui/FirstSyncState';
 import { useHasLoadedRecords } from '../../hooks/records/useRecords';
+import type { Site } from '../../types/api';
+import { FirstSyncState } from '../ui/FirstSyncState';
+import { ListCard, ListRow } from '../ui/ListRow';
 
 export function SiteList(): ReactNode {
   const sites = useAccessibleSites();

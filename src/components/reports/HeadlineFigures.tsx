@@ -11,6 +11,7 @@ import {
   type Trend,
 } from '../../domain/reports/formatting';
 import { MEASURE_TEXTS } from '../../domain/reports/measures';
+import { countOpenWorkOrders } from '../../domain/reports/totals';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { spacing } from '../../theme/tokens';
 import type { MeasureName, OpenReportRecords, Report } from '../../types/reports';
@@ -19,7 +20,6 @@ import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { PressableCard } from '../ui/Card';
 import { Row } from '../ui/Layout';
-import { countOpenWorkOrders } from '../../domain/reports/totals';
 
 type Figure = [measure: MeasureName, value: string, trend: Trend];
 
@@ -75,7 +75,7 @@ export function HeadlineFigures({
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: '30%', alignItems: 'flex-start', gap: spacing.xs, padding: 14 },
-  phoneTile: { flexBasis: '40%', paddingLeft: spacing.md, paddingRight: spacing.sm },
+  phoneTile: { flexBasis: '40%' },
   desktopTile: { flexBasis: '15%' },
   title: { flexGrow: 1 },
 });

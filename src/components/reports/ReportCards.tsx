@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { RankingCard, type RankingRow } from './RankingCard';
 import { ThroughputCard } from './ThroughputCard';
 import { describeTotalTrend, formatHours } from '../../domain/reports/formatting';
 import { BACKLOG_AGE_LABELS } from '../../domain/reports/measures';
+import { countOpenWorkOrders } from '../../domain/reports/totals';
 import { useCurrency, useOrganisation } from '../../hooks/organisation/useOrganisation';
 import type { Schemas } from '../../types/api';
 import type { OpenReportRecords, Report } from '../../types/reports';
 import { formatMoney, formatNumber } from '../../utils/numbers';
 import { Column, Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
-import { countOpenWorkOrders } from '../../domain/reports/totals';
-import { StyleSheet } from 'react-native';
-import { useBreakpoint } from '../../hooks/useBreakpoint';
 
 function convertToRow({ key, name, value }: Schemas['ReportGroup']): RankingRow {
   return { key, label: name ?? 'No asset', value };
@@ -30,7 +29,6 @@ function describeCosts(
 type Props = { report: Report; insights: ReactNode; onOpen: OpenReportRecords };
 
 export function ReportCards({ report, insights, onOpen }: Props): ReactNode {
-  const { isDesktop } = useBreakpoint();
   const currency = useCurrency();
   const hourlyRate = useOrganisation()?.hourlyRate;
   const openCount = countOpenWorkOrders(report);
@@ -43,11 +41,9 @@ export function ReportCards({ report, insights, onOpen }: Props): ReactNode {
     ...convertToRow(group),
     detail: describeCosts(group, currency),
   }));
-  const insightsRow = <Column style={styles.fullWidth}>{insights}</Column>;
   return (
     <Row gap="md" align="stretch" wrap>
       <ThroughputCard report={report} onOpen={onOpen} />
-      {!isDesktop && insightsRow}
       <RankingCard
         measure="downtime"
         title="Most downtime"
@@ -56,7 +52,7 @@ export function ReportCards({ report, insights, onOpen }: Props): ReactNode {
         formatValue={formatHours}
         onOpen={onOpen}
       />
-      {isDesktop && insightsRow}
+      <Column style={styles.fullWidth}>{insights}</Column>
       <RankingCard
         measure="cost"
         rows={costRows}

@@ -11,11 +11,11 @@ import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { hasErrorCode } from '../../services/apiError';
 import { UserFacingError } from '../../services/describeError';
 import type { Invite } from '../../types/team';
+import { DEVICE_TIMEZONE, formatInstant } from '../../utils/dates';
 import { EmptyState, ErrorState } from '../ui/EmptyState';
 import { ListCard, ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
 import { SkeletonCards } from '../ui/Skeleton';
-import { DEVICE_TIMEZONE, formatInstant } from '../../utils/dates';
 
 function getInviteTitle({ email, code }: Invite): string {
   return email ?? `Code ending in ${code.slice(-4)}`;

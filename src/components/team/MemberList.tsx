@@ -11,8 +11,8 @@ import { SiteFilterChip } from '../organisation/SiteFilterChip';
 import { Chip } from '../ui/Chip';
 import { DataTable } from '../ui/DataTable';
 import { NoMatchesState } from '../ui/EmptyState';
-import { RecordList } from '../ui/RecordList';
 import { FilteredListLayout } from '../ui/FilteredListLayout';
+import { RecordList } from '../ui/RecordList';
 
 type Filters = { query: string; siteIds: string[]; isActive: boolean };
 

@@ -7,8 +7,8 @@ import type { Team } from '../../types/team';
 import { sortByName } from '../../utils/sorting';
 import { compareText } from '../../utils/text';
 import { EmptyState } from '../ui/EmptyState';
-import { ListCard, ListRow } from '../ui/ListRow';
 import { FirstSyncState } from '../ui/FirstSyncState';
+import { ListCard, ListRow } from '../ui/ListRow';
 
 export function TeamList(): ReactNode {
   const hasLoadedRecords = useHasLoadedRecords();

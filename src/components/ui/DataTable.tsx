@@ -6,12 +6,12 @@ import { Divider } from './Divider';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { RecordList } from './RecordList';
+import { SkeletonBlock } from './Skeleton';
 import { Touchable } from './Touchable';
 import { createStylesHook } from '../../context/theme';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { radius, spacing, TOUCH_TARGET } from '../../theme/tokens';
 import { compareText } from '../../utils/text';
-import { SkeletonBlock } from './Skeleton';
-import { useBreakpoint } from '../../hooks/useBreakpoint';
 
 export type TableColumn<Item> = {
   title: string;
@@ -52,7 +52,10 @@ export function DataTable<Item extends { id: string }>({
 }: Props<Item>): ReactNode {
   const styles = useStyles();
   const { isDesktop } = useBreakpoint();
-  const columns = allColumns.filter(({ isDesktopOnly }) => isDesktop || !isDesktopOnly);
+  const columns = useMemo(
+    () => allColumns.filter(({ isDesktopOnly }) => isDesktop || !isDesktopOnly),
+    [allColumns, isDesktop],
+  );
   const [sort, setSort] = useState<Sort>({ columnIndex: 0, direction: 1 });
   const getSortValue = columns[sort.columnIndex]?.getSortValue;
   const sortedItems = useMemo(

@@ -6,8 +6,8 @@ import { InventoryTable } from '../../components/inventory/InventoryTable';
 import { PartCard } from '../../components/inventory/PartCard';
 import { Button } from '../../components/ui/Button';
 import { EmptyState, NoMatchesState } from '../../components/ui/EmptyState';
-import { IconButton } from '../../components/ui/IconButton';
 import { FilteredListLayout } from '../../components/ui/FilteredListLayout';
+import { IconButton } from '../../components/ui/IconButton';
 import { RecordList } from '../../components/ui/RecordList';
 import { Screen } from '../../components/ui/Screen';
 import {

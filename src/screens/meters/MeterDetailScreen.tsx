@@ -14,6 +14,7 @@ import { Row } from '../../components/ui/Layout';
 import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen';
 import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
+import { SplitColumns } from '../../components/ui/SplitColumns';
 import { StatTile } from '../../components/ui/StatTile';
 import { formatMeasurement } from '../../domain/measurements';
 import { describeLimits, METER_KIND_APPEARANCES } from '../../domain/meters/presentation';
@@ -24,11 +25,10 @@ import { formatWorkOrderNumber } from '../../domain/workOrders/presentation';
 import { isClosed } from '../../domain/workOrders/transitions';
 import { useCurrentMember } from '../../hooks/organisation/useOrganisation';
 import { useRecord, useRecordLookup } from '../../hooks/records/useRecords';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { useNow } from '../../hooks/useNow';
 import type { ScreenPropsOf } from '../../types/navigation';
 import { formatTimeAgo } from '../../utils/dates';
-import { useBreakpoint } from '../../hooks/useBreakpoint';
-import { SplitColumns } from '../../components/ui/SplitColumns';
 
 export function MeterDetailScreen({ route }: ScreenPropsOf<'MeterDetail'>): ReactNode {
   const { record, isLoading } = useRecordLookup('meters', route.params.id);

@@ -5,17 +5,17 @@ import { OrganisationDataCard } from '../../components/exports/OrganisationDataC
 import { OrganisationSheet } from '../../components/organisation/OrganisationSheet';
 import { ServerStatusNotices } from '../../components/organisation/ServerStatusNotices';
 import { SiteList } from '../../components/organisation/SiteList';
+import { SyncBanner } from '../../components/sync/SyncBanner';
 import { ListCard, ListRow } from '../../components/ui/ListRow';
 import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen';
 import { Screen } from '../../components/ui/Screen';
 import { SectionHeading } from '../../components/ui/SectionHeading';
 import { SplitColumns } from '../../components/ui/SplitColumns';
 import { useOrganisation } from '../../hooks/organisation/useOrganisation';
+import { useIsOnline } from '../../hooks/sync/useSyncStatus';
 import type { ScreenPropsOf } from '../../types/navigation';
 import { formatMoney } from '../../utils/numbers';
 import { formatCount } from '../../utils/text';
-import { SyncBanner } from '../../components/sync/SyncBanner';
-import { useIsOnline } from '../../hooks/sync/useSyncStatus';
 
 export function OrganisationSettingsScreen({ navigation }: ScreenPropsOf<'OrganisationSettings'>): ReactNode {
   const organisation = useOrganisation();

@@ -6,12 +6,14 @@ import { SiteFilterChip } from '../../components/organisation/SiteFilterChip';
 import { HeadlineFigures } from '../../components/reports/HeadlineFigures';
 import { PeriodChip } from '../../components/reports/PeriodChip';
 import { ReportCards } from '../../components/reports/ReportCards';
+import { ReportSkeleton } from '../../components/reports/ReportSkeleton';
 import { AppText } from '../../components/ui/AppText';
 import { ChipBar } from '../../components/ui/Chip';
 import { EmptyState, ErrorState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { useSyncClient } from '../../context/services';
 import { formatPeriod, getRecentPeriod, type Period } from '../../domain/periods';
+import { isReportEmpty } from '../../domain/reports/totals';
 import { useAccessibleSites, useSiteTimezone } from '../../hooks/organisation/useOrganisation';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
@@ -20,12 +22,10 @@ import type { ScreenPropsOf } from '../../types/navigation';
 import type { OpenReportRecords } from '../../types/reports';
 import { getDateEnd } from '../../utils/calendarDates';
 import { parseZonedTime } from '../../utils/dates';
-import { ReportSkeleton } from '../../components/reports/ReportSkeleton';
-import { isReportEmpty } from '../../domain/reports/totals';
 
 export function ReportsScreen({ navigation }: ScreenPropsOf<'Reports'>): ReactNode {
   const { api } = useSyncClient();
-  const { isPhone } = useBreakpoint();
+  const { isDesktop } = useBreakpoint();
   const sites = useAccessibleSites();
   const now = useNow();
   const [siteIds, setSiteIds] = useState<string[]>([]);
@@ -72,12 +72,12 @@ export function ReportsScreen({ navigation }: ScreenPropsOf<'Reports'>): ReactNo
       subtitle={formatPeriod(period)}
       headerActions={
         <>
-          {!isPhone && chips}
-          <ExportButton kind="work_orders" filters={exportFilters} variant={isPhone ? 'icon' : 'button'} />
+          {isDesktop && chips}
+          <ExportButton kind="work_orders" filters={exportFilters} variant={isDesktop ? 'button' : 'icon'} />
         </>
       }
     >
-      {isPhone && <ChipBar>{chips}</ChipBar>}
+      {!isDesktop && <ChipBar>{chips}</ChipBar>}
       {report.errorMessage !== null && (
         <ErrorState message={report.errorMessage} onRetry={report.reloadValue} />
       )}

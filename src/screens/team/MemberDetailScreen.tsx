@@ -19,8 +19,8 @@ import { canChangeRole, getMemberAppearance } from '../../domain/team/members';
 import { useCurrentMember } from '../../hooks/organisation/useOrganisation';
 import { useHasLoadedRecords, useRecords } from '../../hooks/records/useRecords';
 import { useMemberRows, type MemberRow } from '../../hooks/team/useMembers';
-import type { ScreenPropsOf } from '../../types/navigation';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
+import type { ScreenPropsOf } from '../../types/navigation';
 
 export function MemberDetailScreen({ route }: ScreenPropsOf<'MemberDetail'>): ReactNode {
   const viewer = useCurrentMember();

@@ -2,6 +2,7 @@ import { useCallback, type ReactNode } from 'react';
 
 import { AppText } from '../../components/ui/AppText';
 import { ErrorState } from '../../components/ui/EmptyState';
+import { FirstSyncState } from '../../components/ui/FirstSyncState';
 import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { SkeletonCards } from '../../components/ui/Skeleton';
@@ -10,7 +11,6 @@ import { useSyncClient } from '../../context/services';
 import { useAccessibleSites } from '../../hooks/organisation/useOrganisation';
 import { useIsOnline } from '../../hooks/sync/useSyncStatus';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
-import { FirstSyncState } from '../../components/ui/FirstSyncState';
 
 export function WorkRequestLinksScreen(): ReactNode {
   const { api } = useSyncClient();
