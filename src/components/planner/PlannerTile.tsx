@@ -5,6 +5,7 @@ import { useTheme } from '../../context/theme';
 import { formatWorkOrderNumber, STATUS_APPEARANCES } from '../../domain/workOrders/presentation';
 import { isOverdue } from '../../domain/workOrders/transitions';
 import { useRecord } from '../../hooks/records/useRecords';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import type { Appearance } from '../../theme/appearance';
 import { radius, TOUCH_TARGET } from '../../theme/tokens';
 import type { WorkOrder } from '../../types/api';
@@ -14,7 +15,6 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';
 import { Touchable } from '../ui/Touchable';
-import { useBreakpoint } from '../../hooks/useBreakpoint';
 
 const OVERDUE_APPEARANCE: Appearance = { label: 'Overdue', tone: 'red', icon: 'time' };
 
