@@ -72,7 +72,11 @@ test('management screens offline', async ({ page }) => {
 test('management records that do not exist', async ({ page, plant }) => {
   await signIn(page, plant.manager, '/inventory');
   await getText(page, 'No parts yet').waitFor();
-  await captureScreens(page, 'missing', { ...RECORD_SCREENS, 'import-job': ONLINE_SCREENS['import-job'] });
+  await captureScreens(page, 'missing', {
+    ...RECORD_SCREENS,
+    'import-job': ONLINE_SCREENS['import-job'],
+    'report-records': '/reports/unknown',
+  });
 });
 
 test('management screens for an operator', async ({ page }) => {

@@ -22,7 +22,17 @@ export function AssetMetersCard({ assetId }: { assetId: string }): ReactNode {
   return (
     <Card
       title="Meters"
-      accessory={canAdd && <Button variant="link" label="Add meter" onPress={() => setIsAdding(true)} />}
+      accessory={
+        canAdd && (
+          <Button
+            variant="link"
+            icon="add"
+            label="Add"
+            accessibilityLabel="Add meter"
+            onPress={() => setIsAdding(true)}
+          />
+        )
+      }
     >
       {meters.length === 0 ? (
         <AppText variant="small" color="textSecondary">

@@ -10,7 +10,7 @@ const FIGURE_COUNT = 6;
 export function ReportSkeleton(): ReactNode {
   const tileStyle = useFigureTileStyle();
   return (
-    <Column accessible gap="md" role="progressbar" aria-label="Loading">
+    <Column accessible tabIndex={0} gap="md" role="progressbar" aria-label="Loading">
       <Row gap="md" wrap>
         {Array.from({ length: FIGURE_COUNT }, (_, index) => (
           <Card key={index} style={tileStyle}>

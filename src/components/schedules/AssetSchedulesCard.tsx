@@ -27,7 +27,9 @@ export function AssetSchedulesCard({ assetId }: { assetId: string }): ReactNode 
   const addButton = (
     <Button
       variant="link"
-      label="Add schedule"
+      icon="add"
+      label="Add"
+      accessibilityLabel="Add schedule"
       onPress={() => navigation.navigate('NewSchedule', { assetId })}
     />
   );

@@ -114,7 +114,7 @@ export function DataTable<Item extends { id: string }>({
   }
 
   const skeleton = (
-    <View accessible role="progressbar" aria-label="Loading">
+    <View accessible tabIndex={0} role="progressbar" aria-label="Loading">
       {Array.from({ length: SKELETON_ROW_COUNT }, (_, rowIndex) => (
         <Row key={rowIndex} style={[styles.row, styles.header]}>
           {columns.map((column, columnIndex) => (

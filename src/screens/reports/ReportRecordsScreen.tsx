@@ -6,6 +6,7 @@ import { EmptyState, ErrorState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { Row } from '../../components/ui/Layout';
 import { ListCard, ListRow } from '../../components/ui/ListRow';
+import { MissingRecordScreen } from '../../components/ui/MissingRecordScreen';
 import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { SkeletonCards } from '../../components/ui/Skeleton';
@@ -30,10 +31,15 @@ const COST_KIND_LABELS: Record<string, string> = {
   imported: 'Imported cost',
 };
 
-export function ReportRecordsScreen({
-  navigation,
-  route: { params },
-}: ScreenPropsOf<'ReportRecords'>): ReactNode {
+export function ReportRecordsScreen(props: ScreenPropsOf<'ReportRecords'>): ReactNode {
+  // The parameters can come from an edited or truncated URL.
+  const { measure, startDate, endDate } = props.route.params;
+  const isValid =
+    Object.hasOwn(MEASURE_TEXTS, measure) && ![startDate, endDate].map(Date.parse).some(Number.isNaN);
+  return isValid ? <ReportRecords {...props} /> : <MissingRecordScreen title="Report" isLoading={false} />;
+}
+
+function ReportRecords({ navigation, route: { params } }: ScreenPropsOf<'ReportRecords'>): ReactNode {
   const { measure, groupKey = '' } = params;
   const { api } = useSyncClient();
   const currency = useCurrency();
