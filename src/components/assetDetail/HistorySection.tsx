@@ -9,10 +9,12 @@ import { spacing } from '../../theme/tokens';
 import type { Asset } from '../../types/api';
 import { EmptyState } from '../ui/EmptyState';
 import { RecordList } from '../ui/RecordList';
+import { useColumnStyle } from '../ui/useColumnStyle';
 import { WorkOrderCard } from '../workOrderList/WorkOrderCard';
 
 export function HistorySection({ asset }: { asset: Asset }): ReactNode {
   const navigation = useNavigation();
+  const columnStyle = useColumnStyle();
   const now = useNow();
   const query = useMemo(
     () => ({ collection: 'workOrders' as const, parentId: asset.id, isMatch: isClosed }),
@@ -32,7 +34,7 @@ export function HistorySection({ asset }: { asset: Asset }): ReactNode {
       )}
       isLoading={isLoading}
       onEndReached={loadMore}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{ ...columnStyle, ...styles.content }}
       emptyState={
         <EmptyState
           icon="time"

@@ -17,19 +17,19 @@ export function OverviewSection({ asset }: { asset: Asset }): ReactNode {
     <>
       <SafetyNotice asset={asset} />
       <RecordConflictNotice recordId={asset.id} />
-      <StatusCard asset={asset} />
       <SplitColumns
         side={
           <>
+            <DetailsCard asset={asset} />
+            <HierarchyCards asset={asset} />
             <AssetMetersCard assetId={asset.id} />
             <AssetSchedulesCard assetId={asset.id} />
           </>
         }
       >
+        <StatusCard asset={asset} />
         <AssetInspectionsCard assetId={asset.id} />
         <OpenWorkCard assetId={asset.id} title="Open work" />
-        <DetailsCard asset={asset} />
-        <HierarchyCards asset={asset} />
       </SplitColumns>
     </>
   );

@@ -50,4 +50,4 @@ export function StatusCard({ asset }: { asset: Asset }): ReactNode {
 }
 
 // The button keeps its own width beside the summary, and fills the line once it wraps.
-const styles = StyleSheet.create({ summary: { flexGrow: 100, flexBasis: 220 } });
+const styles = StyleSheet.create({ summary: { flexGrow: 100, flexBasis: 200 } });

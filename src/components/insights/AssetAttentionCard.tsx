@@ -43,9 +43,6 @@ export function AssetAttentionCard({
 
 const styles = StyleSheet.create({
   card: {
-    width: '100%',
-    maxWidth: 720,
-    alignSelf: 'center',
     gap: 0,
     paddingTop: spacing.xs,
     marginBottom: spacing.md,

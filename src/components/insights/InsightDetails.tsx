@@ -35,7 +35,7 @@ export function InsightDetails({
             <AppText variant="small" color="textSecondary">
               {`${evidence} `}
               <AppText variant="label" color="primary">
-                {toggleLabel}
+                {toggleLabel.replace(' ', '\u00a0')}
               </AppText>
             </AppText>
           </Column>

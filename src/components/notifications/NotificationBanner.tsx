@@ -7,6 +7,7 @@ import { createStylesHook } from '../../context/theme';
 import { useEditLimitToast } from '../../hooks/editLimits/useEditLimitToast';
 import { useNotificationActions } from '../../hooks/notifications/useNotificationActions';
 import { useNotificationDelivery } from '../../hooks/notifications/useNotificationDelivery';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { radius, spacing } from '../../theme/tokens';
 import type { Notification } from '../../types/team';
 import { IconButton } from '../ui/IconButton';
@@ -14,11 +15,14 @@ import { Column, Row } from '../ui/Layout';
 import { Touchable } from '../ui/Touchable';
 
 const DISPLAY_DURATION_MS = 6000;
+// A wide screen has its main actions in the header.
+const HEADER_CLEARANCE = 92;
 
 /** Announces each new notification and edit limit rejection above the current screen. */
 export function NotificationBanner(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { isPhone } = useBreakpoint();
   const { openNotification } = useNotificationActions();
   const [notification, setNotification] = useState<Notification | null>(null);
   useNotificationDelivery(setNotification);
@@ -37,7 +41,11 @@ export function NotificationBanner(): ReactNode {
     void openNotification(notification);
   };
   return (
-    <Column role="status" align="center" style={[styles.overlay, { top: insets.top + spacing.sm }]}>
+    <Column
+      role="status"
+      align={isPhone ? 'center' : 'flex-end'}
+      style={[styles.overlay, { top: insets.top + (isPhone ? spacing.sm : HEADER_CLEARANCE) }]}
+    >
       <Row align="flex-start" style={styles.banner}>
         <Touchable label={`New alert: ${notification.title}`} onPress={openRecord} style={styles.content}>
           <NotificationSummary notification={notification} bodyLineCount={2} />

@@ -65,7 +65,7 @@ export function ErrorState({ message, onRetry }: { message: string; onRetry(): v
 const styles = StyleSheet.create({
   container: {
     alignSelf: 'center',
-    maxWidth: 420,
+    maxWidth: 372,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },

@@ -5,11 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from './Layout';
 import { RevealScrollView } from './RevealScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { useColumnStyle } from './useColumnStyle';
 import { createStylesHook } from '../../context/theme';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { spacing } from '../../theme/tokens';
-
-const NARROW_WIDTH = 720;
 
 export type ScreenProps = ScreenHeaderProps & {
   /** Fixed under the header, for tabs or filters. */
@@ -35,7 +34,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const gutter = useBreakpoint().isPhone ? spacing.lg : spacing.xl;
-  const columnStyle = [isNarrow && styles.narrow, { paddingHorizontal: gutter }];
+  const columnStyle = useColumnStyle({ isNarrow });
   const paddingBottom = gutter + (footer ? 0 : insets.bottom);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -62,7 +61,6 @@ export function Screen({
 const useStyles = createStylesHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { gap: spacing.md, paddingTop: spacing.lg },
-  narrow: { width: '100%', maxWidth: NARROW_WIDTH, alignSelf: 'center' },
   footer: {
     paddingTop: spacing.md,
     borderTopWidth: 1,

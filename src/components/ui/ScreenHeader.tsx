@@ -9,6 +9,8 @@ import { createStylesHook } from '../../context/theme';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { spacing } from '../../theme/tokens';
 
+const MAX_LARGE_TITLE_LENGTH = 50;
+
 export type ScreenHeaderProps = {
   title: string;
   subtitle?: ReactNode;
@@ -39,7 +41,7 @@ export function ScreenHeader({ title, subtitle, headerActions, isTopLevel }: Scr
       )}
       <Column grow gap={isDesktop ? 'xs' : undefined}>
         <AppText
-          variant={isDesktop ? 'title' : 'heading'}
+          variant={isDesktop && title.length <= MAX_LARGE_TITLE_LENGTH ? 'title' : 'heading'}
           role="heading"
           aria-level={1}
           numberOfLines={isDesktop ? undefined : 2}

@@ -15,6 +15,7 @@ import { Column } from '../../components/ui/Layout';
 import { ErrorNotice } from '../../components/ui/Notice';
 import { RecordList } from '../../components/ui/RecordList';
 import { Screen } from '../../components/ui/Screen';
+import { useColumnStyle } from '../../components/ui/useColumnStyle';
 import { SearchQueryContext } from '../../components/ui/useListScrollReset';
 import { MAX_LABEL_COUNT } from '../../domain/assets/labelSheets';
 import { filterAssets, hasAssetFilters, NO_ASSET_FILTERS, sortAssets } from '../../domain/assets/listRows';
@@ -28,6 +29,7 @@ import { toggleItem } from '../../utils/arrays';
 import { formatCount } from '../../utils/text';
 
 export function AssetLabelsScreen({ route }: ScreenPropsOf<'AssetLabels'>): ReactNode {
+  const columnStyle = useColumnStyle({ isNarrow: true });
   const records = useRecords('assets');
   const { filters, chipFilters, changeQuery, changeChipFilters, clearFilters } =
     useListFilters(NO_ASSET_FILTERS);
@@ -66,6 +68,7 @@ export function AssetLabelsScreen({ route }: ScreenPropsOf<'AssetLabels'>): Reac
 
   return (
     <Screen
+      isNarrow
       title="Print labels"
       subtitle={`${assetIds.length.toLocaleString()} selected`}
       isScrollable={false}
@@ -73,7 +76,7 @@ export function AssetLabelsScreen({ route }: ScreenPropsOf<'AssetLabels'>): Reac
         <Button variant="link" label={areAllChecked ? 'Select none' : 'Select all'} onPress={toggleAll} />
       }
       toolbar={
-        <Column gap="sm" style={styles.toolbar}>
+        <Column gap="sm" style={[columnStyle, styles.toolbar]}>
           <SearchField label="Find assets to label" value={filters.query} onChange={changeQuery} />
           <ChipBar>
             <AssetFilterChips filters={chipFilters} onChange={changeChipFilters} />
@@ -103,6 +106,7 @@ export function AssetLabelsScreen({ route }: ScreenPropsOf<'AssetLabels'>): Reac
           data={matches}
           keyExtractor={({ id }) => id}
           renderItem={renderRow}
+          contentContainerStyle={columnStyle}
           emptyState={
             hasAssetFilters(filters) ? (
               <NoMatchesState onClear={clearFilters} />
@@ -118,6 +122,6 @@ export function AssetLabelsScreen({ route }: ScreenPropsOf<'AssetLabels'>): Reac
 }
 
 const styles = StyleSheet.create({
-  toolbar: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  toolbar: { paddingTop: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
 });

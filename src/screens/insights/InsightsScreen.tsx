@@ -5,6 +5,7 @@ import { AssetAttentionCard } from '../../components/insights/AssetAttentionCard
 import { EmptyState, ErrorState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { SkeletonCards } from '../../components/ui/Skeleton';
+import { useColumnStyle } from '../../components/ui/useColumnStyle';
 import { VirtualList } from '../../components/ui/VirtualList';
 import { useInsights } from '../../hooks/insights/useInsights';
 import { useRecord } from '../../hooks/records/useRecords';
@@ -14,6 +15,7 @@ import { groupItems } from '../../utils/arrays';
 import { formatCount } from '../../utils/text';
 
 export function InsightsScreen({ route }: ScreenPropsOf<'Insights'>): ReactNode {
+  const columnStyle = useColumnStyle({ isNarrow: true });
   const siteId = route.params?.siteId;
   const site = useRecord('sites', siteId);
   const { value: insights, errorMessage, isLoading, reloadValue } = useInsights({ siteId });
@@ -58,11 +60,11 @@ export function InsightsScreen({ route }: ScreenPropsOf<'Insights'>): ReactNode 
         ListEmptyComponent={renderEmptyState()}
         refreshing={isLoading && Boolean(insights)}
         onRefresh={reloadValue}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={{ ...columnStyle, ...styles.content }}
       />
     </Screen>
   );
 }
 
 // The bottom padding keeps the last card clear of the home indicator.
-const styles = StyleSheet.create({ content: { padding: spacing.lg, paddingBottom: 2 * spacing.xl } });
+const styles = StyleSheet.create({ content: { paddingTop: spacing.lg, paddingBottom: 2 * spacing.xl } });

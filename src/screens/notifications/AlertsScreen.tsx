@@ -10,10 +10,10 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Row } from '../../components/ui/Layout';
 import { RecordList } from '../../components/ui/RecordList';
 import { Screen } from '../../components/ui/Screen';
+import { useColumnStyle } from '../../components/ui/useColumnStyle';
 import { useNotificationActions } from '../../hooks/notifications/useNotificationActions';
 import { useUnreadAlertCount } from '../../hooks/notifications/useUnreadAlertCount';
 import { useRecordsWithHistory } from '../../hooks/records/useRecords';
-import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme/tokens';
 import type { ScreenPropsOf } from '../../types/navigation';
@@ -22,7 +22,7 @@ import { compareTimestamps, formatTimeAgo } from '../../utils/dates';
 
 export function AlertsScreen({ navigation }: ScreenPropsOf<'Alerts'>): ReactNode {
   const now = useNow();
-  const gutter = useBreakpoint().isPhone ? spacing.lg : spacing.xl;
+  const columnStyle = useColumnStyle({ isNarrow: true });
   const unreadCount = useUnreadAlertCount();
   const { records, isLoading } = useRecordsWithHistory('notifications');
   const { markAsRead, openNotification } = useNotificationActions();
@@ -75,7 +75,7 @@ export function AlertsScreen({ navigation }: ScreenPropsOf<'Alerts'>): ReactNode
         keyExtractor={({ id }) => id}
         renderItem={renderNotification}
         isLoading={isLoading}
-        contentContainerStyle={{ paddingTop: spacing.lg, paddingHorizontal: gutter }}
+        contentContainerStyle={{ ...columnStyle, paddingTop: spacing.lg }}
         emptyState={
           <EmptyState
             icon="notifications"
