@@ -27,6 +27,8 @@ type Props<TabValue extends string> = {
   tabs?: TabsProps<TabValue>;
   banner?: ReactNode;
   filters?: ReactNode;
+  /** Icon buttons that act on the list: after the filters on phones, and beside the search field otherwise. */
+  listActions?: ReactNode;
   createAction?: { label: string; shortLabel?: string; onPress(): void };
   footer?: ReactNode;
   children: ReactNode;
@@ -34,8 +36,19 @@ type Props<TabValue extends string> = {
 
 /** The frame of a tab: a gradient header on phones, and a plain one as the list pane of wide screens. */
 export function ListScreen<TabValue extends string>(props: Props<TabValue>): ReactNode {
-  const { title, overline, headerActions, search, tabs, banner, filters, createAction, footer, children } =
-    props;
+  const {
+    title,
+    overline,
+    headerActions,
+    search,
+    tabs,
+    banner,
+    filters,
+    listActions,
+    createAction,
+    footer,
+    children,
+  } = props;
   const { isPhone, isDesktop } = useBreakpoint();
   const insets = useSafeAreaInsets();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
@@ -97,11 +110,23 @@ export function ListScreen<TabValue extends string>(props: Props<TabValue>): Rea
         </Row>
       )}
       <Column gap="sm" style={styles.controls}>
-        {search && isSearchVisible && <SearchField {...search} autoFocus={isPhone} />}
+        {search && isSearchVisible && (
+          <Row>
+            <Column grow>
+              <SearchField {...search} autoFocus={isPhone} />
+            </Column>
+            {!isPhone && listActions}
+          </Row>
+        )}
         {!isPhone && tabs && <UnderlineTabs {...tabs} />}
         <SyncBanner />
         {banner}
-        {filters && <ChipBar>{filters}</ChipBar>}
+        {filters && (
+          <ChipBar>
+            {filters}
+            {isPhone && listActions}
+          </ChipBar>
+        )}
       </Column>
       <SearchQueryContext value={search?.value ?? ''}>
         <Column grow>{children}</Column>

@@ -102,8 +102,8 @@ const ChecklistRow = memo(function ChecklistRow({
             <Icon name="cloud-upload-outline" size={18} />
           </View>
         )}
-        {item.mandatory && !item.done && (
-          <AppText variant="caption" tone={isHighlighted ? 'red' : 'grey'}>
+        {item.mandatory && !item.done && !isHighlighted && (
+          <AppText variant="caption" tone="grey">
             Required
           </AppText>
         )}

@@ -86,9 +86,8 @@ export function WorkOrderListScreen(): ReactNode {
     ...filters,
     statuses: filters.statuses.length > 0 ? filters.statuses : listTabStatuses(tab),
   };
-  const chips = (
+  const listActions = (
     <>
-      <WorkOrderFilterChips tab={tab} filters={chipFilters} onChange={changeChipFilters} />
       {isManager(member) && tab !== 'done' && (
         <IconButton
           icon={selection.checkedIds ? 'checkbox' : 'checkbox-outline'}
@@ -119,7 +118,10 @@ export function WorkOrderListScreen(): ReactNode {
       }}
       tabs={{ tabs, value: tab, onChange: changeTab }}
       banner={<RunningJobBanner />}
-      filters={!isFirstRun && chips}
+      filters={
+        !isFirstRun && <WorkOrderFilterChips tab={tab} filters={chipFilters} onChange={changeChipFilters} />
+      }
+      listActions={!isFirstRun && listActions}
       createAction={createAction}
       footer={
         selection.checkedIds && (
