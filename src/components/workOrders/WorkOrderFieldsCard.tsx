@@ -71,7 +71,7 @@ function AssetValue({ workOrder: { assetId, siteId } }: { workOrder: WorkOrder }
         hitSlop={spacing.md}
         onPress={() => navigation.navigate('AssetDetail', { id: asset.id })}
       >
-        <AppText variant="bodyStrong" color="primary">
+        <AppText variant="bodyStrong" color="primary" numberOfLines={2}>
           {asset.name}
         </AppText>
       </Touchable>

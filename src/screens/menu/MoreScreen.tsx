@@ -9,12 +9,14 @@ import { IconTile } from '../../components/ui/IconTile';
 import { Column, Row } from '../../components/ui/Layout';
 import { useOpenDestination } from '../../hooks/navigation/useDestinations';
 import { useMenuTiles, type MenuTile } from '../../hooks/navigation/useMenuTiles';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { spacing } from '../../theme/tokens';
 
 const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 export function MoreScreen(): ReactNode {
   const isSingleColumn = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
+  const { isDesktop } = useBreakpoint();
   const tiles = useMenuTiles();
   const openDestination = useOpenDestination();
 
@@ -24,7 +26,7 @@ export function MoreScreen(): ReactNode {
         key={routeName}
         label={`${label}, ${summary}`}
         onPress={() => openDestination(routeName)}
-        style={[styles.tile, isSingleColumn && styles.fullWidthTile]}
+        style={[styles.tile, isDesktop && styles.desktopTile, isSingleColumn && styles.fullWidthTile]}
       >
         <IconTile icon={icon} tone={tone} isRound />
         <Column>
@@ -53,5 +55,6 @@ export function MoreScreen(): ReactNode {
 const styles = StyleSheet.create({
   content: { gap: spacing.md, padding: spacing.lg, paddingBottom: 2 * spacing.xl },
   tile: { flexGrow: 1, flexBasis: '40%', paddingRight: spacing.sm },
+  desktopTile: { flexBasis: '20%' },
   fullWidthTile: { flexBasis: '100%' },
 });
