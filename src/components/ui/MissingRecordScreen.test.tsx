@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { FakeErrorResponse, type FakeServer } from '../../../dev/fakes/FakeServer';
 import { buildWorkOrder } from '../../../dev/factories/workOrders';
+import { FakeErrorResponse, type FakeServer } from '../../../dev/fakes/FakeServer';
 import { pressControl, renderApp } from '../../../dev/jest/renderApp';
 
 jest.useFakeTimers();
