@@ -74,7 +74,7 @@ export function createApiClient({
     if (token) config.headers.Authorization = `Bearer ${token}`;
     return config;
   });
-  http.interceptors.response.use(undefined, (error: unknown) => {
+  http.interceptors.response.use(rejectHtmlResponse, (error: unknown) => {
     if (!isAxiosError(error)) throw error;
     const apiError = convertAxiosError(error);
     const usedCurrentToken = error.config?.headers.Authorization === `Bearer ${getToken()}`;
@@ -97,6 +97,15 @@ export function createApiClient({
       return response.data;
     },
   };
+}
+
+/** The API never answers with HTML, so such a response is a Wi-Fi sign-in page and not the requested file. */
+function rejectHtmlResponse(response: AxiosResponse): AxiosResponse {
+  if (!String(response.headers['content-type']).startsWith('text/html')) return response;
+  throw new ApiError(
+    { code: NETWORK_ERROR_CODE, message: `The response of ${response.config.url} is HTML` },
+    null,
+  );
 }
 
 function expandPathTemplate(template: string, parameters: Record<string, string>): string {
