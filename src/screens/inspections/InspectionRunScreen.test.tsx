@@ -8,6 +8,8 @@ import {
   TEMPERATURE_ITEM,
 } from '../../../dev/factories/inspections';
 import { OPERATOR } from '../../../dev/factories/organisation';
+import { mockCamera } from '../../../dev/jest/cameraMocks';
+import { createCacheFile } from '../../../dev/jest/mediaMocks';
 import { fillField, pressControl, renderApp } from '../../../dev/jest/renderApp';
 import type { InspectionItem } from '../../domain/inspections/types';
 
@@ -180,4 +182,18 @@ it('starts without answers after a run is discarded', async () => {
   await pressControl(/^Freezer check, .*overdue/);
 
   expect(await screen.findByRole('radio', { name: 'Fail' })).not.toBeChecked();
+});
+
+it('does not count a camera shot that could not be stored', async () => {
+  mockCamera.takePictureAsync.mockImplementation(async () => ({ uri: createCacheFile() }));
+  const { services } = await startRun(SEAL_ITEM);
+  await failItem();
+  await pressControl('Add photo');
+  await pressControl('Take a photo');
+  services.storage.isFull = true;
+
+  await pressControl('Take photo');
+
+  await screen.findByText(/storage is full/);
+  expect(screen.queryByText('1 photo added')).toBeNull();
 });
