@@ -39,3 +39,9 @@ export function getInitials(displayName: string): string {
     .map(([initial]) => initial ?? '');
   return [initials[0], initials.length > 1 ? initials.at(-1) : ''].join('').toUpperCase();
 }
+
+/** Shortens `text` to `maxLength` code points, of which the last is an ellipsis. */
+export function truncateText(text: string, maxLength: number): string {
+  const characters = [...text];
+  return characters.length <= maxLength ? text : `${characters.slice(0, maxLength - 1).join('')}…`;
+}

@@ -9,6 +9,7 @@ import { useAction } from '../../hooks/useAction';
 import { shareFile } from '../../services/files/shareFile';
 import { radius } from '../../theme/tokens';
 import type { Asset } from '../../types/api';
+import { truncateText } from '../../utils/text';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 
@@ -77,9 +78,7 @@ type LabelLineProps = { text: string; baseline: number; maxFontSize: number; fon
 /** SVG text does not wrap, so a long line gets a smaller font and then an ellipsis. */
 function LabelLine({ text, baseline, maxFontSize, fontWeight }: LabelLineProps): ReactNode {
   const { colors } = useTheme();
-  const characters = [...text];
-  const line =
-    characters.length > MAX_LINE_LENGTH ? `${characters.slice(0, MAX_LINE_LENGTH - 1).join('')}…` : text;
+  const line = truncateText(text, MAX_LINE_LENGTH);
   const fontSize = Math.min(maxFontSize, QR_SIZE / (line.length * CHARACTER_WIDTH_RATIO));
   return (
     <Text

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { object } from 'yup';
 
 import { TimezoneField } from './TimezoneField';
-import { createNameSchema } from '../../domain/validation';
+import { siteSchema } from '../../domain/sites';
 import { useOnlineWrite } from '../../hooks/sync/useOnlineWrite';
 import { useForm } from '../../hooks/useForm';
 import type { Site } from '../../types/api';
@@ -10,13 +9,11 @@ import { DEVICE_TIMEZONE } from '../../utils/dates';
 import { TextField } from '../ui/fields/TextField';
 import { FormSheet } from '../ui/FormSheet';
 
-const schema = object({ name: createNameSchema('Enter the site’s name') });
-
 export function SiteSheet({ site, onClose }: { site?: Site; onClose(): void }): ReactNode {
   const writeOnline = useOnlineWrite();
   const form = useForm({
     initialValues: { name: site?.name ?? '', timezone: site?.timezone ?? DEVICE_TIMEZONE },
-    schema,
+    schema: siteSchema,
     async onSubmit(body) {
       await writeOnline((api) =>
         site

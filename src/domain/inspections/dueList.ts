@@ -3,7 +3,7 @@ import { countCompleteAnswers, parseDraftKey, type RunDraft } from './runDraft';
 import type { InspectionTarget, InspectionTemplate } from './types';
 import type { Appearance } from '../../theme/appearance';
 import type { Asset } from '../../types/api';
-import { groupItems } from '../../utils/arrays';
+import { groupItems, matchesSelection } from '../../utils/arrays';
 import { compareTimestamps, formatDayInSentence } from '../../utils/dates';
 import { DAY_MS } from '../../utils/duration';
 import { compareText, createSearchMatcher, formatCount, normaliseSearchText } from '../../utils/text';
@@ -62,7 +62,7 @@ export function filterDueEntries(
   const matchesQuery = createSearchMatcher(query);
   return entries.filter(
     ({ template, subjectName, asset }) =>
-      (siteIds.length === 0 || siteIds.includes(template.siteId)) &&
+      matchesSelection(siteIds, template.siteId) &&
       matchesQuery(normaliseSearchText([template.name, subjectName, asset?.code, asset?.location].join(' '))),
   );
 }

@@ -1,14 +1,9 @@
 import type { MutationInput } from '../../types/api';
 import { generateId } from '../../utils/ids';
-import { formatCount } from '../../utils/text';
+import { formatCount, truncateText } from '../../utils/text';
 import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '../validation';
 import { formatAnswer } from './presentation';
 import type { Finding } from './types';
-
-function truncateText(text: string, maxLength: number): string {
-  const characters = [...text];
-  return characters.length <= maxLength ? text : `${characters.slice(0, maxLength - 1).join('')}…`;
-}
 
 function describeFailure(failure: Finding): string {
   const { item, result } = failure;

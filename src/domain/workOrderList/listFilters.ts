@@ -1,4 +1,5 @@
 import type { Asset, Priority, WorkOrderStatus } from '../../types/api';
+import { matchesSelection } from '../../utils/arrays';
 import { createSearchMatcher, normaliseSearchText } from '../../utils/text';
 import type { SummaryOf } from '../historyIndexes';
 
@@ -37,10 +38,6 @@ function getSearchText(workOrder: WorkOrderSummary, asset: Asset | undefined): s
   return text;
 }
 
-function isAccepted<Value>(acceptedValues: Value[], value: Value): boolean {
-  return acceptedValues.length === 0 || acceptedValues.includes(value);
-}
-
 export function listTabStatuses(tab: ListTab): WorkOrderStatus[] {
   return tab === 'done' ? ['done', 'cancelled'] : ['open', 'in_progress', 'on_hold'];
 }
@@ -55,9 +52,9 @@ export function createWorkOrderMatcher(
 ): (workOrder: WorkOrderSummary) => boolean {
   const matchesQuery = createSearchMatcher(filters.query);
   return (workOrder) =>
-    isAccepted(filters.siteIds, workOrder.siteId) &&
-    isAccepted(filters.statuses, workOrder.status) &&
-    isAccepted(filters.priorities, workOrder.priority) &&
+    matchesSelection(filters.siteIds, workOrder.siteId) &&
+    matchesSelection(filters.statuses, workOrder.status) &&
+    matchesSelection(filters.priorities, workOrder.priority) &&
     (filters.assigneeIds.length === 0 ||
       workOrder.assigneeIds.some((id) => filters.assigneeIds.includes(id))) &&
     (filters.query === '' || matchesQuery(getSearchText(workOrder, assets.get(workOrder.assetId ?? ''))));

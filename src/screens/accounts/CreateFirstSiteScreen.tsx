@@ -1,26 +1,23 @@
 import type { ReactNode } from 'react';
-import { object } from 'yup';
 
 import { AuthLayout } from '../../components/accounts/AuthLayout';
 import { AuthPrompt } from '../../components/accounts/AuthPrompt';
 import { TimezoneField } from '../../components/organisation/TimezoneField';
 import { TextField } from '../../components/ui/fields/TextField';
 import { SubmitButton } from '../../components/ui/SubmitButton';
-import { createNameSchema } from '../../domain/validation';
+import { siteSchema } from '../../domain/sites';
 import { useSignOut } from '../../hooks/accounts/useSignOut';
 import { useOnlineWrite } from '../../hooks/sync/useOnlineWrite';
 import { useAction } from '../../hooks/useAction';
 import { useForm } from '../../hooks/useForm';
 import { DEVICE_TIMEZONE } from '../../utils/dates';
 
-const schema = object({ name: createNameSchema('Enter the site’s name') });
-
 export function CreateFirstSiteScreen(): ReactNode {
   const writeOnline = useOnlineWrite();
   const signOut = useAction(useSignOut());
   const form = useForm({
     initialValues: { name: '', timezone: DEVICE_TIMEZONE },
-    schema,
+    schema: siteSchema,
     async onSubmit(body) {
       await writeOnline((api) => api.sendRequest('post', '/sites', { body }));
     },
