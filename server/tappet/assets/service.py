@@ -13,7 +13,7 @@ from tappet.assets.hierarchy import list_descendant_levels
 from tappet.change_tracking.change_set import ChangeSet
 from tappet.core.schemas import format_timestamp
 from tappet.models.assets import Asset, AssetStatus
-from tappet.models.work_orders import CLOSED_STATUSES, WorkOrder
+from tappet.models.work_orders import IS_CLOSED, WorkOrder
 
 MAX_OUTAGE_COUNT = 20
 
@@ -51,7 +51,7 @@ def require_no_open_work_orders(session: Session, assets: Sequence[Asset]) -> No
     open_count = session.scalar(
         select(func.count()).where(
             WorkOrder.asset_id == any_(literal([asset.id for asset in assets], ARRAY(Uuid()))),
-            WorkOrder.status.not_in(CLOSED_STATUSES),
+            ~IS_CLOSED,
         )
     )
     if open_count:

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from tappet.core.schemas import Quantity, RecordSchema, Schema
+from tappet.core.schemas import Quantity, RecordSchema
 from tappet.models.inventory import MovementReason
 
 
@@ -43,16 +43,3 @@ class StockMovementRecord(RecordSchema):
     work_order_id: UUID | None
     work_order_number: int | None
     transfer_site_id: UUID | None
-
-
-class PartUsageRecord(Schema):
-    """unit_cost is null for operators. qty is 0 for a removed usage whose stock is not returned yet."""
-
-    id: UUID
-    work_order_id: UUID
-    part_id: UUID
-    site_id: UUID
-    qty: Quantity
-    deducted_qty: Quantity
-    is_expected: bool
-    unit_cost: Quantity | None

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from tappet.inventory.ledger import StockKey
 from tappet.models.inventory import PartUsage
-from tappet.models.work_orders import CLOSED_STATUSES, WorkOrder
+from tappet.models.work_orders import IS_CLOSED, WorkOrder
 
 
 def sum_taken_quantities(
@@ -18,7 +18,7 @@ def sum_taken_quantities(
     query = (
         select(PartUsage.part_id, PartUsage.site_id, func.sum(PartUsage.qty - PartUsage.deducted_qty))
         .join(WorkOrder, WorkOrder.id == PartUsage.work_order_id)
-        .where(WorkOrder.org_id == org_id, WorkOrder.status.not_in(CLOSED_STATUSES))
+        .where(WorkOrder.org_id == org_id, ~IS_CLOSED)
         .where(~PartUsage.is_expected, *conditions)
         .group_by(PartUsage.part_id, PartUsage.site_id)
     )

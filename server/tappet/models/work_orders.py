@@ -3,7 +3,7 @@ from decimal import Decimal
 from typing import Any, Literal
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index, SmallInteger, UniqueConstraint, text
+from sqlalchemy import BigInteger, ForeignKey, Index, SmallInteger, UniqueConstraint, literal_column, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, WriteOnlyMapped, mapped_column, relationship
 
@@ -199,6 +199,10 @@ class WorkOrder(FieldTimestampsMixin, SiteRecord):
     activity: WriteOnlyMapped[ActivityEntry] = relationship(
         cascade="all, delete-orphan", passive_deletes=True
     )
+
+
+# Literals let a prepared statement use the partial index ix_work_orders_active.
+IS_CLOSED = WorkOrder.status.in_([literal_column(f"'{status}'") for status in CLOSED_STATUSES])
 
 
 class WorkOrderDeletion(Base):

@@ -1,13 +1,13 @@
 from datetime import UTC, datetime, timedelta
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, Text, and_, cast, func, literal_column, select
+from sqlalchemy import ColumnElement, Text, and_, cast, func, select
 
 from tappet.change_tracking.change_set import ChangeSet
 from tappet.core.runtime import Runtime
 from tappet.models.notifications import Notification
 from tappet.models.organisations import Member, Site
-from tappet.models.work_orders import CLOSED_STATUSES, WorkOrder
+from tappet.models.work_orders import IS_CLOSED, WorkOrder
 from tappet.notifications.batches import process_in_batches
 from tappet.notifications.service import notify_members, notify_site_managers
 from tappet.notifications.work_orders import build_work_order_content
@@ -43,8 +43,7 @@ def notify_due_work_orders(runtime: Runtime) -> None:
 
 def build_pending_condition(now: datetime) -> ColumnElement[bool]:
     return and_(
-        # Literals let a prepared statement use the partial index ix_work_orders_active.
-        WorkOrder.status.not_in([literal_column(f"'{status}'") for status in CLOSED_STATUSES]),
+        ~IS_CLOSED,
         WorkOrder.due_at.between(now, now + DUE_SOON_WINDOW),
         RECIPIENT_IDS.contained_by(NOTIFIED_IDS).is_not(True),
     )

@@ -5,7 +5,7 @@ from tappet.change_tracking.collection import Collection
 from tappet.change_tracking.record_json import build_json_array
 from tappet.change_tracking.scope import build_site_scope
 from tappet.models.schedules import Schedule, ScheduleOccurrence, ScheduleTarget
-from tappet.models.work_orders import CLOSED_STATUSES, WorkOrder
+from tappet.models.work_orders import IS_CLOSED, WorkOrder
 from tappet.schedules.records import ScheduleOccurrenceRecord, ScheduleRecord, ScheduleTargetRecord
 
 SYNCED_OCCURRENCE_COUNT = 12
@@ -19,7 +19,7 @@ RECENT_OCCURRENCE_IDS = (
     .correlate(Schedule)
 )
 WORK_ORDER_OUTCOME = (
-    select(case((WorkOrder.status.in_(CLOSED_STATUSES), WorkOrder.status), else_="open"))
+    select(case((IS_CLOSED, WorkOrder.status), else_="open"))
     .where(WorkOrder.id == ScheduleOccurrence.work_order_id)
     .scalar_subquery()
 )

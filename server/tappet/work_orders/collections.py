@@ -1,12 +1,12 @@
-from sqlalchemy import case, literal_column, select
+from sqlalchemy import case, select
 
 from tappet.change_tracking.collection import Collection
 from tappet.change_tracking.record_json import build_json_array
-from tappet.change_tracking.scope import build_site_scope
-from tappet.inventory.collections import PART_USAGES_JSON
+from tappet.change_tracking.scope import build_site_scope, restrict_to_managers
+from tappet.models.inventory import PartUsage
 from tappet.models.media import Media
 from tappet.models.work_orders import (
-    CLOSED_STATUSES,
+    IS_CLOSED,
     ActivityEntry,
     Attachment,
     ChecklistItem,
@@ -17,6 +17,7 @@ from tappet.work_orders.records import (
     ActivityEntryRecord,
     AttachmentRecord,
     ChecklistItemRecord,
+    PartUsageRecord,
     TimeEntryRecord,
     WorkOrderRecord,
 )
@@ -27,8 +28,7 @@ WORK_ORDERS = Collection(
     WorkOrder,
     WorkOrderRecord,
     scope=build_site_scope(WorkOrder.site_id),
-    # Literals let a prepared statement use the partial index ix_work_orders_active.
-    history_condition=WorkOrder.status.in_([literal_column(f"'{status}'") for status in CLOSED_STATUSES]),
+    history_condition=IS_CLOSED,
     computed_fields={
         "checklist": build_json_array(
             ChecklistItemRecord,
@@ -52,7 +52,13 @@ WORK_ORDERS = Collection(
             where=TimeEntry.work_order_id == WorkOrder.id,
             order_by=[TimeEntry.started_at, TimeEntry.id],
         ),
-        "part_usages": PART_USAGES_JSON,
+        "part_usages": build_json_array(
+            PartUsageRecord,
+            PartUsage,
+            where=PartUsage.work_order_id == WorkOrder.id,
+            order_by=[PartUsage.created_at, PartUsage.id],
+            computed_fields={"unit_cost": restrict_to_managers(PartUsage.unit_cost)},
+        ),
         "activity": build_json_array(
             ActivityEntryRecord,
             ActivityEntry,

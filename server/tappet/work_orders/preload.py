@@ -18,9 +18,9 @@ SINGLE_QUERY = (
         WorkOrder.org_id == bindparam("org_id"),
         WorkOrder.id == any_(bindparam("work_order_ids", type_=ARRAY(Uuid()))),
     )
-    .options(joinedload(WorkOrder.time_entries))
+    .options(joinedload(WorkOrder.time_entries), joinedload(WorkOrder.part_usages))
 )
-BATCH_QUERY = SINGLE_QUERY.options(selectinload(WorkOrder.checklist), selectinload(WorkOrder.part_usages))
+BATCH_QUERY = SINGLE_QUERY.options(selectinload(WorkOrder.checklist))
 
 
 def preload_work_orders(changes: ChangeSet, work_order_ids: Collection[UUID]) -> Sequence[object]:

@@ -2,8 +2,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from tappet.core.schemas import RecordSchema, Schema
-from tappet.inventory.records import PartUsageRecord
+from tappet.core.schemas import Quantity, RecordSchema, Schema
 from tappet.models.work_orders import ActivityKind, AttachmentKind, Priority, WorkOrderStatus, WorkOrderType
 from tappet.work_orders.payloads import Signature
 
@@ -38,6 +37,19 @@ class TimeEntryRecord(Schema):
     started_at: datetime
     ended_at: datetime | None
     is_manual: bool
+
+
+class PartUsageRecord(Schema):
+    """unit_cost is null for operators. qty is 0 for a removed usage whose stock is not returned yet."""
+
+    id: UUID
+    work_order_id: UUID
+    part_id: UUID
+    site_id: UUID
+    qty: Quantity
+    deducted_qty: Quantity
+    is_expected: bool
+    unit_cost: Quantity | None
 
 
 class FieldChange(Schema):
