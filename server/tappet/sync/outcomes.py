@@ -6,10 +6,10 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Connection, Uuid, any_, bindparam, insert, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Connection, bindparam, insert, select
 
 from tappet.core.actor import Actor
+from tappet.core.id_conditions import build_id_condition
 from tappet.models.sync import StoredMutationResult
 from tappet.sync.schemas import MutationEnvelope
 
@@ -17,7 +17,7 @@ READ_OUTCOMES = select(
     StoredMutationResult.mutation_id, StoredMutationResult.error, StoredMutationResult.changed_ids
 ).where(
     StoredMutationResult.user_id == bindparam("user_id"),
-    StoredMutationResult.mutation_id == any_(bindparam("mutation_ids", type_=ARRAY(Uuid()))),
+    build_id_condition(StoredMutationResult.mutation_id, "mutation_ids"),
 )
 INSERT_OUTCOME = insert(StoredMutationResult)
 

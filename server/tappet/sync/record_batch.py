@@ -2,11 +2,11 @@ from collections.abc import Mapping, Set
 from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, Connection, Uuid, any_, bindparam, literal_column, union_all
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import CompoundSelect, Connection, literal_column, union_all
 
 from tappet.change_tracking.scope import get_scope_parameters
 from tappet.core.actor import Actor
+from tappet.core.id_conditions import build_id_condition
 from tappet.core.schemas import Schema
 from tappet.registry import COLLECTIONS
 from tappet.sync.schemas import Deletion
@@ -20,7 +20,7 @@ def build_records_query(table_names: frozenset[str]) -> CompoundSelect[UUID, int
     return union_all(
         *(
             collection.record_query.add_columns(literal_column(f"'{table_name}'")).where(
-                collection.model.id == any_(bindparam(table_name, type_=ARRAY(Uuid())))
+                build_id_condition(collection.model.id, table_name)
             )
             for table_name, collection in COLLECTIONS_BY_TABLE_NAME.items()
             if table_name in table_names

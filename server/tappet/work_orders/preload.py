@@ -3,11 +3,11 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, bindparam, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload, selectinload
 
 from tappet.change_tracking.change_set import ChangeSet
+from tappet.core.id_conditions import build_id_condition
 from tappet.models.organisations import Site
 from tappet.models.work_orders import WorkOrder
 
@@ -16,7 +16,7 @@ SINGLE_QUERY = (
     .join(Site, Site.id == WorkOrder.site_id)
     .where(
         WorkOrder.org_id == bindparam("org_id"),
-        WorkOrder.id == any_(bindparam("work_order_ids", type_=ARRAY(Uuid()))),
+        build_id_condition(WorkOrder.id, "work_order_ids"),
     )
     .options(joinedload(WorkOrder.time_entries), joinedload(WorkOrder.part_usages))
 )
