@@ -7,13 +7,12 @@ from tappet.models.work_orders import WorkOrder
 from tappet.reports.definitions import MEASURE_DEFINITIONS
 from tappet.reports.measure import format_group_key
 from tappet.reports.schemas import ReportRecord, ReportRecordsQuery, ReportRecordsResponse
-from tappet.reports.scope import Column, ReportScope
+from tappet.reports.scope import ReportScope
 
 PAGE_SIZE = 50
 # These order rows with equal times, so that no row is on two pages.
 TIE_BREAKER_NAMES = ("work_order_id", "inspection_run_id", "asset_id", "member_id", "value")
 COLUMN_NAMES = (*TIE_BREAKER_NAMES, "occurred_at", "site_id", "category", "own_title")
-ROW_ORDER: tuple[Column | str, ...] = (desc("occurred_at"), *TIE_BREAKER_NAMES)
 
 
 def list_report_records(
@@ -25,7 +24,7 @@ def list_report_records(
         measure = measure.restrict_rows(format_group_key(measure.group_key) == query.group_key)
     page = (
         measure.select_rows(scope, *measure.label_columns(*COLUMN_NAMES))
-        .order_by(*ROW_ORDER)
+        .order_by(desc("occurred_at"), *TIE_BREAKER_NAMES)
         .offset(query.offset)
         .limit(PAGE_SIZE)
         .subquery()
@@ -42,7 +41,7 @@ def list_report_records(
         .outerjoin_from(page, WorkOrder, WorkOrder.id == page.c.work_order_id)
         .outerjoin(Asset, Asset.id == page.c.asset_id)
         .outerjoin(Member, Member.id == page.c.member_id)
-        .order_by(*ROW_ORDER)
+        .order_by(page.c.occurred_at.desc(), *(page.c[name] for name in TIE_BREAKER_NAMES))
     )
     return ReportRecordsResponse(
         records=[ReportRecord.model_validate(row) for row in session.execute(page_query)],

@@ -15,6 +15,7 @@ from tappet.models.search import IndexedDocument, SearchEntry, SearchIndexState,
 from tappet.search.entries import replace_entries
 from tappet.search.record_texts import (
     ChangeRange,
+    find_first_sequence,
     read_assets,
     read_deletions,
     read_inspection_runs,
@@ -84,8 +85,11 @@ def index_next_batch(session: Session, org_id: UUID) -> bool:
     state = lock_index(session, org_id)
     if state.indexed_sequence >= latest_sequence:
         return False
-    last_sequence = min(latest_sequence, state.indexed_sequence + SEQUENCES_PER_BATCH)
-    changes = ChangeRange(org_id, state.indexed_sequence + 1, last_sequence)
+    # An import leaves a long run of unused sequence numbers, which this skips.
+    pending_changes = ChangeRange(org_id, state.indexed_sequence + 1, latest_sequence)
+    first_sequence = find_first_sequence(session, pending_changes) or latest_sequence
+    last_sequence = min(latest_sequence, first_sequence + SEQUENCES_PER_BATCH - 1)
+    changes = ChangeRange(org_id, first_sequence, last_sequence)
 
     # A moved record has a tombstone and a later change, which replaces it here.
     entries_by_record = read_deletions(session, changes) | read_assets(session, changes)

@@ -16,6 +16,8 @@ from tappet.models.work_orders import ActivityEntry, WorkOrder
 from tappet.search.entries import EntryText
 from tappet.search.passages import build_passage_entries
 
+SEARCHABLE_MODELS = (WorkOrder, Asset, InspectionRun, Part)
+
 # The entries of each changed record, by record id. A record that is not searchable has none.
 EntriesByRecord = dict[UUID, list[EntryText]]
 
@@ -33,8 +35,19 @@ class ChangeRange:
         )
 
 
+def find_first_sequence(session: Session, changes: ChangeRange) -> int | None:
+    """Find the lowest sequence number in changes that a searchable record or a tombstone has."""
+    models: list[type[SyncedRecord] | type[Tombstone]] = [*SEARCHABLE_MODELS, Tombstone]
+    minimums = [
+        select(func.min(model.change_sequence)).where(changes.build_filter(model)).scalar_subquery()
+        for model in models
+    ]
+    sequence: int | None = session.scalar(select(func.least(*minimums)))
+    return sequence
+
+
 def read_deletions(session: Session, changes: ChangeRange) -> EntriesByRecord:
-    table_names = [model.__tablename__ for model in (WorkOrder, Asset, InspectionRun, Part)]
+    table_names = [model.__tablename__ for model in SEARCHABLE_MODELS]
     statement = select(Tombstone.record_id).where(
         changes.build_filter(Tombstone), Tombstone.table_name.in_(table_names)
     )

@@ -30,12 +30,12 @@ def list_action_kinds(request):
     return [action["kind"] for action in request["actions"]]
 
 
-def create_job(client, asset, title="Seal leaking", **fields):
+def create_asset_work_order(client, asset, title="Seal leaking", **fields):
     return create_work_order(client, asset["siteId"], assetId=asset["id"], title=title, **fields)
 
 
 def create_repair(client, asset, title="Seal leaking", *, notes=None, part=None, **fields):
-    work_order = create_job(client, asset, title, **fields)
+    work_order = create_asset_work_order(client, asset, title, **fields)
     if part:
         add_usage(client, work_order, part, 2)
     complete_work_order(client, work_order, completionNotes=notes)

@@ -6,7 +6,7 @@ from tests.copilot.factories import (
     add_document,
     ask_copilot,
     build_pdf,
-    create_job,
+    create_asset_work_order,
     create_repair,
     list_action_kinds,
     list_source_ids,
@@ -50,9 +50,9 @@ def test_work_order_title_is_the_default_subject(manager, asset):
     repair = create_repair(manager, asset)
     create_repair(manager, asset, "Bearing noisy")
 
-    assert list_source_ids(ask_copilot(manager, create_job(manager, asset), "Has this happened before?")) == [
-        repair["id"]
-    ]
+    assert list_source_ids(
+        ask_copilot(manager, create_asset_work_order(manager, asset), "Has this happened before?")
+    ) == [repair["id"]]
 
 
 def test_work_order_without_an_asset_finds_earlier_work(manager, asset, work_order):
@@ -116,7 +116,9 @@ def test_last_service_is_the_latest_preventive_work(manager, asset):
 
 
 def test_health_reports_the_assets_figures(manager, asset):
-    complete_work_order(manager, create_job(manager, asset), isFailure=True, downtimeMinutes=1296)
+    complete_work_order(
+        manager, create_asset_work_order(manager, asset), isFailure=True, downtimeMinutes=1296
+    )
 
     assert "99.0% uptime and 1 failure" in ask_copilot(manager, asset, "How healthy is it?")["answer"]
 
@@ -144,9 +146,11 @@ def test_only_a_manager_is_offered_a_schedule(request, manager, asset, role, exp
 
 
 def test_step_that_the_checklist_has_is_not_suggested(manager, documented_asset):
-    job = create_job(manager, documented_asset, checklist=[build_checklist_item("Take off the guard")])
+    work_order = create_asset_work_order(
+        manager, documented_asset, checklist=[build_checklist_item("Take off the guard")]
+    )
 
-    actions = ask_copilot(manager, job, "How do I do it?")["actions"]
+    actions = ask_copilot(manager, work_order, "How do I do it?")["actions"]
 
     assert [action["payload"]["text"] for action in actions] == ["Align the coupling to 0.05 mm."]
 
@@ -156,7 +160,9 @@ def test_step_that_the_checklist_has_is_not_suggested(manager, documented_asset)
 )
 def test_action_payload_is_an_ordinary_mutation(manager, operator, asset, part, kind, mutation_type):
     create_repair(manager, asset, notes="Coupling was out of line.", part=part)
-    actions = ask_copilot(operator, create_job(manager, asset), "Has this happened before?")["actions"]
+    actions = ask_copilot(operator, create_asset_work_order(manager, asset), "Has this happened before?")[
+        "actions"
+    ]
     payloads = {action["kind"]: action["payload"] for action in actions}
 
     assert operator.try_mutation(mutation_type, {"id": generate_id(), **payloads[kind]}) is None
@@ -176,9 +182,9 @@ def test_report_without_a_known_fault_word_quotes_earlier_work(manager, document
 
 def test_steps_of_a_different_job_are_flagged_and_not_suggested(manager, site_id):
     compressor = create_asset(manager, site_id, instructions="Oil change\n1. Drain the oil.")
-    job = create_job(manager, compressor, "Replace condensate drain")
+    work_order = create_asset_work_order(manager, compressor, "Replace condensate drain")
 
-    request = ask_copilot(manager, job, "How do I do it?")
+    request = ask_copilot(manager, work_order, "How do I do it?")
 
     assert request["answer"].startswith(INEXACT_STEPS_TEXT)
     assert request["actions"] == []

@@ -58,9 +58,9 @@ def test_asset_that_moved_away_is_no_longer_quoted(admin, manager, asset, site_i
     assert ask_copilot(manager, asset, "Seal leaking")["answer"] == NO_EVIDENCE_TEXT
 
 
-@pytest.mark.parametrize("outsider", ["other_site_manager", "other_organisation_admin"])
-def test_context_outside_the_members_scope_is_not_found(request, asset, outsider):
-    assert post_question(request.getfixturevalue(outsider), asset, "How healthy is it?").status_code == 404
+@pytest.mark.parametrize("client_name", ["other_site_manager", "other_organisation_admin"])
+def test_context_outside_the_members_scope_is_not_found(request, asset, client_name):
+    assert post_question(request.getfixturevalue(client_name), asset, "How healthy is it?").status_code == 404
 
 
 def test_request_is_private_to_the_member_who_asked(manager, operator, asset):

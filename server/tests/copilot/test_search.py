@@ -1,12 +1,13 @@
 import pytest
 
+from tappet.change_tracking.change_set import track_changes
 from tappet.copilot.record_copilot import INCOMPLETE_INDEX_TEXT
 from tappet.search.documents import index_pending_documents
 from tests.copilot.factories import (
     add_document,
     ask_copilot,
     build_pdf,
-    create_job,
+    create_asset_work_order,
     create_repair,
     list_source_ids,
 )
@@ -56,6 +57,14 @@ def test_search_reads_completion_notes(manager, asset):
     assert list_source_ids(ask_copilot(manager, asset, "strainer clogged")) == [repair["id"]]
 
 
+def test_index_skips_unused_sequence_numbers(runtime, manager, asset):
+    with runtime.session_factory.begin() as session, track_changes(session, manager.org_id) as changes:
+        changes.reserve_sequences(10**12)
+    repair = create_repair(manager, asset)
+
+    assert list_source_ids(ask_copilot(manager, asset, "Seal leaking")) == [repair["id"]]
+
+
 def test_search_reads_a_comment_added_after_indexing(manager, asset):
     repair = create_repair(manager, asset)
     ask_copilot(manager, asset, "Seal leaking")
@@ -65,7 +74,7 @@ def test_search_reads_a_comment_added_after_indexing(manager, asset):
 
 
 def test_search_ignores_unfinished_work(manager, asset):
-    create_job(manager, asset)
+    create_asset_work_order(manager, asset)
 
     assert ask_copilot(manager, asset, "Seal leaking")["sources"] == []
 

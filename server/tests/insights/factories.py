@@ -1,13 +1,8 @@
-from datetime import UTC, datetime, timedelta
-
 from dev.api_client import read_json
 from tests.copilot.factories import create_repair
 from tests.factories import SIGNATURE, build_work_order_payload
 from tests.meters.factories import add_readings, create_meter
-
-
-def compute_time_ago(days):
-    return datetime.now(UTC) - timedelta(days=days)
+from tests.support import get_past_time
 
 
 def list_insights(client, **query):
@@ -35,7 +30,7 @@ def create_failures(client, asset, days_ago):
             device.apply_mutation(
                 f"work_order.{mutation_type}",
                 {"id": payload["id"], **fields},
-                occurred_at=compute_time_ago(days),
+                occurred_at=get_past_time(days=days),
             )
 
 
@@ -43,7 +38,7 @@ def create_weekly_readings(client, asset, values):
     meter = create_meter(client, asset, name="Temperature", unit="°C", kind="gauge", maxValue=95)
     device = client.add_device()
     for index, value in enumerate(values, start=1):
-        add_readings(device, meter, value, occurred_at=compute_time_ago(7 * (len(values) - index)))
+        add_readings(device, meter, value, occurred_at=get_past_time(days=7 * (len(values) - index)))
 
 
 def create_service_schedule(client, asset, part, title="Monthly service"):
@@ -52,7 +47,7 @@ def create_service_schedule(client, asset, part, title="Monthly service"):
         "targets": [{"assetId": asset["id"]}],
         "intervalCount": 1,
         "intervalUnit": "month",
-        "firstDueAt": compute_time_ago(-20).isoformat(),
+        "firstDueAt": get_past_time(days=-20).isoformat(),
         "expectedParts": [{"partId": part["id"], "qty": 4}],
     }
     read_json(client.send_request("POST", "/schedules", json=body))

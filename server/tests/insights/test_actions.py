@@ -1,6 +1,6 @@
 import pytest
 
-from tests.copilot.factories import create_job
+from tests.copilot.factories import create_asset_work_order
 from tests.factories import complete_work_order
 from tests.insights.factories import (
     create_repairs,
@@ -18,7 +18,7 @@ def get_first_action(client):
 @pytest.fixture
 def follow_up(manager, asset):
     create_weekly_readings(manager, asset, [70, 74, 78, 82, 86])
-    return create_job(manager, asset, get_first_action(manager)["payload"]["title"])
+    return create_asset_work_order(manager, asset, get_first_action(manager)["payload"]["title"])
 
 
 def test_action_opens_the_unfinished_follow_up(manager, follow_up):

@@ -1,8 +1,7 @@
 import pytest
 
-from tests.copilot.factories import create_job, create_repair
+from tests.copilot.factories import create_asset_work_order, create_repair
 from tests.insights.factories import (
-    compute_time_ago,
     create_failures,
     create_repairs,
     create_service_schedule,
@@ -18,11 +17,14 @@ from tests.inspections.factories import (
     void_run,
 )
 from tests.inventory.factories import adjust_stock, create_part
+from tests.support import get_past_time
 
 
 @pytest.fixture
 def overdue_service(manager, asset):
-    return create_job(manager, asset, "Grease", type="preventive", dueAt=compute_time_ago(3).isoformat())
+    return create_asset_work_order(
+        manager, asset, "Grease", type="preventive", dueAt=get_past_time(days=3).isoformat()
+    )
 
 
 @pytest.fixture

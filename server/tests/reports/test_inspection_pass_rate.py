@@ -41,3 +41,11 @@ def test_records_of_the_pass_rate_exclude_a_voided_run(get_report, manager, oper
     records = get_report("/records", measure="inspections")["records"]
 
     assert [record["recordId"] for record in records] == [run["id"]]
+
+
+def test_runs_with_equal_times_are_listed_in_id_order(get_report, operator, template):
+    run_ids = [submit_run(operator, template, occurred_at=MID_JUNE)["id"] for _ in range(5)]
+
+    records = get_report("/records", measure="inspections")["records"]
+
+    assert [record["recordId"] for record in records] == sorted(run_ids)
