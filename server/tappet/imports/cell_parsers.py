@@ -29,7 +29,7 @@ CellParser = Callable[[Cell], object]
 OptionsByText = Mapping[str, str | None]
 
 # Most columns repeat fewer values than this.
-CACHED_CELL_COUNT = 16_384
+CACHED_CELL_COUNT = 10_000
 # Noon keeps a past event on its date for readers in nearby time zones.
 DEFAULT_TIMES: dict[FieldType, time] = {"date": time(12), "due_date": time(23, 59)}
 TEXT_PARSERS: dict[FieldType, CellParser] = {

@@ -1,6 +1,6 @@
 """Matches a table's headers to fields."""
 
-from collections.abc import Iterator, Mapping, Sequence
+from collections.abc import Callable, Iterator, Mapping, Sequence
 from dataclasses import dataclass
 
 from tappet.imports.fields import ImportField
@@ -20,12 +20,15 @@ def list_column_cells(rows: Sequence[SheetRow], column_index: int) -> list[Cell]
     return [cells[column_index] if column_index < len(cells) else "" for _, cells, _ in rows]
 
 
-def iterate_distinct_cells(rows: Sequence[SheetRow], column_index: int) -> Iterator[tuple[int, Cell]]:
-    """Yield each distinct value of a column that is not blank, after the number of its first row."""
-    seen_cells = set()
-    for row, cell in zip(rows, list_column_cells(rows, column_index), strict=True):
-        if cell not in seen_cells:
-            seen_cells.add(cell)
+def iterate_distinct_cells(
+    rows: Sequence[SheetRow], column_index: int, get_key: Callable[[Cell], Cell] | None = None
+) -> Iterator[tuple[int, Cell]]:
+    """Yield the row number and value of the first cell with each value, or each key, unless it is blank."""
+    cells = list_column_cells(rows, column_index)
+    seen_keys = set()
+    for row, cell, key in zip(rows, cells, map(get_key, cells) if get_key else cells, strict=True):
+        if key not in seen_keys:
+            seen_keys.add(key)
             if not is_blank(cell):
                 yield row.number, cell
 

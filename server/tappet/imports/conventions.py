@@ -4,10 +4,10 @@ from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
 from typing import Generic, TypeVar
 
-from tappet.imports.columns import MappedColumn, iterate_distinct_cells
-from tappet.imports.parsing.dates import DateOrder, list_date_readings, split_timestamp
+from tappet.imports.columns import MappedColumn, iterate_distinct_cells, list_column_cells
+from tappet.imports.parsing.dates import DateOrder, get_date_prefix, list_date_readings, split_timestamp
 from tappet.imports.parsing.durations import DurationUnit, extract_amount, split_unit
-from tappet.imports.parsing.numbers import DecimalSeparator, list_number_readings
+from tappet.imports.parsing.numbers import DecimalSeparator, list_number_readings, may_be_ambiguous
 from tappet.imports.parsing.text import quote_value
 from tappet.imports.reading.sheet import Cell
 from tappet.imports.reading.table import Table
@@ -15,6 +15,8 @@ from tappet.imports.schemas import ImportOption, ImportOptions, ImportQuestion
 from tappet.imports.value_formatting import format_value
 
 ConventionT = TypeVar("ConventionT", bound=str)
+
+NUMBER_FIELD_TYPES = ("quantity", "signed_number", "duration")
 
 
 @dataclass(frozen=True)
@@ -46,11 +48,12 @@ def collect_evidence(
     table: Table,
     columns: Sequence[MappedColumn],
     list_readings: Callable[[Cell], Mapping[ConventionT, object]],
+    get_key: Callable[[Cell], Cell] | None = None,
 ) -> Evidence[ConventionT]:
     proofs: dict[ConventionT, str] = {}
     ambiguity = None
     for column in columns:
-        for row_number, cell in iterate_distinct_cells(table.rows, column.index):
+        for row_number, cell in iterate_distinct_cells(table.rows, column.index, get_key):
             readings = list_readings(cell)
             if len(readings) == 1 and (convention := next(iter(readings))) not in proofs:
                 proofs[convention] = describe_cell(row_number, column, cell)
@@ -64,10 +67,15 @@ def detect_conventions(table: Table, columns: Sequence[MappedColumn], options: I
         table,
         [column for column in columns if column.field.type in ("date", "due_date")],
         lambda cell: list_date_readings(split_timestamp(cell)[0]),
+        get_date_prefix,
+    )
+    number_columns = [column for column in columns if column.field.type in NUMBER_FIELD_TYPES]
+    needs_separator = any(
+        may_be_ambiguous(list_column_cells(table.rows, column.index)) for column in number_columns
     )
     number_evidence = collect_evidence(
         table,
-        [column for column in columns if column.field.type in ("quantity", "signed_number", "duration")],
+        number_columns if needs_separator else [],
         lambda cell: list_number_readings(cell) or list_number_readings(extract_amount(cell)),
     )
     questions = (

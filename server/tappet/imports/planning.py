@@ -90,9 +90,9 @@ def build_plan(
 
     parser = RowParser(context, columns, conventions, value_groups)
     report = ImportReport(fields, columns, parser.describe_values)
+    # Once table holds the only reference to each row, parse_rows frees the cells as it goes.
+    del sheet
     rows = parse_rows(table, parser, report, on_progress)
-    # The cells take as much memory as the plan, which can now reuse it.
-    del sheet, table
     # The cache holds cells, and one surviving object keeps a whole arena of the allocator in use.
     list_date_readings.cache_clear()
     importer = importer_class(context, report)
@@ -104,18 +104,20 @@ def build_plan(
 def parse_rows(
     table: Table, parser: RowParser, report: ImportReport, on_progress: ProgressCallback
 ) -> list[ParsedRow]:
-    """Return the rows whose cells are all valid, and report the others."""
+    """Empty table.rows. Return the rows whose cells are all valid, and report the others."""
     for sheet_row, message in table.malformed_rows:
         report.add_error(sheet_row.number, None, message)
     rows = []
-    for row_count, sheet_row in enumerate(table.rows, start=1):
-        row, errors = parser.parse_row(sheet_row)
+    total_row_count = len(table.rows)
+    table.rows.reverse()
+    for row_count in range(1, total_row_count + 1):
+        row, errors = parser.parse_row(table.rows.pop())
         for field_name, message in errors.items():
             report.add_error(row.number, field_name, message)
         if not errors:
             rows.append(row)
         if row_count % PROGRESS_INTERVAL_ROW_COUNT == 0:
-            on_progress(row_count / len(table.rows))
+            on_progress(row_count / total_row_count)
     return rows
 
 

@@ -75,7 +75,10 @@ def test_another_sheet_can_be_chosen(admin, site_id):
         ("work_orders", "Title,Due date\nA,13/04/2025\nB,04/13/2025\n", "dateOrder"),
         ("work_orders", "Title,Status,Downtime\nA,Open,2\n", "durationUnit"),
         ("work_orders", "Title,Date\nA,2025-03-04\n", "defaultStatus"),
+        ("work_orders", "Title,Due date\nA,01/01/2025 9:00\nB,01/02/2025 9:00\n", "dateOrder"),
+        ("work_orders", "Title,Status,Downtime\nA,Open,1.250 hrs.\n", "decimalSeparator"),
         ("parts", "Name;Quantity\nBolt;1.250\n", "decimalSeparator"),
+        ("parts", "Name;Price\nBolt;kr.1.250\n", "decimalSeparator"),
     ],
 )
 def test_ambiguous_file_cannot_be_committed_before_an_answer(

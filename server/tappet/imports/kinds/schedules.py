@@ -35,7 +35,7 @@ class PlannedSchedule:
     id: UUID
     row: ParsedRow
     asset_id: UUID
-    assignee_ids: list[UUID]
+    assignee_ids: tuple[UUID, ...]
     recurrence: Recurrence
 
 

@@ -37,9 +37,9 @@ class PlannedWorkOrder:
     row: ParsedRow
     import_key: str
     asset_id: UUID | None
-    assignee_ids: list[UUID]
+    assignee_ids: tuple[UUID, ...]
     completed_by: UUID | None
-    unknown_names: list[str]
+    unknown_names: tuple[str, ...]
 
 
 class WorkOrderImporter(Importer):

@@ -24,10 +24,14 @@ COMPACT_DATE = re.compile(r"^(\d{4})(\d\d)(\d\d)$")
 EXCEL_SERIAL = re.compile(r"[2-7]\d{4}([.,]\d+)?")
 EXCEL_EPOCH = datetime.fromisoformat("1899-12-30")
 TIME_SUFFIX = re.compile(
-    r"(?: at)?[ T](?P<hour>\d\d?)(?:(?P<rest>:\d\d(:\d\d(\.\d+)?)?)|(?= ?[AP]))( ?(?P<meridiem>[AP])\.?M\.?)?"
-    r"( ?((?P<utc>Z|UTC|GMT)|(?P<offset>[-+]\d\d(:?\d\d)?)))?$",
-    re.IGNORECASE,
+    r"[ Tt](?i:(?:at )?(?P<hour>\d\d?)(?:(?P<rest>:\d\d(?::\d\d(?:\.\d+)?)?)|(?= ?[AP]))"
+    r"(?: ?(?P<meridiem>[AP])\.?M\.?)?(?: ?(?:(?P<utc>Z|UTC|GMT)|(?P<offset>[-+]\d\d(?::?\d\d)?)))?)$"
 )
+
+
+def get_date_prefix(cell: Cell) -> Cell:
+    """Cut cell before the hour of its time, so that the timestamps of one day are equal."""
+    return cell[: index - 2] if isinstance(cell, str) and (index := cell.find(":")) > 2 else cell
 
 
 def split_timestamp(cell: Cell) -> tuple[str, re.Match[str] | None]:
@@ -66,11 +70,11 @@ def list_date_readings(date_text: str) -> dict[DateOrder, date]:
 
 def parse_time(match: re.Match[str]) -> time:
     """Raises ValueError if the match of TIME_SUFFIX is out of range."""
-    hour, meridiem = int(match["hour"]), match["meridiem"]
+    hour_text, rest, meridiem, utc, offset = match.groups("")
+    hour = int(hour_text)
     if meridiem and hour <= 12:
         hour = hour % 12 + (12 if meridiem.upper() == "P" else 0)
-    offset = "Z" if match["utc"] else match["offset"] or ""
-    return time.fromisoformat(f"{hour:02}{match['rest'] or ''}{offset}")
+    return time.fromisoformat(f"{hour:02}{rest}{'Z' if utc else offset}")
 
 
 def parse_timestamp(cell: Cell, date_order: DateOrder, timezone: tzinfo, default_time: time) -> datetime:

@@ -1,5 +1,6 @@
 import re
 import unicodedata
+from collections.abc import Iterable
 from decimal import ROUND_HALF_UP, Decimal
 from typing import Literal
 
@@ -14,9 +15,10 @@ PRECISION = Decimal("0.001")
 CURRENCY = (
     r"[A-Z]{0,2}\$|[€£¥₹₩₺₽₪₱฿]|kr\.?|zł|Kč|USD|EUR|GBP|CHF|AUD|CAD|NZD|SEK|NOK|DKK|PLN|INR|ZAR|MXN|BRL"
 )
-CURRENCY_AFFIX = re.compile(rf"^(-?)(?:{CURRENCY}) *| *(?:{CURRENCY})$")
-# How Excel's accounting format shows 0.
-ACCOUNTING_ZERO = re.compile(rf"(?:{CURRENCY}) *-|- *(?:{CURRENCY})")
+CURRENCY_PREFIX = re.compile(rf"(-?)(?:{CURRENCY}) *")
+CURRENCY_SUFFIX = re.compile(rf" *(?:{CURRENCY})$")
+# A number with two different readings has a single point or comma, before three digits.
+AMBIGUOUS_SEPARATOR = re.compile(r"(?<!\d)(?<!\d[.,])\d{1,3}[.,]\d{3}(?![.,]?\d)")
 # Digits with an optional exponent, or in groups. Groups of two digits are the Indian convention: 1,23,456.
 NUMBER_TEMPLATE = (
     r"[-+]?(?=[.,]?\d)(\d*([{decimal}]\d*)?([eE][-+]?\d{{1,2}})?"
@@ -29,14 +31,35 @@ NUMBER_PATTERNS: dict[DecimalSeparator, re.Pattern[str]] = {
 TRANSLATIONS = {"point": str.maketrans("", "", ", '’"), "comma": str.maketrans(",", ".", ". '’")}
 
 
+def strip_currency(text: str) -> str:
+    if match := CURRENCY_PREFIX.match(text):
+        text = match[1] + text[match.end() :]
+    return text if text[-1:].isdigit() else CURRENCY_SUFFIX.sub("", text)
+
+
+def extract_signed_digits(text: str) -> str:
+    """Remove the currency. Excel's accounting format shows 0 as "$ -" and -5 as "($5)"."""
+    amount = strip_currency(text)
+    if amount == "-" and amount != text:
+        return "0"
+    return f"-{strip_currency(amount[1:-1])}" if amount.startswith("(") and amount.endswith(")") else amount
+
+
+def may_be_ambiguous(cells: Iterable[Cell]) -> bool:
+    """Tell whether the decimal separator can affect any of cells, much faster than parsing them."""
+    text = "\n".join([cell for cell in cells if isinstance(cell, str)])
+    return AMBIGUOUS_SEPARATOR.search(normalise_digits(text)) is not None
+
+
+def normalise_digits(text: str) -> str:
+    return unicodedata.normalize("NFKC", clean_text(text)).replace("\N{MINUS SIGN}", "-")
+
+
 def list_number_readings(cell: Cell) -> dict[DecimalSeparator, Decimal]:
     """Return the value of cell under each decimal separator for which it is well formed."""
     if not isinstance(cell, str) or cell.isdecimal():
         return dict.fromkeys(NUMBER_PATTERNS, Decimal(clean_text(cell)))
-    text = unicodedata.normalize("NFKC", clean_text(cell)).replace("\N{MINUS SIGN}", "-")
-    text = "0" if ACCOUNTING_ZERO.fullmatch(text) else CURRENCY_AFFIX.sub(r"\1", text)
-    if text.startswith("(") and text.endswith(")"):
-        text = f"-{CURRENCY_AFFIX.sub('', text[1:-1])}"
+    text = extract_signed_digits(normalise_digits(cell))
     return {
         separator: Decimal(text.translate(TRANSLATIONS[separator]))
         for separator, pattern in NUMBER_PATTERNS.items()
