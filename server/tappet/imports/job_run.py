@@ -1,7 +1,7 @@
 from typing import Any
 
 from sqlalchemy import select, update
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from tappet.core.database import SessionFactory
 from tappet.imports.bulk_writer import BulkWriter
@@ -69,13 +69,16 @@ class JobRun:
         statement = update(ImportJob).where(is_same_revision, ImportJob.status == self._job.status)
         return session.scalar(statement.values(values).returning(ImportJob.id)) is not None
 
+    def _read_bytes(self, column: InstrumentedAttribute[bytes | None]) -> bytes:
+        with begin_bulk_session(self._session_factory) as session:
+            return session.scalar(select(column).where(ImportJob.id == self._job.id)) or b""
+
     def _load_sheet(self, context: ImportContext) -> Sheet:
-        is_this_job = ImportJob.id == self._job.id
-        if cached_sheet := context.session.scalar(select(ImportJob.cached_sheet).where(is_this_job)):
+        if cached_sheet := self._read_bytes(ImportJob.cached_sheet):
             sheet = deserialise_sheet(cached_sheet)
             if context.options.sheet_name in (None, sheet.name):
                 return sheet
-        content = context.session.scalars(select(ImportJob.content).where(is_this_job)).one()
+        content = self._read_bytes(ImportJob.content)
         sheet = read_sheet(content, context.options.sheet_name, self._score_header)
         if sheet.name:
             with begin_bulk_session(self._session_factory) as session:

@@ -38,6 +38,8 @@ def create_job(
     )
     session.add(job)
     session.flush()
+    # Back in the pool, the connection would keep a buffer of the file's size.
+    session.connection().detach()
     return job
 
 
