@@ -3,6 +3,7 @@ from io import BytesIO
 
 from tappet.exports.table import ExportTable
 from tappet.exports.writers import write_csv
+from tappet.imports.fields import ORIGINAL_ROW_HEADER
 from tappet.imports.parsing.text import clean_text
 from tappet.imports.reading.table import Table
 from tappet.imports.report import RowError
@@ -17,7 +18,7 @@ def build_error_csv(table: Table, errors: list[RowError]) -> bytes:
     rejected_rows = sorted(row for row in all_rows if row.number in messages)
     error_table = ExportTable(
         title="Problems",
-        headers=["Original row", "Import problem", *table.headers],
+        headers=[ORIGINAL_ROW_HEADER, "Import problem", *table.headers],
         rows=(
             [row.number, " ".join(messages[row.number]), *map(clean_text, row.cells)] for row in rejected_rows
         ),

@@ -11,6 +11,8 @@ FieldType = Literal[
     "line", "text", "code", "quantity", "signed_number", "duration", "date", "due_date", "checklist", "choice"
 ]
 
+# The first column of a file of rejected rows.
+ORIGINAL_ROW_HEADER = "Original row"
 DURATION_HEADER_SUFFIXES = ("minutes", "mins", "min", "hours", "hrs", "h", "inminutes", "inhours", "")
 
 

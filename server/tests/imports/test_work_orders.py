@@ -2,11 +2,13 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
-from dev.import_client import import_file
+from dev.import_client import export_file, import_file
 from tests.factories import create_work_order
-from tests.imports.spreadsheets import get_counts, index_records, list_error_positions
+from tests.imports.spreadsheets import get_counts, index_records, list_error_positions, parse_csv
 
 HISTORY_FILE = "Title,Asset,Completed on\nJump start,Excavator,2009-04-09\nJump start,excavator,2009-04-09\n"
+
+REPEAT_FILE = "Title,Completed on,Type,Cost\nReseal,2009-04-09,PM06,10\nReseal,2009-04-09,PM01,20\n"
 
 
 def test_history_keeps_its_dates(admin, site_id):
@@ -47,6 +49,32 @@ def test_second_import_creates_nothing(admin, site_id, content):
     import_file(admin, site_id, "work_orders", content)
 
     assert get_counts(import_file(admin, site_id, "work_orders", content)) == {"skipped": 2}
+
+
+@pytest.fixture
+def rejected_repeat_file(admin, site_id):
+    """The download of the first of two repeats, which an import rejected."""
+    job = import_file(admin, site_id, "work_orders", REPEAT_FILE)
+    return admin.send_request("GET", f"/imports/{job['id']}/errors").text
+
+
+def list_costs(client):
+    return sorted(row["Imported cost"] for row in parse_csv(export_file(client, "work_orders")))
+
+
+@pytest.mark.usefixtures("rejected_repeat_file")
+def test_corrected_file_adds_only_the_rejected_repeat(admin, site_id):
+    import_file(admin, site_id, "work_orders", REPEAT_FILE.replace("PM06", "Other"))
+
+    assert list_costs(admin) == ["10", "20"]
+
+
+@pytest.mark.parametrize("import_count", [1, 2])
+def test_corrected_download_adds_the_rejected_repeat_once(admin, site_id, rejected_repeat_file, import_count):
+    for _ in range(import_count):
+        import_file(admin, site_id, "work_orders", rejected_repeat_file.replace("PM06", "Other"))
+
+    assert list_costs(admin) == ["10", "20"]
 
 
 def test_history_feeds_asset_health(admin, site_id):

@@ -1,7 +1,7 @@
 from datetime import date
 
 from tappet.exports.table import ExportTable
-from tappet.imports.fields import Choice, ImportField
+from tappet.imports.fields import ORIGINAL_ROW_HEADER, Choice, ImportField
 from tappet.imports.kinds.common_fields import (
     ASSET_ALIASES,
     ASSET_CODE_FIELD,
@@ -24,6 +24,7 @@ STATUS_CHOICES = (
     Choice("done", "Done", "complete, completed, closed, finished, resolved"),
     Choice("cancelled", "Cancelled", "canceled, skipped, rejected, void"),
 )
+DEFAULT_TYPE = "corrective"
 TYPE_CHOICES = (
     Choice(
         "corrective",
@@ -99,6 +100,7 @@ WORK_ORDER_FIELDS = (
     ESTIMATE_FIELD,
     ImportField("cost", "Cost", "signed_number", "imported cost, total cost, actual cost"),
     CHECKLIST_FIELD,
+    ImportField("original_row", ORIGINAL_ROW_HEADER, "line"),
 )
 
 WORK_ORDER_TEMPLATE = ExportTable(

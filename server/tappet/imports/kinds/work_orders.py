@@ -10,7 +10,7 @@ from tappet.imports.importer import Importer
 from tappet.imports.kinds.asset_index import insert_assets
 from tappet.imports.kinds.member_index import MemberIndex
 from tappet.imports.kinds.work_order_assets import WorkOrderAssets
-from tappet.imports.kinds.work_order_fields import WORK_ORDER_FIELDS, WORK_ORDER_TEMPLATE
+from tappet.imports.kinds.work_order_fields import DEFAULT_TYPE, WORK_ORDER_FIELDS, WORK_ORDER_TEMPLATE
 from tappet.imports.kinds.work_order_health import HealthUpdates
 from tappet.imports.kinds.work_order_keys import WorkOrderKeys
 from tappet.imports.kinds.work_order_values import complete_values
@@ -25,7 +25,7 @@ COLUMN_DEFAULTS: dict[str, Any] = {
     **dict.fromkeys(("title", "status", "created_at", "due_at", "started_at", "completed_at")),
     **dict.fromkeys(("completion_notes", "downtime_minutes", "estimated_minutes")),
     "description": "",
-    "type": "corrective",
+    "type": DEFAULT_TYPE,
     "priority": "medium",
     "is_failure": False,
 }
