@@ -151,10 +151,21 @@ def test_upload_refuses_a_csv_file_past_the_row_limit(admin, site_id):
     assert "200,000 rows" in response.json()["error"]["message"]
 
 
+def test_upload_refuses_a_csv_file_past_the_cell_limit(admin, site_id):
+    response = upload_file(admin, site_id, "assets", ("a," * 499 + "a\n") * 20_001)
+
+    assert response.status_code == 413
+    assert "10,000,000 cells" in response.json()["error"]["message"]
+
+
 @pytest.mark.parametrize(
     ("row_xml", "row_count", "expected_limit"),
-    [(b" " * 2**20, 251, "250 MB"), (b"<row><c><v>1</v></c></row>", 200_002, "200,000 rows")],
-    ids=["unpacked size", "row count"],
+    [
+        (b" " * 2**20, 251, "250 MB"),
+        (b"<row><c><v>1</v></c></row>", 200_002, "200,000 rows"),
+        (b"<row>" + b"<c><v>1</v></c>" * 500 + b"</row>", 20_100, "10,000,000 cells"),
+    ],
+    ids=["unpacked size", "row count", "cell count"],
 )
 def test_upload_refuses_a_workbook_past_a_limit(admin, site_id, row_xml, row_count, expected_limit):
     output = BytesIO()

@@ -7,14 +7,15 @@ from itertools import islice
 from tappet.imports.errors import ImportLimitError, UnreadableFileError
 from tappet.imports.reading.sheet import (
     HEADER_SEARCH_ROW_COUNT,
+    MAX_CELL_COUNT,
     MAX_COLUMN_COUNT,
     MAX_ROW_COUNT,
     HeaderScorer,
     Sheet,
     SheetRow,
     check_row_limit,
-    collect_rows,
     compute_header_score,
+    iterate_within_limits,
 )
 
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
@@ -27,14 +28,16 @@ MAX_LINE_LENGTH = 120_000
 
 def read_csv_sheet(content: bytes, score_header: HeaderScorer) -> Sheet:
     lines = decode_lines(content)
-    return Sheet(collect_rows(iterate_rows(lines, detect_delimiter(lines, score_header))))
+    return Sheet(list(iterate_within_limits(iterate_rows(lines, detect_delimiter(lines, score_header)))))
 
 
 def check_csv_limits(content: bytes, score_header: HeaderScorer) -> None:
     lines = decode_lines(content)
-    if len(lines) > MAX_ROW_COUNT:
-        rows = iterate_rows(lines, detect_delimiter(lines, score_header))
-        check_row_limit(sum(1 for _ in islice(rows, MAX_ROW_COUNT + 2)))
+    delimiter = detect_delimiter(lines, score_header)
+    if len(lines) > MAX_ROW_COUNT or sum(line.count(delimiter) + 1 for line in lines) > MAX_CELL_COUNT:
+        # Quoted line breaks and delimiters do not count, so only parsing the rows can decide.
+        for _ in iterate_within_limits(iterate_rows(lines, delimiter)):
+            pass
 
 
 def decode_lines(content: bytes) -> list[str]:

@@ -1,4 +1,4 @@
-from collections.abc import Callable, Iterable, Sequence
+from collections.abc import Callable, Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from string import ascii_uppercase
 from typing import NamedTuple
@@ -45,18 +45,20 @@ def check_row_limit(row_count_with_header: int) -> None:
         )
 
 
+def check_cell_limit(cell_count: int) -> None:
+    if cell_count > MAX_CELL_COUNT:
+        raise ImportLimitError(f"This file has more than {MAX_CELL_COUNT:,} cells. Remove some columns.")
+
+
 def compute_header_score(rows: Sequence[SheetRow], score_header: HeaderScorer) -> int:
     return max((score_header(row.cells) for row in rows), default=0)
 
 
-def collect_rows(rows: Iterable[SheetRow]) -> list[SheetRow]:
+def iterate_within_limits(rows: Iterable[SheetRow]) -> Iterator[SheetRow]:
     """Raises ImportLimitError as soon as rows exceed MAX_ROW_COUNT or MAX_CELL_COUNT."""
-    collected_rows = []
     cell_count = 0
-    for row in rows:
-        collected_rows.append(row)
-        check_row_limit(len(collected_rows))
+    for row_count, row in enumerate(rows, start=1):
         cell_count += len(row.cells)
-        if cell_count > MAX_CELL_COUNT:
-            raise ImportLimitError(f"This file has more than {MAX_CELL_COUNT:,} cells. Remove some columns.")
-    return collected_rows
+        check_row_limit(row_count)
+        check_cell_limit(cell_count)
+        yield row

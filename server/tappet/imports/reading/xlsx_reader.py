@@ -13,9 +13,10 @@ from tappet.imports.reading.sheet import (
     HEADER_SEARCH_ROW_COUNT,
     HeaderScorer,
     Sheet,
+    check_cell_limit,
     check_row_limit,
-    collect_rows,
     compute_header_score,
+    iterate_within_limits,
 )
 
 MAX_UNPACKED_MEGABYTES = 250
@@ -50,16 +51,18 @@ def check_xlsx_limits(content: bytes) -> None:
         for member_name in archive.namelist():
             if member_name.startswith("xl/worksheets/"):
                 with archive.open(member_name) as worksheet_xml:
-                    check_worksheet_row_limit(worksheet_xml)
+                    check_worksheet_limits(worksheet_xml)
 
 
-def check_worksheet_row_limit(worksheet_xml: IO[bytes]) -> None:
-    row_count = 0
+def check_worksheet_limits(worksheet_xml: IO[bytes]) -> None:
+    row_count = cell_count = 0
     partial_row = b""
     while chunk := worksheet_xml.read(MEGABYTE):
         *rows, partial_row = (partial_row[-MEGABYTE:] + chunk).split(b"</row>")
         row_count += sum(b"</c>" in row for row in rows)
+        cell_count += chunk.count(b"</c>")
         check_row_limit(row_count)
+        check_cell_limit(cell_count)
 
 
 def read_xlsx_sheet(content: bytes, sheet_name: str | None, score_header: HeaderScorer) -> Sheet:
@@ -74,6 +77,5 @@ def read_xlsx_sheet(content: bytes, sheet_name: str | None, score_header: Header
     with reject_malformed_workbook(), ZipFile(BytesIO(content)) as archive:
         workbook = XlsxWorkbook(archive)
         sheet_name = sheet_name or max(workbook.visible_sheet_names, key=score_worksheet)
-        return Sheet(
-            collect_rows(workbook.iterate_rows(sheet_name)), sheet_name, workbook.visible_sheet_names
-        )
+        rows = list(iterate_within_limits(workbook.iterate_rows(sheet_name)))
+        return Sheet(rows, sheet_name, workbook.visible_sheet_names)
