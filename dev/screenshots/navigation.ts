@@ -5,7 +5,7 @@ import { waitUntilSettled } from './pageChecks';
 /** Opens `urlPath` through the browser's history, which avoids a reload and works offline. */
 export async function openPath(page: Page, urlPath: string): Promise<void> {
   // The navigator listens to the history only once it has mounted, which lags behind a sign-in.
-  await page.locator('[data-screen]').first().waitFor({ state: 'attached' });
+  await page.locator('main').first().waitFor({ state: 'attached' });
   await waitUntilSettled(page);
   await page.evaluate((url) => {
     history.pushState(null, '', url);

@@ -113,7 +113,6 @@ export function AddPartSheet({ workOrder, onClose }: { workOrder: WorkOrder; onC
               label="Quantity"
               trailing={item.part.unit}
               selectTextOnFocus
-              onSubmitEditing={form.submitOnDesktop}
               {...form.bindField('qty')}
             />
             {sites.length > 1 && (

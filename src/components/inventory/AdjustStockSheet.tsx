@@ -104,7 +104,6 @@ export function AdjustStockSheet({
         label={QUANTITY_LABELS[reason]}
         hint={`${part.name}: ${formatNumber(position.onHandQty)} on hand now${outcome}`}
         trailing={part.unit}
-        onSubmitEditing={form.submitOnDesktop}
         {...form.bindField('qty')}
       />
       {reason === 'counted' && position.takenQty > 0 && (
@@ -118,7 +117,6 @@ export function AdjustStockSheet({
       <TextField
         label={reason === 'other' ? 'Why?' : 'Note (optional)'}
         returnKeyType="done"
-        onSubmitEditing={form.submitOnDesktop}
         {...form.bindField('note')}
       />
     </FormSheet>

@@ -57,18 +57,8 @@ export function TransferStockSheet({ item: { part, stock }, initialSiteId, onClo
     <FormSheet title="Transfer stock" form={form} submitLabel="Save transfer" onClose={onClose}>
       <PickerField label="From" options={sourceSites.map(buildOption)} {...form.bindField('sourceSiteId')} />
       <PickerField label="To" options={sites.map(buildOption)} {...form.bindField('destinationSiteId')} />
-      <NumberField
-        label="Quantity"
-        trailing={part.unit}
-        onSubmitEditing={form.submitOnDesktop}
-        {...form.bindField('qty')}
-      />
-      <TextField
-        label="Note (optional)"
-        returnKeyType="done"
-        onSubmitEditing={form.submitOnDesktop}
-        {...form.bindField('note')}
-      />
+      <NumberField label="Quantity" trailing={part.unit} {...form.bindField('qty')} />
+      <TextField label="Note (optional)" returnKeyType="done" {...form.bindField('note')} />
     </FormSheet>
   );
 }

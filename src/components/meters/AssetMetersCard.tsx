@@ -23,15 +23,7 @@ export function AssetMetersCard({ assetId }: { assetId: string }): ReactNode {
     <Card
       title="Meters"
       accessory={
-        canAdd && (
-          <Button
-            variant="link"
-            icon="add"
-            label="Add"
-            accessibilityLabel="Add meter"
-            onPress={() => setIsAdding(true)}
-          />
-        )
+        canAdd && <Button variant="link" icon="add" label="Add meter" onPress={() => setIsAdding(true)} />
       }
     >
       {meters.length === 0 ? (

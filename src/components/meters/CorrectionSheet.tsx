@@ -48,7 +48,6 @@ export function CorrectionSheet({ meter, reading, onClose }: Props): ReactNode {
         hint="The first value stays visible in the list"
         isSigned={meter.kind === 'gauge'}
         trailing={meter.unit}
-        onSubmitEditing={form.submitOnDesktop}
         {...form.bindField('value')}
       />
       <Button variant="link" icon="trash-outline" label="Delete this reading" onPress={removal.runAction} />

@@ -81,20 +81,13 @@ export function MeterFormSheet({ assetId, meter, isCounterOnly, onCreate, onClos
           placeholder={examples.unit}
           autoCapitalize="none"
           autoCorrect={false}
-          onSubmitEditing={form.submitOnDesktop}
           {...form.bindField('unit')}
         />
       </FieldRow>
       {form.values.kind === 'gauge' && (
         <FieldRow minFieldWidth={130}>
           <NumberField isSigned label="Lower limit" placeholder="None" {...form.bindField('minValue')} />
-          <NumberField
-            isSigned
-            label="Upper limit"
-            placeholder="None"
-            onSubmitEditing={form.submitOnDesktop}
-            {...form.bindField('maxValue')}
-          />
+          <NumberField isSigned label="Upper limit" placeholder="None" {...form.bindField('maxValue')} />
         </FieldRow>
       )}
     </FormSheet>

@@ -51,7 +51,6 @@ export function ReadingSheet({ meter, onClose }: { meter: Meter; onClose(): void
           latest &&
           `Last: ${formatMeasurement(latest.value, meter.unit)}, ${formatTimeAgo(latest.readAt, now)}`
         }
-        onSubmitEditing={form.submitOnDesktop}
         {...form.bindField('value')}
       />
       {dialog}

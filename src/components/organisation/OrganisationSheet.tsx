@@ -46,18 +46,12 @@ export function OrganisationSheet({
   });
   return (
     <FormSheet title="Organisation details" form={form} submitLabel="Save" needsConnection onClose={onClose}>
-      <TextField
-        label="Name"
-        autoCapitalize="words"
-        onSubmitEditing={form.submitOnDesktop}
-        {...form.bindField('name')}
-      />
+      <TextField label="Name" autoCapitalize="words" {...form.bindField('name')} />
       <CurrencyField {...form.bindField('currency')} />
       <NumberField
         label="Hourly labour rate"
         hint="Reports use it to price recorded time"
         trailing={form.values.currency}
-        onSubmitEditing={form.submitOnDesktop}
         {...form.bindField('hourlyRate')}
       />
     </FormSheet>

@@ -31,12 +31,7 @@ export function SiteSheet({ site, onClose }: { site?: Site; onClose(): void }): 
       needsConnection
       onClose={onClose}
     >
-      <TextField
-        label="Site name"
-        autoCapitalize="words"
-        onSubmitEditing={form.submitOnDesktop}
-        {...form.bindField('name')}
-      />
+      <TextField label="Site name" autoCapitalize="words" {...form.bindField('name')} />
       <TimezoneField {...form.bindField('timezone')} />
     </FormSheet>
   );

@@ -68,7 +68,6 @@ export function PlanSheet({ workOrder, days, now, onClose }: Props): ReactNode {
           label="Estimated time"
           placeholder="1 h 30 min"
           autoCapitalize="none"
-          onSubmitEditing={form.submitOnDesktop}
           {...form.bindField('estimatedTime')}
         />
       </FieldRow>

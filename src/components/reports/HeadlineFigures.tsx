@@ -75,7 +75,7 @@ export function HeadlineFigures({
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: '30%', alignItems: 'flex-start', gap: spacing.xs, padding: 14 },
-  phoneTile: { flexBasis: '40%' },
+  phoneTile: { flexBasis: '40%', paddingLeft: spacing.md, paddingRight: spacing.sm },
   desktopTile: { flexBasis: '15%' },
   title: { flexGrow: 1 },
 });

@@ -7,6 +7,7 @@ import { describeTotalTrend, formatHours } from '../../domain/reports/formatting
 import { BACKLOG_AGE_LABELS } from '../../domain/reports/measures';
 import { countOpenWorkOrders } from '../../domain/reports/totals';
 import { useCurrency, useOrganisation } from '../../hooks/organisation/useOrganisation';
+import { useBreakpoint } from '../../hooks/useBreakpoint';
 import type { Schemas } from '../../types/api';
 import type { OpenReportRecords, Report } from '../../types/reports';
 import { formatMoney, formatNumber } from '../../utils/numbers';
@@ -29,6 +30,7 @@ function describeCosts(
 type Props = { report: Report; insights: ReactNode; onOpen: OpenReportRecords };
 
 export function ReportCards({ report, insights, onOpen }: Props): ReactNode {
+  const { isDesktop } = useBreakpoint();
   const currency = useCurrency();
   const hourlyRate = useOrganisation()?.hourlyRate;
   const openCount = countOpenWorkOrders(report);
@@ -41,9 +43,11 @@ export function ReportCards({ report, insights, onOpen }: Props): ReactNode {
     ...convertToRow(group),
     detail: describeCosts(group, currency),
   }));
+  const insightsRow = <Column style={styles.fullWidth}>{insights}</Column>;
   return (
     <Row gap="md" align="stretch" wrap>
       <ThroughputCard report={report} onOpen={onOpen} />
+      {!isDesktop && insightsRow}
       <RankingCard
         measure="downtime"
         title="Most downtime"
@@ -52,7 +56,7 @@ export function ReportCards({ report, insights, onOpen }: Props): ReactNode {
         formatValue={formatHours}
         onOpen={onOpen}
       />
-      <Column style={styles.fullWidth}>{insights}</Column>
+      {isDesktop && insightsRow}
       <RankingCard
         measure="cost"
         rows={costRows}

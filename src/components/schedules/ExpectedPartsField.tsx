@@ -90,4 +90,4 @@ export function ExpectedPartsField({
   );
 }
 
-const styles = StyleSheet.create({ name: { flexGrow: 1, flexBasis: 72 }, quantity: { width: 116 } });
+const styles = StyleSheet.create({ name: { flexGrow: 1, flexBasis: 120 }, quantity: { width: 116 } });

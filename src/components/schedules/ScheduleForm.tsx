@@ -60,7 +60,6 @@ export function ScheduleForm({ title, submitLabel, initialValues, onSubmit }: Pr
         label="Title"
         placeholder="For example Grease bearings"
         returnKeyType="done"
-        onSubmitEditing={form.submitOnDesktop}
         {...form.bindField('title')}
       />
       <FieldRow>

@@ -50,7 +50,6 @@ export function TeamSheet({ team, onClose }: { team?: Team; onClose(): void }): 
         label="Team name"
         placeholder="Electrical"
         autoCapitalize="words"
-        onSubmitEditing={form.submitOnDesktop}
         {...form.bindField('name')}
       />
       <MultiSelectField

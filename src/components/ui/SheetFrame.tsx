@@ -143,6 +143,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   shrink: { flexGrow: 0, flexShrink: 1 },
   content: { gap: spacing.md, paddingHorizontal: 20, paddingTop: spacing.xs, paddingBottom: spacing.lg },
   contentAboveFooter: { paddingBottom: spacing.sm },
-  title: { paddingVertical: spacing.sm },
+  title: { marginVertical: spacing.sm },
   footer: { paddingTop: spacing.sm, paddingHorizontal: 20, paddingBottom: 20 },
 }));

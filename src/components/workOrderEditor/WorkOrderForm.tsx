@@ -69,7 +69,6 @@ export function WorkOrderForm({ isNew, initialValues, onSubmit }: Props): ReactN
         label="Title"
         placeholder="What needs doing?"
         returnKeyType="done"
-        onSubmitEditing={form.submitOnDesktop}
         {...form.bindField('title')}
       />
       <TextField multiline label="Description" {...form.bindField('description')} />
@@ -101,7 +100,6 @@ export function WorkOrderForm({ isNew, initialValues, onSubmit }: Props): ReactN
           placeholder="For example 1 h 30 min"
           autoCapitalize="none"
           returnKeyType="done"
-          onSubmitEditing={form.submitOnDesktop}
           {...form.bindField('estimatedTime')}
         />
       </FieldRow>

@@ -36,12 +36,7 @@ export function CancelSheet({
       onClose={onClose}
     >
       <AppText color="textSecondary">{`“${title}” moves to Done as cancelled and cannot be reopened.`}</AppText>
-      <TextField
-        label="Reason (optional)"
-        returnKeyType="done"
-        onSubmitEditing={form.submitOnDesktop}
-        {...form.bindField('reason')}
-      />
+      <TextField label="Reason (optional)" returnKeyType="done" {...form.bindField('reason')} />
     </FormSheet>
   );
 }

@@ -54,7 +54,6 @@ export function CorrectTimeSheet({ workOrder, userId, onClose }: Props): ReactNo
           autoCapitalize="none"
           returnKeyType="done"
           selectTextOnFocus
-          onSubmitEditing={form.submitOnDesktop}
           {...form.bindField(entry.id)}
         />
       ))}

@@ -48,12 +48,7 @@ export function ApprovalSheet({ request, onClose }: { request: WorkRequest; onCl
       submitLabel="Create work order"
       onClose={onClose}
     >
-      <TextField
-        label="Title"
-        returnKeyType="done"
-        onSubmitEditing={form.submitOnDesktop}
-        {...form.bindField('title')}
-      />
+      <TextField label="Title" returnKeyType="done" {...form.bindField('title')} />
       <AssetField siteId={request.siteId} {...form.bindField('assetId')} />
       <AssigneeField siteId={request.siteId} {...form.bindField('assigneeIds')} />
       <FieldRow>

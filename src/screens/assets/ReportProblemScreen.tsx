@@ -78,7 +78,6 @@ function ReportForm({ navigation, route }: ScreenPropsOf<'ReportProblem'>): Reac
         label="What is wrong?"
         placeholder="For example Gearbox oil leak"
         returnKeyType="done"
-        onSubmitEditing={form.submitOnDesktop}
         {...form.bindField('title')}
       />
       {asset?.status === 'running' && (

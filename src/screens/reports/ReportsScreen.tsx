@@ -25,7 +25,7 @@ import { parseZonedTime } from '../../utils/dates';
 
 export function ReportsScreen({ navigation }: ScreenPropsOf<'Reports'>): ReactNode {
   const { api } = useSyncClient();
-  const { isDesktop } = useBreakpoint();
+  const { isPhone } = useBreakpoint();
   const sites = useAccessibleSites();
   const now = useNow();
   const [siteIds, setSiteIds] = useState<string[]>([]);
@@ -72,12 +72,12 @@ export function ReportsScreen({ navigation }: ScreenPropsOf<'Reports'>): ReactNo
       subtitle={formatPeriod(period)}
       headerActions={
         <>
-          {isDesktop && chips}
-          <ExportButton kind="work_orders" filters={exportFilters} variant={isDesktop ? 'button' : 'icon'} />
+          {!isPhone && chips}
+          <ExportButton kind="work_orders" filters={exportFilters} variant={isPhone ? 'icon' : 'button'} />
         </>
       }
     >
-      {!isDesktop && <ChipBar>{chips}</ChipBar>}
+      {isPhone && <ChipBar>{chips}</ChipBar>}
       {report.errorMessage !== null && (
         <ErrorState message={report.errorMessage} onRetry={report.reloadValue} />
       )}

@@ -74,7 +74,6 @@ function InviteForm({ onCreated }: { onCreated(invite: Invite): void }): ReactNo
         hint="Leave it empty to share a code or a link yourself"
         placeholder="name@company.com"
         autoComplete="off"
-        onSubmitEditing={form.submitOnDesktop}
         {...form.bindField('email')}
       />
       <RoleField choices={['operator', 'manager']} {...form.bindField('role')} />

@@ -39,7 +39,6 @@ export function TemplateForm({ isNew, initialValues, onSubmit }: Props): ReactNo
         label="Name"
         placeholder="For example Ladder check"
         returnKeyType="done"
-        onSubmitEditing={form.submitOnDesktop}
         {...form.bindField('name')}
       />
       <FieldRow minFieldWidth={150}>
