@@ -1,4 +1,4 @@
-import { startTransition, useOptimistic, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../theme/tokens';
@@ -6,17 +6,7 @@ import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
-/** Shows typed text at once, and lets the results render after it, where a further keystroke interrupts them. */
-export function SearchField({ value, onChange, ...props }: TextFieldProps): ReactNode {
-  const [text, setText] = useOptimistic(value);
-
-  function changeText(nextText: string): void {
-    startTransition(() => {
-      setText(nextText);
-      onChange(nextText);
-    });
-  }
-
+export function SearchField(props: TextFieldProps): ReactNode {
   return (
     <TextField
       isLabelHidden
@@ -31,11 +21,11 @@ export function SearchField({ value, onChange, ...props }: TextFieldProps): Reac
         </View>
       }
       trailing={
-        text !== '' && <IconButton icon="close-circle" label="Clear text" onPress={() => changeText('')} />
+        props.value !== '' && (
+          <IconButton icon="close-circle" label="Clear text" onPress={() => props.onChange('')} />
+        )
       }
       {...props}
-      value={text}
-      onChange={changeText}
     />
   );
 }
