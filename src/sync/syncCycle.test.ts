@@ -115,6 +115,32 @@ it('limits a batch by size', async () => {
   expect(listBatchSizes()).toEqual([2, 1]);
 });
 
+describe('on a new device', () => {
+  const firstPage = {
+    ...LAST_PAGE,
+    records: { workOrders: [buildWorkOrder({ id: 'first' })] },
+    cursor: 'second',
+    hasMore: true,
+    hasAllActiveRecords: false,
+  };
+
+  it('pulls all active records in one cycle', async () => {
+    answerPullsWith([firstPage, { ...LAST_PAGE, records: { workOrders: [buildWorkOrder({ id: 'last' })] } }]);
+
+    await runCycle();
+
+    expect(listWorkOrderIds()).toEqual(['first', 'last']);
+  });
+
+  it('keeps the cursor of a page when the download of the next one fails', async () => {
+    answerPullsWith([firstPage]);
+
+    await expect(runCycle()).rejects.toMatchObject({ status: 503 });
+
+    expect(replica.store.getState().progress.cursor).toBe('second');
+  });
+});
+
 describe('when the server requires a reset', () => {
   beforeEach(async () => {
     server.setRecords({ workOrders: [buildWorkOrder({ id: 'old' })] });

@@ -22,12 +22,12 @@ const MAX_BATCH_COUNT = 200;
 const MAX_BATCH_CHARACTERS = 300_000;
 const PAYLOAD_TOO_LARGE_STATUS = 413;
 
-/** Pushes the whole queue, then pulls one page. Resolves to true when more pages remain. */
+/** Pushes the whole queue, then pulls one page, or all active records on a new device. Resolves to true when more pages remain. */
 export function runSyncCycle(dependencies: SyncDependencies): Promise<boolean> {
   return dependencies.replica.runLocked(SYNC_LOCK, async () => {
     await dependencies.replica.readStorage();
     await pushQueue(dependencies);
-    return pullNextPage(dependencies);
+    return pullChanges(dependencies);
   });
 }
 
@@ -72,14 +72,26 @@ async function pushBatch(
   }
 }
 
-async function pullNextPage(dependencies: SyncDependencies): Promise<boolean> {
+async function pullChanges(dependencies: SyncDependencies): Promise<boolean> {
   const { progress, serverView } = dependencies.replica.store.getState();
   // Records that a push stored before the first pull would never get a tombstone.
   if (progress.cursor === null && !isEmptyObject(serverView.active)) return reloadRecords(dependencies);
-  const page = await fetchPage(dependencies, progress.cursor);
+  let page = await fetchPage(dependencies, progress.cursor);
+  // The user is waiting for these pages, so each one downloads while the previous one is stored.
+  while (!page.resetRequired && !page.hasAllActiveRecords) {
+    const nextPage = fetchPage(dependencies, page.cursor);
+    const storing = storePage(dependencies, page);
+    await Promise.allSettled([nextPage, storing]);
+    await storing;
+    page = await nextPage;
+  }
   if (page.resetRequired) return reloadRecords(dependencies);
-  await dependencies.replica.storePullPage(page, getProgress(dependencies, page));
+  await storePage(dependencies, page);
   return page.hasMore;
+}
+
+function storePage(dependencies: SyncDependencies, page: PullResponse): Promise<void> {
+  return dependencies.replica.storePullPage(page, getProgress(dependencies, page));
 }
 
 /** Collects all active records before it replaces the old ones, so an interruption loses nothing. */
