@@ -97,6 +97,11 @@ test('empty work order without permissions', async ({ page, plant }) => {
   await captureScreen(page, 'work-order-microphone-denied');
   await getButton(page, 'More actions').click();
   await captureScreen(page, 'work-order-menu');
+  await getButton(page, 'Edit').click();
+  await getField(page, 'Title').waitFor();
+  await captureScreen(page, 'work-order-editor-long-title');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'More actions').click();
   await getButton(page, 'Delete work order').click();
   await getText(page, 'Delete this work order?').waitFor();
   await captureScreen(page, 'work-order-deletion');

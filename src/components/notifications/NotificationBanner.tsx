@@ -48,7 +48,7 @@ export function NotificationBanner(): ReactNode {
     >
       <Row align="flex-start" style={styles.banner}>
         <Touchable label={`New alert: ${notification.title}`} onPress={openRecord} style={styles.content}>
-          <NotificationSummary notification={notification} bodyLineCount={2} />
+          <NotificationSummary notification={notification} maxLineCount={2} />
         </Touchable>
         <IconButton icon="close" label="Dismiss alert" onPress={() => setNotification(null)} />
       </Row>

@@ -6,17 +6,19 @@ import { AppText } from '../ui/AppText';
 import { IconTile } from '../ui/IconTile';
 import { Column, Row } from '../ui/Layout';
 
-type Props = { notification: Notification; bodyLineCount?: number; children?: ReactNode };
+type Props = { notification: Notification; maxLineCount?: number; children?: ReactNode };
 
-export function NotificationSummary({ notification, bodyLineCount, children }: Props): ReactNode {
+export function NotificationSummary({ notification, maxLineCount, children }: Props): ReactNode {
   const { icon, tone } = NOTIFICATION_APPEARANCES[notification.type];
   return (
     <Row gap="md" align="flex-start">
       <IconTile icon={icon} tone={notification.read ? 'grey' : tone} />
       <Column grow gap="xs">
         <Column>
-          <AppText variant={notification.read ? 'body' : 'bodyStrong'}>{notification.title}</AppText>
-          <AppText variant="small" color="textSecondary" numberOfLines={bodyLineCount}>
+          <AppText numberOfLines={maxLineCount} variant={notification.read ? 'body' : 'bodyStrong'}>
+            {notification.title}
+          </AppText>
+          <AppText variant="small" color="textSecondary" numberOfLines={maxLineCount}>
             {notification.body}
           </AppText>
         </Column>
