@@ -113,7 +113,11 @@ export function ListScreen<TabValue extends string>(props: Props<TabValue>): Rea
         {search && isSearchVisible && (
           <Row>
             <Column grow>
-              <SearchField {...search} autoFocus={isPhone} />
+              <SearchField
+                {...search}
+                placeholder={!isPhone && listActions ? 'Search' : search.label}
+                autoFocus={isPhone}
+              />
             </Column>
             {!isPhone && listActions}
           </Row>
