@@ -11,7 +11,11 @@ type Props = { filters: Omit<AssetFilters, 'query'>; onChange(changes: Partial<A
 export const AssetFilterChips = memo(function AssetFilterChips({ filters, onChange }: Props): ReactNode {
   return (
     <>
-      <SiteFilterChip values={filters.siteIds} onChange={(siteIds) => onChange({ siteIds })} />
+      <SiteFilterChip
+        emptyLabel="Site"
+        values={filters.siteIds}
+        onChange={(siteIds) => onChange({ siteIds })}
+      />
       <FilterChip
         label="Status"
         options={listEnumOptions(ASSET_STATUS_APPEARANCES)}

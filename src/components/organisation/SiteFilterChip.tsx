@@ -4,7 +4,12 @@ import { useAccessibleSites } from '../../hooks/organisation/useOrganisation';
 import { FilterChip } from '../ui/FilterChip';
 import { listRecordOptions } from '../ui/options';
 
-type Props = { values: string[]; isMultiple?: boolean; onChange(siteIds: string[]): void };
+type Props = {
+  values: string[];
+  isMultiple?: boolean;
+  emptyLabel?: string;
+  onChange(siteIds: string[]): void;
+};
 
 /** Renders nothing for a member of one site. */
 export function SiteFilterChip(props: Props): ReactNode {
