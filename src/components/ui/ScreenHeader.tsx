@@ -56,7 +56,7 @@ export function ScreenHeader({ title, subtitle, headerActions, isTopLevel }: Scr
           subtitle
         )}
       </Column>
-      <Row gap={isDesktop ? 'sm' : undefined}>{headerActions}</Row>
+      <Row gap={isPhone ? undefined : 'sm'}>{headerActions}</Row>
     </Row>
   );
 }
