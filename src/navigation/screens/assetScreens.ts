@@ -13,7 +13,7 @@ const listPane: ListPane = {
   prompt: {
     icon: 'cube',
     title: 'No asset open',
-    message: 'Choose one from the list to see its health, history and instructions.',
+    message: 'An asset’s health, history and instructions appear here.',
   },
 };
 

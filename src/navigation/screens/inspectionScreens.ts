@@ -13,7 +13,7 @@ const listPane: ListPane = {
   prompt: {
     icon: 'shield-checkmark',
     title: 'No inspection open',
-    message: 'Choose one from the list to run it or to see its record.',
+    message: 'An inspection’s questions or its record appear here.',
   },
 };
 

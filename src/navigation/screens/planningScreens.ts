@@ -15,7 +15,7 @@ const schedulePane: ListPane = {
   prompt: {
     icon: 'repeat',
     title: 'No schedule open',
-    message: 'Choose one from the list to see its next dates and past work.',
+    message: 'A schedule’s next dates and past work appear here.',
   },
 };
 
@@ -24,7 +24,7 @@ const requestPane: ListPane = {
   prompt: {
     icon: 'file-tray',
     title: 'No request open',
-    message: 'Choose one from the list to approve or decline it.',
+    message: 'A request appears here for you to approve or decline.',
   },
 };
 

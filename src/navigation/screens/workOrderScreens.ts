@@ -10,7 +10,7 @@ const listPane: ListPane = {
   prompt: {
     icon: 'clipboard',
     title: 'No work order open',
-    message: 'Choose one from the list to see its steps and history.',
+    message: 'A work order’s steps and history appear here.',
   },
 };
 
