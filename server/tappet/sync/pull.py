@@ -99,7 +99,7 @@ def pull_changes(engine: Engine, actor: Actor, encoded_cursor: str | None) -> st
     )
     if summary.has_more:
         # psycopg's result, of megabytes for a full page, is in a reference cycle that is collected late.
-        gc.collect()
+        gc.collect(generation=1)
     return batch.serialise_response(summary)
 
 
