@@ -108,7 +108,11 @@ class ModelCopilot:
         messages = [{"role": "system", "content": SYSTEM_PROMPT}, {"role": "user", "content": question}]
         body = {"model": self.model_name, "messages": messages, "temperature": 0}
         # httpx's own timeout applies to each read, so it does not limit a response that arrives slowly.
-        async with asyncio.timeout(self.timeout_seconds), httpx.AsyncClient(timeout=None) as client:
+        # It is set too, because a cancellation that arrives while httpx connects can be lost.
+        async with (
+            asyncio.timeout(self.timeout_seconds),
+            httpx.AsyncClient(timeout=self.timeout_seconds) as client,
+        ):
             response = await client.post(url, json=body, headers=headers)
         completion = ChatCompletion.model_validate_json(response.raise_for_status().content)
         return parse_reply(completion.choices[0].message.content)
