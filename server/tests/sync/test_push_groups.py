@@ -17,12 +17,12 @@ from tests.factories import build_work_order_payload
 
 @pytest.fixture
 def build_push(runtime):
-    def build(client, *mutations):
+    def build_client_push(client, *mutations):
         now = datetime.now(UTC)
         request = PushRequest.model_validate({"sentAt": now.isoformat(), "mutations": list(mutations)})
         return parse_push(request, resolve_actor(runtime, client.token), received_at=now)
 
-    return build
+    return build_client_push
 
 
 def build_create_mutation(site_id, **fields):
@@ -33,14 +33,14 @@ def list_statuses(responses):
     return [[result["status"] for result in json.loads(response)["results"]] for response in responses]
 
 
-def submit_together(pushes, process):
-    async def submit():
+def submit_concurrently(pushes, processor):
+    async def submit_all_pushes():
         queue = PushQueue()
         return await asyncio.gather(
-            *(queue.submit_push(push, process) for push in pushes), return_exceptions=True
+            *(queue.submit_push(push, processor) for push in pushes), return_exceptions=True
         )
 
-    return asyncio.run(submit())
+    return asyncio.run(submit_all_pushes())
 
 
 def get_group_sizes(pushes):
@@ -89,19 +89,19 @@ def test_each_response_of_a_group_holds_only_its_own_records(
 
 
 def test_pushes_that_wait_together_form_one_group(build_push, manager):
-    assert submit_together([build_push(manager)] * 4, get_group_sizes) == ["1", "3", "3", "3"]
+    assert submit_concurrently([build_push(manager)] * 4, get_group_sizes) == ["1", "3", "3", "3"]
 
 
 def test_group_holds_at_most_200_mutations(build_push, manager, site_id):
     push = build_push(manager, *[build_create_mutation(site_id)] * 100)
 
-    assert submit_together([push] * 4, get_group_sizes) == ["1", "2", "2", "1"]
+    assert submit_concurrently([push] * 4, get_group_sizes) == ["1", "2", "2", "1"]
 
 
 def test_organisations_are_never_grouped(build_push, manager, other_organisation_admin):
     pushes = [build_push(manager), build_push(other_organisation_admin)] * 2
 
-    assert submit_together(pushes, get_group_sizes) == ["1"] * 4
+    assert submit_concurrently(pushes, get_group_sizes) == ["1"] * 4
 
 
 def test_failed_group_leaves_its_other_pushes_queued(build_push, manager):
@@ -112,12 +112,12 @@ def test_failed_group_leaves_its_other_pushes_queued(build_push, manager):
             raise error
         return ["done"]
 
-    assert submit_together([build_push(manager)] * 3, fail_for_groups) == ["done", error, "done"]
+    assert submit_concurrently([build_push(manager)] * 3, fail_for_groups) == ["done", error, "done"]
 
 
 def test_push_that_waits_past_the_lock_timeout_is_refused(build_push, manager, monkeypatch):
     monkeypatch.setattr(push_queue, "LOCK_TIMEOUT_SECONDS", 0)
 
-    _, second_result = submit_together([build_push(manager)] * 2, get_group_sizes)
+    _, second_result = submit_concurrently([build_push(manager)] * 2, get_group_sizes)
 
     assert isinstance(second_result, ServiceUnavailableError)
