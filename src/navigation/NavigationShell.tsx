@@ -41,7 +41,7 @@ export function NavigationShell({ state, children }: Props): ReactNode {
           </View>
         )}
         <Column grow>{children}</Column>
-        <NotificationBanner />
+        <NotificationBanner isAlertListOpen={routeNames[state.index] === 'Alerts'} />
       </Row>
     </Row>
   );

@@ -18,19 +18,27 @@ const DISPLAY_DURATION_MS = 6000;
 // A wide screen has its main actions in the header.
 const HEADER_CLEARANCE = 92;
 
+type Props = {
+  /** The alert list shows a new notification as its first row, which the banner would repeat and cover. */
+  isAlertListOpen: boolean;
+};
+
 /** Announces each new notification and edit limit rejection above the current screen. */
-export function NotificationBanner(): ReactNode {
+export function NotificationBanner({ isAlertListOpen }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isPhone } = useBreakpoint();
   const { openNotification } = useNotificationActions();
   const [notification, setNotification] = useState<Notification | null>(null);
-  useNotificationDelivery(setNotification);
+  useNotificationDelivery((received) => {
+    AccessibilityInfo.announceForAccessibility(received.title);
+    setNotification(received);
+  });
+  if (notification && isAlertListOpen) setNotification(null);
   useEditLimitToast();
 
   useEffect(() => {
     if (!notification) return;
-    AccessibilityInfo.announceForAccessibility(notification.title);
     const timer = setTimeout(() => setNotification(null), DISPLAY_DURATION_MS);
     return () => clearTimeout(timer);
   }, [notification]);

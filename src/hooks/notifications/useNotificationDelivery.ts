@@ -14,6 +14,7 @@ export function useNotificationDelivery(onReceive: NotificationListener): void {
   const { identity, replica } = useSyncClient();
   const linkTo = useLinkTo();
   const openPath = useEffectEvent(linkTo);
+  const receiveNotification = useEffectEvent(onReceive);
 
   useEffect(
     () =>
@@ -24,7 +25,10 @@ export function useNotificationDelivery(onReceive: NotificationListener): void {
       }),
     [notificationGateway, identity, replica],
   );
-  useEffect(() => notificationGateway.receiveNotifications(onReceive), [notificationGateway, onReceive]);
+  useEffect(
+    () => notificationGateway.receiveNotifications((notification) => receiveNotification(notification)),
+    [notificationGateway],
+  );
 }
 
 /** Ignores a device's first sync, whose notifications are not new. */

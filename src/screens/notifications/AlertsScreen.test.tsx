@@ -16,6 +16,10 @@ function openAlerts(notifications: Notification[]) {
   });
 }
 
+function openWorkOrderList(notifications: Notification[]) {
+  return renderApp({ member: OPERATOR, records: { notifications, workOrders: [buildWorkOrder()] } });
+}
+
 it('opens the record of a notification and marks it read', async () => {
   const { server } = await openAlerts([buildNotification()]);
 
@@ -36,19 +40,28 @@ it('marks all notifications read while offline', async () => {
 });
 
 it('shows no banner for the notifications of the first sync', async () => {
-  await openAlerts([buildNotification()]);
-  await screen.findByText('1 unread');
+  await openWorkOrderList([buildNotification()]);
+  await screen.findByRole('button', { name: 'Alerts, 1 new' });
 
   expect(screen.queryByRole('button', { name: /^New alert/ })).toBeNull();
 });
 
 it('shows a banner for a notification that a later sync delivers', async () => {
-  const { server } = await openAlerts([]);
-  await screen.findByText('No alerts');
+  const { server } = await openWorkOrderList([]);
 
   await act(async () => server.setRecords({ notifications: [buildNotification()] }));
 
   expect(await screen.findByRole('button', { name: 'New alert: Work assigned to you' })).toBeOnTheScreen();
+});
+
+it('shows no banner above the alert list', async () => {
+  const { server } = await openAlerts([]);
+  await screen.findByText('No alerts');
+
+  await act(async () => server.setRecords({ notifications: [buildNotification()] }));
+  await screen.findByText('1 unread');
+
+  expect(screen.queryByRole('button', { name: /^New alert/ })).toBeNull();
 });
 
 it('registers the device with the gateway once', async () => {
@@ -60,7 +73,7 @@ it('registers the device with the gateway once', async () => {
 });
 
 it('opens the record of a notification that the gateway emits', async () => {
-  const { services } = await openAlerts([]);
+  const { services } = await openWorkOrderList([]);
   act(() => services.notificationGateway.emitNotification(buildNotification()));
 
   await pressControl(/^New alert/);
