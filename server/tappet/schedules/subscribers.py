@@ -2,7 +2,7 @@
 
 from datetime import UTC, datetime
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from tappet.change_tracking.change_set import ChangeSet
 from tappet.change_tracking.events import WorkOrderDeleting, WorkOrderFieldsChanged, WorkOrderStatusChanged
@@ -11,6 +11,15 @@ from tappet.models.schedules import Schedule, ScheduleOccurrence, ScheduleTarget
 from tappet.models.work_orders import CLOSED_STATUSES, WorkOrder
 from tappet.schedules.errors import MeterInUseError
 from tappet.schedules.target_scheduler import TargetScheduler
+
+# With autoflush, each completion in a push would write the earlier mutations' rows separately.
+# TargetScheduler flushes the occurrence of each work order that it generates.
+GENERATING_SCHEDULE_QUERY = (
+    select(Schedule)
+    .join(ScheduleOccurrence)
+    .where(ScheduleOccurrence.work_order_id == bindparam("work_order_id"))
+    .execution_options(autoflush=False)
+)
 
 
 def handle_status_change(changes: ChangeSet, event: WorkOrderStatusChanged) -> None:
@@ -49,9 +58,7 @@ def detach_work_order(changes: ChangeSet, work_order: WorkOrder) -> None:
 
 def mark_occurrence_changed(changes: ChangeSet, work_order: WorkOrder) -> ScheduleTarget | None:
     """Sync the schedule that generated work_order. Returns the target whose latest work order it is."""
-    schedule = changes.session.scalar(
-        select(Schedule).join(ScheduleOccurrence).where(ScheduleOccurrence.work_order_id == work_order.id)
-    )
+    schedule = changes.session.scalar(GENERATING_SCHEDULE_QUERY, {"work_order_id": work_order.id})
     if schedule is None:
         return None
     changes.mark_changed(schedule)

@@ -149,6 +149,7 @@ class TargetScheduler:
             self._changes, self._schedule, asset_id=target.asset_id, due_at=due_at, now=self._now
         )
         self._add_occurrence(due_at, work_order_id=work_order.id)
+        self._session.flush()
         target.work_order_id = work_order.id
         target.has_open_work_order = True
         target.consumed_usage = self._compute_usage()
