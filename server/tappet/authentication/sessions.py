@@ -1,4 +1,5 @@
 from datetime import UTC, datetime, timedelta
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 import jwt
@@ -39,7 +40,7 @@ def create_session_token(session: Session, settings: Settings, *, user_id: UUID)
 
 def authenticate_token(connection: Connection, settings: Settings, token: str) -> Actor:
     """Resolve token to its member and extend its expiry. Raises UnauthorizedError."""
-    auth_session_id, user_id = decode_token(settings, token)
+    auth_session_id, user_id = decode_token(token, secret_key=settings.secret_key.get_secret_value())
     row = connection.execute(SESSION_MEMBER_QUERY, {"auth_session_id": auth_session_id}).first()
     now = datetime.now(UTC)
     if row is None or row.expires_at <= now:
@@ -62,12 +63,14 @@ def authenticate_token(connection: Connection, settings: Settings, token: str) -
     )
 
 
-def decode_token(settings: Settings, token: str) -> tuple[UUID, UUID | None]:
-    """Return the session id and the user id, which a token issued by release 0.1.0 lacks."""
+@lru_cache(maxsize=1024)
+def decode_token(token: str, *, secret_key: str) -> tuple[UUID, UUID | None]:
+    """Return the session id and the user id, which a token issued by release 0.1.0 lacks.
+
+    The result can be cached, because the expiry is in the session's row and not in token.
+    """
     try:
-        claims = jwt.decode(
-            token, settings.secret_key.get_secret_value(), [TOKEN_ALGORITHM], options={"require": ["sid"]}
-        )
+        claims = jwt.decode(token, secret_key, [TOKEN_ALGORITHM], options={"require": ["sid"]})
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("The bearer token is invalid") from error
     return UUID(claims["sid"]), UUID(claims["sub"]) if "sub" in claims else None

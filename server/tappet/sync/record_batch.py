@@ -62,8 +62,8 @@ class RecordBatch:
 
     def serialise_response(self, summary: Schema) -> str:
         """Serialise summary with an added "records" member, without parsing the records."""
-        collections = ",".join(
-            f'"{name}":[{",".join(records.values())}]' for name, records in self.records.items()
-        )
-        summary_members = summary.model_dump_json()[1:-1]
-        return f'{{{summary_members},"records":{{{collections}}}}}'
+        # A full page has megabytes, so its parts are joined once and not at each level of nesting.
+        parts = [summary.model_dump_json().removesuffix("}"), ',"records":{']
+        for index, (name, records) in enumerate(self.records.items()):
+            parts += ["," if index else "", f'"{name}":[', ",".join(records.values()), "]"]
+        return "".join([*parts, "}}"])

@@ -4,7 +4,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Request, Response, WebSocket
 
-from tappet.authentication.dependencies import CurrentActor
+from tappet.authentication.dependencies import BearerCredentials, CurrentActor, get_actor
 from tappet.core.dependencies import CurrentRuntime
 from tappet.sync import pull, push
 from tappet.sync.change_socket import serve_change_socket
@@ -36,7 +36,11 @@ async def push_mutations(
 
 
 @router.get("/pull", response_model=PullResponse)
-def pull_changes(actor: CurrentActor, runtime: CurrentRuntime, cursor: str | None = None) -> Response:
+def pull_changes(
+    credentials: BearerCredentials, runtime: CurrentRuntime, cursor: str | None = None
+) -> Response:
+    # As a dependency, get_actor would cost this most frequent request a second switch of threads.
+    actor = get_actor(runtime, credentials)
     return Response(pull.pull_changes(runtime.engine, actor, cursor), media_type="application/json")
 
 

@@ -21,8 +21,9 @@ def log_activity(
     """Add the mutation's one activity entry and mark work_order as changed."""
     work_order.updated_at = max(work_order.updated_at, context.occurred_at)
     context.changes.mark_changed(work_order)
-    work_order.activity.add(
+    context.session.add(
         ActivityEntry(
+            work_order_id=work_order.id,
             id=context.mutation_id,
             sequence=work_order.change_sequence,
             kind=kind,
