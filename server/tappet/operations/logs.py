@@ -27,4 +27,5 @@ def configure_logging() -> None:
     logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)
     logging.getLogger("tappet").setLevel(logging.INFO)
     logging.getLogger("uvicorn").handlers = [handler]
+    logging.getLogger("uvicorn").propagate = False
     logging.getLogger("uvicorn.access").disabled = True
