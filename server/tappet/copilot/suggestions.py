@@ -9,7 +9,7 @@ from tappet.copilot.retrieval import Passage
 from tappet.copilot.sections.parts import RelevantPart
 from tappet.copilot.work_history import WorkHistory
 from tappet.evidence.actions import build_create_work_order_action, build_schedule_check_action
-from tappet.evidence.formatting import format_quantity, truncate_text
+from tappet.evidence.formatting import truncate_text
 from tappet.evidence.schemas import (
     AddChecklistItemAction,
     AddPartAction,
@@ -17,6 +17,7 @@ from tappet.evidence.schemas import (
     SuggestedChecklistItem,
     SuggestedPartUsage,
 )
+from tappet.inventory.formatting import format_quantity
 from tappet.models.inventory import PartUsage
 from tappet.models.work_orders import WorkOrder
 from tappet.search.analysis import extract_concepts

@@ -5,6 +5,8 @@ from datetime import datetime
 from decimal import Decimal
 from zoneinfo import ZoneInfo
 
+from tappet.inventory.formatting import format_quantity
+
 MAX_QUOTATION_LENGTH = 900
 
 
@@ -17,8 +19,8 @@ def format_count(count: int, noun: str) -> str:
     return f"{count} {noun}" if count == 1 else f"{count} {noun}s"
 
 
-def format_quantity(value: Decimal, unit: str = "") -> str:
-    number = f"{value.normalize():f}"
+def format_quantity_with_unit(value: Decimal, unit: str) -> str:
+    number = format_quantity(value)
     return number if unit.lower() in ("", "each", "ea") else f"{number} {unit}"
 
 

@@ -6,10 +6,11 @@ from uuid import UUID
 from sqlalchemy import func, or_, select
 
 from tappet.evidence.actions import build_open_source_action
-from tappet.evidence.formatting import format_date, format_quantity, quote_text
+from tappet.evidence.formatting import format_date, quote_text
 from tappet.evidence.sources import build_part_source, build_schedule_source
 from tappet.insights.schemas import Insight
 from tappet.insights.scope import InsightScope
+from tappet.inventory.formatting import format_quantity
 from tappet.models.inventory import Part, StockLevel
 from tappet.models.schedules import Schedule, ScheduleTarget
 

@@ -6,11 +6,12 @@ from itertools import groupby
 from sqlalchemy import or_, select, true
 
 from tappet.evidence.actions import build_create_work_order_action
-from tappet.evidence.formatting import format_count, format_quantity
+from tappet.evidence.formatting import format_count, format_quantity_with_unit
 from tappet.evidence.schemas import Source
 from tappet.insights.schemas import Insight
 from tappet.insights.scope import InsightScope
 from tappet.insights.trends import estimate_time_at_limit
+from tappet.inventory.formatting import format_quantity
 from tappet.models.meters import Meter, MeterReading
 
 LOOKBACK = timedelta(days=180)
@@ -38,8 +39,8 @@ def describe_reading_trend(
         )
         return (
             f"{meter.name} went from {format_quantity(first_value)} to "
-            f"{format_quantity(last_value, meter.unit)} over {len(readings)} readings. "
-            f"At this rate it reaches the limit of {format_quantity(limit, meter.unit)} {estimate}."
+            f"{format_quantity_with_unit(last_value, meter.unit)} over {len(readings)} readings. "
+            f"At this rate it reaches the limit of {format_quantity_with_unit(limit, meter.unit)} {estimate}."
         )
     return None
 

@@ -8,8 +8,9 @@ from tappet.copilot.context import CopilotContext
 from tappet.copilot.draft import AnswerDraft
 from tappet.copilot.retrieval import search_evidence
 from tappet.copilot.work_history import PastWork
-from tappet.evidence.formatting import format_quantity
+from tappet.evidence.formatting import format_quantity_with_unit
 from tappet.evidence.sources import build_part_source
+from tappet.inventory.formatting import format_quantity
 from tappet.models.inventory import Part, PartUsage, StockLevel
 from tappet.search.query import SearchQuery
 
@@ -66,10 +67,11 @@ def describe_stock(context: CopilotContext, part: Part) -> str:
     for level in levels:
         if level.site_id == context.site_id:
             location = f", in bin {level.bin_location}" if level.bin_location else ""
-            return f"**{format_quantity(level.qty, part.unit)} in stock** at this site{location}."
+            return f"**{format_quantity_with_unit(level.qty, part.unit)} in stock** at this site{location}."
     if levels:
         total_qty = sum((level.qty for level in levels), Decimal(0))
-        return f"**none in stock** at this site, {format_quantity(total_qty, part.unit)} at other sites."
+        total_text = format_quantity_with_unit(total_qty, part.unit)
+        return f"**none in stock** at this site, {total_text} at other sites."
     return "**none in stock**."
 
 
