@@ -17,6 +17,9 @@ CONNECTION_SETTINGS = {
     "random_page_cost": "1.1",
 }
 
+# Execution options for a read in the middle of a mutation, where a flush would write rows twice.
+WITHOUT_AUTOFLUSH = {"autoflush": False}
+
 # A lost connection, a lock timeout or an exhausted pool: the same request can succeed later.
 TRANSIENT_DATABASE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
 

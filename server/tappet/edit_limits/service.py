@@ -6,6 +6,7 @@ from sqlalchemy import select
 
 from tappet.change_tracking.change_set import ChangeSet
 from tappet.change_tracking.events import WorkOrderEdited
+from tappet.core.database import WITHOUT_AUTOFLUSH
 from tappet.core.errors import ConflictError
 from tappet.core.runtime import Runtime
 from tappet.core.schemas import format_timestamp
@@ -17,9 +18,6 @@ from tappet.organisations.events import DailyEditLimitChanged
 
 # Longer than the 26 hours between the first and the last time zone to end a date.
 COUNTER_RETENTION_PERIOD = timedelta(days=2)
-
-# A flush in the middle of an edit would update the work order's row twice.
-WITHOUT_AUTOFLUSH = {"autoflush": False}
 
 
 class EditLimitReachedError(ConflictError):

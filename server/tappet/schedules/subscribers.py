@@ -13,10 +13,11 @@ from tappet.schedules.errors import MeterInUseError
 from tappet.schedules.target_scheduler import TargetScheduler
 
 # With autoflush, each completion in a push would write the earlier mutations' rows separately.
-# TargetScheduler flushes the occurrence of each work order that it generates.
-GENERATING_SCHEDULE_QUERY = (
-    select(Schedule)
-    .join(ScheduleOccurrence)
+# Whatever links a target to a work order, or unlinks it, flushes instead.
+OCCURRENCE_QUERY = (
+    select(Schedule, ScheduleTarget)
+    .join(ScheduleOccurrence, ScheduleOccurrence.schedule_id == Schedule.id)
+    .outerjoin(ScheduleTarget, ScheduleTarget.work_order_id == ScheduleOccurrence.work_order_id)
     .where(ScheduleOccurrence.work_order_id == bindparam("work_order_id"))
     .execution_options(autoflush=False)
 )
@@ -51,6 +52,7 @@ def detach_work_order(changes: ChangeSet, work_order: WorkOrder) -> None:
     if target is None:
         return
     target.work_order_id = None
+    changes.session.flush()
     if target.has_open_work_order:
         now = datetime.now(UTC)
         TargetScheduler(changes, target, now=now).close_work_order(now, is_completed=False)
@@ -58,11 +60,12 @@ def detach_work_order(changes: ChangeSet, work_order: WorkOrder) -> None:
 
 def mark_occurrence_changed(changes: ChangeSet, work_order: WorkOrder) -> ScheduleTarget | None:
     """Sync the schedule that generated work_order. Returns the target whose latest work order it is."""
-    schedule = changes.session.scalar(GENERATING_SCHEDULE_QUERY, {"work_order_id": work_order.id})
-    if schedule is None:
+    row = changes.session.execute(OCCURRENCE_QUERY, {"work_order_id": work_order.id}).first()
+    if row is None:
         return None
+    schedule, target = row
     changes.mark_changed(schedule)
-    return changes.session.scalar(select(ScheduleTarget).where(ScheduleTarget.work_order_id == work_order.id))
+    return target
 
 
 def generate_meter_work(changes: ChangeSet, event: MeterReadingsChanged) -> None:

@@ -4,6 +4,7 @@ from functools import cached_property
 from uuid import UUID
 
 from tappet.change_tracking.change_set import ChangeSet
+from tappet.core.database import WITHOUT_AUTOFLUSH
 from tappet.meters.readings import compute_usage, find_latest_reading
 from tappet.models.assets import Asset
 from tappet.models.organisations import Site
@@ -30,7 +31,8 @@ class TargetScheduler:
 
     @cached_property
     def _is_retired(self) -> bool:
-        return self._session.get_one(Asset, self._target.asset_id).status == "retired"
+        asset = self._session.get_one(Asset, self._target.asset_id, execution_options=WITHOUT_AUTOFLUSH)
+        return asset.status == "retired"
 
     def generate_due_work(self) -> None:
         """Record what was missed, and create at most one work order."""
@@ -149,8 +151,8 @@ class TargetScheduler:
             self._changes, self._schedule, asset_id=target.asset_id, due_at=due_at, now=self._now
         )
         self._add_occurrence(due_at, work_order_id=work_order.id)
-        self._session.flush()
         target.work_order_id = work_order.id
+        self._session.flush()
         target.has_open_work_order = True
         target.consumed_usage = self._compute_usage()
         recurrence = self._fixed_recurrence
