@@ -2,7 +2,7 @@
 
 from collections.abc import Callable, Mapping
 from datetime import time, tzinfo
-from functools import lru_cache, partial
+from functools import partial
 
 from tappet.imports.columns import MappedColumn
 from tappet.imports.conventions import Conventions
@@ -28,8 +28,6 @@ CellParser = Callable[[Cell], object]
 # The option that each text of a choice column stands for; None if it is not recognised.
 OptionsByText = Mapping[str, str | None]
 
-# Most columns repeat fewer values than this.
-CACHED_CELL_COUNT = 10_000
 # Noon keeps a past event on its date for readers in nearby time zones.
 DEFAULT_TIMES: dict[FieldType, time] = {"date": time(12), "due_date": time(23, 59)}
 TEXT_PARSERS: dict[FieldType, CellParser] = {
@@ -47,7 +45,6 @@ def create_cell_parser(
     field = column.field
     parse_value = select_value_parser(column, conventions, options, timezone)
 
-    @lru_cache(CACHED_CELL_COUNT)
     def parse_cell(cell: Cell) -> object:
         if not is_blank(cell):
             return parse_value(cell)

@@ -2,20 +2,19 @@
 
 from collections import Counter
 
-from tappet.imports.columns import MappedColumn, list_column_cells
+from tappet.imports.columns import MappedColumn
 from tappet.imports.context import ImportContext
 from tappet.imports.fields import Choice, split_aliases
 from tappet.imports.kinds.common_fields import SITE_FIELD
 from tappet.imports.parsing.text import clean_line, is_blank, normalise_label
-from tappet.imports.reading.table import Table
 from tappet.imports.schemas import ImportOption, ImportValue, ImportValueGroup
 
 
-def build_value_group(context: ImportContext, table: Table, column: MappedColumn) -> ImportValueGroup:
+def build_value_group(context: ImportContext, column: MappedColumn) -> ImportValueGroup:
     """List the column's texts: unrecognised ones first, then by frequency."""
     field = column.field
     row_counts: Counter[str] = Counter()
-    for cell, row_count in Counter(list_column_cells(table.rows, column.index)).items():
+    for cell, row_count in Counter(column.cells.iterate_row_values()).items():
         if not is_blank(cell):
             row_counts[clean_line(cell)] += row_count
     choices = list_site_choices(context) if field is SITE_FIELD else field.choices

@@ -1,10 +1,11 @@
 """Matches a table's headers to fields."""
 
-from collections.abc import Callable, Iterator, Mapping, Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 
+from tappet.imports.encoded_column import EncodedColumn, encode_column
 from tappet.imports.fields import ImportField
-from tappet.imports.parsing.text import is_blank, normalise_label
+from tappet.imports.parsing.text import normalise_label
 from tappet.imports.reading.sheet import Cell, HeaderScorer, SheetRow
 from tappet.imports.reading.table import Table
 
@@ -13,24 +14,16 @@ from tappet.imports.reading.table import Table
 class MappedColumn:
     field: ImportField
     header: str
-    index: int
+    cells: EncodedColumn[Cell]
+    row_numbers: list[int]
+
+    def find_row_number(self, cell: Cell) -> int:
+        """Find the first row that has cell."""
+        return self.row_numbers[self.cells.value_indexes.index(self.cells.values.index(cell))]
 
 
 def list_column_cells(rows: Sequence[SheetRow], column_index: int) -> list[Cell]:
-    return [cells[column_index] if column_index < len(cells) else "" for _, cells, _ in rows]
-
-
-def iterate_distinct_cells(
-    rows: Sequence[SheetRow], column_index: int, get_key: Callable[[Cell], Cell] | None = None
-) -> Iterator[tuple[int, Cell]]:
-    """Yield the row number and value of the first cell with each value, or each key, unless it is blank."""
-    cells = list_column_cells(rows, column_index)
-    seen_keys = set()
-    for row, cell, key in zip(rows, cells, map(get_key, cells) if get_key else cells, strict=True):
-        if key not in seen_keys:
-            seen_keys.add(key)
-            if not is_blank(cell):
-                yield row.number, cell
+    return [row.cells[column_index] if column_index < len(row.cells) else "" for row in rows]
 
 
 def create_header_scorer(fields: Sequence[ImportField]) -> HeaderScorer:
@@ -53,8 +46,14 @@ def map_columns(
         }
         if matching_keys := [key for key in field.header_keys if key in unused_headers]:
             headers[field.wire_name] = unused_headers[matching_keys[0]]
+    row_numbers = [row.number for row in table.rows]
     return [
-        MappedColumn(field, header, table.headers.index(header))
+        MappedColumn(
+            field,
+            header,
+            encode_column(list_column_cells(table.rows, table.headers.index(header))),
+            row_numbers,
+        )
         for field in fields
         if (header := headers.get(field.wire_name))
     ]

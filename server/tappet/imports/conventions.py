@@ -1,16 +1,16 @@
 """Infers a file's date order and decimal separator from its values, and asks where they prove neither."""
 
-from collections.abc import Callable, Mapping, Sequence
+from collections.abc import Callable, Iterator, Mapping, Sequence
 from dataclasses import dataclass
+from itertools import filterfalse
 from typing import Generic, TypeVar
 
-from tappet.imports.columns import MappedColumn, iterate_distinct_cells, list_column_cells
+from tappet.imports.columns import MappedColumn
 from tappet.imports.parsing.dates import DateOrder, get_date_prefix, list_date_readings, split_timestamp
 from tappet.imports.parsing.durations import DurationUnit, extract_amount, split_unit
 from tappet.imports.parsing.numbers import DecimalSeparator, list_number_readings, may_be_ambiguous
-from tappet.imports.parsing.text import quote_value
+from tappet.imports.parsing.text import is_blank, quote_value
 from tappet.imports.reading.sheet import Cell
-from tappet.imports.reading.table import Table
 from tappet.imports.schemas import ImportOption, ImportOptions, ImportQuestion
 from tappet.imports.value_formatting import format_value
 
@@ -40,12 +40,21 @@ class Evidence(Generic[ConventionT]):
         return next(iter(self.proofs), default)
 
 
-def describe_cell(row_number: int, column: MappedColumn, cell: Cell) -> str:
-    return f"{quote_value(cell)} in row {row_number} ({column.header})"
+def describe_cell(column: MappedColumn, cell: Cell) -> str:
+    return f"{quote_value(cell)} in row {column.find_row_number(cell)} ({column.header})"
+
+
+def iterate_distinct_cells(
+    column: MappedColumn, get_key: Callable[[Cell], Cell] | None = None
+) -> Iterator[Cell]:
+    """Yield the first cell with each value, or each key, unless it is blank."""
+    first_cells: dict[Cell, Cell] = {}
+    for cell in column.cells.values:
+        first_cells.setdefault(get_key(cell) if get_key else cell, cell)
+    return filterfalse(is_blank, first_cells.values())
 
 
 def collect_evidence(
-    table: Table,
     columns: Sequence[MappedColumn],
     list_readings: Callable[[Cell], Mapping[ConventionT, object]],
     get_key: Callable[[Cell], Cell] | None = None,
@@ -53,35 +62,31 @@ def collect_evidence(
     proofs: dict[ConventionT, str] = {}
     ambiguity = None
     for column in columns:
-        for row_number, cell in iterate_distinct_cells(table.rows, column.index, get_key):
+        for cell in iterate_distinct_cells(column, get_key):
             readings = list_readings(cell)
             if len(readings) == 1 and (convention := next(iter(readings))) not in proofs:
-                proofs[convention] = describe_cell(row_number, column, cell)
+                proofs[convention] = describe_cell(column, cell)
             elif ambiguity is None and len(set(readings.values())) > 1:
-                ambiguity = (describe_cell(row_number, column, cell), readings)
+                ambiguity = (describe_cell(column, cell), readings)
     return Evidence(proofs, ambiguity)
 
 
-def detect_conventions(table: Table, columns: Sequence[MappedColumn], options: ImportOptions) -> Conventions:
+def detect_conventions(columns: Sequence[MappedColumn], options: ImportOptions) -> Conventions:
     date_evidence = collect_evidence(
-        table,
         [column for column in columns if column.field.type in ("date", "due_date")],
         lambda cell: list_date_readings(split_timestamp(cell)[0]),
         get_date_prefix,
     )
     number_columns = [column for column in columns if column.field.type in NUMBER_FIELD_TYPES]
-    needs_separator = any(
-        may_be_ambiguous(list_column_cells(table.rows, column.index)) for column in number_columns
-    )
+    needs_separator = any(may_be_ambiguous(column.cells.values) for column in number_columns)
     number_evidence = collect_evidence(
-        table,
         number_columns if needs_separator else [],
         lambda cell: list_number_readings(cell) or list_number_readings(extract_amount(cell)),
     )
     questions = (
         build_date_question(date_evidence, options),
         build_number_question(number_evidence, options),
-        build_duration_question(table, columns, options),
+        build_duration_question(columns, options),
     )
     return Conventions(
         date_order=options.date_order or date_evidence.get_proven_convention("day_first"),
@@ -127,14 +132,12 @@ def build_number_question(
     )
 
 
-def build_duration_question(
-    table: Table, columns: Sequence[MappedColumn], options: ImportOptions
-) -> ImportQuestion | None:
+def build_duration_question(columns: Sequence[MappedColumn], options: ImportOptions) -> ImportQuestion | None:
     descriptions = (
-        describe_cell(row_number, column, cell)
+        describe_cell(column, cell)
         for column in columns
         if column.field.type == "duration" and split_unit(column.header)[1] is None
-        for row_number, cell in iterate_distinct_cells(table.rows, column.index)
+        for cell in iterate_distinct_cells(column)
         if list_number_readings(cell)
     )
     description = next(descriptions, None)

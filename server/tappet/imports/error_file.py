@@ -4,9 +4,9 @@ from io import BytesIO
 from tappet.exports.table import ExportTable
 from tappet.exports.writers import write_csv
 from tappet.imports.fields import ORIGINAL_ROW_HEADER
+from tappet.imports.parsed_sheet import RowError
 from tappet.imports.parsing.text import clean_text
 from tappet.imports.reading.table import Table
-from tappet.imports.report import RowError
 
 
 def build_error_csv(table: Table, errors: list[RowError]) -> bytes:

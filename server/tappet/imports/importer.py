@@ -7,9 +7,9 @@ from tappet.exports.table import ExportTable
 from tappet.imports.bulk_writer import BulkWriter
 from tappet.imports.context import ImportContext
 from tappet.imports.fields import ImportField
+from tappet.imports.parsed_sheet import ParsedRow
 from tappet.imports.parsing.text import clean_line
 from tappet.imports.report import ImportReport
-from tappet.imports.row_parser import ParsedRow
 from tappet.imports.schemas import ImportOptions, ImportQuestion
 
 # The old and the new value, by field name.

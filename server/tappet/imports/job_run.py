@@ -1,6 +1,7 @@
+from collections.abc import Callable
 from typing import Any
 
-from sqlalchemy import select, update
+from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from tappet.core.database import SessionFactory
@@ -12,15 +13,19 @@ from tappet.imports.errors import StalePlanError
 from tappet.imports.identity_checksum import compute_identity_checksum
 from tappet.imports.kinds.registry import IMPORTERS
 from tappet.imports.memory import begin_bulk_session
-from tappet.imports.planning import IncompletePlan, Plan, build_plan
+from tappet.imports.parsed_sheet import ParsedSheet, deserialise_parsed_sheet, serialise_parsed_sheet
+from tappet.imports.planning import Plan, build_plan
 from tappet.imports.reading.files import deserialise_sheet, read_sheet, serialise_sheet
 from tappet.imports.reading.sheet import Sheet
 from tappet.imports.reading.table import extract_table
+from tappet.imports.sheet_parsing import MissingInput, compute_parse_digest, parse_sheet
 from tappet.models.imports import ImportJob
 
 # Shares of a commit's progress bar.
-PLANNING_SHARE = 0.3
-STAGING_SHARE = 0.55
+PLANNING_SHARE = 0.2
+STAGING_SHARE = 0.65
+# The share of planning that is parsing.
+PARSING_SHARE = 0.7
 PREVIEW_CHANGED_MESSAGE = "Your records changed after this preview, so nothing was imported. Check it again."
 
 
@@ -34,21 +39,16 @@ class JobRun:
 
     def execute_step(self) -> None:
         is_commit = self._job.status == "running"
-        progress_share = PLANNING_SHARE if is_commit else 1
         with begin_bulk_session(self._session_factory) as session:
             context = load_context(session, self._job)
             checksum = compute_identity_checksum(session, self._job.org_id)
-            plan = build_plan(
-                context,
-                lambda: self._load_sheet(context),
-                lambda fraction: self.store_values(progress=fraction * progress_share),
-            )
+            plan = self._build_plan(context, progress_share=PLANNING_SHARE if is_commit else 1)
             values: dict[str, Any] = {"preview": plan.preview.model_dump(mode="json"), "progress": 1}
-            if isinstance(plan, IncompletePlan):
+            if isinstance(plan, MissingInput):
                 values |= {"status": "needs_input", "message": plan.message, "error_csv": None}
             elif is_commit and plan.digest == self._job.plan_digest:
                 self._write_plan(context, plan, checksum)
-                values |= {"status": "done", "content": b"", "cached_sheet": None}
+                values |= {"status": "done", "content": b"", "cached_sheet": None, "parsed_sheet": None}
             else:
                 values |= {"status": "ready", "plan_digest": plan.digest}
                 values["error_csv"] = self._build_error_csv(context, plan)
@@ -69,9 +69,34 @@ class JobRun:
         statement = update(ImportJob).where(is_same_revision, ImportJob.status == self._job.status)
         return session.scalar(statement.values(values).returning(ImportJob.id)) is not None
 
-    def _read_bytes(self, column: InstrumentedAttribute[bytes | None]) -> bytes:
+    def _store_bytes(self, **values: Any) -> None:
         with begin_bulk_session(self._session_factory) as session:
-            return session.scalar(select(column).where(ImportJob.id == self._job.id)) or b""
+            self._update_job(session, values)
+
+    def _read_bytes(
+        self, column: InstrumentedAttribute[bytes | None], *conditions: ColumnElement[bool]
+    ) -> bytes:
+        with begin_bulk_session(self._session_factory) as session:
+            return session.scalar(select(column).where(ImportJob.id == self._job.id, *conditions)) or b""
+
+    def _build_plan(self, context: ImportContext, *, progress_share: float) -> Plan | MissingInput:
+        def store_progress(fraction: float) -> None:
+            self.store_values(progress=fraction * PARSING_SHARE * progress_share)
+
+        sheet = self._load_parsed_sheet(context, store_progress)
+        return sheet if isinstance(sheet, MissingInput) else build_plan(context, sheet)
+
+    def _load_parsed_sheet(
+        self, context: ImportContext, on_progress: Callable[[float], None]
+    ) -> ParsedSheet | MissingInput:
+        digest = compute_parse_digest(context)
+        if data := self._read_bytes(ImportJob.parsed_sheet, ImportJob.parse_digest == digest):
+            on_progress(1)
+            return deserialise_parsed_sheet(data, IMPORTERS[self._job.kind].fields)
+        sheet = parse_sheet(context, lambda: self._load_sheet(context), on_progress)
+        if isinstance(sheet, ParsedSheet):
+            self._store_bytes(parsed_sheet=serialise_parsed_sheet(sheet), parse_digest=digest)
+        return sheet
 
     def _load_sheet(self, context: ImportContext) -> Sheet:
         if cached_sheet := self._read_bytes(ImportJob.cached_sheet):
@@ -81,8 +106,7 @@ class JobRun:
         content = self._read_bytes(ImportJob.content)
         sheet = read_sheet(content, context.options.sheet_name, self._score_header)
         if sheet.name:
-            with begin_bulk_session(self._session_factory) as session:
-                self._update_job(session, {"cached_sheet": serialise_sheet(sheet)})
+            self._store_bytes(cached_sheet=serialise_sheet(sheet))
         return sheet
 
     def _build_error_csv(self, context: ImportContext, plan: Plan) -> bytes | None:

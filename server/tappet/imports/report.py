@@ -1,22 +1,15 @@
 from collections import Counter
-from collections.abc import Callable, Iterable, Mapping
+from collections.abc import Callable, Iterable, Mapping, Sequence
 from hashlib import sha256
-from typing import NamedTuple, get_args
+from typing import get_args
 
-from tappet.imports.columns import MappedColumn
 from tappet.imports.errors import InvalidRowError
 from tappet.imports.fields import ImportField
-from tappet.imports.row_parser import ParsedRow
+from tappet.imports.parsed_sheet import ParsedRow, RowError
 from tappet.imports.schemas import ImportRowSample, RowAction
 from tappet.imports.value_formatting import format_count, format_value
 
 MAX_SAMPLES_PER_ACTION = 20
-
-
-class RowError(NamedTuple):
-    row_number: int
-    column_name: str | None
-    message: str
 
 
 class ImportReport:
@@ -24,16 +17,20 @@ class ImportReport:
 
     def __init__(
         self,
-        fields: Iterable[ImportField],
-        columns: list[MappedColumn],
+        fields: Sequence[ImportField],
+        column_mapping: Mapping[str, str],
         describe_values: Callable[[ParsedRow], list[str]],
     ) -> None:
-        self.headers = {column.field.name: column.header for column in columns}
+        self.headers = {
+            field.name: column_mapping[field.wire_name]
+            for field in fields
+            if field.wire_name in column_mapping
+        }
         self.action_counts: dict[RowAction, int] = dict.fromkeys(get_args(RowAction), 0)
         self.samples: list[ImportRowSample] = []
         self.errors: list[RowError] = []
         self._labels = {field.name: field.label for field in fields}
-        self._title_field_name = columns[0].field.name
+        self._title_field_name = fields[0].name
         self._describe_values = describe_values
         self._notes: list[str] = []
         self._row_note_counts: Counter[str] = Counter()

@@ -5,8 +5,8 @@ from uuid import UUID
 
 from tappet.imports.errors import InvalidRowError
 from tappet.imports.kinds.asset_index import AssetIndex, IndexedAsset
+from tappet.imports.parsed_sheet import ParsedRow
 from tappet.imports.parsing.text import build_lookup_key, quote_value
-from tappet.imports.row_parser import ParsedRow
 
 NO_PARENT_REFERENCES = ("0", "none")
 

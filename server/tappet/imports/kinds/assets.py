@@ -12,9 +12,9 @@ from tappet.imports.kinds.asset_hierarchy import find_hierarchy_errors, list_anc
 from tappet.imports.kinds.asset_index import AssetIndex, IndexedAsset, insert_assets
 from tappet.imports.kinds.asset_matching import NO_PARENT_REFERENCES, AssetMatcher, get_code_field_name
 from tappet.imports.kinds.asset_updates import AssetUpdates
+from tappet.imports.parsed_sheet import ParsedRow
 from tappet.imports.parsing.text import build_lookup_key, quote_value
 from tappet.imports.report import ImportReport
-from tappet.imports.row_parser import ParsedRow
 
 COPIED_FIELD_NAMES = ("name", "location", "model", "serial", "status", "instructions", "safety")
 

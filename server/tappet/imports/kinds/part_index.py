@@ -8,9 +8,9 @@ from sqlalchemy import select
 from tappet.imports.bulk_copy import generate_ids
 from tappet.imports.context import ImportContext
 from tappet.imports.errors import InvalidRowError
+from tappet.imports.parsed_sheet import ParsedRow
 from tappet.imports.parsing.text import build_lookup_key, quote_value
 from tappet.imports.queries import stream_rows
-from tappet.imports.row_parser import ParsedRow
 from tappet.models.inventory import Part
 
 

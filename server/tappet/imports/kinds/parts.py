@@ -9,9 +9,9 @@ from tappet.imports.importer import Importer, find_differences
 from tappet.imports.kinds.part_fields import PART_FIELDS, PART_TEMPLATE
 from tappet.imports.kinds.part_index import COLUMN_NAMES, IndexedPart, PartIndex, get_sku
 from tappet.imports.kinds.stock import StockPlan
+from tappet.imports.parsed_sheet import ParsedRow
 from tappet.imports.parsing.text import quote_value
 from tappet.imports.report import ImportReport
-from tappet.imports.row_parser import ParsedRow
 from tappet.inventory.ledger import StockKey
 from tappet.models.inventory import Part
 

@@ -15,11 +15,11 @@ from tappet.imports.importer import Importer
 from tappet.imports.kinds.asset_index import AssetIndex
 from tappet.imports.kinds.member_index import MemberIndex
 from tappet.imports.kinds.schedule_fields import SCHEDULE_FIELDS, SCHEDULE_TEMPLATE
+from tappet.imports.parsed_sheet import ParsedRow
 from tappet.imports.parsing.intervals import parse_interval
 from tappet.imports.parsing.text import build_lookup_key, quote_value
 from tappet.imports.queries import stream_rows
 from tappet.imports.report import ImportReport
-from tappet.imports.row_parser import ParsedRow
 from tappet.imports.value_formatting import format_count
 from tappet.models.schedules import Schedule, ScheduleTarget
 from tappet.schedules.recurrence import Recurrence

@@ -3,8 +3,8 @@ import re
 from tappet.imports.context import ImportContext
 from tappet.imports.errors import InvalidRowError
 from tappet.imports.kinds.asset_index import AssetIndex, IndexedAsset
+from tappet.imports.parsed_sheet import ParsedRow
 from tappet.imports.parsing.text import quote_value
-from tappet.imports.row_parser import ParsedRow
 
 # In the order of preference for naming a new asset.
 ASSET_FIELD_NAMES = ("asset", "asset_code", "asset_external_id")

@@ -7,9 +7,9 @@ from tappet.imports.context import ImportContext
 from tappet.imports.errors import InvalidRowError
 from tappet.imports.kinds.work_order_assets import ASSET_FIELD_NAMES
 from tappet.imports.kinds.work_order_repeats import build_repeat_key, pair_repeats, read_repeats
+from tappet.imports.parsed_sheet import ParsedRow
 from tappet.imports.parsing.text import build_lookup_key, quote_value
 from tappet.imports.queries import build_membership_condition, stream_rows
-from tappet.imports.row_parser import ParsedRow
 from tappet.models.work_orders import WorkOrder
 
 DATE_FIELD_NAMES = ("created_at", "due_at", "started_at", "completed_at")

@@ -10,8 +10,8 @@ from sqlalchemy import func, select
 
 from tappet.imports.context import ImportContext
 from tappet.imports.kinds.work_order_fields import DEFAULT_TYPE
+from tappet.imports.parsed_sheet import ParsedRow
 from tappet.imports.queries import build_membership_condition, stream_rows
-from tappet.imports.row_parser import ParsedRow
 from tappet.models.work_orders import WorkOrder
 
 

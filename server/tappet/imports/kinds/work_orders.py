@@ -14,8 +14,8 @@ from tappet.imports.kinds.work_order_fields import DEFAULT_TYPE, WORK_ORDER_FIEL
 from tappet.imports.kinds.work_order_health import HealthUpdates
 from tappet.imports.kinds.work_order_keys import WorkOrderKeys
 from tappet.imports.kinds.work_order_values import complete_values
+from tappet.imports.parsed_sheet import ParsedRow
 from tappet.imports.report import ImportReport
-from tappet.imports.row_parser import ParsedRow
 from tappet.imports.schemas import ImportOption, ImportOptions, ImportQuestion
 from tappet.imports.value_formatting import format_count, format_value
 from tappet.models.work_orders import ActivityEntry, ChecklistItem, WorkOrder
