@@ -9,12 +9,10 @@ down_revision = "0005"
 
 def upgrade() -> None:
     op.add_column("import_jobs", sa.Column("parsed_sheet", sa.LargeBinary()))
-    op.add_column("import_jobs", sa.Column("parse_digest", sa.Text()))
     # PostgreSQL takes longer to compress a large CSV file than to write it.
     op.execute("ALTER TABLE import_jobs ALTER COLUMN content SET STORAGE EXTERNAL")
 
 
 def downgrade() -> None:
     op.execute("ALTER TABLE import_jobs ALTER COLUMN content SET STORAGE EXTENDED")
-    op.drop_column("import_jobs", "parse_digest")
     op.drop_column("import_jobs", "parsed_sheet")

@@ -15,7 +15,7 @@ def build_error_csv(table: Table, errors: list[RowError]) -> bytes:
     for row_number, column_name, message in errors:
         messages[row_number].append(f"{column_name}: {message}" if column_name else message)
     all_rows = [*table.rows, *(row for row, _ in table.malformed_rows)]
-    rejected_rows = sorted(row for row in all_rows if row.number in messages)
+    rejected_rows = sorted((row for row in all_rows if row.number in messages), key=lambda row: row.number)
     error_table = ExportTable(
         title="Problems",
         headers=[ORIGINAL_ROW_HEADER, "Import problem", *table.headers],

@@ -1,7 +1,7 @@
 from collections.abc import Callable
 from typing import Any
 
-from sqlalchemy import ColumnElement, select, update
+from sqlalchemy import update
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from tappet.core.database import SessionFactory
@@ -15,6 +15,7 @@ from tappet.imports.kinds.registry import IMPORTERS
 from tappet.imports.memory import begin_bulk_session
 from tappet.imports.parsed_sheet import ParsedSheet, deserialise_parsed_sheet, serialise_parsed_sheet
 from tappet.imports.planning import Plan, build_plan
+from tappet.imports.queries import read_binary_value
 from tappet.imports.reading.files import deserialise_sheet, read_sheet, serialise_sheet
 from tappet.imports.reading.sheet import Sheet
 from tappet.imports.reading.table import extract_table
@@ -73,11 +74,9 @@ class JobRun:
         with begin_bulk_session(self._session_factory) as session:
             self._update_job(session, values)
 
-    def _read_bytes(
-        self, column: InstrumentedAttribute[bytes | None], *conditions: ColumnElement[bool]
-    ) -> bytes:
+    def _read_bytes(self, column: InstrumentedAttribute[bytes | None]) -> bytes:
         with begin_bulk_session(self._session_factory) as session:
-            return session.scalar(select(column).where(ImportJob.id == self._job.id, *conditions)) or b""
+            return read_binary_value(session, column, self._job.id) or b""
 
     def _build_plan(self, context: ImportContext, *, progress_share: float) -> Plan | MissingInput:
         def store_progress(fraction: float) -> None:
@@ -90,12 +89,12 @@ class JobRun:
         self, context: ImportContext, on_progress: Callable[[float], None]
     ) -> ParsedSheet | MissingInput:
         digest = compute_parse_digest(context)
-        if data := self._read_bytes(ImportJob.parsed_sheet, ImportJob.parse_digest == digest):
+        if (data := self._read_bytes(ImportJob.parsed_sheet)).startswith(digest):
             on_progress(1)
-            return deserialise_parsed_sheet(data, IMPORTERS[self._job.kind].fields)
+            return deserialise_parsed_sheet(data.removeprefix(digest), IMPORTERS[self._job.kind].fields)
         sheet = parse_sheet(context, lambda: self._load_sheet(context), on_progress)
         if isinstance(sheet, ParsedSheet):
-            self._store_bytes(parsed_sheet=serialise_parsed_sheet(sheet), parse_digest=digest)
+            self._store_bytes(parsed_sheet=digest + serialise_parsed_sheet(sheet))
         return sheet
 
     def _load_sheet(self, context: ImportContext) -> Sheet:

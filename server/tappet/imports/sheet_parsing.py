@@ -32,14 +32,14 @@ class MissingInput:
     message: str
 
 
-def compute_parse_digest(context: ImportContext) -> str:
+def compute_parse_digest(context: ImportContext) -> bytes:
     """Hash every input of parse_sheet that can change during a job."""
     fields = [(field.name, field.type) for field in IMPORTERS[context.job.kind].fields]
     sites = [
         (site_id, name, str(context.site_timezones.get(site_id)))
         for site_id, name in context.site_names.items()
     ]
-    return sha256(to_json([context.options, fields, sites])).hexdigest()
+    return sha256(to_json([context.options, fields, sites])).digest()
 
 
 def parse_sheet(

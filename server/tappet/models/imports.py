@@ -43,7 +43,6 @@ class ImportJob(Base):
     content: Mapped[bytes] = mapped_column(deferred=True)
     # A workbook is slow to read, so later runs use this serialised Sheet.
     cached_sheet: Mapped[bytes | None] = mapped_column(deferred=True)
-    # A serialised ParsedSheet, and the digest of the options and sites with which it was parsed.
+    # The digest of the options and sites with which the sheet was parsed, then the serialised ParsedSheet.
     parsed_sheet: Mapped[bytes | None] = mapped_column(deferred=True)
-    parse_digest: Mapped[str | None]
     error_csv: Mapped[bytes | None] = mapped_column(deferred=True)

@@ -1,5 +1,6 @@
 import re
 import unicodedata
+from string import ascii_letters, digits
 
 from tappet.core.schemas import MAX_NAME_LENGTH, MAX_TEXT_LENGTH
 from tappet.exports.formula_escaping import unescape_formula
@@ -7,6 +8,12 @@ from tappet.imports.errors import InvalidCellError
 from tappet.imports.reading.sheet import UNCALCULATED_FORMULA, Cell
 
 BLANK_PLACEHOLDERS = frozenset({"", "n/a", "n.a.", "null", "-", "--", "–", "—"})
+# Cleaning keeps a leading letter or digit, so most cells are known not to be blank without it.
+NON_BLANK_INITIALS = frozenset(
+    character
+    for character in ascii_letters + digits
+    if not any(text.startswith(character.lower()) for text in BLANK_PLACEHOLDERS)
+)
 SPREADSHEET_ERROR = re.compile(r"#(N/A|REF!|VALUE!|DIV/0!|NAME\?|NUM!|NULL!|SPILL!|##+)")
 INVISIBLE_CHARACTERS = re.compile(r"\x1b\[[\d;]*m|[\x00-\x08\x0b-\x1f\x7f\u200b\ufeff]|_x000D_")
 NON_ALPHANUMERIC = re.compile(r"[\W_]+")
@@ -44,7 +51,9 @@ def normalise_label(text: str) -> str:
 
 
 def is_blank(cell: Cell) -> bool:
-    return isinstance(cell, str) and clean_text(cell).lower() in BLANK_PLACEHOLDERS
+    if not isinstance(cell, str) or cell[:1] in NON_BLANK_INITIALS:
+        return False
+    return clean_text(cell).lower() in BLANK_PLACEHOLDERS
 
 
 def quote_value(cell: Cell) -> str:

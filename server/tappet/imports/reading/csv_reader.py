@@ -3,6 +3,7 @@ import re
 from collections import Counter
 from collections.abc import Iterable, Iterator
 from itertools import islice
+from typing import TYPE_CHECKING
 
 from tappet.imports.errors import ImportLimitError, UnreadableFileError
 from tappet.imports.reading.sheet import (
@@ -17,6 +18,9 @@ from tappet.imports.reading.sheet import (
     compute_header_score,
     iterate_within_limits,
 )
+
+if TYPE_CHECKING:
+    from _csv import Reader
 
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 # Without a byte-order mark, UTF-16 shows as the zero byte of its first character.
@@ -71,7 +75,7 @@ def detect_delimiter(lines: list[str], score_header: HeaderScorer) -> str:
     return max(DELIMITERS, key=score_delimiter)
 
 
-def parse_records(lines: Iterable[str], delimiter: str) -> Iterator[list[str]]:
+def parse_records(lines: Iterable[str], delimiter: str) -> "Reader":
     return csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
 
 
@@ -80,14 +84,16 @@ def iterate_rows(lines: list[str], delimiter: str) -> Iterator[SheetRow]:
     next_line_index = 0
     row_number = 0
     while next_line_index < len(lines):
-        remaining_lines = (lines[index] + "\n" for index in range(next_line_index, len(lines)))
+        first_line_index = next_line_index
+        remaining_lines = (lines[index] + "\n" for index in range(first_line_index, len(lines)))
+        records = parse_records(remaining_lines, delimiter)
         try:
-            for cells in parse_records(remaining_lines, delimiter):
-                text = "".join(cells)
+            for cells in records:
                 row_number += 1
-                next_line_index += 1 + text.count("\n")
-                if text.strip():
-                    yield SheetRow(row_number, cells[:MAX_COLUMN_COUNT])
+                next_line_index = first_line_index + records.line_num
+                if any(map(str.strip, cells)):
+                    del cells[MAX_COLUMN_COUNT:]
+                    yield SheetRow(row_number, cells)
         except csv.Error:
             row_number += 1
             yield parse_nonstandard_line(row_number, lines[next_line_index], delimiter)

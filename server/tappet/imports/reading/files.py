@@ -4,6 +4,7 @@ import json
 import zlib
 
 import filetype
+from pydantic_core import to_json
 
 from tappet.imports.errors import UnreadableFileError
 from tappet.imports.reading.csv_reader import check_csv_limits, read_csv_sheet
@@ -17,7 +18,7 @@ NON_SPREADSHEET_EXTENSIONS = ("pdf", "png", "jpg", "heic", "gz", "rtf")
 
 def check_file(content: bytes, score_header: HeaderScorer) -> None:
     """Raise UnreadableFileError or ImportLimitError. It is fast enough to run during the upload request."""
-    if not content.strip():
+    if not content or content.isspace():
         raise UnreadableFileError("This file is empty.")
     if content.startswith(COMPOUND_FILE_SIGNATURE):
         raise UnreadableFileError(
@@ -38,7 +39,8 @@ def read_sheet(content: bytes, sheet_name: str | None, score_header: HeaderScore
 
 
 def serialise_sheet(sheet: Sheet) -> bytes:
-    return zlib.compress(json.dumps([sheet.rows, sheet.name, sheet.workbook_sheet_names]).encode(), level=1)
+    rows = [(row.number, row.cells, row.has_unbalanced_quote) for row in sheet.rows]
+    return zlib.compress(to_json([rows, sheet.name, sheet.workbook_sheet_names]), level=1)
 
 
 def deserialise_sheet(data: bytes) -> Sheet:

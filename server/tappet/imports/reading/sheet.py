@@ -1,7 +1,6 @@
 from collections.abc import Callable, Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from string import ascii_uppercase
-from typing import NamedTuple
 
 from tappet.imports.errors import ImportLimitError
 
@@ -22,7 +21,8 @@ Cell = str | int | float
 HeaderScorer = Callable[[Sequence[Cell]], int]
 
 
-class SheetRow(NamedTuple):
+@dataclass(slots=True)
+class SheetRow:
     # The 1-based row number that a spreadsheet program shows.
     number: int
     cells: Sequence[Cell]
@@ -59,6 +59,7 @@ def iterate_within_limits(rows: Iterable[SheetRow]) -> Iterator[SheetRow]:
     cell_count = 0
     for row_count, row in enumerate(rows, start=1):
         cell_count += len(row.cells)
-        check_row_limit(row_count)
-        check_cell_limit(cell_count)
+        if row_count > MAX_ROW_COUNT or cell_count > MAX_CELL_COUNT:
+            check_row_limit(row_count)
+            check_cell_limit(cell_count)
         yield row

@@ -73,10 +73,11 @@ def find_structure_errors(header_row: SheetRow, rows: list[SheetRow], column_cou
     [(common_width, _)] = Counter(len(row.cells) for row in rows).most_common(1)
     errors: dict[int, str] = {}
     for row in rows:
-        has_extra_value = any(map(clean_line, row.cells[column_count:]))
         if row.has_unbalanced_quote:
             errors[row.number] = 'A quotation mark (") in this row is misplaced or not closed.'
-        elif has_extra_value or len(row.cells) > max(column_count, common_width):
+        elif len(row.cells) > column_count and (
+            len(row.cells) > common_width or any(map(clean_line, row.cells[column_count:]))
+        ):
             errors[row.number] = (
                 f"This row has {len(row.cells)} values, but there are {column_count} columns. "
                 "Put quotation marks around any value that contains a comma or semicolon."

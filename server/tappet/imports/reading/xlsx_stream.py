@@ -1,6 +1,8 @@
 """Streams the large parts of a workbook. openpyxl takes several times as long for the same rows."""
 
 from collections.abc import Iterator
+from dataclasses import dataclass
+from functools import lru_cache
 from typing import IO, NoReturn
 from xml.etree.ElementTree import Element, ParseError, TreeBuilder, XMLParser
 
@@ -12,6 +14,15 @@ CHUNK_BYTES = 64 * 1024
 MAX_ELEMENT_BYTES = 4 * MEGABYTE
 
 
+@dataclass(frozen=True, slots=True)
+class TagNames:
+    value: str
+    formula: str
+    inline_string: str
+    text: str
+    run: str
+
+
 class DoctypeRejectingBuilder(TreeBuilder):
     def doctype(self, *_declaration: object) -> NoReturn:
         raise ParseError("A workbook part must not have a DOCTYPE, whose entities can expand without limit")
@@ -19,12 +30,16 @@ class DoctypeRejectingBuilder(TreeBuilder):
 
 def iterate_children(part: IO[bytes], parent_path: str) -> Iterator[Element]:
     """Yield each child of the element at parent_path, which is the root or one of its children."""
-    builder = DoctypeRejectingBuilder()
+    # XMLParser is faster with TreeBuilder than with a subclass, so the subclass only reads the prolog.
+    prolog_parser = XMLParser(target=DoctypeRejectingBuilder())
+    builder = TreeBuilder()
     # An element around the root gives access to the tree while it is being built.
     document = builder.start("document", {})
     parser = XMLParser(target=builder)
     pending_byte_count = 0
     while chunk := part.read(CHUNK_BYTES):
+        if len(document) == 0:
+            prolog_parser.feed(chunk)
         parser.feed(chunk)
         pending_byte_count += len(chunk)
         parent = document.find(parent_path)
@@ -44,14 +59,16 @@ def iterate_children(part: IO[bytes], parent_path: str) -> Iterator[Element]:
     yield from document.iterfind(f"{parent_path}/*")
 
 
-def get_namespace(element: Element) -> str:
-    """Return the prefix of element's tag, such as "{http://…/main}". Strict workbooks use another one."""
-    return element.tag[: element.tag.find("}") + 1]
+@lru_cache(maxsize=8)
+def build_tag_names(reference_tag: str) -> TagNames:
+    """Use the namespace of reference_tag, such as "{http://…/main}". Strict workbooks have another one."""
+    namespace = reference_tag[: reference_tag.find("}") + 1]
+    return TagNames(*(namespace + name for name in ("v", "f", "is", "t", "r")))
 
 
-def read_string(element: Element, namespace: str) -> str:
+def read_string(element: Element, tags: TagNames) -> str:
     """Read a shared or inline string: plain text or formatted runs, without any phonetic hint."""
-    text = element.findtext(f"{namespace}t")
+    text = element.findtext(tags.text)
     if text is not None:
         return text
-    return "".join(run.findtext(f"{namespace}t", "") for run in element.findall(f"{namespace}r"))
+    return "".join(run.findtext(tags.text, "") for run in element.findall(tags.run))

@@ -18,7 +18,7 @@ from tappet.imports.reading.sheet import (
     SheetRow,
 )
 from tappet.imports.reading.xlsx_numbers import convert_number, create_number_converter
-from tappet.imports.reading.xlsx_stream import get_namespace, iterate_children, read_string
+from tappet.imports.reading.xlsx_stream import TagNames, build_tag_names, iterate_children, read_string
 
 MAX_METADATA_BYTES = 10 * MEGABYTE
 COLUMN_INDEXES = {letter: index for index, letter in enumerate(COLUMN_LETTERS)}
@@ -51,25 +51,25 @@ class XlsxWorkbook:
                     yield SheetRow(row_number, cells)
 
     def _read_cells(self, row: Element) -> list[Cell]:
-        namespace = get_namespace(row)
+        tags = build_tag_names(row.tag)
         cells: list[Cell] = []
         index = -1
         for element in row:
             reference = element.get("r")
             index = COLUMN_INDEXES.get(reference.rstrip(digits), MAX_COLUMN_COUNT) if reference else index + 1
-            if index < MAX_COLUMN_COUNT and (cell := self._read_cell(element, namespace)) != "":
+            if index < MAX_COLUMN_COUNT and (cell := self._read_cell(element, tags)) != "":
                 if index > len(cells):
                     cells += [""] * (index - len(cells))
                 cells.append(cell)
         return cells
 
-    def _read_cell(self, element: Element, namespace: str) -> Cell:
+    def _read_cell(self, element: Element, tags: TagNames) -> Cell:
         cell_type = element.get("t", "n")
-        if cell_type == "inlineStr" and (string := element.find(f"{namespace}is")) is not None:
-            return read_string(string, namespace)
-        text = element.findtext(f"{namespace}v")
+        if cell_type == "inlineStr" and (string := element.find(tags.inline_string)) is not None:
+            return read_string(string, tags)
+        text = element.findtext(tags.value)
         if not text:
-            has_formula = element.find(f"{namespace}f") is not None
+            has_formula = element.find(tags.formula) is not None
             return UNCALCULATED_FORMULA if has_formula and cell_type != "str" else ""
         match cell_type:
             case "s":
@@ -90,7 +90,7 @@ class XlsxWorkbook:
         if "sharedStrings" not in self._paths_by_type:
             return []
         with self._archive.open(self._paths_by_type["sharedStrings"]) as part:
-            return [read_string(item, get_namespace(item)) for item in iterate_children(part, "{*}sst")]
+            return [read_string(item, build_tag_names(item.tag)) for item in iterate_children(part, "{*}sst")]
 
     def _read_number_converters(self, workbook: Element) -> dict[str, Callable[[str], Cell]]:
         """Create the converter of each cell style, by the style's index."""
