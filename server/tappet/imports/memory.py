@@ -9,7 +9,8 @@ from sqlalchemy.orm import Session
 from tappet.core.database import SessionFactory
 
 DEFAULT_GC_THRESHOLDS = gc.get_threshold()
-IMPORT_GC_THRESHOLD = 50_000
+# Only the youngest generation is collected, so each of an import's objects is traversed once.
+IMPORT_GC_THRESHOLDS = (10_000, 1000)
 
 
 @contextmanager
@@ -26,7 +27,7 @@ def begin_bulk_session(session_factory: SessionFactory) -> Iterator[Session]:
 @contextmanager
 def defer_garbage_collection() -> Iterator[None]:
     """At the default threshold, full collections take a quarter of a large import's time."""
-    gc.set_threshold(IMPORT_GC_THRESHOLD)
+    gc.set_threshold(*IMPORT_GC_THRESHOLDS)
     try:
         yield
     finally:

@@ -1,7 +1,7 @@
 """The typed values of a sheet. They depend on no asset, part or work order, so a commit can reuse them."""
 
 import zlib
-from collections.abc import Callable, Iterator, Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
@@ -9,7 +9,7 @@ from typing import Any, NamedTuple
 from uuid import UUID
 
 from pydantic import BaseModel
-from pydantic_core import to_json
+from pydantic_core import from_json, to_json
 
 from tappet.imports.encoded_column import EncodedColumn
 from tappet.imports.fields import FieldType, ImportField
@@ -49,16 +49,16 @@ class ParsedSheet(BaseModel):
     columns: dict[str, EncodedColumn[Any]]
     errors: list[RowError]
 
-    def iterate_valid_rows(self) -> Iterator[ParsedRow]:
+    def take_valid_rows(self) -> list[ParsedRow]:
+        """Empty columns, so that the values are not in memory twice."""
+        row_values: list[dict[str, Any]] = [{} for _ in self.row_numbers]
+        for name in list(self.columns):
+            for values, value in zip(row_values, self.columns.pop(name).iterate_row_values(), strict=True):
+                if value is not None:
+                    values[name] = value
+        rows = map(ParsedRow, self.row_numbers, self.site_ids.iterate_row_values(), row_values)
         invalid_row_numbers = {error.row_number for error in self.errors}
-        names = list(self.columns)
-        rows = zip(*(column.iterate_row_values() for column in self.columns.values()), strict=True)
-        for number, site_id, row in zip(
-            self.row_numbers, self.site_ids.iterate_row_values(), rows, strict=True
-        ):
-            if number not in invalid_row_numbers:
-                values = {name: value for name, value in zip(names, row, strict=False) if value is not None}
-                yield ParsedRow(number, site_id, values)
+        return [row for row in rows if row.number not in invalid_row_numbers]
 
 
 def serialise_parsed_sheet(sheet: ParsedSheet) -> bytes:
@@ -66,7 +66,7 @@ def serialise_parsed_sheet(sheet: ParsedSheet) -> bytes:
 
 
 def deserialise_parsed_sheet(data: bytes, fields: Sequence[ImportField]) -> ParsedSheet:
-    sheet = ParsedSheet.model_validate_json(zlib.decompress(data))
+    sheet = ParsedSheet.model_validate(from_json(zlib.decompress(data), cache_strings=False))
     for field in fields:
         if (column := sheet.columns.get(field.name)) and (decode := VALUE_DECODERS.get(field.type)):
             column.values[:] = [None if value is None else decode(value) for value in column.values]

@@ -30,7 +30,7 @@ def build_plan(context: ImportContext, sheet: ParsedSheet) -> Plan:
     )
     report.errors += sheet.errors
     importer = importer_class(context, report)
-    importer.plan_rows(list(sheet.iterate_valid_rows()))
+    importer.plan_rows(sheet.take_valid_rows())
     add_report_summary(preview, report)
     return Plan(preview, importer, report.compute_digest(), report.errors)
 

@@ -45,9 +45,13 @@ class PartIndex:
         parts = (IndexedPart(*values) for values in stream_rows(context.session, query))
         self._new_ids = generate_ids()
         self._parts_by_sku = {build_lookup_key(part.sku): part for part in parts}
+        self._parts_by_name: defaultdict[str, list[IndexedPart]] = defaultdict(list)
+        if not all(map(get_sku, rows)):
+            self._index_names(rows)
+
+    def _index_names(self, rows: list[ParsedRow]) -> None:
         # A part whose SKU is in the file belongs to that row.
         file_skus = {build_lookup_key(get_sku(row)) for row in rows}
-        self._parts_by_name: defaultdict[str, list[IndexedPart]] = defaultdict(list)
         for sku_key, part in self._parts_by_sku.items():
             if sku_key not in file_skus:
                 self._parts_by_name[build_lookup_key(part.name)].append(part)
@@ -62,10 +66,11 @@ class PartIndex:
         return parts[0] if parts else None
 
     def plan_part(self, row: ParsedRow) -> IndexedPart:
-        part_id = next(self._new_ids)
+        part_id, sku = next(self._new_ids), get_sku(row)
         values = {name: row.values[name] for name in COLUMN_NAMES if name in row.values}
-        part = IndexedPart(part_id, **values | {"sku": get_sku(row) or f"P-{part_id.hex[-10:].upper()}"})
+        values["sku"] = sku or f"P-{part_id.hex[-10:].upper()}"
+        part = IndexedPart(part_id, **values)
         self._parts_by_sku[build_lookup_key(part.sku)] = part
-        if get_sku(row) is None:
+        if sku is None:
             self._parts_by_name[build_lookup_key(part.name)].append(part)
         return part

@@ -30,7 +30,7 @@ RECURRENCE_FIELD_NAMES = ("interval", "interval_unit", "last_done_at", "next_due
 ScheduleKey = tuple[UUID, str, int | None, str]
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True)
 class PlannedSchedule:
     id: UUID
     row: ParsedRow
@@ -141,7 +141,7 @@ class ScheduleImporter(Importer):
             "assignee_ids": schedule.assignee_ids,
             "estimated_minutes": values.get("estimated_minutes"),
             "checklist": [
-                {"id": str(next(self._new_ids)), "text": item.text, "mandatory": item.mandatory}
+                {"id": next(self._new_ids), "text": item.text, "mandatory": item.mandatory}
                 for item in values.get("checklist", ())
             ],
             "basis": recurrence.basis,

@@ -1,4 +1,5 @@
 import re
+from collections.abc import Hashable
 
 from tappet.imports.context import ImportContext
 from tappet.imports.errors import InvalidRowError
@@ -18,9 +19,17 @@ class WorkOrderAssets:
         self.new_assets: list[IndexedAsset] = []
         self._index = AssetIndex(context)
         self._external_ids: dict[IndexedAsset, str] = {}
+        self._found_assets: dict[Hashable, IndexedAsset | None] = {}
         self._can_create = context.options.create_missing_assets
 
-    def find_asset(self, row: ParsedRow) -> IndexedAsset | None:
+    def resolve_asset(self, row: ParsedRow) -> IndexedAsset | None:
+        """Returns None if row names no asset."""
+        key = (row.site_id, *map(row.values.get, ASSET_FIELD_NAMES))
+        if (asset := self._found_assets.get(key)) is None:
+            asset = self._found_assets[key] = self._find_asset(row)
+        return asset or self._plan_missing_asset(row)
+
+    def _find_asset(self, row: ParsedRow) -> IndexedAsset | None:
         values, index = row.values, self._index
         if "asset_code" in values:
             return index.find_by_site_code(row.site_id, values["asset_code"], "asset_code")
@@ -40,8 +49,7 @@ class WorkOrderAssets:
                 return None
         return index.find_by_reference(row.site_id, reference, "asset")
 
-    def plan_missing_asset(self, row: ParsedRow) -> IndexedAsset | None:
-        """Plan the asset that find_asset did not find. Returns None if row names no asset."""
+    def _plan_missing_asset(self, row: ParsedRow) -> IndexedAsset | None:
         field_name = next((name for name in ASSET_FIELD_NAMES if name in row.values), None)
         if field_name is None:
             return None
@@ -54,4 +62,6 @@ class WorkOrderAssets:
         if external_id:
             self._external_ids[asset] = external_id
         self.new_assets.append(asset)
+        # Its name or code can change what an earlier reference means.
+        self._found_assets.clear()
         return asset

@@ -31,7 +31,7 @@ COLUMN_DEFAULTS: dict[str, Any] = {
 }
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True)
 class PlannedWorkOrder:
     id: UUID
     row: ParsedRow
@@ -110,7 +110,7 @@ class WorkOrderImporter(Importer):
             self.report.add_action(row, "skip", [f"Already in Tappet as #{number}"])
             return
         complete_values(row.values, self.context, self.report)
-        asset = self._assets.find_asset(row) or self._assets.plan_missing_asset(row)
+        asset = self._assets.resolve_asset(row)
         if asset and "completed_at" in row.values:
             self._health.add_completion(asset, row.values["completed_at"])
         assignee_text = "\n".join([row.values[name] for name in ASSIGNEE_FIELD_NAMES if name in row.values])
