@@ -18,15 +18,15 @@ def generate_ids() -> Iterator[UUID]:
     return (UUID(int=number) for number in count(uuid4().int))
 
 
-def encode_json(value: object) -> str:
-    return to_json(value).decode()
+def encode_json(value: object) -> str | None:
+    return None if value is None else to_json(value).decode()
 
 
 def encode_array(values: Iterable[UUID | int]) -> str:
     return "{" + ",".join(map(str, values)) + "}"
 
 
-def find_encoder(column: Column[Any]) -> Callable[[Any], str] | None:
+def find_encoder(column: Column[Any]) -> Callable[[Any], str | None] | None:
     """Return None for a column whose values psycopg encodes quickly by itself."""
     if isinstance(column.type, JSONB):
         return encode_json

@@ -1,4 +1,4 @@
-from collections.abc import Callable, Iterable, Iterator
+from collections.abc import Callable, Iterable, Iterator, Mapping
 from contextlib import contextmanager
 from typing import Any
 from uuid import UUID
@@ -64,13 +64,12 @@ class BulkWriter:
     def insert_child_rows(self, model: type[Base], rows: Iterable[ColumnValues], **constants: Any) -> None:
         copy_rows(self._session, get_table(model), rows, constants)
 
-    def stage_updates(self, model: type[SyncedRecord], updates: Iterable[tuple[UUID, ColumnValues]]) -> None:
+    def stage_updates(self, model: type[SyncedRecord], values_by_id: Mapping[UUID, ColumnValues]) -> None:
         """Stage new column values by record id. The records stay unlocked until apply_updates."""
         if model not in self._updates:
-            self._updates[model] = StagedUpdates(self._session, model.__tablename__, self._context.now)
+            self._updates[model] = StagedUpdates(self._session, get_table(model), self._context.now)
         staged = self._updates[model]
-        rows = (staged.build_row(record_id, values) for record_id, values in updates if values)
-        self._copy_records(staged.table, rows, {})
+        self._copy_records(staged.table, staged.build_rows(values_by_id), {})
 
     def discard_updates(self, model: type[SyncedRecord], record_ids: Iterable[UUID]) -> None:
         self._updates[model].delete_rows(record_ids)

@@ -56,7 +56,9 @@ class ColumnParser:
         """Dates are in the time zone of the row's site, so equal cells can need different parsers."""
         options = self._options.get(column.field.wire_name, {})
         timezones = [self._context.site_timezones[site_id] for site_id in self.site_ids.values]
-        parsers = {zone: create_cell_parser(column, self._conventions, options, zone) for zone in timezones}
+        parsers = {
+            zone: create_cell_parser(column, self._conventions, options, zone) for zone in set(timezones)
+        }
         if len(parsers) == 1 or column.field.type not in DEFAULT_TIMES:
             parse_cell = parsers[timezones[0]]
             return EncodedColumn(

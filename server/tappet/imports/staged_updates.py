@@ -1,11 +1,11 @@
 """Holds changes to existing records in a temporary table, so that one statement applies them."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator, Mapping
 from datetime import datetime
+from itertools import chain
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Column, MetaData, Table, Uuid, delete, text
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import Column, MetaData, Table, delete, text
 from sqlalchemy.orm import Session
 
 from tappet.core.schemas import format_timestamp
@@ -14,26 +14,32 @@ from tappet.imports.queries import build_membership_condition
 
 
 class StagedUpdates:
-    def __init__(self, session: Session, target_table_name: str, occurred_at: datetime) -> None:
+    """NULL in a staged column keeps the record's value, since an import never clears one."""
+
+    def __init__(self, session: Session, target_table: Table, occurred_at: datetime) -> None:
         self._session = session
-        self._target_table_name = target_table_name
+        self._target_table_name = target_table.name
         self._timestamp = format_timestamp(occurred_at)
         self._column_names: set[str] = set()
         self.table = Table(
-            f"staged_{target_table_name}",
+            f"staged_{target_table.name}",
             MetaData(),
-            Column("id", Uuid, primary_key=True),
-            Column("change_sequence", BigInteger),
-            Column("fields", JSONB),
-            Column("timestamps", JSONB),
+            *(
+                Column(column.name, column.type, primary_key=column.primary_key)
+                for column in target_table.columns
+            ),
             prefixes=["TEMPORARY"],
             postgresql_on_commit="DROP",
         )
         self.table.create(session.connection())
 
-    def build_row(self, record_id: UUID, values: ColumnValues) -> ColumnValues:
-        self._column_names.update(values)
-        return {"id": record_id, "fields": values, "timestamps": dict.fromkeys(values, self._timestamp)}
+    def build_rows(self, values_by_id: Mapping[UUID, ColumnValues]) -> Iterator[ColumnValues]:
+        empty_row = dict.fromkeys(chain.from_iterable(values_by_id.values()))
+        self._column_names.update(empty_row)
+        for record_id, values in values_by_id.items():
+            if values:
+                timestamps = dict.fromkeys(values, self._timestamp)
+                yield {**empty_row, **values, "id": record_id, "field_timestamps": timestamps}
 
     def delete_rows(self, record_ids: Iterable[UUID]) -> None:
         self._session.execute(
@@ -44,12 +50,14 @@ class StagedUpdates:
         """Set the staged columns of each record, and their last-write-wins timestamps."""
         if not self._column_names:
             return
-        columns = ", ".join(sorted(self._column_names))
+        assignments = ", ".join(
+            f"{name} = coalesce(source.{name}, target.{name})" for name in sorted(self._column_names)
+        )
         self._session.execute(
             text(f"""
                 UPDATE {self._target_table_name} AS target
-                SET ({columns}) = (SELECT {columns} FROM jsonb_populate_record(target, source.fields)),
-                    field_timestamps = target.field_timestamps || source.timestamps,
+                SET {assignments},
+                    field_timestamps = target.field_timestamps || source.field_timestamps,
                     change_sequence = source.change_sequence
                 FROM {self.table.name} AS source
                 WHERE target.id = source.id

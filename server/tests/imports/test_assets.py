@@ -37,6 +37,15 @@ def test_update_keeps_the_fields_whose_cells_are_blank(admin, site_id):
     assert job["samples"][0]["details"] == ["Location: Hall A → Hall B"]
 
 
+def test_each_row_updates_only_its_own_fields(admin, site_id):
+    import_file(admin, site_id, "assets", "Name,Code,Location,Model\nPump,P,Hall A,CR\nFan,F,Roof,AX\n")
+
+    import_file(admin, site_id, "assets", "Name,Code,Location,Model\nPump,P,Hall B,\nFan,F,,BX\n")
+
+    assets = {asset["name"]: (asset["location"], asset["model"]) for asset in admin.list_records("assets")}
+    assert assets == {"Pump": ("Hall B", "CR"), "Fan": ("Roof", "BX")}
+
+
 def test_status_update_starts_an_outage(admin, site_id):
     create_asset(admin, site_id, name="Pump", code="P-1")
 

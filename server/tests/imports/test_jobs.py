@@ -49,6 +49,47 @@ def test_commit_asks_for_another_review_when_the_preview_is_stale(manager, site_
     assert list(index_records(manager, "assets")) == ["Old pump"]
 
 
+def test_commit_reuses_the_parsed_sheet(runtime, manager, job):
+    with runtime.session_factory.begin() as session:
+        session.execute(update(ImportJob).where(ImportJob.id == job["id"]).values(content=b""))
+
+    assert commit_job(manager, job)["status"] == "done"
+    assert sorted(index_records(manager, "assets")) == ["Fan", "Pump"]
+
+
+def test_commit_reads_dates_in_the_timezone_that_the_site_has_then(admin, site_id):
+    job = preview_file(admin, site_id, "work_orders", "Title,Due date\nSeal,2030-06-30 09:00\n")
+    admin.send_request("PATCH", f"/sites/{site_id}", json={"timezone": "Asia/Tokyo"}).raise_for_status()
+
+    commit_job(admin, job)
+
+    [work_order] = admin.list_records("workOrders")
+    assert datetime.fromisoformat(work_order["dueAt"]) == datetime(2030, 6, 30, tzinfo=UTC)
+
+
+def test_commit_stops_if_a_site_of_the_file_was_renamed(admin, site_id):
+    depot_id = admin.create_site("Depot")
+    admin.create_site("Quarry")
+    job = preview_file(admin, site_id, "assets", "Name,Site\nPump,Depot\nFan,Quarry\n")
+    admin.send_request("PATCH", f"/sites/{depot_id}", json={"name": "Yard"}).raise_for_status()
+
+    job = commit_job(admin, job)
+
+    assert (job["status"], get_counts(job)) == ("ready", {"created": 1, "error": 1})
+
+
+def test_commit_stops_if_the_manager_lost_a_site_of_the_file(admin, manager, site_id):
+    depot_id = admin.create_site("Depot")
+    member_path = f"/members/{manager.user_id}"
+    admin.send_request("PATCH", member_path, json={"siteIds": [site_id, depot_id]}).raise_for_status()
+    job = preview_file(manager, site_id, "assets", "Name,Site\nPump,Depot\n")
+    admin.send_request("PATCH", member_path, json={"siteIds": [site_id]}).raise_for_status()
+
+    job = commit_job(manager, job)
+
+    assert (job["status"], get_counts(job)) == ("ready", {"error": 1})
+
+
 def test_failed_commit_writes_no_row(manager, job, monkeypatch):
     def fail_update(*_arguments):
         raise RuntimeError("simulated failure after the inserts")

@@ -38,6 +38,23 @@ def test_same_asset_name_with_another_id_is_another_asset(admin, site_id):
     assert sorted(index_records(admin, "assets", "code")) == ["1", "2", "3"]
 
 
+def test_asset_name_becomes_ambiguous_once_a_second_asset_has_it(admin, site_id):
+    content = "Title,Asset,Asset code\nA,Pump,P-1\nB,Pump,\nC,Pump,P-2\nD,Pump,\n"
+
+    assert list_error_positions(preview_file(admin, site_id, "work_orders", content)) == [(5, "Asset")]
+
+
+def test_equal_dates_are_read_in_the_timezone_of_each_site(admin, site_id):
+    admin.create_site("Tokyo", "Asia/Tokyo")
+    admin.create_site("Lima", "America/Lima")
+    content = "Title,Site,Due date\nA,Tokyo,2030-06-30 09:00\nB,Lima,2030-06-30 09:00\n"
+
+    import_file(admin, site_id, "work_orders", content)
+
+    due_times = {record["title"]: record["dueAt"][:16] for record in admin.list_records("workOrders")}
+    assert due_times == {"A": "2030-06-30T00:00", "B": "2030-06-30T14:00"}
+
+
 def test_missing_asset_is_an_error_when_creation_is_off(admin, site_id):
     job = import_file(admin, site_id, "work_orders", HISTORY_FILE, createMissingAssets=False)
 

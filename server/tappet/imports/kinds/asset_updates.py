@@ -33,12 +33,12 @@ class AssetUpdates:
 
     def stage_values(self, writer: BulkWriter) -> None:
         self._resolve_statuses(Asset.org_id == self._context.job.org_id)
-        writer.stage_updates(Asset, self._values_by_id.items())
+        writer.stage_updates(Asset, self._values_by_id)
 
     def apply_values(self, writer: BulkWriter, changes: ChangeSet) -> None:
         stale_ids = self._resolve_statuses(writer.build_stale_condition(Asset))
         writer.discard_updates(Asset, stale_ids)
-        writer.stage_updates(Asset, ((asset_id, self._values_by_id[asset_id]) for asset_id in stale_ids))
+        writer.stage_updates(Asset, {asset_id: self._values_by_id[asset_id] for asset_id in stale_ids})
         writer.apply_updates()
         self._publish_status_changes(changes)
 

@@ -40,7 +40,7 @@ class PartImporter(Importer):
     def stage_records(self, writer: BulkWriter) -> None:
         rows = ({name: getattr(part, name) for name in COLUMN_NAMES} for part in self._new_parts.values())
         writer.insert_records(Part, rows)
-        writer.stage_updates(Part, self._part_updates.items())
+        writer.stage_updates(Part, self._part_updates)
         self._stock.stage_changes(writer)
 
     def update_records(self, writer: BulkWriter, changes: ChangeSet) -> None:

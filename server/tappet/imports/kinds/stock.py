@@ -1,6 +1,6 @@
 """Sets stock levels to the quantities and bins of a parts file."""
 
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable
 from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
@@ -101,12 +101,12 @@ class StockPlan:
                 build_membership_condition(StockMovement.part_id, part_ids), is_staged
             )
         )
-        writer.discard_updates(StockLevel, [level_id for level_id, _ in self._iterate_updates(changes)])
+        writer.discard_updates(StockLevel, self._build_updates(changes))
         self._stage_existing_parts(writer, changes)
 
     def _stage_existing_parts(self, writer: BulkWriter, changes: list[StockChange]) -> None:
         self._insert_movements(writer, changes)
-        writer.stage_updates(StockLevel, self._iterate_updates(changes))
+        writer.stage_updates(StockLevel, self._build_updates(changes))
 
     def _read_balances(self, condition: ColumnElement[bool]) -> dict[StockKey, StockBalance]:
         query = select(
@@ -122,7 +122,8 @@ class StockPlan:
     def _compute_qty(self, change: StockChange) -> Decimal | None:
         return None if change.counted_qty is None else change.counted_qty + self.get_taken_qty(change.key)
 
-    def _iterate_updates(self, changes: Iterable[StockChange]) -> Iterator[tuple[UUID, ColumnValues]]:
+    def _build_updates(self, changes: Iterable[StockChange]) -> dict[UUID, ColumnValues]:
+        values_by_level_id = {}
         for change in changes:
             if level_id := self._balances.get(change.key, NO_BALANCE).level_id:
                 values: ColumnValues = {"is_stocked": True, "is_low_stock_notified": False}
@@ -130,7 +131,8 @@ class StockPlan:
                     values.update(qty=qty, counted_at=self._context.now)
                 if change.bin_location is not None:
                     values["bin_location"] = change.bin_location
-                yield level_id, values
+                values_by_level_id[level_id] = values
+        return values_by_level_id
 
     def _insert_levels(self, writer: BulkWriter, changes: Iterable[StockChange]) -> None:
         rows = (

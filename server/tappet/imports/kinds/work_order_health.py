@@ -29,10 +29,10 @@ class HealthUpdates:
     def stage_values(self, writer: BulkWriter) -> None:
         """Call it after the work orders are inserted."""
         any_asset_id = any_(literal(list(self._timezones_by_asset_id), ARRAY(Uuid())))
-        updates = (
-            (asset_id, compute_health_columns(completions, self._timezones_by_asset_id[asset_id]))
+        updates = {
+            asset_id: compute_health_columns(completions, self._timezones_by_asset_id[asset_id])
             for asset_id, completions in read_completions(self._context.session, any_asset_id).items()
-        )
+        }
         writer.stage_updates(Asset, updates)
 
     def apply_values(self, writer: BulkWriter, changes: ChangeSet) -> None:
