@@ -12,13 +12,12 @@ from tappet.imports.error_file import build_error_csv
 from tappet.imports.errors import StalePlanError
 from tappet.imports.identity_checksum import compute_identity_checksum
 from tappet.imports.kinds.registry import IMPORTERS
-from tappet.imports.memory import begin_bulk_session
+from tappet.imports.memory import begin_bulk_session, release_free_memory
 from tappet.imports.parsed_sheet import ParsedSheet, deserialise_parsed_sheet, serialise_parsed_sheet
 from tappet.imports.planning import Plan, build_plan
 from tappet.imports.queries import read_binary_value
 from tappet.imports.reading.files import deserialise_sheet, read_sheet, serialise_sheet
 from tappet.imports.reading.sheet import Sheet
-from tappet.imports.reading.table import extract_table
 from tappet.imports.sheet_parsing import MissingInput, compute_parse_digest, parse_sheet
 from tappet.models.imports import ImportJob
 
@@ -44,20 +43,29 @@ class JobRun:
             context = load_context(session, self._job)
             checksum = compute_identity_checksum(session, self._job.org_id)
             plan = self._build_plan(context, progress_share=PLANNING_SHARE if is_commit else 1)
-            values: dict[str, Any] = {"preview": plan.preview.model_dump(mode="json"), "progress": 1}
+            preview = plan.preview
+            values: dict[str, Any] = {"preview": preview.model_dump(mode="json"), "progress": 1}
             if isinstance(plan, MissingInput):
                 values |= {"status": "needs_input", "message": plan.message, "error_csv": None}
             elif is_commit and plan.digest == self._job.plan_digest:
                 self._write_plan(context, plan, checksum)
-                values |= {"status": "done", "content": b"", "cached_sheet": None, "parsed_sheet": None}
+                values["status"] = "done"
             else:
                 values |= {"status": "ready", "plan_digest": plan.digest}
-                values["error_csv"] = self._build_error_csv(context, plan)
                 values["message"] = PREVIEW_CHANGED_MESSAGE if is_commit else None
+                errors = plan.errors
+                # Frees the planned rows before the sheet is loaded again.
+                del plan
+                release_free_memory()
+                values["error_csv"] = (
+                    build_error_csv(self._load_sheet(context), preview, errors) if errors else None
+                )
             # The records and the status "done" commit together, so a resumed job never writes twice.
             is_job_updated = self._update_job(session, values)
             if is_commit and not is_job_updated:
                 raise StalePlanError(f"Another runner finished ImportJob {self._job.id}")
+        if values["status"] == "done":
+            self._delete_file()
 
     def store_values(self, **values: Any) -> None:
         """Update the job in a separate transaction, which clients see at once."""
@@ -69,6 +77,12 @@ class JobRun:
         is_same_revision = (ImportJob.id == self._job.id) & (ImportJob.revision == self._job.revision)
         statement = update(ImportJob).where(is_same_revision, ImportJob.status == self._job.status)
         return session.scalar(statement.values(values).returning(ImportJob.id)) is not None
+
+    def _delete_file(self) -> None:
+        """Deleting large values is slow, so it is not part of the transaction that locks the organisation."""
+        statement = update(ImportJob).values(content=b"", cached_sheet=None, parsed_sheet=None)
+        with self._session_factory.begin() as session:
+            session.execute(statement.where(ImportJob.id == self._job.id))
 
     def _store_bytes(self, **values: Any) -> None:
         with begin_bulk_session(self._session_factory) as session:
@@ -107,11 +121,6 @@ class JobRun:
         if sheet.name:
             self._store_bytes(cached_sheet=serialise_sheet(sheet))
         return sheet
-
-    def _build_error_csv(self, context: ImportContext, plan: Plan) -> bytes | None:
-        if not plan.errors:
-            return None
-        return build_error_csv(extract_table(self._load_sheet(context), self._score_header), plan.errors)
 
     def _write_plan(self, context: ImportContext, plan: Plan, expected_checksum: int) -> None:
         row_count = plan.preview.created_count + plan.preview.updated_count

@@ -1,6 +1,8 @@
 """Keeps a large import from costing its process memory afterwards, or time in garbage collection."""
 
+import ctypes
 import gc
+import platform
 from collections.abc import Iterator
 from contextlib import contextmanager
 
@@ -22,6 +24,12 @@ def begin_bulk_session(session_factory: SessionFactory) -> Iterator[Session]:
     with session_factory.begin() as session:
         session.connection(execution_options={"compiled_cache": None}).detach()
         yield session
+
+
+def release_free_memory() -> None:
+    """glibc keeps the pages of freed long texts, and a large buffer cannot reuse them."""
+    if platform.libc_ver()[0] == "glibc":
+        ctypes.CDLL(None).malloc_trim(0)
 
 
 @contextmanager

@@ -11,7 +11,7 @@ from tappet.core.database import SessionFactory
 from tappet.core.errors import ApiError
 from tappet.core.runtime import Runtime
 from tappet.imports.job_run import JobRun
-from tappet.imports.memory import defer_garbage_collection
+from tappet.imports.memory import defer_garbage_collection, release_free_memory
 from tappet.models.imports import ACTIVE_STATUSES, ImportJob
 
 logger = structlog.get_logger()
@@ -69,6 +69,7 @@ def run_job(session_factory: SessionFactory, job: ImportJob) -> None:
     except Exception:
         # The job stays active, so the caller's loop retries it up to MAX_ATTEMPT_COUNT.
         logger.exception("import_attempt_failed", job_id=str(job.id), attempt_count=job.attempt_count)
+    release_free_memory()
 
 
 def resume_import_jobs(runtime: Runtime) -> None:

@@ -90,6 +90,14 @@ def test_commit_stops_if_the_manager_lost_a_site_of_the_file(admin, manager, sit
     assert (job["status"], get_counts(job)) == ("ready", {"error": 1})
 
 
+def test_finished_job_keeps_no_copy_of_the_file(runtime, manager, job):
+    commit_job(manager, job)
+
+    with runtime.session_factory.begin() as session:
+        stored_job = session.get_one(ImportJob, job["id"])
+        assert (stored_job.content, stored_job.parsed_sheet) == (b"", None)
+
+
 def test_failed_commit_writes_no_row(manager, job, monkeypatch):
     def fail_update(*_arguments):
         raise RuntimeError("simulated failure after the inserts")

@@ -44,7 +44,7 @@ def check_csv_limits(content: bytes, score_header: HeaderScorer) -> None:
             pass
 
 
-def decode_lines(content: bytes) -> list[str]:
+def decode_text(content: bytes) -> str:
     # Imported on first use, so that an idle process does not hold its character tables in memory.
     from charset_normalizer import from_bytes
 
@@ -55,7 +55,11 @@ def decode_lines(content: bytes) -> list[str]:
     ).best()
     if match is None:
         raise UnreadableFileError("This file could not be read. Save it as CSV UTF-8 or as Excel (.xlsx).")
-    text = str(match).replace("\r\n", "\n").replace("\r", "\n")
+    return str(match)
+
+
+def decode_lines(content: bytes) -> list[str]:
+    text = decode_text(content).replace("\r\n", "\n").replace("\r", "\n")
     if text.count("\n") > MAX_LINE_COUNT:
         check_row_limit(MAX_LINE_COUNT)
     lines = text.split("\n")
