@@ -2,7 +2,7 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
-from dev.import_client import export_file, import_file
+from dev.import_client import export_file, import_file, preview_file
 from tests.factories import create_work_order
 from tests.imports.spreadsheets import get_counts, index_records, list_error_positions, parse_csv
 

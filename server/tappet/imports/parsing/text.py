@@ -15,7 +15,9 @@ NON_BLANK_INITIALS = frozenset(
     if not any(text.startswith(character.lower()) for text in BLANK_PLACEHOLDERS)
 )
 SPREADSHEET_ERROR = re.compile(r"#(N/A|REF!|VALUE!|DIV/0!|NAME\?|NUM!|NULL!|SPILL!|##+)")
-INVISIBLE_CHARACTERS = re.compile(r"\x1b\[[\d;]*m|[\x00-\x08\x0b-\x1f\x7f\u200b\ufeff]|_x000D_")
+CONTROL_CHARACTER = re.compile(r"[\x00-\x08\x0b-\x1f\x7f\u200b\ufeff]")
+ESCAPED_CARRIAGE_RETURN = "_x000D_"
+INVISIBLE_CHARACTERS = re.compile(rf"\x1b\[[\d;]*m|{CONTROL_CHARACTER.pattern}|{ESCAPED_CARRIAGE_RETURN}")
 NON_ALPHANUMERIC = re.compile(r"[\W_]+")
 ROUNDED_CODE = re.compile(r"\d([.,]\d+)?[Ee]\+\d\d")
 # Some programs write ="00123" so that Excel keeps the leading zeros.
@@ -27,7 +29,10 @@ def clean_text(cell: Cell) -> str:
     if not isinstance(cell, str):
         return str(cell) if isinstance(cell, int) else f"{cell:.15g}"
     if not (cell.isascii() and cell.isprintable()):
-        cell = unicodedata.normalize("NFC", INVISIBLE_CHARACTERS.sub("", cell)).replace("\xa0", " ")
+        # These two searches take a third of the time of the substitution.
+        if CONTROL_CHARACTER.search(cell) or ESCAPED_CARRIAGE_RETURN in cell:
+            cell = INVISIBLE_CHARACTERS.sub("", cell)
+        cell = unicodedata.normalize("NFC", cell).replace("\xa0", " ")
     text = cell.strip()
     return unescape_formula(text).strip() if text.startswith("'") else text
 
