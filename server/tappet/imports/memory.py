@@ -1,6 +1,8 @@
 """Keeps a large import from costing its process memory afterwards, or time in garbage collection."""
 
+import ctypes
 import gc
+import platform
 from collections.abc import Iterator
 from contextlib import contextmanager
 
@@ -9,7 +11,8 @@ from sqlalchemy.orm import Session
 from tappet.core.database import SessionFactory
 
 DEFAULT_GC_THRESHOLDS = gc.get_threshold()
-IMPORT_GC_THRESHOLD = 50_000
+# Only the youngest generation is collected, so each of an import's objects is traversed once.
+IMPORT_GC_THRESHOLDS = (10_000, 1000)
 
 
 @contextmanager
@@ -23,10 +26,16 @@ def begin_bulk_session(session_factory: SessionFactory) -> Iterator[Session]:
         yield session
 
 
+def release_free_memory() -> None:
+    """glibc keeps the pages of freed long texts, and a large buffer cannot reuse them."""
+    if platform.libc_ver()[0] == "glibc":
+        ctypes.CDLL(None).malloc_trim(0)
+
+
 @contextmanager
 def defer_garbage_collection() -> Iterator[None]:
     """At the default threshold, full collections take a quarter of a large import's time."""
-    gc.set_threshold(IMPORT_GC_THRESHOLD)
+    gc.set_threshold(*IMPORT_GC_THRESHOLDS)
     try:
         yield
     finally:

@@ -1,5 +1,6 @@
 import re
 import unicodedata
+from string import ascii_letters, digits
 
 from tappet.core.schemas import MAX_NAME_LENGTH, MAX_TEXT_LENGTH
 from tappet.exports.formula_escaping import unescape_formula
@@ -7,8 +8,16 @@ from tappet.imports.errors import InvalidCellError
 from tappet.imports.reading.sheet import UNCALCULATED_FORMULA, Cell
 
 BLANK_PLACEHOLDERS = frozenset({"", "n/a", "n.a.", "null", "-", "--", "–", "—"})
+# Cleaning keeps a leading letter or digit, so most cells are known not to be blank without it.
+NON_BLANK_INITIALS = frozenset(
+    character
+    for character in ascii_letters + digits
+    if not any(text.startswith(character.lower()) for text in BLANK_PLACEHOLDERS)
+)
 SPREADSHEET_ERROR = re.compile(r"#(N/A|REF!|VALUE!|DIV/0!|NAME\?|NUM!|NULL!|SPILL!|##+)")
-INVISIBLE_CHARACTERS = re.compile(r"\x1b\[[\d;]*m|[\x00-\x08\x0b-\x1f\x7f\u200b\ufeff]|_x000D_")
+CONTROL_CHARACTER = re.compile(r"[\x00-\x08\x0b-\x1f\x7f\u200b\ufeff]")
+ESCAPED_CARRIAGE_RETURN = "_x000D_"
+INVISIBLE_CHARACTERS = re.compile(rf"\x1b\[[\d;]*m|{CONTROL_CHARACTER.pattern}|{ESCAPED_CARRIAGE_RETURN}")
 NON_ALPHANUMERIC = re.compile(r"[\W_]+")
 ROUNDED_CODE = re.compile(r"\d([.,]\d+)?[Ee]\+\d\d")
 # Some programs write ="00123" so that Excel keeps the leading zeros.
@@ -20,7 +29,10 @@ def clean_text(cell: Cell) -> str:
     if not isinstance(cell, str):
         return str(cell) if isinstance(cell, int) else f"{cell:.15g}"
     if not (cell.isascii() and cell.isprintable()):
-        cell = unicodedata.normalize("NFC", INVISIBLE_CHARACTERS.sub("", cell)).replace("\xa0", " ")
+        # These two searches take a third of the time of the substitution.
+        if CONTROL_CHARACTER.search(cell) or ESCAPED_CARRIAGE_RETURN in cell:
+            cell = INVISIBLE_CHARACTERS.sub("", cell)
+        cell = unicodedata.normalize("NFC", cell).replace("\xa0", " ")
     text = cell.strip()
     return unescape_formula(text).strip() if text.startswith("'") else text
 
@@ -44,7 +56,9 @@ def normalise_label(text: str) -> str:
 
 
 def is_blank(cell: Cell) -> bool:
-    return isinstance(cell, str) and clean_text(cell).lower() in BLANK_PLACEHOLDERS
+    if not isinstance(cell, str) or cell[:1] in NON_BLANK_INITIALS:
+        return False
+    return clean_text(cell).lower() in BLANK_PLACEHOLDERS
 
 
 def quote_value(cell: Cell) -> str:
