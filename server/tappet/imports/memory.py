@@ -9,8 +9,8 @@ from contextlib import contextmanager
 from sqlalchemy.orm import Session
 
 from tappet.core.database import SessionFactory
+from tappet.operations.process import GC_THRESHOLDS
 
-DEFAULT_GC_THRESHOLDS = gc.get_threshold()
 # Only the youngest generation is collected, so each of an import's objects is traversed once.
 IMPORT_GC_THRESHOLDS = (10_000, 1000)
 
@@ -34,9 +34,9 @@ def release_free_memory() -> None:
 
 @contextmanager
 def defer_garbage_collection() -> Iterator[None]:
-    """At the default threshold, full collections take a quarter of a large import's time."""
+    """Collections of the older generations would traverse a large import's rows many times."""
     gc.set_threshold(*IMPORT_GC_THRESHOLDS)
     try:
         yield
     finally:
-        gc.set_threshold(*DEFAULT_GC_THRESHOLDS)
+        gc.set_threshold(*GC_THRESHOLDS)

@@ -9,7 +9,7 @@ import sys
 THREAD_SWITCH_INTERVAL_SECONDS = 0.0005
 
 # At the default of 700 allocations, one push runs several collections that find almost nothing.
-YOUNG_COLLECTION_THRESHOLD = 10_000
+GC_THRESHOLDS = (10_000, 10, 10)
 
 # The parameter of mallopt(3).
 M_MMAP_THRESHOLD = -3
@@ -22,7 +22,7 @@ def configure_process() -> None:
     # Full collections then skip the modules' objects, which live as long as the process.
     gc.collect()
     gc.freeze()
-    gc.set_threshold(YOUNG_COLLECTION_THRESHOLD)
+    gc.set_threshold(*GC_THRESHOLDS)
     if platform.libc_ver()[0] == "glibc":
         # Without a fixed threshold, each thread keeps the buffers of its largest response or password hash.
         ctypes.CDLL(None).mallopt(M_MMAP_THRESHOLD, MMAP_THRESHOLD_BYTES)
