@@ -40,6 +40,8 @@ def build_error_response(status_code: int, body: ErrorBody) -> Response:
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> Response:
+        # error is in a reference cycle, so its frames would keep a refused file in memory until a collection.
+        error.__traceback__ = error.__cause__ = error.__context__ = None
         return build_error_response(error.status_code, error.body)
 
     @app.exception_handler(RequestValidationError)

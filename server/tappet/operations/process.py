@@ -9,7 +9,8 @@ import sys
 THREAD_SWITCH_INTERVAL_SECONDS = 0.0005
 
 # At the default of 700 allocations, one push runs several collections that find almost nothing.
-GC_THRESHOLDS = (10_000, 10, 10)
+# The other two keep full collections about as frequent as by default.
+GC_THRESHOLDS = (10_000, 2, 2)
 
 # The parameter of mallopt(3).
 M_MMAP_THRESHOLD = -3
