@@ -1,3 +1,5 @@
+import gc
+import tracemalloc
 from datetime import UTC, datetime, timedelta
 from io import BytesIO
 from zipfile import ZIP_DEFLATED, ZipFile
@@ -198,6 +200,33 @@ def test_upload_refuses_a_csv_file_past_the_row_limit(admin, site_id):
 
     assert response.status_code == 413
     assert "200,000 rows" in response.json()["error"]["message"]
+
+
+@pytest.mark.parametrize(
+    "rows",
+    ['Pump,\n ,""\n\n' * 101, '"Pump\nwith\nmotor",\n' * 101],
+    ids=["blank rows", "quoted line breaks"],
+)
+def test_row_limit_counts_rows_and_not_lines(admin, site_id, monkeypatch, rows):
+    monkeypatch.setattr("tappet.imports.reading.sheet.MAX_ROW_COUNT", 200)
+    monkeypatch.setattr("tappet.imports.reading.csv_reader.MAX_ROW_COUNT", 200)
+
+    assert upload_file(admin, site_id, "assets", f"Name,Code\n{rows}").is_success
+
+
+def test_refused_file_is_freed_without_a_collection(admin, site_id):
+    content = "Name\n" + "Cooling water pump\n" * 200_001
+    gc.disable()
+    tracemalloc.start()
+    try:
+        upload_file(admin, site_id, "assets", content)
+        snapshot = tracemalloc.take_snapshot()
+    finally:
+        tracemalloc.stop()
+        gc.enable()
+
+    reader_traces = snapshot.filter_traces([tracemalloc.Filter(True, "*/csv_reader.py")]).traces
+    assert sum(trace.size for trace in reader_traces) < len(content) / 10
 
 
 def test_upload_refuses_a_csv_file_past_the_cell_limit(admin, site_id):

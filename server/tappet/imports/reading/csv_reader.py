@@ -14,6 +14,7 @@ from tappet.imports.reading.sheet import (
     HeaderScorer,
     Sheet,
     SheetRow,
+    check_cell_limit,
     check_row_limit,
     compute_header_score,
     iterate_within_limits,
@@ -39,9 +40,19 @@ def check_csv_limits(content: bytes, score_header: HeaderScorer) -> None:
     lines = decode_lines(content)
     delimiter = detect_delimiter(lines, score_header)
     if len(lines) > MAX_ROW_COUNT or sum(line.count(delimiter) + 1 for line in lines) > MAX_CELL_COUNT:
+        check_limits_without_parsing(lines, delimiter)
         # Quoted line breaks and delimiters do not count, so only parsing the rows can decide.
         for _ in iterate_within_limits(iterate_rows(lines, delimiter)):
             pass
+
+
+def check_limits_without_parsing(lines: list[str], delimiter: str) -> None:
+    """Refuse most oversized files early: without an unpaired quote, each line with text is one row."""
+    if any(line.count('"') % 2 for line in lines):
+        return
+    rows = list(filter(re.compile(rf'[^\s"{delimiter}]').search, lines))
+    check_row_limit(len(rows))
+    check_cell_limit(sum(min(row.count(delimiter) + 1, MAX_COLUMN_COUNT) for row in rows if '"' not in row))
 
 
 def decode_text(content: bytes) -> str:
