@@ -1,6 +1,7 @@
 import type { StockMovement } from './inventory/types';
 import { getClosedAt } from './workOrderList/listRows';
 import type { CollectionName, WorkOrder } from '../types/api';
+import { normaliseSearchText } from '../utils/text';
 
 // Devices store what these definitions produce. Raise HISTORY_INDEX_VERSION with any change to them.
 export const HISTORY_INDEX_VERSION = 1;
@@ -43,6 +44,8 @@ export type HistoryQuery<Name extends IndexedCollection> = {
   /** Selects the work orders of one asset, or the stock movements of one part. */
   parentId?: string;
   isMatch?(summary: SummaryOf<Name>): boolean;
+  /** Normalised terms that the JSON of every match contains, so that a chunk without them need not be parsed. */
+  requiredTerms?: string[];
 };
 
 function formatSortableNumber(value: number): string {
@@ -67,6 +70,16 @@ export const HISTORY_INDEXES: { [Name in IndexedCollection]: HistoryIndex<Summar
 export function findHistoryIndex(collection: CollectionName): HistoryIndex<object> | undefined {
   return (HISTORY_INDEXES as Partial<Record<CollectionName, HistoryIndex<never>>>)[collection] as
     HistoryIndex<object> | undefined;
+}
+
+/** Tests the JSON of a list of summaries. It can give a false positive, but no false negative. */
+export function mayMatchHistoryQuery<Name extends IndexedCollection>(
+  { requiredTerms = [] }: HistoryQuery<Name>,
+  json: string,
+): boolean {
+  if (requiredTerms.length === 0) return true;
+  const text = normaliseSearchText(json);
+  return requiredTerms.every((term) => text.includes(term));
 }
 
 export function matchesHistoryQuery<Name extends IndexedCollection>(

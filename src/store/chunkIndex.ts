@@ -1,6 +1,7 @@
 import type { RecordChanges } from './recordChanges';
 import { findHistoryIndex } from '../domain/historyIndexes';
 import type { CollectionName } from '../types/api';
+import { pickFields } from '../utils/objects';
 
 /** Tells a reader whether it can skip a history chunk. */
 export type ChunkHeader = {
@@ -37,10 +38,4 @@ export function buildChunkIndex(collection: CollectionName, changes: RecordChang
   };
   const summaries = index ? records.map((record) => pickFields(record, index.fields)) : [];
   return { header, summaries };
-}
-
-function pickFields(record: Record<string, unknown>, fields: readonly string[]): object {
-  const summary: Record<string, unknown> = {};
-  for (const field of fields) summary[field] = record[field];
-  return summary;
 }

@@ -1,7 +1,13 @@
 import { mayContainId, type ChunkHeader } from './chunkIndex';
 import { listCollections, mergeChanges, type RecordChanges } from './recordChanges';
 import { EMPTY_MANIFEST, getRange, listChunkIndexes, type Manifest, type RecordLog } from './recordLog';
-import type { IndexedCollection, SummaryOf } from '../domain/historyIndexes';
+import {
+  matchesHistoryQuery,
+  mayMatchHistoryQuery,
+  type HistoryQuery,
+  type IndexedCollection,
+  type SummaryOf,
+} from '../domain/historyIndexes';
 import type { RecordMaps } from '../domain/recordMaps';
 import type { CollectionName, Deletion } from '../types/api';
 import { splitIntoBatches } from '../utils/arrays';
@@ -77,11 +83,17 @@ export class HistoryCache {
     return headers;
   }
 
-  async readSummaries<Name extends IndexedCollection>(
-    collection: Name,
+  /** Lists the summaries that match `query`, for each of `chunkIndexes`. */
+  async readMatchingSummaries<Name extends IndexedCollection>(
+    query: HistoryQuery<Name>,
     chunkIndexes: number[],
   ): Promise<SummaryOf<Name>[][]> {
-    return (await this.log.readIndexParts(collection, 'summaries', chunkIndexes)) as SummaryOf<Name>[][];
+    const values = await this.log.readIndexJson(query.collection, 'summaries', chunkIndexes);
+    return values.map((json) =>
+      mayMatchHistoryQuery(query, json)
+        ? (JSON.parse(json) as SummaryOf<Name>[]).filter((summary) => matchesHistoryQuery(query, summary))
+        : [],
+    );
   }
 
   private async readStoredHeaders(
@@ -91,7 +103,8 @@ export class HistoryCache {
   ): Promise<LocatedHeader[]> {
     const headers: ChunkHeader[] = [];
     for (const chunkIndexes of splitIntoBatches(listChunkIndexes({ start, end }), HEADERS_PER_READ)) {
-      headers.push(...(await this.log.readIndexParts(collection, 'header', chunkIndexes)));
+      const values = await this.log.readIndexJson(collection, 'header', chunkIndexes);
+      headers.push(...values.map((json) => JSON.parse(json) as ChunkHeader));
     }
     return headers.map((header, offset) => ({ ...header, chunkIndex: start + offset }));
   }
@@ -108,13 +121,9 @@ export class HistoryCache {
       ),
     );
     const selections: RecordChanges[] = [];
-    for (const { chunkIndex } of selectedHeaders) {
-      for (const { records, deletions } of await this.log.readChunks(collection, [chunkIndex])) {
-        selections.push({
-          records: { [collection]: records[collection]?.filter(({ id }) => ids.has(id)) ?? [] },
-          deletions: deletions.filter(({ id }) => ids.has(id)),
-        });
-      }
+    const selectedIndexes = selectedHeaders.map(({ chunkIndex }) => chunkIndex);
+    for (const chunkIndexes of splitIntoBatches(selectedIndexes, CHUNKS_PER_READ)) {
+      selections.push(...(await this.log.readSelections(collection, chunkIndexes, ids)));
     }
     // One merge, so that a version is never visible without the deletion or version that follows it.
     this.mergeChunks(selections);

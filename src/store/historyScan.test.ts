@@ -107,6 +107,14 @@ it('finds a match in the oldest chunk', async () => {
   expect(listLoadedNumbers()).toEqual([1]);
 });
 
+it('searches only the chunks that contain the required terms, without case or accents', async () => {
+  await pullWorkOrder(21, { title: 'Fix MÜNCHEN dock door' });
+
+  await runScan(5, { requiredTerms: ['munchen', 'dock'] });
+
+  expect(listLoadedNumbers()).toEqual([21]);
+});
+
 it.each([
   [CHUNK_COUNT - 1, true],
   [CHUNK_COUNT + 1, false],

@@ -1,18 +1,14 @@
 import { mayContainId } from './chunkIndex';
 import type { HistoryCache, LocatedHeader, RecordVersion } from './historyCache';
-import {
-  HISTORY_INDEXES,
-  matchesHistoryQuery,
-  type HistoryQuery,
-  type IndexedCollection,
-} from '../domain/historyIndexes';
+import { HISTORY_INDEXES, type HistoryQuery, type IndexedCollection } from '../domain/historyIndexes';
 import type { RecordView } from '../domain/recordMaps';
-import { groupItems } from '../utils/arrays';
 import { compareKeys } from '../utils/text';
 
 type Candidate = RecordVersion & { sortKey: string; chunkIndex: number; isRead?: boolean };
 
-const SUMMARY_CHUNKS_PER_BATCH = 6;
+/** A batch has as many chunks as all before it, within these limits, so a long scan needs few reads. */
+const MIN_CHUNKS_PER_BATCH = 6;
+const MAX_CHUNKS_PER_BATCH = 24;
 
 /**
  * Reads the first `limit` history records that match `query` into a HistoryCache, newest first, and keeps no
@@ -59,9 +55,10 @@ export class HistoryScan<Name extends IndexedCollection> {
     const unvisitedHeaders = headers
       .filter(({ chunkIndex, maxSortKey }) => maxSortKey > minSortKey && !this.visitedChunks.has(chunkIndex))
       .sort((left, right) => compareKeys(right.maxSortKey, left.maxSortKey));
+    const batchSize = Math.min(Math.max(this.visitedChunks.size, MIN_CHUNKS_PER_BATCH), MAX_CHUNKS_PER_BATCH);
     const selectedHeaders: LocatedHeader[] = [];
     for (const header of unvisitedHeaders) {
-      if (selectedHeaders.length === SUMMARY_CHUNKS_PER_BATCH) break;
+      if (selectedHeaders.length === batchSize) break;
       if (parentId === undefined || mayContainId(header, parentId)) selectedHeaders.push(header);
       else this.visitedChunks.add(header.chunkIndex);
     }
@@ -69,17 +66,14 @@ export class HistoryScan<Name extends IndexedCollection> {
   }
 
   private async visitChunks(history: HistoryCache, headers: LocatedHeader[]): Promise<void> {
-    const { collection } = this.query;
-    const { getSortKey } = HISTORY_INDEXES[collection];
+    const { getSortKey } = HISTORY_INDEXES[this.query.collection];
     const chunkIndexes = headers.map(({ chunkIndex }) => chunkIndex);
-    const summaryLists = await history.readSummaries(collection, chunkIndexes);
+    const summaryLists = await history.readMatchingSummaries(this.query, chunkIndexes);
     const matches = chunkIndexes.flatMap((chunkIndex, offset) =>
-      (summaryLists[offset] ?? [])
-        .filter((summary) => matchesHistoryQuery(this.query, summary))
-        .map((summary) => {
-          const { id, changeSequence } = summary;
-          return { id, changeSequence, sortKey: getSortKey(summary), chunkIndex };
-        }),
+      (summaryLists[offset] ?? []).map((summary) => {
+        const { id, changeSequence } = summary;
+        return { id, changeSequence, sortKey: getSortKey(summary), chunkIndex };
+      }),
     );
     this.candidates = [...this.candidates, ...matches]
       .sort((left, right) => compareKeys(right.sortKey, left.sortKey))
@@ -93,9 +87,7 @@ export class HistoryScan<Name extends IndexedCollection> {
     const unreadCandidates = this.candidates.filter(
       ({ id, sortKey, isRead }) => sortKey > minSortKey && !isRead && !history.records[collection]?.has(id),
     );
-    for (const versions of groupItems(unreadCandidates, ({ chunkIndex }) => chunkIndex).values()) {
-      await history.readRecords(collection, versions);
-    }
+    if (unreadCandidates.length > 0) await history.readRecords(collection, unreadCandidates);
     for (const candidate of unreadCandidates) candidate.isRead = true;
   }
 

@@ -83,19 +83,36 @@ export class RecordLog {
     );
   }
 
-  /** Reads `part` of the index of each history chunk, and builds the index of a chunk that has none. */
-  async readIndexParts<Part extends keyof ChunkIndex>(
+  /** Reads the records and deletions with `ids` from history chunks, and keeps nothing else of a chunk in memory. */
+  async readSelections(
     collection: CollectionName,
-    part: Part,
     chunkIndexes: number[],
-  ): Promise<ChunkIndex[Part][]> {
+    ids: ReadonlySet<string>,
+  ): Promise<RecordChanges[]> {
+    const values = await this.storage.getItems(
+      chunkIndexes.map((chunkIndex) => getChunkKey(collection, chunkIndex)),
+    );
+    return values.map((value) => {
+      const { records, deletions } = value ? (JSON.parse(value) as RecordChanges) : NO_CHANGES;
+      return {
+        records: { [collection]: records[collection]?.filter(({ id }) => ids.has(id)) ?? [] },
+        deletions: deletions.filter(({ id }) => ids.has(id)),
+      };
+    });
+  }
+
+  /** Reads the JSON of `part` of the index of each history chunk, and builds the index of a chunk that has none. */
+  async readIndexJson(
+    collection: CollectionName,
+    part: keyof ChunkIndex,
+    chunkIndexes: number[],
+  ): Promise<string[]> {
     if (chunkIndexes.length === 0) return [];
     const chunkKeys = chunkIndexes.map((chunkIndex) => getChunkKey(collection, chunkIndex));
     const values = await this.storage.getItems(chunkKeys.map((chunkKey) => getIndexKey(chunkKey, part)));
-    const parts: ChunkIndex[Part][] = [];
+    const parts: string[] = [];
     for (const [offset, chunkKey] of chunkKeys.entries()) {
-      const value = values[offset];
-      parts.push(value ? JSON.parse(value) : (await this.indexChunk(collection, chunkKey))[part]);
+      parts.push(values[offset] ?? JSON.stringify((await this.indexChunk(collection, chunkKey))[part]));
     }
     return parts;
   }

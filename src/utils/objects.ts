@@ -9,6 +9,15 @@ export function pickChangedFields<Fields extends object>(
   return Object.fromEntries(changedEntries) as Partial<Fields>;
 }
 
+export function pickFields<Source, Field extends keyof Source>(
+  source: Source,
+  fields: readonly Field[],
+): Pick<Source, Field> {
+  const result = {} as Pick<Source, Field>;
+  for (const field of fields) result[field] = source[field];
+  return result;
+}
+
 export function mapValues<Key extends string, Value, Result>(
   source: Record<Key, Value>,
   transform: (value: Value) => Result,

@@ -1,4 +1,5 @@
 const collator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
 
 export function compareText(left: string, right: string): number {
   return collator.compare(left, right);
@@ -12,15 +13,20 @@ export function compareKeys(left: string, right: string): number {
 
 /** Removes case and accents, so that "München" matches "munchen". */
 export function normaliseSearchText(text: string): string {
+  if (!NON_ASCII_PATTERN.test(text)) return text.toLowerCase();
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
 }
 
+export function listSearchTerms(query: string): string[] {
+  return normaliseSearchText(query).split(/\s+/).filter(Boolean);
+}
+
 /** Creates a predicate that accepts normalised text containing every word of `query`. */
 export function createSearchMatcher(query: string): (normalisedText: string) => boolean {
-  const terms = normaliseSearchText(query).split(/\s+/).filter(Boolean);
+  const terms = listSearchTerms(query);
   return (normalisedText) => terms.every((term) => normalisedText.includes(term));
 }
 

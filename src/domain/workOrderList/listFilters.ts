@@ -1,6 +1,6 @@
 import type { Asset, Priority, WorkOrderStatus } from '../../types/api';
 import { matchesSelection } from '../../utils/arrays';
-import { createSearchMatcher, normaliseSearchText } from '../../utils/text';
+import { createSearchMatcher, listSearchTerms, normaliseSearchText } from '../../utils/text';
 import type { SummaryOf } from '../historyIndexes';
 
 type WorkOrderSummary = SummaryOf<'workOrders'>;
@@ -27,7 +27,8 @@ export const NO_FILTERS: WorkOrderFilters = {
 // Records are immutable, so a search text stays valid for as long as its record and asset do.
 const searchTexts = new WeakMap<WorkOrderSummary, { asset: Asset | undefined; text: string }>();
 
-function getSearchText(workOrder: WorkOrderSummary, asset: Asset | undefined): string {
+export function getSearchText(workOrder: WorkOrderSummary, assets: ReadonlyMap<string, Asset>): string {
+  const asset = assets.get(workOrder.assetId ?? '');
   const cached = searchTexts.get(workOrder);
   if (cached && cached.asset === asset) return cached.text;
   const { number, title, description, completionNotes } = workOrder;
@@ -36,6 +37,18 @@ function getSearchText(workOrder: WorkOrderSummary, asset: Asset | undefined): s
   );
   searchTexts.set(workOrder, { asset, text });
   return text;
+}
+
+/** Lists the words of `query` that only a work order's own fields can match, without the punctuation that JSON can escape. */
+export function listRequiredTerms(query: string, assets: ReadonlyMap<string, Asset>): string[] {
+  const terms = listSearchTerms(query)
+    .flatMap((term) => term.split(/[^a-z0-9\u0080-\uffff]+/))
+    .filter(Boolean);
+  if (terms.length === 0) return [];
+  const assetText = normaliseSearchText(
+    [...assets.values()].map(({ name, code }) => `${name} ${code}`).join(' '),
+  );
+  return terms.filter((term) => !assetText.includes(term));
 }
 
 export function listTabStatuses(tab: ListTab): WorkOrderStatus[] {
@@ -57,5 +70,5 @@ export function createWorkOrderMatcher(
     matchesSelection(filters.priorities, workOrder.priority) &&
     (filters.assigneeIds.length === 0 ||
       workOrder.assigneeIds.some((id) => filters.assigneeIds.includes(id))) &&
-    (filters.query === '' || matchesQuery(getSearchText(workOrder, assets.get(workOrder.assetId ?? ''))));
+    (filters.query === '' || matchesQuery(getSearchText(workOrder, assets)));
 }

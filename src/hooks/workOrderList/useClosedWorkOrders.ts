@@ -1,7 +1,11 @@
 import { useMemo } from 'react';
 
 import type { HistoryQuery } from '../../domain/historyIndexes';
-import { createWorkOrderMatcher, type WorkOrderFilters } from '../../domain/workOrderList/listFilters';
+import {
+  createWorkOrderMatcher,
+  listRequiredTerms,
+  type WorkOrderFilters,
+} from '../../domain/workOrderList/listFilters';
 import { isClosed } from '../../domain/workOrders/transitions';
 import type { WorkOrder } from '../../types/api';
 import { useHistoryList, type HistoryList } from '../records/useHistoryList';
@@ -15,7 +19,8 @@ export function useClosedWorkOrders(filters: WorkOrderFilters, isEnabled = true)
     return {
       collection: 'workOrders',
       isMatch: (workOrder) => isClosed(workOrder) && matchesFilters(workOrder),
+      requiredTerms: isEnabled ? listRequiredTerms(filters.query, assets) : [],
     };
-  }, [filters, assets]);
+  }, [filters, assets, isEnabled]);
   return useHistoryList(query, { isEnabled, resetKey: filters });
 }
