@@ -1,14 +1,11 @@
 import type { InstanceCoordinator } from './appServices';
+import { Mutex } from '../utils/mutex';
 
-/** A phone runs one instance, so locks are promise chains and there are no peers. */
+/** A phone runs one instance, so locks are in memory and there are no peers. */
 export function createInstanceCoordinator(): InstanceCoordinator {
-  const lastTasks = new Map<string, Promise<unknown>>();
+  const mutexes: Record<string, Mutex> = {};
   return {
-    runExclusive(lockName, task) {
-      const result = (lastTasks.get(lockName) ?? Promise.resolve()).then(task, task);
-      lastTasks.set(lockName, result);
-      return result;
-    },
+    runExclusive: (lockName, task) => (mutexes[lockName] ??= new Mutex()).runExclusive(task),
     notifyPeers: () => {},
     subscribe: () => () => {},
   };

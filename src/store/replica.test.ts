@@ -89,6 +89,23 @@ it('keeps a server version that arrives while a save is being stored', async () 
   expect(getWorkOrder()).toMatchObject({ title: 'Renamed', status: 'in_progress' });
 });
 
+it('stores a save while the shared queue lock is held', async () => {
+  await pullWorkOrder();
+
+  await replica.runLocked('queue', () => replica.saveMutations([START]));
+
+  await restartReplica();
+  expect(getWorkOrder()?.status).toBe('in_progress');
+});
+
+it('keeps a save that overlaps a read of the queue', async () => {
+  await pullWorkOrder();
+
+  await Promise.all([replica.readStorage(), replica.saveMutations([START]), replica.readStorage()]);
+
+  expect(getQueue()).toHaveLength(1);
+});
+
 it('ignores an older server version', async () => {
   await pullWorkOrder({ changeSequence: 2, title: 'Newer' });
 

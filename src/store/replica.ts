@@ -13,6 +13,7 @@ import { findRecord, NO_IDS, type RecordView } from '../domain/recordMaps';
 import type { InstanceCoordinator } from '../services/appServices';
 import { createNamespacedStorage, type KeyValueStorage } from '../services/storage/keyValueStorage';
 import type { CollectionName, MutationInput, Schemas } from '../types/api';
+import { Mutex } from '../utils/mutex';
 
 export const REPLICA_TOPIC = 'replica';
 
@@ -51,6 +52,7 @@ export class Replica {
   }));
   private readonly cache: RecordCache;
   private readonly queue: MutationQueue;
+  private readonly queueMutex = new Mutex();
   private readonly requestedHistory = new Set<CollectionName>();
 
   constructor(private readonly options: ReplicaOptions) {
@@ -66,7 +68,7 @@ export class Replica {
   /** Reads what was stored since the last read, by this instance or another. */
   async readStorage(): Promise<void> {
     // Queue first: an entry leaves it only after its records are stored, so no change is missed.
-    await this.runLocked('queue', () => this.queue.readEntries());
+    await this.runLocked('queue', () => this.queueMutex.runExclusive(() => this.queue.readEntries()));
     await this.runLocked('records', () => this.cache.readNewChunks());
     await this.readRequiredHistory();
   }
@@ -93,10 +95,11 @@ export class Replica {
     }
   }
 
+  /** Only adds keys that no other instance knows, so it does not wait for the lock that instances share. */
   saveMutations(inputs: MutationInput[]): Promise<void> {
     const { identity, generateId, getCurrentTime } = this.options;
     const now = getCurrentTime();
-    return this.changeQueue(async () => {
+    return this.writeQueue(async () => {
       this.publishState();
       const { view, queue } = this.store.getState();
       const saved = buildQueueEntries(inputs, { view, queue, identity, now, generateId });
@@ -141,7 +144,11 @@ export class Replica {
   }
 
   private changeQueue(task: () => Promise<void>): Promise<void> {
-    return this.runLocked('queue', async () => {
+    return this.runLocked('queue', () => this.writeQueue(task));
+  }
+
+  private writeQueue(task: () => Promise<void>): Promise<void> {
+    return this.queueMutex.runExclusive(async () => {
       await task();
       this.publishState();
       this.options.coordinator.notifyPeers(REPLICA_TOPIC);

@@ -1,4 +1,4 @@
-import { createStore, delMany, getMany, promisifyRequest, setMany } from 'idb-keyval';
+import { createStore, delMany, getMany, promisifyRequest } from 'idb-keyval';
 
 import { StorageWriteError, type KeyValueStorage } from './keyValueStorage';
 
@@ -11,7 +11,12 @@ export const deviceStorage: KeyValueStorage = {
   },
   async setItems(entries) {
     try {
-      await setMany(entries, store);
+      await store('readwrite', (objectStore) => {
+        for (const [key, value] of entries) objectStore.put(value, key);
+        // Without this call, the commit waits for the result of each put to reach the page.
+        objectStore.transaction.commit();
+        return promisifyRequest(objectStore.transaction);
+      });
     } catch (error) {
       throw new StorageWriteError(error);
     }
