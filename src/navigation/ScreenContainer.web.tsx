@@ -20,7 +20,13 @@ const CONTAINER_STYLE: CSSProperties = {
   display: 'flex',
   flexDirection: 'column',
   outline: 'none',
+  contain: 'strict',
 };
+
+// `visibility` is inherited, so changing it computes the style of every descendant again.
+const INACTIVE_STYLE: CSSProperties = CSS.supports('content-visibility', 'hidden')
+  ? { ...CONTAINER_STYLE, contentVisibility: 'hidden' }
+  : { ...CONTAINER_STYLE, visibility: 'hidden' };
 
 const TABBABLE_SELECTOR = ':is(input, select, textarea, [tabindex="0"]):not(:disabled)';
 const SELECTED_ROW_SELECTOR = '[aria-current="true"]';
@@ -65,10 +71,10 @@ export function ScreenContainer({ focusKey, children }: ScreenContainerProps): R
     <div
       ref={containerRef}
       data-screen
-      tabIndex={-1}
+      tabIndex={isActive ? -1 : undefined}
       onFocus={recordFocus}
       onKeyDownCapture={focusSelectedRow}
-      style={{ ...CONTAINER_STYLE, visibility: isActive ? 'inherit' : 'hidden' }}
+      style={isActive ? CONTAINER_STYLE : INACTIVE_STYLE}
     >
       {children}
     </div>

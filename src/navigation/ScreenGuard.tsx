@@ -5,8 +5,10 @@ import { findScreen } from './screenRegistry';
 import { EmptyState } from '../components/ui/EmptyState';
 import { ErrorBoundary } from '../components/ui/ErrorBoundary';
 import { Column } from '../components/ui/Layout';
+import { ReplicaSubscriptionContext } from '../context/replicaSubscription';
 import { hasAccessLevel } from '../domain/permissions';
 import { useCurrentMember } from '../hooks/organisation/useOrganisation';
+import { useScreenSubscription } from '../hooks/records/useScreenSubscription';
 import { useBreakpoint } from '../hooks/useBreakpoint';
 import { ForbiddenScreen } from '../screens/menu/ForbiddenScreen';
 
@@ -15,6 +17,7 @@ type Props = { route: { name: string; params?: { id?: string } }; children: Reac
 /** Shows a screen to members who may see it, and restarts it when its record id changes. */
 export function ScreenGuard({ route, children }: Props): ReactNode {
   const member = useCurrentMember();
+  const subscribeToReplica = useScreenSubscription();
   const { isPhone } = useBreakpoint();
   const { access = 'member', component, listPane } = findScreen(route.name) ?? {};
   const prompt = !isPhone && listPane?.component === component ? listPane?.prompt : undefined;
@@ -31,5 +34,9 @@ export function ScreenGuard({ route, children }: Props): ReactNode {
   }
 
   const focusKey = component && !prompt ? (route.params?.id ?? route.name) : null;
-  return <ScreenContainer focusKey={focusKey}>{renderContent()}</ScreenContainer>;
+  return (
+    <ReplicaSubscriptionContext value={subscribeToReplica}>
+      <ScreenContainer focusKey={focusKey}>{renderContent()}</ScreenContainer>
+    </ReplicaSubscriptionContext>
+  );
 }

@@ -1,1 +1,2 @@
 export type Unsubscribe = () => void;
+export type Subscribe = (listener: () => void) => Unsubscribe;

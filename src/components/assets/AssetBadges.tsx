@@ -9,8 +9,8 @@ import { Row } from '../ui/Layout';
 export function AssetBadges({ asset, now }: { asset: Asset; now: number }): ReactNode {
   return (
     <Row gap="xs" wrap>
-      {listAssetBadges(asset, now).map((badge) => (
-        <Badge key={badge.label} {...badge} />
+      {listAssetBadges(asset, now).map((badge, index) => (
+        <Badge key={index} {...badge} />
       ))}
       <SyncBadge isHiddenWhenSynced recordId={asset.id} />
     </Row>

@@ -12,7 +12,7 @@ import { formatCount } from '../../utils/text';
 import { AppText } from '../ui/AppText';
 import { PressableCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
-import { Column, Row } from '../ui/Layout';
+import { Column } from '../ui/Layout';
 import { Touchable } from '../ui/Touchable';
 
 const MAX_INDENTED_DEPTH = 3;
@@ -32,25 +32,23 @@ export const AssetCard = memo(function AssetCard({
   const caption = formatAssetCaption(asset);
   const badgeLabels = listAssetBadges(asset, now).map(({ label }) => label);
   return (
-    <View style={{ marginLeft: Math.min(depth, MAX_INDENTED_DEPTH) * spacing.lg }}>
+    <View style={depth > 0 && { marginLeft: Math.min(depth, MAX_INDENTED_DEPTH) * spacing.lg }}>
       <PressableCard
         label={[asset.name, caption, ...badgeLabels].join(', ')}
         isSelected={isSelected}
         onPress={() => navigation.navigate('AssetDetail', { id: asset.id })}
         style={[styles.card, childCount > 0 && styles.parentCard]}
       >
-        <Row gap="md" align="flex-start">
-          <AssetThumbnail asset={asset} />
-          <Column grow gap="sm">
-            <Column>
-              <AppText variant="bodyStrong">{asset.name}</AppText>
-              <AppText variant="caption" color="textSecondary">
-                {caption}
-              </AppText>
-            </Column>
-            <AssetBadges asset={asset} now={now} />
+        <AssetThumbnail asset={asset} />
+        <Column grow gap="sm">
+          <Column>
+            <AppText variant="bodyStrong">{asset.name}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {caption}
+            </AppText>
           </Column>
-        </Row>
+          <AssetBadges asset={asset} now={now} />
+        </Column>
       </PressableCard>
       {childCount > 0 && (
         <Touchable
@@ -70,7 +68,7 @@ export const AssetCard = memo(function AssetCard({
 });
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.md },
+  card: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, padding: spacing.md },
   parentCard: { paddingRight: TOUCH_TARGET },
   toggle: {
     position: 'absolute',

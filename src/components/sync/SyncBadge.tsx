@@ -5,6 +5,13 @@ import { useRecordSyncState } from '../../hooks/sync/useQueue';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 
+// One element, which React skips when a recycled row gets another record.
+const SYNCED_MARK = (
+  <View accessible role="img" aria-label="Synced">
+    <Icon name="cloud-done-outline" />
+  </View>
+);
+
 export function SyncBadge({
   recordId,
   isHiddenWhenSynced,
@@ -15,10 +22,5 @@ export function SyncBadge({
   const syncState = useRecordSyncState(recordId);
   if (syncState === 'conflict') return <Badge label="Needs attention" tone="red" icon="alert-circle" />;
   if (syncState === 'pending') return <Badge label="Pending" tone="grey" icon="cloud-upload-outline" />;
-  if (isHiddenWhenSynced) return null;
-  return (
-    <View accessible role="img" aria-label="Synced">
-      <Icon name="cloud-done-outline" />
-    </View>
-  );
+  return isHiddenWhenSynced ? null : SYNCED_MARK;
 }

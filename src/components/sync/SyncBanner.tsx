@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { createStylesHook } from '../../context/theme';
 import { useConflictCount, usePendingCount } from '../../hooks/sync/useQueue';
@@ -13,7 +13,7 @@ import { Notice } from '../ui/Notice';
 import { Touchable } from '../ui/Touchable';
 
 /** Shows that the device is offline or has conflicts, and nothing otherwise. */
-export function SyncBanner(): ReactNode {
+export const SyncBanner = memo(function SyncBanner(): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -42,7 +42,7 @@ export function SyncBanner(): ReactNode {
       )}
     </>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors }) => ({
   banner: {

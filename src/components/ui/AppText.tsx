@@ -44,7 +44,7 @@ export const AppText = memo(function AppText({
   );
 });
 
-const useColorStyles = createStylesHook(({ colors, tones }) => ({
+export const useColorStyles = createStylesHook(({ colors, tones }) => ({
   ...mapValues(colors, (color) => ({ color })),
   ...mapValues(tones, ({ text }) => ({ color: text })),
 }));

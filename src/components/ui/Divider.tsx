@@ -1,11 +1,11 @@
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStylesHook } from '../../context/theme';
 
-export function Divider(): ReactNode {
+export const Divider = memo(function Divider(): ReactNode {
   return <View style={useStyles().line} />;
-}
+});
 
 /** Stacks its children with a divider between each pair. */
 export function DividedList({ children }: { children: ReactNode }): ReactNode {

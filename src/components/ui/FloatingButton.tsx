@@ -1,18 +1,24 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { createStylesHook } from '../../context/theme';
 import { spacing } from '../../theme/tokens';
 
-export function FloatingButton({ label, onPress }: { label: string; onPress(): void }): ReactNode {
+export const FloatingButton = memo(function FloatingButton({
+  label,
+  onPress,
+}: {
+  label: string;
+  onPress(): void;
+}): ReactNode {
   const styles = useStyles();
   return (
     <Touchable label={label} onPress={onPress} style={styles.button}>
       <Icon name="add" size={30} color="onFill" />
     </Touchable>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors, shadows }) => ({
   button: {

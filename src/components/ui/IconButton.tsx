@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ColorProps } from './AppText';
@@ -19,7 +19,7 @@ type Props = ColorProps & {
   disabled?: boolean;
 };
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   onPress,
@@ -30,24 +30,26 @@ export function IconButton({
   tone,
 }: Props): ReactNode {
   const styles = useStyles();
+  const button = (
+    <Touchable
+      label={label}
+      onPress={onPress}
+      disabled={disabled}
+      style={[styles.button, isOnFill && styles.onFill, disabled && styles.disabled]}
+    >
+      <Icon name={icon} size={22} color={isOnFill ? 'onFill' : color} tone={tone} />
+    </Touchable>
+  );
+  if (badgeCount === undefined) return button;
   return (
     <View>
-      <Touchable
-        label={label}
-        onPress={onPress}
-        disabled={disabled}
-        style={[styles.button, isOnFill && styles.onFill, disabled && styles.disabled]}
-      >
-        <Icon name={icon} size={22} color={isOnFill ? 'onFill' : color} tone={tone} />
-      </Touchable>
-      {badgeCount !== undefined && (
-        <View style={styles.badge}>
-          <CountBadge count={badgeCount} />
-        </View>
-      )}
+      {button}
+      <View style={styles.badge}>
+        <CountBadge count={badgeCount} />
+      </View>
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors }) => ({
   button: {

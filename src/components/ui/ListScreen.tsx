@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -54,43 +54,23 @@ export function ListScreen<TabValue extends string>(props: Props<TabValue>): Rea
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const isSearchVisible = !isPhone || isSearchOpen || Boolean(search?.value);
 
-  function toggleSearch(): void {
-    search?.onChange('');
+  const changeQuery = search?.onChange;
+  const toggleSearch = useCallback(() => {
+    changeQuery?.('');
     setIsSearchOpen(!isSearchVisible);
-  }
+  }, [changeQuery, isSearchVisible]);
 
   return (
     <Column grow>
       {isPhone ? (
         <GradientHeader>
-          <Row gap="sm">
-            <Column grow>
-              {overline !== undefined && (
-                <AppText variant="small" color="onFill" numberOfLines={1}>
-                  {overline}
-                </AppText>
-              )}
-              <AppText
-                variant="display"
-                color="onFill"
-                role="heading"
-                aria-level={1}
-                maxFontSizeMultiplier={1.3}
-              >
-                {title}
-              </AppText>
-            </Column>
-            {headerActions}
-            {search && (
-              <IconButton
-                isOnFill
-                icon={isSearchVisible ? 'close' : 'search'}
-                label={isSearchVisible ? 'Close search' : 'Search'}
-                onPress={toggleSearch}
-              />
-            )}
-            <AlertsButton />
-          </Row>
+          <PhoneTitleRow
+            title={title}
+            overline={overline}
+            headerActions={headerActions}
+            isSearchVisible={isSearchVisible}
+            onToggleSearch={search && toggleSearch}
+          />
           {tabs && <SegmentedTabs {...tabs} />}
         </GradientHeader>
       ) : (
@@ -142,6 +122,44 @@ export function ListScreen<TabValue extends string>(props: Props<TabValue>): Rea
     </Column>
   );
 }
+
+type TitleRowProps = Pick<Props<string>, 'title' | 'overline' | 'headerActions'> & {
+  isSearchVisible: boolean;
+  onToggleSearch?(): void;
+};
+
+const PhoneTitleRow = memo(function PhoneTitleRow({
+  title,
+  overline,
+  headerActions,
+  isSearchVisible,
+  onToggleSearch,
+}: TitleRowProps): ReactNode {
+  return (
+    <Row gap="sm">
+      <Column grow>
+        {overline !== undefined && (
+          <AppText variant="small" color="onFill" numberOfLines={1}>
+            {overline}
+          </AppText>
+        )}
+        <AppText variant="display" color="onFill" role="heading" aria-level={1} maxFontSizeMultiplier={1.3}>
+          {title}
+        </AppText>
+      </Column>
+      {headerActions}
+      {onToggleSearch && (
+        <IconButton
+          isOnFill
+          icon={isSearchVisible ? 'close' : 'search'}
+          label={isSearchVisible ? 'Close search' : 'Search'}
+          onPress={onToggleSearch}
+        />
+      )}
+      <AlertsButton />
+    </Row>
+  );
+});
 
 const AlertsButton = memo(function AlertsButton(): ReactNode {
   const navigation = useNavigation();

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { Pressable, View, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { getSpaceKeyProps } from './spaceKey';
@@ -7,6 +7,7 @@ import { createStylesHook } from '../../context/theme';
 export type TouchableProps = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
   /** The accessible name. */
   label: string;
+  ref?: Ref<View>;
   onPress?(): void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -43,7 +44,8 @@ export function Touchable({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  base: { overflow: 'hidden' },
+  // A click on selectable text makes a browser compute a caret position before and after the press.
+  base: { overflow: 'hidden', userSelect: 'none' },
   pressed: { opacity: 0.7 },
   hoverOverlay: {
     position: 'absolute',

@@ -11,6 +11,7 @@ import {
 import { isClosed, isOverdue } from '../../domain/workOrders/transitions';
 import { useSiteTimezone } from '../../hooks/organisation/useOrganisation';
 import { useRecord } from '../../hooks/records/useRecords';
+import type { Appearance } from '../../theme/appearance';
 import type { WorkOrder } from '../../types/api';
 import { formatDay, formatElapsed, formatTime, getDayStart } from '../../utils/dates';
 import { formatMinutes } from '../../utils/duration';
@@ -63,8 +64,6 @@ export const WorkOrderCard = memo(function WorkOrderCard({
   const subtitle = [formatWorkOrderNumber(workOrder), subject].filter(Boolean).join(' · ');
   const priority = PRIORITY_APPEARANCES[workOrder.priority];
   const status = STATUS_APPEARANCES[workOrder.status];
-  const isLate = isOverdue(workOrder, now);
-  const dateColor = isLate ? 'danger' : 'textSecondary';
   return (
     <PressableCard
       role={isChecked === undefined ? 'button' : 'checkbox'}
@@ -93,21 +92,35 @@ export const WorkOrderCard = memo(function WorkOrderCard({
           {workOrder.completionNotes}
         </AppText>
       ) : null}
-      <Row gap="xs" justify="flex-end" wrap>
-        <Row gap="xs" wrap style={styles.badges}>
-          <Badge {...priority} />
-          <Badge {...status} />
-        </Row>
-        {dateLabel !== null && (
-          <Row gap="xs">
-            <Icon name="time-outline" size={15} color={dateColor} />
-            <AppText variant={isLate ? 'captionStrong' : 'caption'} color={dateColor}>
-              {dateLabel}
-            </AppText>
-          </Row>
-        )}
-      </Row>
+      <CardFooter
+        priority={priority}
+        status={status}
+        dateLabel={dateLabel}
+        isLate={isOverdue(workOrder, now)}
+      />
     </PressableCard>
+  );
+});
+
+type FooterProps = { priority: Appearance; status: Appearance; dateLabel: string | null; isLate: boolean };
+
+const CardFooter = memo(function CardFooter({ priority, status, dateLabel, isLate }: FooterProps): ReactNode {
+  const dateColor = isLate ? 'danger' : 'textSecondary';
+  return (
+    <Row gap="xs" justify="flex-end" wrap>
+      <Row gap="xs" wrap style={styles.badges}>
+        <Badge {...priority} />
+        <Badge {...status} />
+      </Row>
+      {dateLabel !== null && (
+        <Row gap="xs">
+          <Icon name="time-outline" size={15} color={dateColor} />
+          <AppText variant={isLate ? 'captionStrong' : 'caption'} color={dateColor}>
+            {dateLabel}
+          </AppText>
+        </Row>
+      )}
+    </Row>
   );
 });
 

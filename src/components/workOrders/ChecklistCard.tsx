@@ -79,36 +79,35 @@ const ChecklistRow = memo(function ChecklistRow({
     playSelectionHaptic();
   });
   return (
-    <View ref={ref} collapsable={false}>
-      <Touchable
-        role="checkbox"
-        label={item.mandatory ? `${item.text}, required` : item.text}
-        aria-checked={item.done}
-        disabled={isLocked}
-        onPress={toggleItem}
-        style={[styles.row, isHighlighted && styles.highlighted]}
-      >
-        <CheckboxMark isChecked={item.done} hasError={isHighlighted} />
-        <Column grow>
-          <AppText color={item.done ? 'textSecondary' : 'text'}>{item.text}</AppText>
-          {isHighlighted && (
-            <AppText role="alert" variant="captionStrong" tone="red">
-              Tick this step before completing
-            </AppText>
-          )}
-        </Column>
-        {isPending && (
-          <View role="img" aria-label="Pending">
-            <Icon name="cloud-upload-outline" size={18} />
-          </View>
-        )}
-        {item.mandatory && !item.done && !isHighlighted && (
-          <AppText variant="caption" tone="grey">
-            Required
+    <Touchable
+      ref={ref}
+      role="checkbox"
+      label={item.mandatory ? `${item.text}, required` : item.text}
+      aria-checked={item.done}
+      disabled={isLocked}
+      onPress={toggleItem}
+      style={[styles.row, isHighlighted && styles.highlighted]}
+    >
+      <CheckboxMark isChecked={item.done} hasError={isHighlighted} />
+      <Column grow>
+        <AppText color={item.done ? 'textSecondary' : 'text'}>{item.text}</AppText>
+        {isHighlighted && (
+          <AppText role="alert" variant="captionStrong" tone="red">
+            Tick this step before completing
           </AppText>
         )}
-      </Touchable>
-    </View>
+      </Column>
+      {isPending && (
+        <View role="img" aria-label="Pending">
+          <Icon name="cloud-upload-outline" size={18} />
+        </View>
+      )}
+      {item.mandatory && !item.done && !isHighlighted && (
+        <AppText variant="caption" tone="grey">
+          Required
+        </AppText>
+      )}
+    </Touchable>
   );
 });
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 
 import { createStylesHook } from '../../context/theme';
 import { listMemberEntries, listRunningJobs } from '../../domain/workOrders/timeEntries';
@@ -14,7 +14,7 @@ import { Column } from '../ui/Layout';
 import { Touchable } from '../ui/Touchable';
 
 /** Leads back to the job on which the member's timer was started last. */
-export function RunningJobBanner(): ReactNode {
+export const RunningJobBanner = memo(function RunningJobBanner(): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const { userId } = useCurrentMember();
@@ -41,7 +41,7 @@ export function RunningJobBanner(): ReactNode {
       <Icon name="chevron-forward" tone="violet" size={18} />
     </Touchable>
   );
-}
+});
 
 const useStyles = createStylesHook(({ tones }) => ({
   banner: {

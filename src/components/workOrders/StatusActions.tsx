@@ -24,7 +24,7 @@ const BUTTONS: Record<StatusAction, Omit<ButtonProps, 'onPress'>> = {
 };
 
 type Props = {
-  workOrder: WorkOrder;
+  workOrder: Pick<WorkOrder, 'id' | 'timeEntries'>;
   actions: StatusAction[];
   hasTimer: boolean;
   onPause(): void;

@@ -47,7 +47,7 @@ export function WorkOrderCards({ workOrder, blockedAttemptCount, onOpenSheet }: 
             <AppText selectable>{workOrder.description}</AppText>
           </Card>
         )}
-        <FollowUpSourceCard workOrderId={workOrder.id} />
+        {workOrder.inspectionRunId && <FollowUpSourceCard runId={workOrder.inspectionRunId} />}
         <ChecklistCard workOrderId={workOrder.id} blockedAttemptCount={blockedAttemptCount} />
         {hasSecondaryCards && <AttachmentAndPartCards workOrder={workOrder} onOpenSheet={onOpenSheet} />}
       </SplitColumns>

@@ -8,11 +8,13 @@ import { WorkOrderCards } from './WorkOrderCards';
 import { WorkOrderHeading } from './WorkOrderHeading';
 import { WorkOrderMenu } from './WorkOrderMenu';
 import type { SheetName } from './WorkOrderSheet';
+import { useSyncClient } from '../../context/services';
+import { findRecord } from '../../domain/recordMaps';
 import { formatWorkOrderNumber, TYPE_APPEARANCES } from '../../domain/workOrders/presentation';
 import { listBlockingItems, listStatusActions } from '../../domain/workOrders/transitions';
 import { useStockShortfalls } from '../../hooks/inventory/useStockShortfalls';
 import { useCurrentMember } from '../../hooks/organisation/useOrganisation';
-import { useRecord } from '../../hooks/records/useRecords';
+import { useRecord, useRecordFields } from '../../hooks/records/useRecords';
 import { useRecordSyncState } from '../../hooks/sync/useQueue';
 import { useBreakpoint } from '../../hooks/useBreakpoint';
 import { playWarningHaptic } from '../../services/haptics';
@@ -25,6 +27,7 @@ import { Screen } from '../ui/Screen';
 
 /** Below this width the sidebar and the list leave the header no room for the status buttons. */
 const MIN_WIDTH_FOR_HEADER_ACTIONS = 1400;
+const STATUS_ACTION_FIELDS = ['id', 'number', 'status', 'assigneeIds', 'timeEntries', 'partUsages'] as const;
 
 type Props = { workOrder: WorkOrder; onOpenSheet(name: SheetName): void };
 
@@ -94,12 +97,14 @@ function CurrentStatusActions({
   onCompletionBlocked,
 }: StatusActionProps): ReactNode {
   const member = useCurrentMember();
-  const workOrder = useRecord('workOrders', workOrderId);
+  const workOrder = useRecordFields('workOrders', workOrderId, STATUS_ACTION_FIELDS);
+  const { store } = useSyncClient().replica;
   const hasShortfall = useStockShortfalls(workOrder).length > 0;
   if (!workOrder) return null;
 
   const requestCompletion = (): void => {
-    if (listBlockingItems(workOrder).length === 0)
+    const currentRecord = findRecord(store.getState().view, 'workOrders', workOrderId);
+    if (currentRecord && listBlockingItems(currentRecord).length === 0)
       return onOpenSheet(hasShortfall ? 'shortfall' : 'completion');
     playWarningHaptic();
     onCompletionBlocked();

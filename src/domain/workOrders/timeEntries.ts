@@ -15,7 +15,7 @@ export function findRunningTimer({ timeEntries }: TimedWork, userId: string): Ti
   return timeEntries.find((entry) => entry.userId === userId && isRunning(entry));
 }
 
-export function listMemberEntries({ timeEntries }: WorkOrder, userId: string): TimeEntry[] {
+export function listMemberEntries({ timeEntries }: TimedWork, userId: string): TimeEntry[] {
   return timeEntries.filter((entry) => entry.userId === userId);
 }
 

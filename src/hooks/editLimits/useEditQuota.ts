@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { isCountedEdit } from '../../domain/editLimits/editQuota';
 import { isManager } from '../../domain/permissions';
 import { listLimitRejectedIds } from '../../store/editLimitConflicts';
@@ -19,7 +21,9 @@ export type EditQuota = {
 export function useEditQuota(siteId: string): EditQuota {
   const member = useCurrentMember();
   const organisation = useOrganisation();
-  const siteDate = getLocalDate(useNow(), useSiteTimezone(siteId));
+  const now = useNow();
+  const timezone = useSiteTimezone(siteId);
+  const siteDate = useMemo(() => getLocalDate(now, timezone), [now, timezone]);
   const counter = useRecords('editCounters').find(
     ({ userId, date }) => userId === member.id && date === siteDate,
   );

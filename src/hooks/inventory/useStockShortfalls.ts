@@ -8,7 +8,9 @@ import { useRecordMap } from '../records/useRecords';
 export type DescribedShortfall = StockShortfall & { partName: string; description: string };
 
 /** Lists the parts of `workOrder` whose stock is too low to complete it. */
-export function useStockShortfalls(workOrder: WorkOrder | undefined): DescribedShortfall[] {
+export function useStockShortfalls(
+  workOrder: Pick<WorkOrder, 'number' | 'partUsages'> | undefined,
+): DescribedShortfall[] {
   const levels = useRecordMap('stockLevels');
   const parts = useRecordMap('parts');
   const sites = useRecordMap('sites');

@@ -1,30 +1,18 @@
-import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useContext, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
+import { ReplicaSubscriptionContext } from '../../context/replicaSubscription';
 import { useSyncClient } from '../../context/services';
 import { findRecord, getCollection } from '../../domain/recordMaps';
 import type { ReplicaState } from '../../store/replica';
 import type { CollectionName, RecordOf } from '../../types/api';
+import { pickFields } from '../../utils/objects';
 import { useSyncStatus } from '../sync/useSyncStatus';
 
-/** A covered screen catches up when it is shown again, so a save never waits for the list beneath it to render. */
 export function useReplicaState<Selection>(selectState: (state: ReplicaState) => Selection): Selection {
   const { store } = useSyncClient().replica;
-  const screen = useContext(NavigationContext);
-  const subscribeWhileFocused = useCallback(
-    (listener: () => void) => {
-      const removeFocusListener = screen?.addListener('focus', listener);
-      const removeStoreListener = store.subscribe(() => {
-        if (!screen || screen.isFocused()) listener();
-      });
-      return () => {
-        removeFocusListener?.();
-        removeStoreListener();
-      };
-    },
-    [store, screen],
-  );
-  return useSyncExternalStore(subscribeWhileFocused, () => selectState(store.getState()));
+  const subscribe = useContext(ReplicaSubscriptionContext) ?? store.subscribe;
+  return useSyncExternalStore(subscribe, () => selectState(store.getState()));
 }
 
 /** False on a new device until the first sync has delivered every active record. */
@@ -58,6 +46,20 @@ export function useRecord<Name extends CollectionName>(
   id: string | null | undefined,
 ): RecordOf<Name> | undefined {
   return useReplicaState((state) => (id ? findRecord(state.view, collection, id) : undefined));
+}
+
+/** Like useRecord, for a component that must not render when other fields of the record change. */
+export function useRecordFields<Name extends CollectionName, Field extends keyof RecordOf<Name>>(
+  collection: Name,
+  id: string,
+  fields: readonly Field[],
+): Pick<RecordOf<Name>, Field> | undefined {
+  return useReplicaState(
+    useShallow((state: ReplicaState) => {
+      const record = findRecord(state.view, collection, id);
+      return record && pickFields(record, fields);
+    }),
+  );
 }
 
 /** Returns one record, reading history if it is not active. It is gone if both fields are falsy. */

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useClosedWorkOrders } from './useClosedWorkOrders';
 import {
   createWorkOrderMatcher,
+  getSearchText,
   type ListTab,
   type WorkOrderFilters,
 } from '../../domain/workOrderList/listFilters';
@@ -15,6 +16,7 @@ import {
 } from '../../domain/workOrderList/listRows';
 import { isClosed } from '../../domain/workOrders/transitions';
 import { DEVICE_TIMEZONE } from '../../utils/dates';
+import { createSearchMatcher } from '../../utils/text';
 import { useCurrentMember } from '../organisation/useOrganisation';
 import { useRecordMap, useRecords } from '../records/useRecords';
 import { useNow } from '../useNow';
@@ -40,10 +42,19 @@ export function useWorkOrderRows(tab: ListTab, filters: WorkOrderFilters): WorkO
     () => activeRecords.filter((workOrder) => !isClosed(workOrder)).sort(compareByDueDate),
     [activeRecords],
   );
-  const teamWork = useMemo(
-    () => openWork.filter(createWorkOrderMatcher(filters, assets)),
-    [openWork, filters, assets],
+  const isSearching = filters.query !== '';
+  // A keystroke scans these texts, and touches only the records that match.
+  const searchTexts = useMemo(
+    () => (isSearching ? openWork.map((workOrder) => getSearchText(workOrder, assets)) : null),
+    [isSearching, openWork, assets],
   );
+  const teamWork = useMemo(() => {
+    const matchesQuery = createSearchMatcher(filters.query);
+    const matches = searchTexts
+      ? openWork.filter((_, index) => matchesQuery(searchTexts[index] ?? ''))
+      : openWork;
+    return matches.filter(createWorkOrderMatcher({ ...filters, query: '' }, assets));
+  }, [openWork, searchTexts, filters, assets]);
   const ownWork = useMemo(
     () => teamWork.filter(({ assigneeIds }) => assigneeIds.includes(userId)),
     [teamWork, userId],

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { isSection, type ListRow } from '../../domain/workOrderList/listRows';
 import type { WorkOrder } from '../../types/api';
@@ -17,11 +17,12 @@ type WorkOrderSelection = {
 
 export function useWorkOrderSelection(rows: ListRow[]): WorkOrderSelection {
   const [checkedIds, setCheckedIds] = useState<ReadonlySet<string> | null>(null);
+  const startSelecting = useCallback(() => setCheckedIds(new Set()), []);
   const listWorkOrders = (): WorkOrder[] => rows.filter(isSection).flatMap((section) => section.workOrders);
   return {
     checkedIds,
     checkedWorkOrders: checkedIds ? listWorkOrders().filter(({ id }) => checkedIds.has(id)) : [],
-    startSelecting: () => setCheckedIds(new Set()),
+    startSelecting,
     stopSelecting: () => setCheckedIds(null),
     selectAll: () => setCheckedIds(new Set(listWorkOrders().map(({ id }) => id))),
     toggleId: (id) => setCheckedIds(new Set(toggleItem([...(checkedIds ?? [])], id))),

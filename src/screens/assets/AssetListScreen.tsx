@@ -32,6 +32,7 @@ export function AssetListScreen(): ReactNode {
     useListFilters(NO_ASSET_FILTERS);
   const [collapsedIds, setCollapsedIds] = useState<string[]>([]);
   const toggleAsset = useCallback((id: string) => setCollapsedIds((ids) => toggleItem(ids, id)), []);
+  const openNewAsset = useCallback(() => navigation.navigate('NewAsset'), [navigation]);
   const assets = useMemo(() => sortAssets(records), [records]);
   const matches = useMemo(() => filterAssets(assets, filters), [assets, filters]);
   const rows = useMemo(() => listAssetRows(matches, filters, collapsedIds), [matches, filters, collapsedIds]);
@@ -57,9 +58,7 @@ export function AssetListScreen(): ReactNode {
         onChange: changeQuery,
       }}
       filters={assets.length > 0 && <AssetFilterChips filters={chipFilters} onChange={changeChipFilters} />}
-      createAction={
-        canManage ? { label: 'New asset', onPress: () => navigation.navigate('NewAsset') } : undefined
-      }
+      createAction={canManage ? { label: 'New asset', onPress: openNewAsset } : undefined}
     >
       <RecordList
         data={rows}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { ExportButton } from '../../components/exports/ExportButton';
 import { NoMatchesState } from '../../components/ui/EmptyState';
@@ -99,13 +99,17 @@ export function WorkOrderListScreen(): ReactNode {
       {tab !== 'mine' && <ExportButton kind="work_orders" filters={exportFilters} />}
     </>
   );
-  const createAction = isManager(member)
-    ? { label: 'New work order', onPress: () => navigation.navigate('NewWorkOrder') }
-    : {
-        label: 'Report a problem',
-        shortLabel: 'Report',
-        onPress: () => navigation.navigate('ReportProblem'),
-      };
+  const createAction = useMemo(
+    () =>
+      isManager(member)
+        ? { label: 'New work order', onPress: () => navigation.navigate('NewWorkOrder') }
+        : {
+            label: 'Report a problem',
+            shortLabel: 'Report',
+            onPress: () => navigation.navigate('ReportProblem'),
+          },
+    [member, navigation],
+  );
 
   return (
     <ListScreen

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../theme/tokens';
@@ -7,6 +7,8 @@ import { IconButton } from '../IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
 export function SearchField(props: TextFieldProps): ReactNode {
+  const { onChange } = props;
+  const clearText = useCallback(() => onChange(''), [onChange]);
   return (
     <TextField
       isLabelHidden
@@ -15,15 +17,9 @@ export function SearchField(props: TextFieldProps): ReactNode {
       returnKeyType="search"
       autoCapitalize="none"
       autoCorrect={false}
-      leading={
-        <View style={styles.icon}>
-          <Icon name="search" />
-        </View>
-      }
+      leading={SEARCH_ICON}
       trailing={
-        props.value !== '' && (
-          <IconButton icon="close-circle" label="Clear text" onPress={() => props.onChange('')} />
-        )
+        props.value !== '' && <IconButton icon="close-circle" label="Clear text" onPress={clearText} />
       }
       {...props}
     />
@@ -31,3 +27,9 @@ export function SearchField(props: TextFieldProps): ReactNode {
 }
 
 const styles = StyleSheet.create({ icon: { marginLeft: 14, marginRight: -spacing.xs } });
+
+const SEARCH_ICON = (
+  <View style={styles.icon}>
+    <Icon name="search" />
+  </View>
+);
