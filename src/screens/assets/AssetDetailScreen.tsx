@@ -49,6 +49,7 @@ export function AssetDetailScreen({ navigation, route }: ScreenPropsOf<'AssetDet
   if (!asset) return <MissingRecordScreen title="Asset" isLoading={isLoading} />;
 
   const section = SECTIONS.find(({ value }) => value === route.params.section) ?? OVERVIEW;
+  const isList = section.value === 'history';
   return (
     <Screen
       isTopLevel
@@ -71,10 +72,10 @@ export function AssetDetailScreen({ navigation, route }: ScreenPropsOf<'AssetDet
           />
         </View>
       }
-      isScrollable={section.value !== 'history'}
+      isScrollable={!isList}
       footer={!areActionsInHeader && <AssetActions asset={asset} />}
     >
-      <SectionContent key={section.value}>
+      <SectionContent key={section.value} isList={isList}>
         <section.component asset={asset} />
       </SectionContent>
     </Screen>
@@ -82,10 +83,10 @@ export function AssetDetailScreen({ navigation, route }: ScreenPropsOf<'AssetDet
 }
 
 /** Scrolls to its top on mount, because the sections share one scroll view. */
-function SectionContent({ children }: { children: ReactNode }): ReactNode {
+function SectionContent({ isList, children }: { isList: boolean; children: ReactNode }): ReactNode {
   const ref = useRevealRef(1);
   return (
-    <View ref={ref} role="tabpanel" tabIndex={0} collapsable={false} style={styles.section}>
+    <View ref={ref} role="tabpanel" tabIndex={0} collapsable={false} style={isList ? styles.list : styles.section}>
       {children}
     </View>
   );
@@ -93,5 +94,7 @@ function SectionContent({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   section: { flexGrow: 1, gap: spacing.md },
+  // A list scrolls, and renders only its visible rows, when its height is bounded.
+  list: { flex: 1 },
   headerGutter: { width: spacing.md },
 });
