@@ -47,6 +47,7 @@ export const DEVICE_TIMEZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
 // Creating a formatter or converting between time zones costs far more than rendering a list row.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 const dayStarts = new Map<string, number>();
+const latestDates = new Map<string, { now: number; date: string }>();
 
 /** Formats `instant` in the device's locale and in `timezone`. */
 export function formatInstant(
@@ -71,9 +72,18 @@ export function parseZonedTime(localTime: string, timezone: string): string {
   return dayjs.tz(localTime, timezone).toISOString();
 }
 
+/** Every row of a list asks for the date of the same `now`, so the latest result is kept for each `timezone`. */
+function formatCurrentDate(now: number, timezone: string): string {
+  const latest = latestDates.get(timezone);
+  if (latest?.now === now) return latest.date;
+  const date = formatInstant(now, 'date', timezone);
+  latestDates.set(timezone, { now, date });
+  return date;
+}
+
 /** Returns the midnight in `timezone` that starts the day `offsetDays` after `now`, in epoch milliseconds. */
 export function getDayStart(now: number, timezone: string, offsetDays = 0): number {
-  const key = `${formatInstant(now, 'date', timezone)} ${timezone} ${offsetDays}`;
+  const key = `${formatCurrentDate(now, timezone)} ${timezone} ${offsetDays}`;
   let dayStart = dayStarts.get(key);
   if (dayStart === undefined) {
     const today = convertToZonedTime(now, timezone).format('YYYY-MM-DD');

@@ -51,9 +51,13 @@ export function RecordList<Item>({
   );
 }
 
-const ItemGap = memo(function ItemGap(): ReactNode {
-  return <View style={styles.gap} />;
-});
+// The list passes the neighbouring items as props, which the gap ignores.
+const ItemGap = memo(
+  function ItemGap(): ReactNode {
+    return <View style={styles.gap} />;
+  },
+  () => true,
+);
 
 function LoadingFooter(): ReactNode {
   return (

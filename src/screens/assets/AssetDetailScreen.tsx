@@ -86,7 +86,13 @@ export function AssetDetailScreen({ navigation, route }: ScreenPropsOf<'AssetDet
 function SectionContent({ isList, children }: { isList: boolean; children: ReactNode }): ReactNode {
   const ref = useRevealRef(1);
   return (
-    <View ref={ref} role="tabpanel" tabIndex={0} collapsable={false} style={isList ? styles.list : styles.section}>
+    <View
+      ref={ref}
+      role="tabpanel"
+      tabIndex={0}
+      collapsable={false}
+      style={isList ? styles.list : styles.section}
+    >
       {children}
     </View>
   );
