@@ -18,6 +18,7 @@ export class HistoryScan<Name extends IndexedCollection> {
   /** The best matches so far, at most `capacity` of them. A later version can have superseded any of them. */
   private candidates: Candidate[] = [];
   private capacity: number;
+  private readChunkCount = 0;
   private readonly visitedChunks = new Set<number>();
 
   constructor(
@@ -55,7 +56,7 @@ export class HistoryScan<Name extends IndexedCollection> {
     const unvisitedHeaders = headers
       .filter(({ chunkIndex, maxSortKey }) => maxSortKey > minSortKey && !this.visitedChunks.has(chunkIndex))
       .sort((left, right) => compareKeys(right.maxSortKey, left.maxSortKey));
-    const batchSize = Math.min(Math.max(this.visitedChunks.size, MIN_CHUNKS_PER_BATCH), MAX_CHUNKS_PER_BATCH);
+    const batchSize = Math.min(Math.max(this.readChunkCount, MIN_CHUNKS_PER_BATCH), MAX_CHUNKS_PER_BATCH);
     const selectedHeaders: LocatedHeader[] = [];
     for (const header of unvisitedHeaders) {
       if (selectedHeaders.length === batchSize) break;
@@ -79,6 +80,7 @@ export class HistoryScan<Name extends IndexedCollection> {
       .sort((left, right) => compareKeys(right.sortKey, left.sortKey))
       .slice(0, this.capacity);
     for (const chunkIndex of chunkIndexes) this.visitedChunks.add(chunkIndex);
+    this.readChunkCount += chunkIndexes.length;
   }
 
   /** Reads the records of the candidates above `minSortKey`, which no unvisited chunk can displace. */
