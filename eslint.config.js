@@ -44,6 +44,14 @@ module.exports = defineConfig([
     ignores: ['**/*.web.*'],
     rules: {
       'no-restricted-globals': ['error', 'window', 'document', 'navigator', 'localStorage', 'location'],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type="Literal"])',
+          message: 'A phone draws text only inside a Text component.',
+        },
+      ],
     },
   },
 ]);

@@ -25,7 +25,6 @@ export function WorkOrderAssetCard({ workOrder }: { workOrder: WorkOrder }): Rea
       onPress={() => navigation.navigate('AssetDetail', { id: asset.id })}
       style={styles.card}
     >
-      {' '}
       <AssetThumbnail asset={asset} />
       <Column grow>
         <AppText variant="bodyStrong" numberOfLines={2}>
