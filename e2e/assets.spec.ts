@@ -1,4 +1,5 @@
 import { getButton, getField, getText, signIn } from './support/actions';
+import { recordRepair } from './support/assetHistory';
 import { decodeBarcodes } from './support/barcodes';
 import { expect, test } from './support/cameraFixtures';
 import { downloadFile } from './support/downloads';
@@ -97,4 +98,18 @@ test('the link of a label with a previous code opens its asset after sign-in', a
   await signIn(page, plant.operator, `/scan?orgId=${plant.manager.member.orgId}&code=K%C3%BChl%2Fpump%202`);
 
   await expect(getText(page, 'PMP-014 · Riverside')).toBeVisible();
+});
+
+test('a long history scrolls to its oldest repair', async ({ page, plant }) => {
+  const assetId = await plant.manager.createAsset({ siteId: plant.siteId, name: 'Pump' });
+  for (let number = 1; number <= 20; number++)
+    await recordRepair(plant, assetId, { completionNotes: `Repair ${number}` });
+  await signIn(page, plant.operator, `/assets/${assetId}`);
+  await page.getByRole('tab', { name: 'History' }).click();
+  await getText(page, 'Repair 20').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(getText(page, 'Repair 1')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [100], timeout: 45_000 });
 });

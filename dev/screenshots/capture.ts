@@ -44,7 +44,7 @@ async function capturePalette(
 }
 
 /**
- * Writes screenshots/<width>-<palette>/<name>.png for both palettes. Fails on horizontal overflow and,
+ * Writes screenshots/<width>-<palette>/<name>.png for both palettes. Fails on overflow and,
  * unless SKIP_AXE is set, on axe violations. Starts with the current palette, which saves one render.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
@@ -52,7 +52,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   const isDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
   await capturePalette(page, name, isDark ? 'dark' : 'light', 'all');
   await capturePalette(page, name, isDark ? 'light' : 'dark', 'color');
-  expect.soft(await findOverflowingTexts(page), `horizontal overflow on ${name}`).toEqual([]);
+  expect.soft(await findOverflowingTexts(page), `overflow on ${name}`).toEqual([]);
 }
 
 /** Opens each URL path of `screens` and captures it as <key>-<state>. */

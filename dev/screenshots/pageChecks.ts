@@ -21,16 +21,20 @@ export function waitUntilSettled(page: Page): Promise<void> {
   );
 }
 
-/** Lists the texts that cross a side of the viewport outside a horizontal scroll view. */
+/** Lists the texts that cross a side or the bottom of the viewport, where no scroll view can reveal them. */
 export function findOverflowingTexts(page: Page): Promise<string[]> {
   return page.evaluate(() =>
     [...document.querySelectorAll('div[dir]')]
       .filter((element) => {
-        const { left, right } = element.getBoundingClientRect();
-        if (left > -1 && right < window.innerWidth + 1) return false;
-        for (let parent = element.parentElement; parent; parent = parent.parentElement)
-          if (getComputedStyle(parent).overflowX === 'auto') return false;
-        return element.checkVisibility({ opacityProperty: true });
+        const { left, right, bottom } = element.getBoundingClientRect();
+        let crossesSide = left <= -1 || right >= window.innerWidth + 1;
+        let crossesBottom = bottom >= window.innerHeight + 1;
+        for (let parent = element.parentElement; parent; parent = parent.parentElement) {
+          const { overflowX, overflowY } = getComputedStyle(parent);
+          if (overflowX === 'auto') crossesSide = false;
+          if (overflowY === 'auto' && parent.scrollHeight > parent.clientHeight) crossesBottom = false;
+        }
+        return (crossesSide || crossesBottom) && element.checkVisibility({ opacityProperty: true });
       })
       .map((element) => element.textContent),
   );
