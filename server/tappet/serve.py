@@ -1,6 +1,8 @@
 """Production entry point of one machine: `python -m tappet.serve` runs the API and the worker."""
 
 import argparse
+import os
+import sys
 from functools import partial
 
 import uvicorn
@@ -32,6 +34,12 @@ def main() -> None:
     arguments = parse_arguments()
     configure_logging()
     settings = Settings()
+    if (
+        settings.metrics_token
+        and arguments.api_processes > 1
+        and "PROMETHEUS_MULTIPROC_DIR" not in os.environ
+    ):
+        sys.exit("METRICS_TOKEN requires PROMETHEUS_MULTIPROC_DIR when --api-processes is more than 1")
     services = create_services(settings)
     app = create_app(settings, services)
     config = uvicorn.Config(app, host=arguments.host, port=arguments.port, log_config=None, access_log=False)

@@ -32,6 +32,8 @@ def run_worker(settings: Settings, services: Services) -> None:
     signal.signal(signal.SIGTERM, signal.default_int_handler)
     with suppress(KeyboardInterrupt):
         create_worker(settings, services).start()
+    # The interpreter waits for running jobs at exit, and a repeated SIGTERM must not interrupt that.
+    signal.signal(signal.SIGTERM, signal.SIG_IGN)
 
 
 if __name__ == "__main__":

@@ -1,11 +1,13 @@
 """Runs functions in forked processes, which share the memory of the modules that are already imported."""
 
 import multiprocessing
+import os
 import signal
 import time
 from collections.abc import Callable, Sequence
 from contextlib import suppress
 from multiprocessing.process import BaseProcess
+from threading import Thread
 
 import structlog
 
@@ -34,12 +36,22 @@ def supervise_processes(functions: Sequence[Callable[[], None]]) -> None:
 
 
 def start_process(function: Callable[[], None]) -> BaseProcess:
-    process = multiprocessing.get_context("fork").Process(target=run_until_stopped, args=[function])
+    process = multiprocessing.get_context("fork").Process(
+        target=run_until_stopped, args=[function, os.getpid()]
+    )
     process.start()
     return process
 
 
-def run_until_stopped(function: Callable[[], None]) -> None:
+def stop_when_orphaned(supervisor_pid: int) -> None:
+    """A child of a killed supervisor would keep the listening socket from the next start."""
+    while os.getppid() == supervisor_pid:
+        time.sleep(POLL_INTERVAL_SECONDS)
+    os.kill(os.getpid(), signal.SIGTERM)
+
+
+def run_until_stopped(function: Callable[[], None], supervisor_pid: int) -> None:
+    Thread(target=stop_when_orphaned, args=[supervisor_pid], daemon=True).start()
     with suppress(KeyboardInterrupt):
         signal.pthread_sigmask(signal.SIG_UNBLOCK, STOP_SIGNALS)
         function()
