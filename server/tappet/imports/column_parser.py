@@ -35,10 +35,10 @@ class ColumnParser:
 
     def parse_column(self, column: MappedColumn) -> EncodedColumn[Any]:
         """A blank cell becomes None. So does an invalid one, whose rows are added to errors."""
-        tasks = self._pair_cells_with_parsers(column)
+        cell_parser_pairs = self._pair_cells_with_parsers(column)
         values: list[Any] = []
         messages: dict[int, str] = {}
-        for cell, parse_cell in tasks.values:
+        for cell, parse_cell in cell_parser_pairs.values:
             try:
                 values.append(parse_cell(cell))
             except InvalidCellError as error:
@@ -47,10 +47,10 @@ class ColumnParser:
         if messages:
             self.errors += [
                 RowError(row_number, column.header, messages[index])
-                for row_number, index in zip(column.row_numbers, tasks.value_indexes, strict=True)
+                for row_number, index in zip(column.row_numbers, cell_parser_pairs.value_indexes, strict=True)
                 if index in messages
             ]
-        return EncodedColumn(values, tasks.value_indexes)
+        return EncodedColumn(values, cell_parser_pairs.value_indexes)
 
     def _pair_cells_with_parsers(self, column: MappedColumn) -> EncodedColumn[tuple[Cell, CellParser]]:
         """Dates are in the time zone of the row's site, so equal cells can need different parsers."""

@@ -65,7 +65,7 @@ class JobRun:
             if is_commit and not is_job_updated:
                 raise StalePlanError(f"Another runner finished ImportJob {self._job.id}")
         if values["status"] == "done":
-            self._delete_file()
+            self._clear_stored_content()
 
     def store_values(self, **values: Any) -> None:
         """Update the job in a separate transaction, which clients see at once."""
@@ -78,13 +78,13 @@ class JobRun:
         statement = update(ImportJob).where(is_same_revision, ImportJob.status == self._job.status)
         return session.scalar(statement.values(values).returning(ImportJob.id)) is not None
 
-    def _delete_file(self) -> None:
+    def _clear_stored_content(self) -> None:
         """Deleting large values is slow, so it is not part of the transaction that locks the organisation."""
         statement = update(ImportJob).values(content=b"", cached_sheet=None, parsed_sheet=None)
         with self._session_factory.begin() as session:
             session.execute(statement.where(ImportJob.id == self._job.id))
 
-    def _store_bytes(self, **values: Any) -> None:
+    def _store_binary_columns(self, **values: Any) -> None:
         with begin_bulk_session(self._session_factory) as session:
             self._update_job(session, values)
 
@@ -108,7 +108,7 @@ class JobRun:
             return deserialise_parsed_sheet(data.removeprefix(digest), IMPORTERS[self._job.kind].fields)
         sheet = parse_sheet(context, lambda: self._load_sheet(context), on_progress)
         if isinstance(sheet, ParsedSheet):
-            self._store_bytes(parsed_sheet=digest + serialise_parsed_sheet(sheet))
+            self._store_binary_columns(parsed_sheet=digest + serialise_parsed_sheet(sheet))
         return sheet
 
     def _load_sheet(self, context: ImportContext) -> Sheet:
@@ -119,7 +119,7 @@ class JobRun:
         content = self._read_bytes(ImportJob.content)
         sheet = read_sheet(content, context.options.sheet_name, self._score_header)
         if sheet.name:
-            self._store_bytes(cached_sheet=serialise_sheet(sheet))
+            self._store_binary_columns(cached_sheet=serialise_sheet(sheet))
         return sheet
 
     def _write_plan(self, context: ImportContext, plan: Plan, expected_checksum: int) -> None:

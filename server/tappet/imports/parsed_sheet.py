@@ -50,7 +50,7 @@ class ParsedSheet(BaseModel):
     errors: list[RowError]
 
     def take_valid_rows(self) -> list[ParsedRow]:
-        """Empty columns, so that the values are not in memory twice."""
+        """Clear self.columns, so that the values are not in memory twice."""
         row_values: list[dict[str, Any]] = [{} for _ in self.row_numbers]
         for name in list(self.columns):
             for values, value in zip(row_values, self.columns.pop(name).iterate_row_values(), strict=True):

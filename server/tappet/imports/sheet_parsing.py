@@ -21,6 +21,8 @@ from tappet.imports.reading.table import Table, extract_table
 from tappet.imports.schemas import ImportColumn, ImportFieldSummary, ImportPreview, create_empty_preview
 from tappet.imports.value_formatting import format_value
 
+# Raise it with any change to ParsedSheet or to a parser, so that a stored sheet is parsed again.
+PARSED_SHEET_VERSION = 1
 MAX_LISTED_VALUE_COUNT = 40
 EXAMPLE_SEARCH_ROW_COUNT = 100
 
@@ -39,7 +41,7 @@ def compute_parse_digest(context: ImportContext) -> bytes:
         (site_id, name, str(context.site_timezones.get(site_id)))
         for site_id, name in context.site_names.items()
     ]
-    return sha256(to_json([context.options, fields, sites])).digest()
+    return sha256(to_json([PARSED_SHEET_VERSION, context.options, fields, sites])).digest()
 
 
 def parse_sheet(

@@ -13,7 +13,7 @@ from tappet.schedules.errors import MeterInUseError
 from tappet.schedules.target_scheduler import TargetScheduler
 
 # With autoflush, each completion in a push would write the earlier mutations' rows separately.
-# Whatever links a target to a work order, or unlinks it, flushes instead.
+# TargetScheduler and detach_work_order flush when they set ScheduleTarget.work_order_id.
 OCCURRENCE_QUERY = (
     select(Schedule, ScheduleTarget)
     .join(ScheduleOccurrence, ScheduleOccurrence.schedule_id == Schedule.id)

@@ -17,7 +17,7 @@ function getGlyphStyle(fontSize: number): TextStyle {
 
 /**
  * A decorative icon. The control or text beside it carries the accessible name.
- * AppLauncher has loaded the font, so this needs none of the Ionicons component's loading state.
+ * AppLauncher waits for the font, so this omits the Ionicons component's loading state.
  */
 export const Icon = memo(function Icon({ name, size = 20, color = 'textSecondary', tone }: Props): ReactNode {
   const colorStyles = useColorStyles();

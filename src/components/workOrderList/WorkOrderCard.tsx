@@ -96,16 +96,21 @@ export const WorkOrderCard = memo(function WorkOrderCard({
         priority={priority}
         status={status}
         dateLabel={dateLabel}
-        isLate={isOverdue(workOrder, now)}
+        isPastDue={isOverdue(workOrder, now)}
       />
     </PressableCard>
   );
 });
 
-type FooterProps = { priority: Appearance; status: Appearance; dateLabel: string | null; isLate: boolean };
+type FooterProps = { priority: Appearance; status: Appearance; dateLabel: string | null; isPastDue: boolean };
 
-const CardFooter = memo(function CardFooter({ priority, status, dateLabel, isLate }: FooterProps): ReactNode {
-  const dateColor = isLate ? 'danger' : 'textSecondary';
+const CardFooter = memo(function CardFooter({
+  priority,
+  status,
+  dateLabel,
+  isPastDue,
+}: FooterProps): ReactNode {
+  const dateColor = isPastDue ? 'danger' : 'textSecondary';
   return (
     <Row gap="xs" justify="flex-end" wrap>
       <Row gap="xs" wrap style={styles.badges}>
@@ -115,7 +120,7 @@ const CardFooter = memo(function CardFooter({ priority, status, dateLabel, isLat
       {dateLabel !== null && (
         <Row gap="xs">
           <Icon name="time-outline" size={15} color={dateColor} />
-          <AppText variant={isLate ? 'captionStrong' : 'caption'} color={dateColor}>
+          <AppText variant={isPastDue ? 'captionStrong' : 'caption'} color={dateColor}>
             {dateLabel}
           </AppText>
         </Row>

@@ -5,24 +5,24 @@ import { useSyncClient } from '../../context/services';
 import type { Subscribe } from '../../types/subscriptions';
 
 /**
- * Returns the replica subscription that a screen's components share. A covered screen catches up when it is
- * shown again, so a save never waits for the list beneath it to render.
+ * Returns the replica subscription that a screen's components share. An unfocused screen is notified on
+ * focus, so a save never waits for the list beneath it to render.
  */
 export function useScreenSubscription(): Subscribe {
   const { store } = useSyncClient().replica;
-  const screen = useNavigation();
+  const navigation = useNavigation();
   const [listeners] = useState(() => new Set<() => void>());
 
   useLayoutEffect(() => {
     let reportedState = store.getState();
     function reportChange(): void {
-      if (store.getState() === reportedState || !screen.isFocused()) return;
+      if (store.getState() === reportedState || !navigation.isFocused()) return;
       reportedState = store.getState();
       listeners.forEach((listener) => listener());
     }
-    const subscriptions = [store.subscribe(reportChange), screen.addListener('focus', reportChange)];
+    const subscriptions = [store.subscribe(reportChange), navigation.addListener('focus', reportChange)];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-  }, [store, screen, listeners]);
+  }, [store, navigation, listeners]);
 
   return useCallback(
     (listener) => {
