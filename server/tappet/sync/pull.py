@@ -15,6 +15,7 @@ from sqlalchemy import (
 
 from tappet.change_tracking.scope import ACTOR_ORG_ID, build_site_scope, get_scope_parameters
 from tappet.core.actor import Actor
+from tappet.core.named_queries import cache_query_by_name
 from tappet.models.sync import Tombstone
 from tappet.registry import COLLECTIONS
 from tappet.sync.backfill import has_all_active_records, is_known_position, read_backfill_page, start_backfill
@@ -63,7 +64,7 @@ def build_live_changes_query() -> CompoundSelect[str, UUID, int]:
     return union_all(tombstone_query, *record_queries).order_by("change_sequence").limit(page_size)
 
 
-LIVE_CHANGES_QUERY = build_live_changes_query()
+LIVE_CHANGES_QUERY = cache_query_by_name(build_live_changes_query(), "live changes")
 
 
 def pull_changes(engine: Engine, actor: Actor, encoded_cursor: str | None) -> str:

@@ -24,7 +24,7 @@ class CommittedPush:
 
 
 def commit_pushes(session_factory: SessionFactory, pushes: Sequence[Push]) -> list[CommittedPush]:
-    """Most pushes have no rejection, so the first attempt uses one transaction and no savepoint."""
+    """Rejections and replays are rare, so the first attempt uses one transaction and no savepoint."""
     try:
         return run_transaction(session_factory, pushes, use_savepoints=False)
     except TRANSIENT_DATABASE_ERRORS:
@@ -50,7 +50,9 @@ def run_transaction(
 def apply_push(changes: ChangeSet, push: Push, *, use_savepoints: bool) -> CommittedPush:
     run_mutation = apply_or_reject_mutation if use_savepoints else apply_mutation
     connection = changes.session.connection()
-    outcomes = read_outcomes(connection, push.actor, push.mutations)
+    # In the first attempt, a replay fails at the latest on the primary key of its stored outcome.
+    needs_outcomes = use_savepoints or any(mutation.depends_on for mutation in push.mutations)
+    outcomes = read_outcomes(connection, push.actor, push.mutations) if needs_outcomes else {}
     new_mutations = correct_mutation_times(
         connection,
         exclude_replays(push.mutations, known_ids=outcomes.keys()),

@@ -2,11 +2,12 @@ from collections.abc import Mapping, Set
 from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, Connection, literal_column, union_all
+from sqlalchemy import Connection, StatementLambdaElement, literal_column, union_all
 
 from tappet.change_tracking.scope import get_scope_parameters
 from tappet.core.actor import Actor
 from tappet.core.id_conditions import build_id_condition
+from tappet.core.named_queries import cache_query_by_name
 from tappet.core.schemas import Schema
 from tappet.registry import COLLECTIONS
 from tappet.sync.schemas import Deletion
@@ -15,9 +16,9 @@ COLLECTIONS_BY_TABLE_NAME = {collection.model.__tablename__: collection for coll
 
 
 @lru_cache(maxsize=64)
-def build_records_query(table_names: frozenset[str]) -> CompoundSelect[UUID, int, str, str]:
+def build_records_query(table_names: frozenset[str]) -> StatementLambdaElement:
     """Build one query for the records of several tables. A parameter named after each table holds its ids."""
-    return union_all(
+    query = union_all(
         *(
             collection.record_query.add_columns(literal_column(f"'{table_name}'")).where(
                 build_id_condition(collection.model.id, table_name)
@@ -26,6 +27,7 @@ def build_records_query(table_names: frozenset[str]) -> CompoundSelect[UUID, int
             if table_name in table_names
         )
     )
+    return cache_query_by_name(query, f"records of {sorted(table_names)}")
 
 
 class RecordBatch:
