@@ -1,21 +1,13 @@
 from dataclasses import dataclass, field
 from functools import cached_property
-from typing import Generic, TypeVar
+from typing import Any, Generic, TypeVar
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import (
-    ColumnElement,
-    Select,
-    Text,
-    cast,
-    false,
-    select,
-    true,
-)
+from sqlalchemy import ColumnElement, Select, false, true
 from sqlalchemy.orm import Session
 
-from tappet.change_tracking.record_json import ComputedFields, build_json_object
+from tappet.change_tracking.record_json import ComputedFields, select_record_json, select_wire_values
 from tappet.change_tracking.scope import ACTOR_ORG_ID, get_scope_parameters
 from tappet.core.actor import Actor
 from tappet.core.errors import NotFoundError
@@ -47,20 +39,16 @@ class Collection(Generic[SchemaT]):
         return (self.model.org_id == ACTOR_ORG_ID) & self.scope
 
     @cached_property
-    def record_query(self) -> Select[UUID, int, str]:
-        """Selects the id, change_sequence and wire JSON of each visible row."""
+    def value_query(self) -> Select[Any]:
+        """Selects the wire values of each visible row. Pass it to select_record_json."""
         is_history = false() if self.history_condition is None else self.history_condition
-        record = build_json_object(
-            self.schema, self.model, {"is_history": is_history, **self.computed_fields}
-        )
-        return select(self.model.id, self.model.change_sequence, cast(record, Text)).where(
-            self.visibility_condition
-        )
+        computed_fields = {"is_history": is_history, **self.computed_fields}
+        return select_wire_values(self.schema, self.model, computed_fields).where(self.visibility_condition)
 
     def read_record(self, session: Session, actor: Actor, record_id: UUID) -> SchemaT:
         """Read one record as a pull returns it. Raises NotFoundError if actor cannot read it."""
         session.flush()
-        query = self.record_query.where(self.model.id == record_id)
+        query = select_record_json(self.value_query.where(self.model.id == record_id))
         row = session.connection().execute(query, get_scope_parameters(actor)).first()
         if row is None:
             raise NotFoundError(f"{self.model.__name__} {record_id} was not found")

@@ -2,8 +2,19 @@
 
 from collections.abc import Mapping, Sequence
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, DateTime, SQLColumnExpression, func, literal_column, select
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Select,
+    SQLColumnExpression,
+    Text,
+    cast,
+    func,
+    literal_column,
+    select,
+)
 
 from tappet.core.schemas import Schema
 from tappet.models.base import Base
@@ -14,25 +25,24 @@ ComputedFields = Mapping[str, SQLColumnExpression[Any]]
 TIMESTAMP_FORMAT: ColumnElement[str] = literal_column("""'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'""")
 
 
-def get_wire_values(
+def select_wire_values(
     schema: type[Schema], model: type[Base], computed_fields: ComputedFields
-) -> dict[str, Any]:
-    """Get the expression of each of schema's fields by wire name, from computed_fields or else from model."""
-    values = {}
+) -> Select[Any]:
+    """Select each of schema's fields under its wire name, from computed_fields or else from model."""
+    columns = []
     for name, field in schema.model_fields.items():
         value: Any = computed_fields[name] if name in computed_fields else getattr(model, name)
-        is_timestamp = isinstance(value.type, DateTime)
-        values[field.alias or name] = func.to_char(value, TIMESTAMP_FORMAT) if is_timestamp else value
-    return values
+        if isinstance(value.type, DateTime):
+            value = func.to_char(value, TIMESTAMP_FORMAT)
+        columns.append(value.label(field.alias or name))
+    return select(*columns).select_from(model)
 
 
-def build_json_object(
-    schema: type[Schema], model: type[Base], computed_fields: ComputedFields
-) -> ColumnElement[Any]:
-    arguments: list[Any] = []
-    for wire_name, value in get_wire_values(schema, model, computed_fields).items():
-        arguments += [literal_column(f"'{wire_name}'"), value]
-    return func.json_build_object(*arguments)
+def select_record_json(value_query: Select[Any]) -> Select[UUID, int, str]:
+    """Select the id, change_sequence and JSON of each row of value_query, in no guaranteed order."""
+    record = value_query.subquery()
+    record_json = cast(func.row_to_json(record.table_valued()), Text)
+    return select(record.c.id, record.c.changeSequence.label("change_sequence"), record_json)
 
 
 def build_json_array(
@@ -44,10 +54,8 @@ def build_json_array(
     computed_fields: ComputedFields | None = None,
 ) -> ColumnElement[Any]:
     """Build a correlated subquery that embeds the child rows matching where in their parent record."""
-    values = get_wire_values(schema, model, computed_fields or {})
     elements = (
-        select(*(value.label(wire_name) for wire_name, value in values.items()))
-        .select_from(model)
+        select_wire_values(schema, model, computed_fields or {})
         .where(where)
         .order_by(*order_by)
         .correlate_except(model)

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import Connection, Select, bindparam
 
 from tappet.change_tracking.collection import Collection
+from tappet.change_tracking.record_json import select_record_json
 from tappet.change_tracking.scope import get_scope_parameters
 from tappet.core.actor import Actor
 from tappet.registry import COLLECTIONS
@@ -25,14 +26,16 @@ class BackfillStep:
 def build_step(collection: Collection[Any], *, is_history: bool) -> BackfillStep:
     sequence = collection.model.change_sequence
     query = (
-        collection.record_query.where(sequence <= bindparam("max_sequence"))
+        collection.value_query.where(sequence <= bindparam("max_sequence"))
         .order_by(sequence.desc())
         .limit(bindparam("row_limit"))
     )
     if collection.history_condition is not None:
         query = query.where(collection.history_condition if is_history else ~collection.history_condition)
     name = f"{collection.name}:{'history' if is_history else 'active'}"
-    return BackfillStep(name=name, collection_name=collection.name, is_history=is_history, query=query)
+    return BackfillStep(
+        name=name, collection_name=collection.name, is_history=is_history, query=select_record_json(query)
+    )
 
 
 STEPS = [
@@ -77,7 +80,7 @@ def read_backfill_page(
             return BackfillPosition(
                 start_sequence=position.start_sequence,
                 step_name=step.name,
-                max_sequence=rows[-1].change_sequence - 1,
+                max_sequence=min(row.change_sequence for row in rows) - 1,
             )
         max_sequence = position.start_sequence
     return None

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import Connection, StatementLambdaElement, literal_column, union_all
 
+from tappet.change_tracking.record_json import select_record_json
 from tappet.change_tracking.scope import get_scope_parameters
 from tappet.core.actor import Actor
 from tappet.core.id_conditions import build_id_condition
@@ -20,9 +21,9 @@ def build_records_query(table_names: frozenset[str]) -> StatementLambdaElement:
     """Build one query for the records of several tables. A parameter named after each table holds its ids."""
     query = union_all(
         *(
-            collection.record_query.add_columns(literal_column(f"'{table_name}'")).where(
-                build_id_condition(collection.model.id, table_name)
-            )
+            select_record_json(
+                collection.value_query.where(build_id_condition(collection.model.id, table_name))
+            ).add_columns(literal_column(f"'{table_name}'"))
             for table_name, collection in COLLECTIONS_BY_TABLE_NAME.items()
             if table_name in table_names
         )
