@@ -16,6 +16,7 @@ from dev.seed.demo import seed_demo_once
 from dev.services import create_dev_services
 from dev.settings import load_dev_settings
 from tappet.app import create_app
+from tappet.serve import KEEP_ALIVE_SECONDS
 from tappet.worker import create_worker
 
 WEB_EXPORT_DIRECTORY = Path(__file__).parents[2] / "dist"
@@ -29,7 +30,13 @@ def run_server(*, port: int, with_demo: bool) -> None:
     if with_demo:
         seed_demo_once(app.state.runtime)
     threading.Thread(target=create_worker(settings, services).start, daemon=True).start()
-    uvicorn.run(app, port=port, log_level="warning", timeout_graceful_shutdown=2)
+    uvicorn.run(
+        app,
+        port=port,
+        log_level="warning",
+        timeout_graceful_shutdown=2,
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
+    )
 
 
 def main() -> None:

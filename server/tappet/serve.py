@@ -16,6 +16,9 @@ from tappet.operations.supervisor import supervise_processes
 from tappet.registry import create_services
 from tappet.worker import run_worker
 
+# Longer than the idle timeouts of common clients. A request is reset if it crosses the server's close.
+KEEP_ALIVE_SECONDS = 75
+
 
 def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(
@@ -42,7 +45,14 @@ def main() -> None:
         sys.exit("METRICS_TOKEN requires PROMETHEUS_MULTIPROC_DIR when --api-processes is more than 1")
     services = create_services(settings)
     app = create_app(settings, services)
-    config = uvicorn.Config(app, host=arguments.host, port=arguments.port, log_config=None, access_log=False)
+    config = uvicorn.Config(
+        app,
+        host=arguments.host,
+        port=arguments.port,
+        log_config=None,
+        access_log=False,
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
+    )
     # What is prepared before the fork exists once in memory, not once per process.
     config.load()
     configure_mappers()
